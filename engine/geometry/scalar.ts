@@ -1,0 +1,18 @@
+export const clamp = (value: number, low: number, high: number): number =>
+  value < low ? low : value > high ? high : value;
+
+export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
+
+/** 0 at `from`, 1 at `to`, eased between. `from` may be the larger. */
+export function smoothstep(from: number, to: number, value: number): number {
+  const share = clamp((value - from) / (to - from), 0, 1);
+  return share * share * (3 - 2 * share);
+}
+
+/** NaN for no values. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  const sorted = Float64Array.from(values).sort();
+  return sorted[Math.round(share * (sorted.length - 1))] ?? NaN;
+}
+
+export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
