@@ -1,0 +1,80 @@
+import { type Field, newField } from './raster';
+
+function averageRows({ width, height, data }: Field, radius: number, target: Float32Array): void {
+  const share = 1 / (2 * radius + 1);
+  for (let y = 0; y < height; y++) {
+    const first = y * width;
+    const last = first + width - 1;
+    let sum = data[first] * radius;
+    for (let x = 0; x <= radius; x++) sum += data[Math.min(first + x, last)];
+    for (let i = first; i <= last; i++) {
+      target[i] = sum * share;
+      sum += data[Math.min(i + radius + 1, last)] - data[Math.max(i - radius, first)];
+    }
+  }
+}
+
+function averageColumns({ width, height, data }: Field, radius: number, target: Float32Array): void {
+  const share = 1 / (2 * radius + 1);
+  const sums = new Float64Array(width);
+  for (let y = -radius; y <= radius; y++) {
+    const row = Math.min(Math.max(y, 0), height - 1) * width;
+    for (let x = 0; x < width; x++) sums[x] += data[row + x];
+  }
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    const entering = Math.min(y + radius + 1, height - 1) * width;
+    const leaving = Math.max(y - radius, 0) * width;
+    for (let x = 0; x < width; x++) {
+      target[row + x] = sums[x] * share;
+      sums[x] += data[entering + x] - data[leaving + x];
+    }
+  }
+}
+
+function boxPasses(field: Field, radii: number[]): Field {
+  const [between, result] = [newField(field), newField(field)];
+  radii.forEach((radius, pass) => {
+    averageRows(pass === 0 ? field : result, radius, between.data);
+    averageColumns(between, radius, result.data);
+  });
+  return result;
+}
+
+/** The mean of a square of side 2 × radius + 1. Like all blurs here, its cost does not depend on the radius. */
+export const boxBlur = (field: Field, radius: number): Field => boxPasses(field, [Math.round(radius)]);
+
+/** Close to a Gaussian. A sigma under 0.6 changes nothing. */
+export function blur(field: Field, sigma: number): Field {
+  const radii: number[] = [];
+  let variance = sigma * sigma;
+  for (let passesLeft = 3; passesLeft > 0; passesLeft--) {
+    const radius = Math.round((Math.sqrt(1 + (12 * Math.max(variance, 0)) / passesLeft) - 1) / 2);
+    variance -= (radius * (radius + 1)) / 3;
+    if (radius > 0) radii.push(radius);
+  }
+  return radii.length > 0 ? boxPasses(field, radii) : { ...field, data: field.data.slice() };
+}
+
+export function product(a: Field, b: Field): Field {
+  const result = newField(a);
+  for (let i = 0; i < result.data.length; i++) result.data[i] = a.data[i] * b.data[i];
+  return result;
+}
+
+/** Smooths a field but keeps the guide's edges (He, Sun and Tang). Contrast under `softness` counts as no edge. */
+export function guidedFilter(field: Field, guide: Field, radius: number, softness: number): Field {
+  const meanGuide = boxBlur(guide, radius).data;
+  const meanSquare = boxBlur(product(guide, guide), radius).data;
+  const slope = boxBlur(product(guide, field), radius);
+  const offset = boxBlur(field, radius);
+  for (let i = 0; i < meanGuide.length; i++) {
+    const variance = meanSquare[i] - meanGuide[i] ** 2 + softness ** 2;
+    slope.data[i] = (slope.data[i] - meanGuide[i] * offset.data[i]) / variance;
+    offset.data[i] -= slope.data[i] * meanGuide[i];
+  }
+  const meanSlope = boxBlur(slope, radius).data;
+  const result = boxBlur(offset, radius);
+  for (let i = 0; i < meanSlope.length; i++) result.data[i] += meanSlope[i] * guide.data[i];
+  return result;
+}

@@ -1,0 +1,60 @@
+import { clamp } from '../geometry/scalar';
+import { type Box, type Field, type Mask, newField, newMask, type Picture } from './raster';
+
+/** From bytes to shares between 0 and 1. */
+export function toField(mask: Mask): Field {
+  const field = newField(mask);
+  for (let i = 0; i < field.data.length; i++) field.data[i] = mask.data[i] / 255;
+  return field;
+}
+
+export function toMask(field: Field): Mask {
+  const mask = newMask(field);
+  for (let i = 0; i < mask.data.length; i++) mask.data[i] = clamp(field.data[i], 0, 1) * 255 + 0.5;
+  return mask;
+}
+
+/** 255 where the mask's value passes the test, else 0. */
+export function where(mask: Mask, test: (value: number) => boolean): Mask {
+  const answers = Uint8Array.from({ length: 256 }, (_, value) => (test(value) ? 255 : 0));
+  const result = newMask(mask);
+  for (let i = 0; i < result.data.length; i++) result.data[i] = answers[mask.data[i]];
+  return result;
+}
+
+export const select = (labels: Mask, wanted: readonly number[]): Mask =>
+  where(labels, (label) => wanted.includes(label));
+
+export const invert = (mask: Mask): Mask => where(mask, (value) => value < 128);
+
+/** From 0 to 1. Red is channel 0, alpha is 3. */
+export function channel(picture: Picture, index: number): Field {
+  const field = newField(picture);
+  for (let i = 0; i < field.data.length; i++) field.data[i] = picture.data[4 * i + index] / 255;
+  return field;
+}
+
+/** From 0 to 1. */
+export function luma(picture: Picture): Field {
+  const field = newField(picture);
+  const { data } = picture;
+  for (let i = 0; i < field.data.length; i++) {
+    field.data[i] = (0.299 * data[4 * i] + 0.587 * data[4 * i + 1] + 0.114 * data[4 * i + 2]) / 255;
+  }
+  return field;
+}
+
+/** The box around the pixels of 128 or more. Null if there are none. */
+export function boundsOf({ width, height, data }: Mask): Box | null {
+  let [left, right, top, bottom] = [width, -1, height, -1];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (data[y * width + x] < 128) continue;
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      bottom = y;
+    }
+  }
+  return right < 0 ? null : { x: left, y: top, width: right - left + 1, height: bottom - top + 1 };
+}

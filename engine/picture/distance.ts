@@ -1,0 +1,72 @@
+import { invert } from './convert';
+import { type Field, type Mask, newField, newMask } from './raster';
+
+/** For each pixel, the row of the nearest set pixel in its column, or -1. */
+function nearestRows({ width, height, data }: Mask): Int32Array {
+  const rows = new Int32Array(width * height);
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, i++) rows[i] = data[i] >= 128 ? y : y > 0 ? rows[i - width] : -1;
+  }
+  for (let y = height - 2; y >= 0; y--) {
+    for (let i = y * width; i < (y + 1) * width; i++) {
+      const below = rows[i + width];
+      if (below > y && (rows[i] < 0 || below - y < y - rows[i])) rows[i] = below;
+    }
+  }
+  return rows;
+}
+
+export interface Nearest {
+  /** In pixels: 0 on the mask, Infinity if it is empty. */
+  distance: Field;
+  /** The index of that pixel, or -1. */
+  index: Int32Array;
+}
+
+/** The nearest pixel of 128 or more, exactly, in linear time (Felzenszwalb and Huttenlocher). */
+export function nearest(mask: Mask): Nearest {
+  const { width, height } = mask;
+  const rows = nearestRows(mask);
+  const distance = newField(mask);
+  const index = new Int32Array(width * height);
+  const columns = new Int32Array(width);
+  const lifts = new Float64Array(width);
+  const starts = new Float64Array(width);
+  for (let y = 0; y < height; y++) {
+    const first = y * width;
+    let last = -1;
+    for (let x = 0; x < width; x++) {
+      if (rows[first + x] < 0) continue;
+      const rise = rows[first + x] - y;
+      const lift = rise * rise + x * x;
+      let start = -Infinity;
+      for (; last >= 0; last--) {
+        start = (lift - lifts[last]) / (2 * (x - columns[last]));
+        if (start > starts[last]) break;
+      }
+      columns[++last] = x;
+      lifts[last] = lift;
+      starts[last] = start;
+    }
+    if (last < 0) return { distance: { width, height, data: distance.data.fill(Infinity) }, index: index.fill(-1) };
+    for (let x = 0, k = 0; x < width; x++) {
+      while (k < last && starts[k + 1] < x) k++;
+      distance.data[first + x] = Math.sqrt(lifts[k] - 2 * x * columns[k] + x * x);
+      index[first + x] = rows[first + columns[k]] * width + columns[k];
+    }
+  }
+  return { distance, index };
+}
+
+export const distanceTo = (mask: Mask): Field => nearest(mask).distance;
+
+/** By a disc. The result is 0 or 255. */
+export function dilate(mask: Mask, radius: number): Mask {
+  const distances = distanceTo(mask).data;
+  const result = newMask(mask);
+  for (let i = 0; i < distances.length; i++) result.data[i] = distances[i] <= radius ? 255 : 0;
+  return result;
+}
+
+/** By a disc. The picture's own edge does not eat into the mask. */
+export const erode = (mask: Mask, radius: number): Mask => invert(dilate(invert(mask), radius));

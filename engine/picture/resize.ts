@@ -1,0 +1,75 @@
+import sharp, { type Sharp } from 'sharp';
+import { clamp } from '../geometry/scalar';
+import { type Box, type Field, type Mask, newField, type Picture, type Size } from './raster';
+import { sample } from './sample';
+
+export const toSharp = ({ width, height, data }: Picture): Sharp =>
+  sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false });
+
+export async function fromSharp(image: Sharp): Promise<Picture> {
+  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, data: new Uint8Array(data.buffer, data.byteOffset, data.length) };
+}
+
+export const wholeOf = ({ width, height }: Size): Box => ({ x: 0, y: 0, width, height });
+
+export const scaleSize = ({ width, height }: Size, factor: number): Size => ({
+  width: Math.max(1, Math.round(width * factor)),
+  height: Math.max(1, Math.round(height * factor)),
+});
+
+/** Never enlarges. */
+export const fitWithin = (size: Size, longSide: number): Size =>
+  scaleSize(size, Math.min(1, longSide / Math.max(size.width, size.height)));
+
+export const growBox = ({ x, y, width, height }: Box, sideways: number, upAndDown = sideways): Box => ({
+  x: x - sideways,
+  y: y - upAndDown,
+  width: width + 2 * sideways,
+  height: height + 2 * upAndDown,
+});
+
+/** The whole pixels of a box that lie in a picture: at least one. */
+export function clipBox(box: Box, { width, height }: Size): Box {
+  const x = clamp(Math.floor(box.x), 0, width - 1);
+  const y = clamp(Math.floor(box.y), 0, height - 1);
+  return {
+    x,
+    y,
+    width: clamp(Math.ceil(box.x + box.width), x + 1, width) - x,
+    height: clamp(Math.ceil(box.y + box.height), y + 1, height) - y,
+  };
+}
+
+/** The box is in whole pixels and inside the raster. */
+export function crop(raster: Picture | Mask, { x, y, width, height }: Box): Picture & Mask {
+  const depth = raster.data.length / (raster.width * raster.height);
+  const data = new Uint8Array(width * height * depth);
+  for (let row = 0; row < height; row++) {
+    const start = ((y + row) * raster.width + x) * depth;
+    data.set(raster.data.subarray(start, start + width * depth), row * width * depth);
+  }
+  return { width, height, data };
+}
+
+/** Stretches the picture, or a box of it, to a size. Colour under clear pixels is lost. */
+export function resize(picture: Picture, { width, height }: Size, box = wholeOf(picture)): Promise<Picture> {
+  const part = toSharp(picture).extract({ left: box.x, top: box.y, width: box.width, height: box.height });
+  return fromSharp(part.resize(width, height, { fit: 'fill' }));
+}
+
+/** Bilinear, so for enlarging or for smooth fields. A mask's values stay from 0 to 255. */
+export function resizeField(field: Field | Mask, size: Size): Field {
+  const result = newField(size);
+  const [stepX, stepY] = [field.width / size.width, field.height / size.height];
+  for (let y = 0, i = 0; y < size.height; y++) {
+    for (let x = 0; x < size.width; x++) {
+      result.data[i++] = sample(field, (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5);
+    }
+  }
+  return result;
+}
+
+/** Lays a picture with clear parts on a grey ground: white unless told. */
+export const flatten = (picture: Picture, grey = 255): Promise<Picture> =>
+  fromSharp(toSharp(picture).flatten({ background: { r: grey, g: grey, b: grey } }));
