@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import type { Engine } from '../../engine/engine';
+import { openContext, type Context } from '../context';
+import type { Role } from '../database/database';
+import { EnginePool } from '../engine/pool';
+import type { WorkerEntry } from '../paths';
+import { readSettings } from '../settings';
+
+/** Where the commands get their engine. */
+export interface EngineSource {
+  entry: WorkerEntry;
+  /** Makes sure that the models are in the folder. */
+  prepare(modelsDir: string): Promise<void>;
+  /** The engine in this process. */
+  load(modelsDir: string): Promise<Engine>;
+}
+
+/** Runs a command's work with everything open and the engine loaded, and closes it all afterwards. */
+export async function withRuntime(
+  source: EngineSource,
+  role: Role,
+  work: (context: Context) => Promise<void>,
+): Promise<void> {
+  const settings = readSettings(process.env);
+  await source.prepare(settings.MODELS_DIR);
+  const engine = new EnginePool(source.entry, [settings.MODELS_DIR]);
+  const opening = openContext(settings, engine, role);
+  try {
+    const [context] = await Promise.all([opening, engine.start(settings.ENGINE_PROCESSES)]);
+    await work(context);
+  } finally {
+    engine.close();
+    await (await opening).close();
+  }
+}
+
+const STOP_GRACE_MS = 10_000;
+
+/** Resolves at Ctrl-C or SIGTERM. Work that is still running ten seconds later is left to the queue to repeat. */
+export async function untilStopped(): Promise<void> {
+  // npm passes a signal on that its process group got too, so a second one means nothing.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  setTimeout(() => process.exit(), STOP_GRACE_MS).unref();
+}

@@ -1,0 +1,134 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '@tryon/contract';
+import PQueue from 'p-queue';
+import sharp from 'sharp';
+import type { DressRequest, DressResult, Engine } from '../../engine/engine';
+import type { WorkerEntry } from '../paths';
+import { EngineProcess } from './process';
+import type { Call } from './protocol';
+
+const READ_TIMEOUT_MS = 90_000;
+const RESTART_DELAY_MS = 1000;
+const HUGE_PIXELS = 30_000_000;
+const MAX_WAITING_CALLS = 200;
+/** WebAssembly memory never shrinks, so a process that a big picture has swollen is replaced. */
+const MAX_RESIDENT_BYTES = 600 * 1024 * 1024;
+
+export interface StoppableEngine extends Engine {
+  /** Aborting stops the work, and rejects with the signal's reason. */
+  dress(request: DressRequest, signal?: AbortSignal): Promise<DressResult>;
+}
+
+/** The engine, in child processes that are kept loaded and are replaced when they end. */
+export class EnginePool implements StoppableEngine {
+  private readonly processes = new Set<EngineProcess>();
+  private readonly idle: EngineProcess[] = [];
+  private readonly waiting: ((process: EngineProcess) => void)[] = [];
+  /** Huge pictures take turns, so they hold one process and one decoded picture between them. */
+  private readonly hugePictures = new PQueue({ concurrency: 1 });
+  private closed = false;
+
+  constructor(
+    private readonly entry: WorkerEntry,
+    private readonly args: string[],
+  ) {}
+
+  /** Resolves once the first process has loaded. */
+  async start(size: number): Promise<void> {
+    await Promise.race(Array.from({ length: size }, () => this.spawn())).catch((error: Error) => {
+      this.close();
+      throw new Error(`The engine could not load: ${(error.cause as Error).message}`);
+    });
+  }
+
+  close(): void {
+    this.closed = true;
+    this.processes.forEach((process) => process.kill());
+  }
+
+  checkPhoto: Engine['checkPhoto'] = (upload) => this.read('checkPhoto', upload);
+  readGarment: Engine['readGarment'] = (upload, category) => this.read('readGarment', upload, category);
+  describe: Engine['describe'] = (upload) => this.read('describe', upload);
+  dress: StoppableEngine['dress'] = (request, signal = new AbortController().signal) =>
+    this.run({ method: 'dress', args: [request] }, signal);
+
+  private async read<Result>(method: Call['method'], upload: Uint8Array, ...rest: unknown[]): Promise<Result> {
+    if (this.waiting.length + this.hugePictures.size >= MAX_WAITING_CALLS) {
+      throw new Refusal('unavailable', 'The server is too busy. Try again in a moment.');
+    }
+    const work = (): Promise<Result> =>
+      withTimeout(READ_TIMEOUT_MS, (signal) => this.run({ method, args: [upload, ...rest] }, signal));
+    return (await isHuge(upload)) ? this.hugePictures.add(work, { throwOnTimeout: true }) : work();
+  }
+
+  private async run<Result>(call: Call, signal: AbortSignal): Promise<Result> {
+    signal.throwIfAborted();
+    const process = this.idle.pop() ?? (await this.nextFree(signal));
+    try {
+      return (await process.call(call, signal)) as Result;
+    } finally {
+      if (process.residentBytes > MAX_RESIDENT_BYTES) process.kill();
+      this.release(process);
+    }
+  }
+
+  private nextFree(signal: AbortSignal): Promise<EngineProcess> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push(resolve);
+      signal.addEventListener('abort', () => {
+        remove(this.waiting, resolve);
+        reject(signal.reason);
+      });
+    });
+  }
+
+  private release(process: EngineProcess): void {
+    if (!process.alive) return;
+    const waiter = this.waiting.shift();
+    if (waiter) waiter(process);
+    else this.idle.push(process);
+  }
+
+  private async spawn(): Promise<void> {
+    const process = new EngineProcess(this.entry, this.args);
+    this.processes.add(process);
+    void this.replaceAtEnd(process);
+    await process.loaded;
+    this.release(process);
+  }
+
+  private async replaceAtEnd(process: EngineProcess): Promise<void> {
+    try {
+      await process.loaded;
+      await process.ended;
+    } catch {
+      process.kill();
+      await sleep(RESTART_DELAY_MS);
+    }
+    this.processes.delete(process);
+    remove(this.idle, process);
+    // A replacement that fails to load is replaced in its turn.
+    if (!this.closed) await this.spawn().catch(() => {});
+  }
+}
+
+/** Runs work with a signal that aborts, as a `timeout` refusal, when the time is up. */
+export async function withTimeout<Result>(ms: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(new Refusal('timeout', `It took longer than ${ms / 1000} s.`)), ms);
+  return work(limit.signal).finally(() => clearTimeout(timer));
+}
+
+/** Reads the header only. What cannot be read is left for the engine to refuse. */
+function isHuge(upload: Uint8Array): Promise<boolean> {
+  const measure = async (): Promise<boolean> => {
+    const { width, height } = await sharp(upload, { limitInputPixels: false, unlimited: true }).metadata();
+    return width * height > HUGE_PIXELS;
+  };
+  return measure().catch(() => false);
+}
+
+function remove<Item>(list: Item[], item: Item): void {
+  const index = list.indexOf(item);
+  if (index >= 0) list.splice(index, 1);
+}

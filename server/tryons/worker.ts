@@ -1,0 +1,107 @@
+import { Refusal, resultSize, type Quality } from '@tryon/contract';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
+import type { DressResult } from '../../engine/engine';
+import { withUserLocked } from '../accounts/lock';
+import type { Context } from '../context';
+import { addCredits } from '../credits/ledger';
+import { found, secondsAgo } from '../database/rows';
+import { withTimeout } from '../engine/pool';
+import { findGarments } from '../garments/garments';
+import { asRefusal, isServerFault } from '../http/errors';
+import { bodyPhotos } from '../photos/schema';
+import { loadAnalysed, removePicture, storePicture } from '../pictures/pictures';
+import { endTryOns, waitForEnd } from './ending';
+import { isRunning, tryOns, type TryOnRow } from './schema';
+
+export const TIMEOUT_SECONDS: Record<Quality, number> = { fast: 60, hd: 120 };
+const MAX_QUEUED_SECONDS = 300;
+
+/** Takes try-ons from the queue until the answered function is called. */
+export async function startWorker(context: Context): Promise<() => Promise<void>> {
+  const { db, queue, settings } = context;
+  // No other process works on an embedded database, so whatever runs there was cut off by a crash.
+  if (!settings.DATABASE_URL) {
+    await queue.clear();
+    for (const { id } of await db.select().from(tryOns).where(isRunning).orderBy(tryOns.createdAt))
+      await queue.add(db, id);
+  }
+  return queue.work(settings.ENGINE_PROCESSES, (id) => runTryOn(context, id));
+}
+
+/** Safe to run twice for one try-on, as happens when a worker dies or is cut off. */
+async function runTryOn(context: Context, id: string): Promise<void> {
+  const [row] = await context.db
+    .update(tryOns)
+    .set({ status: 'generating', startedAt: sql`now()` })
+    .where(and(eq(tryOns.id, id), isRunning))
+    .returning();
+  if (!row) return;
+
+  const stop = new AbortController();
+  // If the database fails this watch, the work goes on: only the first outcome counts anyway.
+  waitForEnd(context, row.userId, id, stop.signal).then(
+    () => stop.abort(),
+    () => {},
+  );
+  try {
+    const result = await withTimeout(TIMEOUT_SECONDS[row.quality] * 1000, (timeout) =>
+      dress(context, row, AbortSignal.any([timeout, stop.signal])),
+    );
+    await deliver(context, row, result);
+  } catch (err) {
+    if (stop.signal.aborted) return;
+    const refusal = asRefusal(err);
+    if (isServerFault(refusal)) context.log.error({ err }, `Try-on ${id} failed`);
+    await endTryOns(context, context.db, eq(tryOns.id, id), { status: 'failed', errorCode: refusal.code });
+  } finally {
+    stop.abort();
+  }
+}
+
+async function dress(context: Context, row: TryOnRow, signal: AbortSignal): Promise<DressResult> {
+  const { userId, quality } = row;
+  const bodyPhoto = found(
+    await context.db.select().from(bodyPhotos).where(eq(bodyPhotos.id, row.bodyPhotoId)),
+    'body photo',
+  );
+  const outfit = await findGarments(context.db, userId, row.garmentIds);
+  const [photo, garments] = await Promise.all([
+    loadAnalysed(context, userId, bodyPhoto.picture),
+    Promise.all(
+      outfit.map(async ({ picture, category }) => ({ ...(await loadAnalysed(context, userId, picture)), category })),
+    ),
+  ]);
+  const result = await context.engine.dress({ photo, garments, quality }, signal);
+  const { width, height } = resultSize(bodyPhoto, quality);
+  if (result.picture.width !== width || result.picture.height !== height) {
+    throw new Refusal('result_rejected', "The result does not have the photo's size.");
+  }
+  return result;
+}
+
+/** The picture is stored first; the success and its charge then commit together, or not at all. */
+async function deliver(context: Context, { id, userId }: TryOnRow, result: DressResult): Promise<void> {
+  const picture = await storePicture(context, userId, result, async (name) => name);
+  const outcome = { status: 'succeeded', picture, changedArea: result.changedArea } as const;
+  try {
+    await withUserLocked(context.db, userId, async (tx) => {
+      const [won] = await endTryOns(context, tx, eq(tryOns.id, id), outcome);
+      if (won) await addCredits(tx, { userId, delta: -1, reason: 'tryon', refId: id });
+    });
+  } finally {
+    // A commit can land although its answer is lost, so the row decides whether the picture stays.
+    const named = await context.db.$count(tryOns, and(eq(tryOns.id, id), eq(tryOns.picture, picture)));
+    if (!named) await removePicture(context, userId, picture);
+  }
+}
+
+/** Fails the try-ons that no worker took or finished, which frees their credits. */
+export async function failOverdueTryOns(context: Context): Promise<void> {
+  const overdue = or(
+    and(eq(tryOns.status, 'queued'), lt(tryOns.createdAt, secondsAgo(MAX_QUEUED_SECONDS))),
+    ...Object.entries(TIMEOUT_SECONDS).map(([quality, seconds]) =>
+      and(eq(tryOns.quality, quality as Quality), lt(tryOns.startedAt, secondsAgo(seconds))),
+    ),
+  );
+  await endTryOns(context, context.db, overdue, { status: 'failed', errorCode: 'timeout' });
+}
