@@ -16,3 +16,7 @@ export function quantile(values: ArrayLike<number>, share: number): number {
 }
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
+
+/** 1 at `centre`, falling to about a third at `width` from it. */
+export const bell = (value: number, centre: number, width: number): number =>
+  Math.exp(-(((value - centre) / width) ** 2));

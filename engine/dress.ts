@@ -1,0 +1,88 @@
+import { Refusal, resultSize, type Area, type Quality } from '@tryon/contract';
+import type { Body } from './body/body';
+import { checkFace, checkFit } from './check/check';
+import { measureFigure } from './fit/figure/figure';
+import { fitOutfit } from './fit/outfit';
+import { asSeparates } from './fit/worn';
+import type { Accessory, Clothing, Garment } from './garment/garment';
+import type { Box, Picture, Size } from './picture/raster';
+import { clipBox, crop, fitWithin, resize, wholeOf } from './picture/resize';
+import { changedBox, enlargeChanges } from './render/changes';
+import { render } from './render/render';
+
+export interface Dressed {
+  picture: Picture;
+  changedArea: Area;
+}
+
+/** Fast draws the person at most this large, and enlarges what it drew. */
+const FAST_SIDE = 1280;
+/** How many times finer than the photo's own pixels the garment may be; more would look pasted on. */
+const FINEST: Record<Quality, number> = { fast: 1.3, hd: 2.2 };
+
+const isClothing = (garment: Garment): garment is Clothing => 'parts' in garment;
+
+function wearable(garment: Garment): Clothing | Accessory {
+  if (garment.kind !== 'underwear' && garment.kind !== 'other') return garment as Clothing | Accessory;
+  const cause =
+    garment.kind === 'underwear' ? 'Underwear cannot be tried on.' : 'This kind of item cannot be tried on.';
+  throw new Refusal('garment_not_supported', cause);
+}
+
+const scaleBox = ({ x, y, width, height }: Box, factor: number): Box => ({
+  x: x * factor,
+  y: y * factor,
+  width: width * factor,
+  height: height * factor,
+});
+
+/** A copy of part of a picture at a size. */
+const viewOf = async (picture: Picture, box: Box, size: Size): Promise<Picture> =>
+  box.width === size.width && box.height === size.height ? crop(picture, box) : resize(picture, size, box);
+
+function paste(picture: Picture, part: Picture, { x, y }: Box): void {
+  for (let row = 0; row < part.height; row++) {
+    picture.data.set(
+      part.data.subarray(4 * row * part.width, 4 * (row + 1) * part.width),
+      4 * ((y + row) * picture.width + x),
+    );
+  }
+}
+
+/** Puts garments on the person in a photo. Pixels that the clothes do not touch stay exactly as they were. */
+export async function dress(photo: Picture, seen: Body, garments: Garment[], quality: Quality): Promise<Dressed> {
+  const items = garments.map(wearable);
+  const size = resultSize(photo, quality);
+  const [picture, small] = await Promise.all([
+    viewOf(photo, wholeOf(photo), size),
+    viewOf(photo, seen.frame, seen.regions),
+  ]);
+  const frameBox = clipBox(scaleBox(seen.frame, size.width / photo.width), size);
+  const before = await viewOf(picture, frameBox, quality === 'fast' ? fitWithin(frameBox, FAST_SIDE) : frameBox);
+
+  const figure = measureFigure(seen);
+  const body = asSeparates(seen, figure);
+  const outfit = fitOutfit(body, figure, items.filter(isClothing));
+  const frame = { ...before, data: before.data.slice() };
+  const sharpness = Math.min(1.15 * frame.width, FINEST[quality] * body.frame.width) / small.width;
+  checkFit(await render({ body, figure, photo: small, frame, sharpness }, outfit, []));
+  checkFace(body, before, frame);
+
+  if (frame.width === frameBox.width) {
+    paste(picture, frame, frameBox);
+  } else {
+    const large = crop(picture, frameBox);
+    enlargeChanges(before, frame, large);
+    paste(picture, large, frameBox);
+  }
+  const changed = scaleBox(changedBox(before, frame), frameBox.width / frame.width);
+  return {
+    picture,
+    changedArea: {
+      x: (frameBox.x + changed.x) / size.width,
+      y: (frameBox.y + changed.y) / size.height,
+      width: changed.width / size.width,
+      height: changed.height / size.height,
+    },
+  };
+}

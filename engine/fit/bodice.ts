@@ -1,0 +1,74 @@
+import type { Bodice } from '../garment/garment';
+import { lengthOf, pathThrough, type Curve } from '../geometry/curve';
+import { across, add, between, bothSides, distance, middle, SIDES, span, subtract } from '../geometry/point';
+import type { Pair, Point, Side } from '../geometry/point';
+import { clamp, mix, smoothstep } from '../geometry/scalar';
+import { thinPlate, type Pin } from '../geometry/spline';
+import type { Drape, Wearing } from './drape';
+import { Level } from './figure/proportions';
+import { rowAt } from './figure/trunk';
+
+/** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */
+function restingLine({ figure, ease }: Wearing, side: Side): Curve {
+  const up = across(rowAt(figure.trunk, Level.shoulder).right);
+  const line = [...figure.shoulders.lines[side].slice(0, -1), figure.arms[side].cap[0]];
+  return line.map((point) => add(point, up, 0.6 * ease * figure.stature));
+}
+
+/** Where the neckline, the shoulder seams and the cloth between them come to rest on the shoulders. */
+export function shoulderPins(wearing: Wearing, bodice: Bodice, scale: number): Pin[] {
+  const { neck, shoulder, sleeves } = bodice;
+  if (!neck) return [];
+  const lines = bothSides((side) => restingLine(wearing, side));
+  const neckSpan = distance(lines.left[0], lines.right[0]);
+  const bodySpan = neckSpan + lengthOf(lines.left) + lengthOf(lines.right);
+  const sleeved = SIDES.some((side) => sleeves[side]);
+  const widthScale = sleeved
+    ? mix(scale, bodySpan / span(shoulder), 0.5)
+    : (scale * bodySpan) / (0.23 * wearing.figure.stature);
+  /** How far out along the shoulder a pair of points falls, from 0 at the neck to 1 at the seam. */
+  const shareOf = (pair: Pair<Point>): number => (span(pair) * widthScale - neckSpan) / (bodySpan - neckSpan);
+
+  const inner = clamp(shareOf(neck) - 0.08, 0, 0.8);
+  const strap = clamp(shareOf(shoulder) - shareOf(neck), 0.01, 1);
+  return SIDES.flatMap((side) => {
+    const outer = sleeves[side] ? 1 : Math.min(inner + strap + 0.04 * inner, 0.97);
+    const rest = (share: number): Point => pathThrough(lines[side])(mix(inner, outer, share) * lengthOf(lines[side]));
+    const shares = strap > 0.3 ? [0, 0.5, 1] : [0.5];
+    return shares.map((share) => ({ from: between(neck[side], shoulder[side], share), to: rest(share) }));
+  });
+}
+
+/** With no straps, sleeves still have to reach the arms. */
+export function offShoulderPins({ figure }: Wearing, bodice: Bodice): Pin[] {
+  return SIDES.flatMap((side) => {
+    const { cap } = figure.arms[side];
+    return bodice.sleeves[side]
+      ? [{ from: bodice.shoulder[side], to: between(cap[cap.length - 1], figure.arms[side].limb[0], 0.2) }]
+      : [];
+  });
+}
+
+/** Bends the top of a draped bodice to its pins, and leaves it be from the chest down. */
+export function pinUp(drape: Drape, bodice: Bodice, pins: Pin[]): Drape {
+  if (!pins.length) return drape;
+  const chest = span(bodice.armpit);
+  const [armpitY, restY] = [middle(bodice.armpit).y, middle(bodice.armpit).y + 0.3 * chest];
+  const still = { x: 0, y: 0 };
+  const anchors = [0, 0.25, 0.5, 0.75, 1].map((share) => ({
+    x: mix(bodice.armpit.left.x, bodice.armpit.right.x, share),
+    y: restY,
+  }));
+  const shift = thinPlate(
+    [
+      ...pins.map(({ from, to }) => ({ from, to: subtract(to, drape(from).to) })),
+      ...[...anchors, bodice.armpit.left, bodice.armpit.right].map((from) => ({ from, to: still })),
+    ],
+    chest,
+  );
+  return (point) => {
+    const stitch = drape(point);
+    if (point.y > restY) return stitch;
+    return { ...stitch, to: add(stitch.to, shift(point), smoothstep(restY, armpitY, point.y)) };
+  };
+}

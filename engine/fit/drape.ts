@@ -1,0 +1,89 @@
+import { profile, steps } from '../geometry/curve';
+import { add, across as quarterTurn, bothSides, OUTWARD, type Pair, type Point, type Side } from '../geometry/point';
+import { clamp, mix, smoothstep } from '../geometry/scalar';
+import { trend } from '../geometry/trend';
+import type { Figure } from './figure/figure';
+import { Level } from './figure/proportions';
+import { rowAt, type Row } from './figure/trunk';
+import { meshSteps, wrapRound, type Stitch } from './panel';
+import type { Flanks } from './pattern';
+
+/** What a garment is put on over. */
+export interface Wearing {
+  figure: Figure;
+  /** The room between body and cloth, as a share of stature. */
+  ease: number;
+  /** How far from the body's middle the clothes that stay on beneath it reach. */
+  beneath: (row: Row, side: Side) => number;
+}
+
+export interface Hang {
+  flanks: Flanks;
+  /** The height in the cutout from which it hangs: the armpits or the waist. */
+  top: number;
+  levelAt: (y: number) => number;
+  /** Body pixels to a cutout pixel, along its length. */
+  scale: number;
+  /** How far the garment's own picture is turned, as in Figure. */
+  turn: number;
+}
+
+export type Drape = (point: Point) => Stitch;
+
+/** How much of the width that a garment has to spare stands out from the body; the rest falls into folds. */
+const FLARE = 0.7;
+
+/** Hangs a bodice or a skirt on the trunk. Width comes from the body, and flare from the garment. */
+export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
+  const { stature, trunk } = figure;
+  const halfAt = (y: number): number => (flanks.at.right(y) - flanks.at.left(y)) / 2;
+  const held = rowAt(trunk, levelAt(top));
+  const widthScale = Math.min((held.reach.left + held.reach.right) / 2 / halfAt(top), 1.25 * scale);
+
+  const heights = steps(40, (share) => mix(top, flanks.bottom, share));
+  const reachAt: Pair<(y: number) => number> = bothSides((side) => {
+    const readings = heights.map((y) => {
+      const row = rowAt(trunk, levelAt(y));
+      const body = Math.max(row.reach[side], beneath(row, side)) + ease * stature;
+      const lean = ((row.reach[side] - row.reach[side === 'left' ? 'right' : 'left']) / 2) * 0.7;
+      const spare = Math.max(0, halfAt(y) * widthScale + lean - body);
+      return { key: y, value: body + FLARE * spare, weight: 10 };
+    });
+    const smooth = trend(readings, {
+      reach: (0.018 * stature) / scale,
+      fallback: readings[0].value,
+      tolerance: stature,
+    });
+    return profile(heights.map((y) => [y, smooth(y)]));
+  });
+
+  const lines = new Map<number, (x: number) => Stitch>();
+  const lineAt = (y: number): ((x: number) => Stitch) => {
+    const level = levelAt(y);
+    const row = rowAt(trunk, level);
+    const [left, right] = [reachAt.left(y), reachAt.right(y)];
+    const [half, centre] = [halfAt(y), (flanks.at.left(y) + flanks.at.right(y)) / 2];
+    const wrap = wrapRound((2 * half * scale) / (left + right));
+    const sway = clamp(0.6 * (figure.turn - turn), -0.22, 0.22);
+    // Seen from chest height, rings round the body curve down more the lower they are.
+    const sag = stature * 0.009 * smoothstep(Level.armpit, Level.crotch, level);
+    return (x) => {
+      const flat = wrap((x - centre) / half);
+      const roundness = Math.max(0, 1 - flat * flat);
+      const across = flat + sway * roundness;
+      const onRow = add(row.centre, row.right, mix(OUTWARD.left * left, right, (across + 1) / 2));
+      return { from: { x, y }, to: add(onRow, quarterTurn(row.right), -sag * (roundness - 0.6)), across, level };
+    };
+  };
+  return ({ x, y }) => {
+    const line = lines.get(y) ?? lineAt(y);
+    lines.set(y, line);
+    return line(x);
+  };
+}
+
+/** A mesh over the cutout from `top` to `bottom`; `perPixel` is the share of stature that one of its pixels spans. */
+export const meshOver = (drape: Drape, width: number, top: number, bottom: number, perPixel: number): Stitch[][] =>
+  meshSteps((bottom - top) * perPixel, (down) =>
+    meshSteps(width * perPixel, (along) => drape({ x: along * width, y: mix(top, bottom, down) })),
+  );

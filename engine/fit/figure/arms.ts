@@ -1,0 +1,94 @@
+import { Region, type Body } from '../../body/body';
+import { steps, type Curve } from '../../geometry/curve';
+import {
+  across,
+  add,
+  between,
+  bothSides,
+  direction,
+  distance,
+  dot,
+  middle,
+  OUTWARD,
+  scale,
+  subtract,
+} from '../../geometry/point';
+import type { Pair, Point, Side } from '../../geometry/point';
+import { clamp, mix } from '../../geometry/scalar';
+import { buildOf, EASE, sectionsOf, shapeLimb, type Limb } from './limb';
+import { ArmLevel, armRadius } from './proportions';
+import type { Shoulders } from './shoulders';
+import { OUTSIDE, regionAt } from './survey';
+
+export interface Arm {
+  limb: Limb;
+  /** The outline round the shoulder, from where a sleeve's seam sits to the arm's first station. */
+  cap: Curve;
+  /** About where the fingers end. */
+  fingertips: Point;
+  /** The forearm goes behind the body, or into a pocket. */
+  behind: boolean;
+}
+
+const HAND_LENGTH = 0.095;
+
+/** The pose's own finger points are rough, so the hand takes the nearby heading that holds the most skin. */
+function findHand(body: Body, side: Side, limb: Limb, stature: number): { fingertips: Point; seen: number } {
+  const wrist = limb[limb.length - 1];
+  const knuckles = between(body.pose.index[side], body.pose.pinky[side]);
+  const heading = direction(body.pose.wrist[side], knuckles);
+  const tries = [0, 0.3, -0.3, 0.6, -0.6].map((turn) => {
+    const fingertips = add(
+      wrist,
+      direction({ x: 0, y: 0 }, add(heading, across(heading), turn)),
+      HAND_LENGTH * stature,
+    );
+    const grounds = steps(12, (share) => regionAt(body, between(wrist, fingertips, mix(-0.15, 0.8, share))));
+    return { fingertips, seen: grounds.filter((ground) => ground === Region.skin || ground === OUTSIDE).length / 12 };
+  });
+  return tries.reduce((best, next) => (next.seen > best.seen ? next : best));
+}
+
+function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
+  const root = limb[0];
+  const out = scale(across(up), -OUTWARD[side]);
+  const turnOf = (heading: Point): number => Math.atan2(dot(heading, out), dot(heading, up));
+  const seamTurn = 0.45;
+  const lastTurn = turnOf(root.outward);
+  const at = (turn: number): Point =>
+    add(add(root, up, Math.cos(turn) * root.radius), out, Math.sin(turn) * root.radius);
+  // A raised arm swallows the shoulder's curve.
+  if (lastTurn < seamTurn) return [between(shoulderLine[shoulderLine.length - 2], at(Math.max(lastTurn, -0.6)))];
+  return steps(6, (share) => at(mix(seamTurn, lastTurn, share)));
+}
+
+export function findArms(body: Body, shoulders: Shoulders, stature: number): { arms: Pair<Arm>; build: number } {
+  const { pose } = body;
+  const up = across(direction(pose.shoulder.left, pose.shoulder.right));
+  const sectionsFor = (build: number): Pair<ReturnType<typeof sectionsOf>> =>
+    bothSides((side) => {
+      // The shoulder's ball hangs from the outline above it.
+      const root = add(shoulders.lines[side].at(-1) ?? pose.shoulder[side], up, -1.04 * armRadius(0) * stature * build);
+      const plan = {
+        joints: [root, pose.elbow[side], pose.wrist[side]],
+        levels: [ArmLevel.shoulder, ArmLevel.elbow, ArmLevel.wrist],
+        usualRadius: (level: number) => armRadius(level) * stature,
+        outwardSign: OUTWARD[side],
+        freeFrom: ArmLevel.armpit + 0.02,
+      };
+      return sectionsOf(body, plan, EASE.arm);
+    });
+  const build = buildOf(Object.values(sectionsFor(1)).flat(), 1);
+  const sections = sectionsFor(build);
+
+  const down = direction(middle(pose.shoulder), middle(pose.hip));
+  const arms = bothSides((side) => {
+    const limb = shapeLimb(sections[side], build, OUTWARD[side]);
+    const { fingertips, seen } = findHand(body, side, limb, stature);
+    const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
+    // A hidden hand at chest height is tucked into folded arms, which stay in front.
+    const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
+    return { limb, cap: capOf(limb, shoulders.lines[side], up, side), fingertips, behind: low && seen < 0.25 };
+  });
+  return { arms, build };
+}

@@ -1,0 +1,52 @@
+import type { Body, Pose } from '../../body/body';
+import { add, bothSides, middle, OUTWARD, span, type Pair } from '../../geometry/point';
+import { clamp, mix } from '../../geometry/scalar';
+import { findArms, type Arm } from './arms';
+import { buildOf, EASE, sectionsOf, shapeLimb, type Limb } from './limb';
+import { legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
+import { findShoulders, type Shoulders } from './shoulders';
+import { edgeOf, measureTrunk, rowAt, spanLegs, type Trunk } from './trunk';
+
+/** The body under the clothes, in the pixels of its rasters. */
+export interface Figure {
+  /** Every size in fitting and drawing is a share of this. */
+  stature: number;
+  /** How far the chest faces the picture's right, as the sine of the angle. */
+  turn: number;
+  shoulders: Shoulders;
+  trunk: Trunk;
+  arms: Pair<Arm>;
+  legs: Pair<Limb>;
+}
+
+/** The pose's depths exaggerate, so only part of the turn they give is believed. */
+export const turnOf = ({ shoulder }: Pose): number =>
+  clamp(0.55 * Math.sin(Math.atan2(shoulder.right.z - shoulder.left.z, span(shoulder))), -0.5, 0.5);
+
+function findLegs(body: Body, trunk: Trunk, stature: number): Pair<Limb> {
+  const hips = rowAt(trunk, Level.hip);
+  const edges = bothSides((side) => edgeOf(hips, side));
+  const sections = bothSides((side) => {
+    const root = add(middle(edges), hips.right, (OUTWARD[side] * span(edges)) / 4);
+    const plan = {
+      joints: [root, body.pose.knee[side], body.pose.ankle[side]],
+      levels: [Level.hip, Level.knee, Level.ankle],
+      usualRadius: (level: number) => legRadius(level) * stature,
+      outwardSign: OUTWARD[side],
+      freeFrom: Level.crotch + 0.02,
+    };
+    return sectionsOf(body, plan, EASE.leg);
+  });
+  const hipBuild = span(edges) / (2 * trunkHalfWidth(Level.hip) * stature);
+  const build = buildOf([...sections.left, ...sections.right], mix(1, hipBuild, 0.8));
+  return bothSides((side) => shapeLimb(sections[side], build, OUTWARD[side]));
+}
+
+export function measureFigure(body: Body): Figure {
+  const stature = statureOf(body.pose);
+  const shoulders = findShoulders(body, stature);
+  const { arms, build } = findArms(body, shoulders, stature);
+  const torso = measureTrunk(body, arms, stature, build);
+  const legs = findLegs(body, torso, stature);
+  return { stature, turn: turnOf(body.pose), shoulders, trunk: spanLegs(torso, legs), arms, legs };
+}

@@ -1,0 +1,154 @@
+import { Region, type Body } from '../../body/body';
+import { pathThrough, relax, steps } from '../../geometry/curve';
+import {
+  across,
+  add,
+  between,
+  bothSides,
+  direction,
+  distance,
+  dot,
+  middle,
+  OUTWARD,
+  scale,
+  SIDES,
+  subtract,
+} from '../../geometry/point';
+import type { Pair, Point, Side } from '../../geometry/point';
+import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
+import { trend, type Reading } from '../../geometry/trend';
+import type { Arm } from './arms';
+import { stationAt, type Limb } from './limb';
+import { Level, trunkHalfWidth } from './proportions';
+import { isOverlay, regionAt, walk } from './survey';
+
+/** A line across the body. Below the hips it spans both legs. */
+export interface Row {
+  level: number;
+  centre: Point;
+  /** Unit vector towards the picture's right. */
+  right: Point;
+  /** From the centre to each edge. */
+  reach: Pair<number>;
+}
+
+export type Trunk = Row[];
+
+const STEP = 0.01;
+const [TOP, BOTTOM] = [-0.1, 0.9];
+
+export const edgeOf = (row: Row, side: Side): Point => add(row.centre, row.right, OUTWARD[side] * row.reach[side]);
+
+export function rowAt(trunk: Trunk, level: number): Row {
+  const place = clamp((level - TOP) / STEP, 0, trunk.length - 1.001);
+  const [from, to, share] = [trunk[Math.floor(place)], trunk[Math.floor(place) + 1], place % 1];
+  return {
+    level,
+    centre: between(from.centre, to.centre, share),
+    right: between(from.right, to.right, share),
+    reach: bothSides((side) => mix(from.reach[side], to.reach[side], share)),
+  };
+}
+
+/** Rows down the body's middle, as wide as an average body. */
+export function usualTrunk(pose: Body['pose'], stature: number): Trunk {
+  const spine = pathThrough([pose.shoulder, pose.hip, pose.knee, pose.ankle].map(middle), [
+    Level.shoulder,
+    Level.hip,
+    Level.knee,
+    Level.ankle,
+  ]);
+  const levels = steps(Math.round((BOTTOM - TOP) / STEP) + 1, (share) => mix(TOP, BOTTOM, share));
+  const centres = relax(levels.map(spine), 20);
+  const square = across(direction(middle(pose.shoulder), middle(pose.hip)));
+  const [atShoulders, atHips] = [pose.shoulder, pose.hip].map(({ left, right }) => direction(left, right));
+  return levels.map((level, index) => {
+    // Cloth follows the shoulders, then the hips a little, and hangs level below them.
+    const upper = between(atShoulders, between(square, atHips, 0.4), smoothstep(Level.shoulder, Level.hip, level));
+    const right = direction({ x: 0, y: 0 }, between(upper, { x: 1, y: 0 }, smoothstep(Level.hip, Level.ankle, level)));
+    return { level, centre: centres[index], right, reach: bothSides(() => trunkHalfWidth(level) * stature) };
+  });
+}
+
+function isOnArm(point: Point, { limb, fingertips, behind }: Arm, ground: number): boolean {
+  const wrist = limb[limb.length - 1];
+  if (ground === Region.skin && distance(point, between(wrist, fingertips)) < 0.7 * distance(wrist, fingertips))
+    return true;
+  if (ground === Region.trousers || ground === Region.skirt) return false;
+  const shown = behind ? limb.slice(0, Math.round(0.7 * limb.length)) : limb;
+  const slack = ground === Region.skin ? 1.5 : 1;
+  return shown.some((station) => distance(station, point) < slack * station.clothedRadius);
+}
+
+/** Coats and skirts stand away from the body, so their outline only says how wide it is not. */
+const standsAway = (ground: number, level: number): boolean =>
+  ground === Region.outerwear || ((ground === Region.skirt || ground === Region.dress) && level > 0.29);
+
+/** The trunk down to the crotch: the outline where it is in view, and the body's build carried on where it is not. */
+export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBuild: number): Trunk {
+  const usual = usualTrunk(body.pose, stature);
+  const surveyed = usual.filter(({ level }) => level > Level.armpit - 0.005 && level < Level.crotch + 0.005);
+  const expected = mix(1, armBuild, 0.6);
+
+  const surveys = bothSides((side) =>
+    surveyed.map((row) => {
+      const [heading, half] = [scale(row.right, OUTWARD[side]), row.reach[side]];
+      const exit = walk(body, row.centre, heading, 2.6 * half, (ground) => ground !== Region.background);
+      const covered = (ground: number, point: Point): boolean =>
+        isOverlay(ground as Region) || SIDES.some((arm) => isOnArm(point, arms[arm], ground));
+      const rim = add(row.centre, heading, exit.distance - 0.008 * stature);
+      const hidden = walk(body, rim, scale(heading, -1), exit.distance, covered).distance;
+      const reach = exit.distance - (hidden && hidden + 0.002 * stature);
+      const loose = standsAway(regionAt(body, add(row.centre, heading, reach - 0.015 * stature)), row.level);
+      const limit = exit.at === Region.background && exit.distance > 0.3 * half ? exit.distance / half : Infinity;
+      return { key: row.level, value: reach / half, limit, loose, seen: !hidden && limit < Infinity };
+    }),
+  );
+  const clear = SIDES.map((side) =>
+    surveys[side].filter(({ seen, loose }) => seen && !loose).map(({ value }) => value),
+  );
+  const build = clear.every(({ length }) => length > 3) ? (median(clear[0]) + median(clear[1])) / 2 : expected;
+
+  const widthAt = bothSides((side) => {
+    const readings = surveys[side].flatMap(({ key, value, seen, loose }): Reading[] => {
+      if (loose) return [{ key, value: clamp(value * 0.88, build * 0.9, build * 1.08), weight: 0.2 }];
+      if (seen) return [{ key, value, weight: 2 }];
+      // An arm beside the trunk marks its edge; one across it says nothing.
+      return value > 0.6 * build ? [{ key, value: Math.max(value, mix(value, build, 0.6)), weight: 0.3 }] : [];
+    });
+    return trend(readings, { reach: 0.02, fallback: build, tolerance: 0.15 });
+  });
+  return usual.map((row) => ({
+    ...row,
+    reach: bothSides((side) => {
+      const level = clamp(row.level, Level.armpit, Level.crotch);
+      const { limit } = surveys[side][clamp(Math.round((level - Level.armpit) / STEP), 0, surveyed.length - 1)];
+      const width = widthAt[side](level);
+      return row.reach[side] * mix(width, Math.min(width, limit), 0.6);
+    }),
+  }));
+}
+
+/** Below the hips, the rows take in both legs. */
+export function spanLegs(trunk: Trunk, legs: Pair<Limb>): Trunk {
+  return trunk.map((row) => {
+    const share = smoothstep(Level.hip + 0.02, Level.crotch + 0.04, row.level);
+    const reach = bothSides((side) => {
+      const reaches = SIDES.map((leg) => {
+        const station = stationAt(legs[leg], row.level);
+        return OUTWARD[side] * dot(subtract(station, row.centre), row.right) + station.radius * 1.08;
+      });
+      return mix(row.reach[side], Math.max(...reaches), share);
+    });
+    return { ...row, reach };
+  });
+}
+
+/** The level of the row that passes through a point. */
+export function levelOf(trunk: Trunk, point: Point): number {
+  const below = (row: Row): number => -dot(subtract(point, row.centre), across(row.right));
+  const index = trunk.findIndex((row) => below(row) < 0);
+  if (index <= 0) return index ? BOTTOM : TOP;
+  const [above, under] = [below(trunk[index - 1]), below(trunk[index])];
+  return trunk[index - 1].level + (STEP * above) / (above - under);
+}

@@ -1,0 +1,136 @@
+import { Refusal } from '@tryon/contract';
+import { Part, type Bodice, type Clothing } from '../garment/garment';
+import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
+import { clamp, mix } from '../geometry/scalar';
+import { offShoulderPins, pinUp, shoulderPins } from './bodice';
+import { drapeOn, meshOver, type Wearing } from './drape';
+import { turnOf } from './figure/figure';
+import { Level } from './figure/proportions';
+import { levelOf } from './figure/trunk';
+import { fitLegs } from './legs';
+import type { Panel } from './panel';
+import { flanksOf, patternOf, type Pattern } from './pattern';
+import { statureFor } from './sizing';
+import { fitSleeve } from './sleeve';
+
+/** A garment laid on the body. */
+export interface Fitted {
+  clothing: Clothing;
+  /** Body pixels to a cutout pixel. */
+  scale: number;
+  /** From back to front. */
+  panels: Panel[];
+  /** The Levels at which it starts and ends. */
+  from: number;
+  hem: number;
+  /** The ArmLevel at which each sleeve ends. */
+  cuffs: Pair<number | null>;
+}
+
+export interface Fitting extends Wearing {
+  /** The Level at which the lower garment starts. A hem just short of it is let down; a waistband goes there. */
+  waistline: number;
+}
+
+const isFront: Panel['holds'] = (part) => part === Part.front;
+const SHORTEST_SKIRT = Level.crotch + 0.045;
+/** A top that ends above this is meant to show the waist. */
+const CROPPED = 0.25;
+
+const shapeless = (): never => {
+  throw new Refusal(
+    'garment_not_supported',
+    'The shape of this garment could not be made out. Try a picture of its front.',
+  );
+};
+
+const lineThrough =
+  ([fromY, fromLevel]: [number, number], [toY, toLevel]: [number, number]) =>
+  (y: number): number =>
+    mix(fromLevel, toLevel, (y - fromY) / (toY - fromY));
+
+function hemFor({ kind }: Clothing, natural: number, waistline: number): number {
+  if (kind === 'dress' || kind === 'skirt') return clamp(natural, SHORTEST_SKIRT, Level.ankle + 0.02);
+  if (kind === 'jumpsuit') return natural;
+  const letDown = natural > CROPPED ? Math.min(waistline + 0.025, natural * 1.2) : Level.bust + 0.05;
+  return clamp(natural, letDown, Level.ankle);
+}
+
+function fitBodice(fitting: Fitting, clothing: Clothing, pattern: Pattern, bodice: Bodice): Fitted {
+  const { figure, waistline } = fitting;
+  const { cutout, legs, wearer } = clothing;
+  const armpitY = Math.max(bodice.armpit.left.y, bodice.armpit.right.y);
+  const flanks = flanksOf(pattern, isFront, armpitY) ?? shapeless();
+  const perPixel = 1 / statureFor(clothing, flanks.bottom);
+  const scale = figure.stature * perPixel;
+
+  const pins = bodice.neck ? shoulderPins(fitting, bodice, scale) : offShoulderPins(fitting, bodice);
+  const mean = (values: number[]): number => values.reduce((sum, value) => sum + value) / values.length;
+  const topY = pins.length ? mean(pins.map(({ from }) => from.y)) : middle(bodice.shoulder).y;
+  const topLevel = pins.length ? mean(pins.map(({ to }) => levelOf(figure.trunk, to))) : Level.armpit - 0.015;
+  const naturalAt = (y: number): number => topLevel + (y - topY) * perPixel;
+
+  // A jumpsuit's bodice ends at its crotch, where the legs take over.
+  const bottom = legs ? legs.crotch.y : flanks.bottom;
+  const hem = legs ? Level.crotch + 0.015 : hemFor(clothing, naturalAt(bottom), waistline);
+  const armpitLevel = clamp(lineThrough([topY, topLevel], [bottom, hem])(armpitY), Level.armpit - 0.005, 0.15);
+  const [above, below] = [topY < armpitY - pattern.step, bottom > armpitY + pattern.step];
+  const lower = below ? lineThrough([armpitY, armpitLevel], [bottom, hem]) : shapeless();
+  const upper = above && bodice.neck ? lineThrough([topY, topLevel], [armpitY, armpitLevel]) : lower;
+  const levelAt = (y: number): number => (y < armpitY ? upper(y) : lower(y));
+
+  const hang = { flanks, top: armpitY, levelAt, scale, turn: wearer ? turnOf(wearer) : 0 };
+  const drape = pinUp(drapeOn(fitting, hang), bodice, pins);
+  const rows = meshOver(drape, cutout.width, 0, legs ? mix(armpitY, bottom, 0.8) : cutout.height, perPixel);
+  const sleeves = bothSides((side) => {
+    const sleeve = bodice.sleeves[side];
+    return sleeve && fitSleeve(fitting, { pattern, bodice, sleeve, side, scale, drape });
+  });
+  const waistY = mix(armpitY, bottom, 0.6);
+  const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
+  const trousers = legs && fitLegs(fitting, { pattern, legs, waist, waistLevel: levelAt(waistY), top: waistY });
+
+  const isStraySleeve = (part: Part): boolean =>
+    (part === Part.leftSleeve && !sleeves.left) || (part === Part.rightSleeve && !sleeves.right);
+  return {
+    clothing,
+    scale,
+    panels: [
+      { role: 'back', holds: (part) => part === Part.hood, rows: rows.filter(([{ level }]) => level < Level.armpit) },
+      ...(trousers?.panels ?? []),
+      { role: 'front', holds: (part) => part === Part.front || isStraySleeve(part), rows },
+      ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),
+    ],
+    from: topLevel,
+    hem: trousers?.end ?? hem,
+    cuffs: bothSides((side) => sleeves[side]?.end ?? null),
+  };
+}
+
+function fitBottoms(fitting: Fitting, clothing: Clothing, pattern: Pattern): Fitted {
+  const { figure, waistline } = fitting;
+  const { cutout, legs } = clothing;
+  const waist = clothing.waist ?? shapeless();
+  const waistY = Math.max(waist.left.y, waist.right.y);
+  const flanks = flanksOf(pattern, isFront, waistY + pattern.step) ?? shapeless();
+  const perPixel = 1 / statureFor(clothing, flanks.bottom);
+  const scale = figure.stature * perPixel;
+  const fitted = { clothing, scale, from: waistline, cuffs: { left: null, right: null } };
+  if (legs) {
+    const { panels, end } = fitLegs(fitting, { pattern, legs, waist, waistLevel: waistline, top: 0 }) ?? shapeless();
+    return { ...fitted, panels, hem: end };
+  }
+  const hem = hemFor(clothing, waistline + (flanks.bottom - waistY) * perPixel, waistline);
+  const levelAt = lineThrough([waistY, waistline], [flanks.bottom, hem]);
+  const drape = drapeOn(fitting, { flanks, top: waistY, levelAt, scale, turn: 0 });
+  const rows = meshOver(drape, cutout.width, 0, cutout.height, perPixel);
+  return { ...fitted, panels: [{ role: 'front', holds: isFront, rows }], hem };
+}
+
+/** Length, sleeves and flare come from the garment, and width from the body. */
+export function fit(fitting: Fitting, clothing: Clothing): Fitted {
+  const pattern = patternOf(clothing);
+  return clothing.bodice
+    ? fitBodice(fitting, clothing, pattern, clothing.bodice)
+    : fitBottoms(fitting, clothing, pattern);
+}

@@ -1,0 +1,104 @@
+import { Part, type Legs } from '../garment/garment';
+import { pathThrough, profile } from '../geometry/curve';
+import { across, add, between, bothSides, distance, middle, OUTWARD, SIDES } from '../geometry/point';
+import type { Pair, Point, Side } from '../geometry/point';
+import { clamp, mix, smoothstep } from '../geometry/scalar';
+import type { Wearing } from './drape';
+import { stationAt } from './figure/limb';
+import { Level } from './figure/proportions';
+import { edgeOf, rowAt } from './figure/trunk';
+import { meshSteps, wrapRound, type Panel } from './panel';
+import { flanksOf, type Pattern } from './pattern';
+
+export interface LegsCut {
+  pattern: Pattern;
+  legs: Legs;
+  /** The sides of the waist in the cutout. */
+  waist: Pair<Point>;
+  waistLevel: number;
+  /** The height in the cutout where the mesh starts. */
+  top: number;
+}
+
+/** Across the hips, trousers measure about this share of their wearer's stature. */
+const USUAL_HIPS = 0.235;
+const CROTCH_LEVEL = Level.crotch + 0.015;
+/** Legs that get this far are meant to reach the shoe. */
+const FULL_LENGTH_FROM = 0.69;
+const FULL_LENGTH = Level.ankle + 0.012;
+const MARGIN = 0.15;
+
+const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
+
+/** Lays each half of a pair of trousers over its hip and down its leg. */
+export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
+  const { pattern, legs, waist, waistLevel, top } = cut;
+  const { stature, trunk } = figure;
+  const waistY = middle(waist).y;
+  const cuffsMiddle = between(legs.cuffs.left.inner, legs.cuffs.right.inner);
+  const crotchY = Math.max(legs.crotch.y, waistY + pattern.step);
+  const seamAt = profile([
+    [waistY, middle(waist).x],
+    [crotchY, legs.crotch.x],
+    [Math.max(cuffsMiddle.y, crotchY + 1), cuffsMiddle.x],
+  ]);
+  const holds = bothSides(
+    (side): Panel['holds'] =>
+      // The halves overlap above the crotch, so no crack shows down the fly.
+      (part, x, y) =>
+        part === Part.front && OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * pattern.step : 0),
+  );
+  const { left, right } = bothSides((side) => flanksOf(pattern, holds[side], waistY + 2 * pattern.step));
+  if (!left || !right) return undefined;
+  const flanks = { left, right };
+
+  const hipY = mix(waistY, crotchY, 0.8);
+  const perPixel = USUAL_HIPS / (right.at.right(hipY) - left.at.left(hipY));
+  const inseam = (left.bottom + right.bottom) / 2 - crotchY;
+  const natural = CROTCH_LEVEL + inseam * perPixel;
+  const end = natural > FULL_LENGTH_FROM ? FULL_LENGTH : Math.max(natural, CROTCH_LEVEL + 0.025);
+
+  const panels = SIDES.map((side): Panel => {
+    const { at, bottom } = flanks[side];
+    const levels = pathThrough(
+      [waistLevel, CROTCH_LEVEL, end].map((level) => ({ x: level, y: 0 })),
+      [waistY, crotchY, Math.max(bottom, crotchY + 1)],
+    );
+    const rows = meshSteps(end - levels(top).x, (down) => {
+      const y = mix(top, bottom + pattern.step, down);
+      const level = levels(y).x;
+      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.04, level);
+      const [outerX, innerX] = [at[side](y), mix(seamAt(y), at[otherSide(side)](y), parted)];
+
+      const row = rowAt(trunk, Math.min(level, Level.crotch + 0.04));
+      const hip = add(edgeOf(row, side), row.right, OUTWARD[side] * ease * stature);
+      const fly = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + 0.25 * figure.turn);
+      const station = stationAt(figure.legs[side], level);
+      const snug = station.radius * 1.06 + ease * stature;
+      const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;
+      // The larger of the two, rounded off so that the leg does not kink where they cross.
+      const radius = Math.min((snug ** 6 + own ** 6) ** (1 / 6), snug + 0.03 * stature) - 0.06 * Math.min(snug, own);
+      const outer = between(
+        hip,
+        add(station, station.outward, radius),
+        smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
+      );
+      const inner = between(fly, add(station, station.outward, -radius), parted);
+
+      const wrap = wrapRound((Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner));
+      const sag = 0.007 * stature;
+      return meshSteps(0.12, (column) => {
+        const inward = mix(-MARGIN, 1 + MARGIN, column);
+        // Above the crotch the two halves make one round; below it each leg makes its own.
+        const [ofHips, ofLeg] = [wrap(inward - 1), wrap(2 * inward - 1)];
+        const round = mix(ofHips, ofLeg, parted);
+        const onBody = between(outer, inner, mix(ofHips + 1, (ofLeg + 1) / 2, parted));
+        const to = add(onBody, across(row.right), -sag * (clamp(1 - round * round, 0, 1) - 0.6));
+        return { from: { x: mix(outerX, innerX, inward), y }, to, across: -OUTWARD[side] * round, level };
+      });
+    });
+    return { role: 'leg', side, holds: holds[side], rows };
+  });
+  // The leg that is farther from the camera is drawn first.
+  return { panels: figure.turn > 0 ? panels.reverse() : panels, end };
+}

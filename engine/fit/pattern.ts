@@ -1,0 +1,86 @@
+import { contours } from 'd3-contour';
+import type { Clothing, Part } from '../garment/garment';
+import { lengthOf, nearestIndex, profile, relax, resample, type Curve } from '../geometry/curve';
+import { bothSides, OUTWARD, type Pair, type Point } from '../geometry/point';
+import { trend } from '../geometry/trend';
+import { newMask, type Mask } from '../picture/raster';
+import type { Panel } from './panel';
+
+/** A small map of a garment's parts, for taking measurements. */
+export interface Pattern {
+  parts: Mask;
+  /** Cutout pixels to one of its own. */
+  step: number;
+}
+
+const NO_CLOTH = 255;
+const PATTERN_SIDE = 240;
+
+export function patternOf({ cutout, parts }: Clothing): Pattern {
+  const step = Math.max(cutout.width, cutout.height) / PATTERN_SIDE;
+  const small = newMask({ width: Math.floor(cutout.width / step), height: Math.floor(cutout.height / step) });
+  for (let y = 0; y < small.height; y++) {
+    for (let x = 0; x < small.width; x++) {
+      const index = Math.floor((y + 0.5) * step) * cutout.width + Math.floor((x + 0.5) * step);
+      small.data[y * small.width + x] = cutout.data[index * 4 + 3] > 127 ? parts.data[index] : NO_CLOTH;
+    }
+  }
+  return { parts: small, step };
+}
+
+export interface Flanks {
+  /** The x of each side at a height. Beside a curved or slanted hem, the side runs straight on. */
+  at: Pair<(y: number) => number>;
+  bottom: number;
+}
+
+/** The smoothed sides of a piece that hangs down from `top`. */
+export function flanksOf({ parts, step }: Pattern, holds: Panel['holds'], top: number): Flanks | undefined {
+  const rows: (Pair<number> & { y: number })[] = [];
+  for (let row = Math.max(0, Math.floor(top / step)); row < parts.height; row++) {
+    const y = (row + 0.5) * step;
+    let [left, right] = [Infinity, -Infinity];
+    for (let column = 0; column < parts.width; column++) {
+      const part = parts.data[row * parts.width + column];
+      if (part === NO_CLOTH || !holds(part as Part, (column + 0.5) * step, y)) continue;
+      left = Math.min(left, column * step);
+      right = (column + 1) * step;
+    }
+    if (left < right) rows.push({ y, left, right });
+  }
+  if (!rows.length) return undefined;
+  const widest = Math.max(...rows.map(({ left, right }) => right - left));
+  return {
+    bottom: rows[rows.length - 1].y + step / 2,
+    at: bothSides((side) => {
+      const cornerness = (row: (typeof rows)[number]): number => OUTWARD[side] * row[side] + 0.8 * row.y;
+      const corner = rows.reduce((best, row) => (cornerness(row) > cornerness(best) ? row : best));
+      const flank = rows.filter(({ y }) => y <= corner.y);
+      // Fitting what departs from the straight line keeps a flare from shrinking at its ends.
+      const line = profile([flank[0], corner].map((row) => [row.y, row[side]]));
+      const readings = flank.map((row) => ({ key: row.y, value: row[side] - line(row.y), weight: 1 }));
+      const bulge = trend(readings, { reach: 0.07 * widest, fallback: 0, tolerance: 0.04 * widest });
+      return profile(flank.map(({ y }) => [y, line(y) + bulge(y)]));
+    }),
+  };
+}
+
+/** The outline of a part's largest piece. */
+export function outlineOf({ parts, step }: Pattern, part: Part): Curve {
+  const inside = Array.from(parts.data, (value) => Number(value === part));
+  const { coordinates } = contours().size([parts.width, parts.height]).contour(inside, 0.5);
+  const [longest = []] = coordinates.map(([ring]) => ring).sort((a, b) => b.length - a.length);
+  return longest.map(([x, y]) => ({ x: x * step, y: y * step }));
+}
+
+/** The smoothed stretch of an outline between two landmarks that does not pass a third. */
+export function edgeBetween(outline: Curve, from: Point, to: Point, avoiding: Point): Curve {
+  if (!outline.length) return [from, to];
+  const start = nearestIndex(outline, from);
+  const ring = [...outline.slice(start), ...outline.slice(0, start)];
+  const [end, avoided] = [nearestIndex(ring, to), nearestIndex(ring, avoiding)];
+  const stretch = avoided > end ? ring.slice(0, end + 1) : ring.slice(end).reverse();
+  const edge = relax(resample([from, ...stretch.slice(2, -2), to], 24), 4);
+  const wanders = lengthOf(edge) > 1.7 * lengthOf([from, to]);
+  return wanders ? [from, to] : edge;
+}

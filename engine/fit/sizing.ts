@@ -1,0 +1,38 @@
+import type { Bodice, Clothing } from '../garment/garment';
+import { lengthOf } from '../geometry/curve';
+import { middle, SIDES, span } from '../geometry/point';
+import { statureOf } from './figure/proportions';
+
+/** A guess at how tall the garment's wearer is in its pixels, and how far to trust it. */
+type Ruler = [stature: number, weight: number];
+
+/** What garments usually measure, as shares of their wearer's stature. */
+const USUAL = { shoulders: 0.23, chest: 0.235, sleevelessChest: 0.2, longSleeve: 0.32, top: 0.36, waist: 0.19 };
+
+function bodiceRulers({ kind }: Clothing, bodice: Bodice, bottom: number): Ruler[] {
+  const sleeves = SIDES.flatMap((side) => bodice.sleeves[side] ?? []);
+  const length = bottom - middle(bodice.neck ?? bodice.shoulder).y;
+  const rulers: Ruler[] = sleeves.length
+    ? [
+        [span(bodice.shoulder) / USUAL.shoulders, 1],
+        [span(bodice.armpit) / USUAL.chest, 0.7],
+      ]
+    : [[span(bodice.armpit) / USUAL.sleevelessChest, 1.2]];
+  const sleeveLength = Math.max(0, ...sleeves.map(({ spine }) => lengthOf(spine)));
+  if (sleeveLength > 1.1 * span(bodice.shoulder)) rulers.push([sleeveLength / USUAL.longSleeve, 1.5]);
+  // A cropped or long cut must not be taken for a small or large wearer.
+  const ordinary = Math.abs(Math.log(length / USUAL.top / rulers[0][0])) < 0.3;
+  if (kind === 'top' && bodice.neck && ordinary) rulers.push([length / USUAL.top, 1]);
+  return rulers;
+}
+
+/** How tall the person this garment fits would be, in the cutout's pixels. Lengths follow from it. */
+export function statureFor(clothing: Clothing, bottom: number): number {
+  const { bodice, waist, wearer, cutout } = clothing;
+  const rulers: Ruler[] = bodice
+    ? bodiceRulers(clothing, bodice, bottom)
+    : [[(waist ? span(waist) : cutout.width) / USUAL.waist, 1]];
+  if (wearer) rulers.push([statureOf(wearer), bodice ? 4 : 1]);
+  const total = rulers.reduce((sum, [, weight]) => sum + weight, 0);
+  return Math.exp(rulers.reduce((sum, [stature, weight]) => sum + Math.log(stature) * weight, 0) / total);
+}

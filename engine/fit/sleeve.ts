@@ -1,0 +1,130 @@
+import { Part, type Bodice, type Sleeve } from '../garment/garment';
+import { lengthOf, nearestIndex, pathThrough, profile, steps } from '../geometry/curve';
+import { across, add, between, direction, distance, dot, middle, OUTWARD, span, subtract } from '../geometry/point';
+import type { Point, Side } from '../geometry/point';
+import { clamp, mix, smoothstep } from '../geometry/scalar';
+import type { Drape, Wearing } from './drape';
+import { stationAt } from './figure/limb';
+import { ArmLevel } from './figure/proportions';
+import { meshSteps, wrapRound, type Panel } from './panel';
+import { edgeBetween, outlineOf, type Pattern } from './pattern';
+
+export const SLEEVE_PART = { left: Part.leftSleeve, right: Part.rightSleeve } as const;
+
+export interface SleeveCut {
+  pattern: Pattern;
+  bodice: Bodice;
+  sleeve: Sleeve;
+  side: Side;
+  /** Body pixels to a cutout pixel. */
+  scale: number;
+  /** The bodice on the body, to which the sleeve is sewn. */
+  drape: Drape;
+}
+
+/** The way round the shoulder from the seam to the arm's first station, as a share of stature. */
+const CAP_LENGTH = 0.03;
+/** A sleeve that gets this far is meant to reach the wrist. */
+const LONG_FROM = 0.265;
+/** The mesh runs past the smoothed edges, by this share of the sleeve's width, to take in ruffles. */
+const MARGIN = 0.22;
+
+/** Lays a sleeve along the arm. Its rows fan out round the armpit, then run across the arm down to the cuff. */
+export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: Panel; end: number } {
+  const { pattern, bodice, sleeve, side, scale, drape } = cut;
+  const { stature } = figure;
+  const { limb, cap } = figure.arms[side];
+  const [shoulder, armpit] = [bodice.shoulder[side], bodice.armpit[side]];
+
+  const outline = outlineOf(pattern, SLEEVE_PART[side]);
+  const outerEdge = edgeBetween(outline, shoulder, sleeve.cuff.outer, armpit);
+  const innerEdge = edgeBetween(outline, armpit, sleeve.cuff.inner, shoulder);
+  const [outerLength, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
+  const [outerAt, innerAt] = [pathThrough(outerEdge), pathThrough(innerEdge)];
+  const fan = clamp(1 - innerLength / outerLength, 0.1, 0.97);
+  const innerShare = (share: number): number => clamp((share - fan) / (1 - fan), 0, 1);
+  const rungAt = (share: number): [Point, Point] => [
+    outerAt(share * outerLength),
+    innerAt(innerShare(share) * innerLength),
+  ];
+
+  const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.24) / 2;
+  const capLength = bodice.neck ? CAP_LENGTH : 0;
+  const natural = (outerLength * scale) / stature + droppedShoulder - capLength;
+  const end = natural > LONG_FROM ? ArmLevel.wrist : Math.max(natural, 0.01);
+  const [seamTop, seamBottom] = [drape(shoulder).to, drape(armpit).to];
+  const innerStart = clamp(
+    limb[nearestIndex(limb, seamBottom)].level,
+    ArmLevel.armpit - 0.01,
+    Math.max(end - 0.01, 0.05),
+  );
+  const outerLevel = (share: number): number => mix(-capLength, end, share);
+  const innerLevel = (share: number): number => mix(innerStart, Math.max(end, innerStart), innerShare(share));
+
+  const ownRadius = profile(
+    steps(12, (step) => {
+      const share = mix(fan, 1, step);
+      return [outerLevel(share), 0.42 * scale * distance(...rungAt(share))];
+    }),
+  );
+  const edgeAt = (level: number, sign: number): Point => {
+    const station = stationAt(limb, level);
+    const snug = station.radius * 1.04 + 0.7 * ease * stature;
+    const spare = clamp(ownRadius(level) - snug, 0, 0.022 * stature) * smoothstep(-0.02, 0.11, level);
+    // Spare cloth hangs below the arm.
+    return add(station, station.outward, sign * (snug + spare) + 0.7 * spare * station.outward.y);
+  };
+  const capAt = pathThrough(cap);
+  const roundCap = (share: number): Point => {
+    const onBody = capAt(share * lengthOf(cap));
+    const lift = between(subtract(seamTop, cap[0]), subtract(edgeAt(0, 1), cap[cap.length - 1]), share);
+    return add(onBody, lift);
+  };
+  const outerOnArm = (level: number): Point => (level < 0 ? roundCap(1 + level / capLength) : edgeAt(level, 1));
+  const innerOnArm = (level: number): Point =>
+    add(
+      edgeAt(level, -1),
+      subtract(seamBottom, edgeAt(innerStart, -1)),
+      smoothstep(innerStart + 0.035, innerStart, level),
+    );
+
+  const seamLength = distance(shoulder, armpit);
+  const offSeam = across(direction(shoulder, armpit));
+  const pastSeam = (point: Point): number => (OUTWARD[side] * dot(subtract(point, shoulder), offSeam)) / seamLength;
+  const columns = meshSteps(0.085, (share) => share);
+
+  const rowOf = (from: [Point, Point], to: [Point, Point], share: number): Panel['rows'][number] => {
+    const wrap = wrapRound((distance(...from) * scale) / distance(...to));
+    const innerMargin = MARGIN * smoothstep(0, 0.25, innerShare(share) * (1 - fan));
+    return columns.map((column) => {
+      const inward = mix(-MARGIN, 1 + innerMargin, column);
+      const source = between(...from, inward);
+      const round = wrap(2 * inward - 1);
+      const onArm = between(...to, (round + 1) / 2);
+      const sewn = smoothstep(0.22, 0, pastSeam(source)) * smoothstep(0.12, 0, innerShare(share) * (1 - fan));
+      const level = mix(outerLevel(share), innerLevel(share), clamp(inward, 0, 1));
+      return {
+        from: source,
+        to: sewn ? between(onArm, drape(source).to, sewn) : onArm,
+        across: -OUTWARD[side] * round,
+        level,
+      };
+    });
+  };
+  const onArmAt = (share: number): [Point, Point] => [outerOnArm(outerLevel(share)), innerOnArm(innerLevel(share))];
+  const shifted = ([a, b]: [Point, Point], heading: Point, by: number): [Point, Point] => [
+    add(a, heading, by),
+    add(b, heading, by),
+  ];
+  const pastCuff = (rung: [Point, Point]): [Point, Point] =>
+    shifted(rung, across(direction(...rung)), OUTWARD[side] * 0.35 * distance(...rung));
+
+  // An armhole curves into the bodice and a cuff curves outward, so the mesh runs on past both.
+  const intoBodice = direction(shoulder, { x: middle(bodice.shoulder).x, y: shoulder.y });
+  const rows = [
+    ...[0.35, 0.2, 0.08].map((depth) => rowOf(shifted(rungAt(0), intoBodice, depth * seamLength), onArmAt(0), 0)),
+    ...meshSteps(end + capLength + 0.05, (share) => rowOf(rungAt(share), onArmAt(share), share)),
+    rowOf(pastCuff(rungAt(1)), pastCuff(onArmAt(1)), 1),
+  ];
+  return { panel: { role: 'sleeve', side, holds: (part) => part === SLEEVE_PART[side], rows }, end };
+}

@@ -1,0 +1,58 @@
+import { Region, type Body } from '../body/body';
+import { steps } from '../geometry/curve';
+import { across, add, between, dot, OUTWARD, scale, subtract, type Side } from '../geometry/point';
+import { median, mix } from '../geometry/scalar';
+import type { Figure } from './figure/figure';
+import { Level } from './figure/proportions';
+import { regionAt, walk } from './figure/survey';
+import { edgeOf, rowAt, type Row } from './figure/trunk';
+
+export const UPPER_WEAR: Region[] = [Region.top, Region.outerwear];
+export const LOWER_WEAR: Region[] = [Region.trousers, Region.skirt, Region.belt];
+
+/** For each of five lines down the front of the body, the levels at which it crosses one of the regions. */
+export function levelsOf(body: Body, { trunk }: Figure, wanted: Region[]): number[][] {
+  const rows = steps(141, (share) => rowAt(trunk, mix(Level.armpit, Level.ankle, share)));
+  return steps(5, (share) =>
+    rows.flatMap((row) => {
+      const point = between(edgeOf(row, 'left'), edgeOf(row, 'right'), mix(0.15, 0.85, share));
+      return wanted.includes(regionAt(body, point) as Region) ? row.level : [];
+    }),
+  ).filter(({ length }) => length > 1);
+}
+
+/** The lowest level that the regions reach, if they are worn. */
+export function hemOf(body: Body, figure: Figure, wanted: Region[]): number | undefined {
+  const ends = levelsOf(body, figure, wanted).map((levels) => levels[levels.length - 1]);
+  return ends.length ? median(ends) : undefined;
+}
+
+/** Relabels a dress as a top and a skirt, so that either half can be changed alone. */
+export function asSeparates(body: Body, figure: Figure): Body {
+  if (!body.regions.data.includes(Region.dress)) return body;
+  const hem = hemOf(body, figure, [Region.dress]) ?? 0;
+  const overTrousers = levelsOf(body, figure, [Region.trousers]).length > 1;
+  const waist = rowAt(figure.trunk, 0.265);
+  const up = across(waist.right);
+  const { width } = body.regions;
+  const data = body.regions.data.map((region, index) => {
+    if (region !== Region.dress) return region;
+    if (hem < Level.hip || overTrousers) return Region.top;
+    const point = { x: index % width, y: Math.floor(index / width) };
+    const offset = subtract(point, waist.centre);
+    if (dot(offset, up) > 0) return Region.top;
+    const onSleeve = Object.values(figure.arms).some(({ limb }) =>
+      limb.some(({ x, y, clothedRadius }) => (x - point.x) ** 2 + (y - point.y) ** 2 < (1.25 * clothedRadius) ** 2),
+    );
+    return onSleeve ? Region.top : Region.skirt;
+  });
+  return { ...body, regions: { ...body.regions, data } };
+}
+
+/** How far the regions reach from the body's middle along a row; 0 where they are not on it. */
+export function reachOf(body: Body, wanted: Region[], row: Row, side: Side): number {
+  const heading = scale(row.right, OUTWARD[side]);
+  const start = 0.8 * row.reach[side];
+  const { distance } = walk(body, add(row.centre, heading, start), heading, start, (ground) => wanted.includes(ground));
+  return distance && start + distance;
+}

@@ -1,0 +1,61 @@
+import { between, distance, type Point } from './point';
+import { clamp, mix } from './scalar';
+
+export type Curve = Point[];
+
+export const steps = <Value>(count: number, make: (share: number, index: number) => Value): Value[] =>
+  Array.from({ length: count }, (_, index) => make(index / (count - 1), index));
+
+/** The distance travelled on reaching each point. */
+function mileage(curve: Curve): number[] {
+  let total = 0;
+  return curve.map((point, index) => (total += distance(point, curve[Math.max(0, index - 1)])));
+}
+
+export const lengthOf = (curve: Curve): number => mileage(curve)[curve.length - 1];
+
+/** Which segment of a rising list holds the key, and how far along; past an end, the share runs on. */
+function segmentOf(keys: number[], key: number): [index: number, share: number] {
+  let index = 0;
+  while (index < keys.length - 2 && keys[index + 1] <= key) index++;
+  return [index, (key - keys[index]) / (keys[index + 1] - keys[index] || 1)];
+}
+
+/** A line through (key, value) knots that stays level past its ends. */
+export function profile(knots: [key: number, value: number][]): (key: number) => number {
+  const keys = knots.map(([key]) => key);
+  return (key) => {
+    const [index, share] = segmentOf(keys, key);
+    return mix(knots[index][1], knots[Math.min(index + 1, knots.length - 1)][1], clamp(share || 0, 0, 1));
+  };
+}
+
+/** A path through points at rising keys (by default their distance along it), running straight on past its ends. */
+export function pathThrough(curve: Curve, keys = mileage(curve)): (key: number) => Point {
+  return (key) => {
+    if (curve.length < 2) return curve[0];
+    const [index, share] = segmentOf(keys, key);
+    return between(curve[index], curve[index + 1], share);
+  };
+}
+
+export function resample(curve: Curve, count: number): Curve {
+  const [path, length] = [pathThrough(curve), lengthOf(curve)];
+  return steps(count, (share) => path(share * length));
+}
+
+/** Irons out kinks; the ends stay put. */
+export function relax(curve: Curve, rounds: number): Curve {
+  let points = curve;
+  for (let round = 0; round < rounds; round++) {
+    points = points.map((point, index, all) =>
+      index === 0 || index === all.length - 1 ? point : between(point, between(all[index - 1], all[index + 1])),
+    );
+  }
+  return points;
+}
+
+export function nearestIndex(curve: Curve, target: Point): number {
+  const distances = curve.map((point) => distance(point, target));
+  return distances.reduce((best, value, index) => (value < distances[best] ? index : best), 0);
+}

@@ -1,0 +1,75 @@
+import type { Body, Region } from '../../body/body';
+import { clamp, quantile, smoothstep } from '../../geometry/scalar';
+import type { Picture } from '../../picture/raster';
+import { wholeOf } from '../../picture/resize';
+import { brightness, colourAt, medianColour, pixelsWhere } from '../light';
+import { boxAround, mapPatch, patchOf, soften, type Patch } from '../patch';
+
+/** The light and shade on an old garment, which say how cloth really falls on this body. */
+export interface BorrowedFolds {
+  /** To add to a shade of 1. */
+  shade: Patch;
+  /** From 0 to 1: how far it can stand in for made-up folds. */
+  trust: Patch;
+}
+
+/** Keeps the noise of nearly black cloth from reading as deep folds. */
+const FLOOR = 22;
+const STRONGEST = 0.07;
+
+/** Undefined when the garment is patterned, since its pattern would show through as a ghost. */
+export function borrowFolds(photo: Picture, body: Body, worn: Region[], stature: number): BorrowedFolds | undefined {
+  const { data: regions, width } = body.regions;
+  const picks = pixelsWhere(regions.length, (index) => worn.includes(regions[index] as Region));
+  if (picks.length < 200) return undefined;
+  const usual = medianColour(picks.map((index) => colourAt(photo, index)));
+  const usualLevel = brightness(usual) + FLOOR;
+  const cell = Math.max(1, Math.round(stature / 700));
+  const box = boxAround(
+    picks.map((index) => ({ x: index % width, y: index / width })),
+    0.02 * stature,
+    wholeOf(photo),
+  );
+
+  const cloth = patchOf(box, (x, y) => Number(worn.includes(regions[y * width + x] as Region)), cell);
+  const gain = mapPatch(
+    cloth,
+    (inside, _, x, y) => inside && (brightness(colourAt(photo, y * width + x)) + FLOOR) / usualLevel,
+  );
+  const printed = mapPatch(gain, (ratio, _, x, y) => {
+    if (!ratio) return 0;
+    const colour = colourAt(photo, y * width + x);
+    const offHue = Math.max(...colour.map((value, c) => Math.abs(value + FLOOR - ratio * (usual[c] + FLOOR))));
+    return Number(offHue > 12 + 0.3 * (Math.max(...usual) - Math.min(...usual)) || ratio > 1.9 || ratio < 0.4);
+  });
+  const [core, nearPrint] = [soften(cloth, 0.003 * stature), soften(printed, 0.007 * stature)];
+  const plain = mapPatch(
+    core,
+    (inside, index) => smoothstep(0.8, 1, inside) * smoothstep(0.06, 0.01, nearPrint.field.data[index]),
+  );
+  const total = ({ field }: Patch): number => field.data.reduce((sum, value) => sum + value, 0);
+  if (total(plain) < 0.4 * total(cloth)) return undefined;
+
+  const weighted = mapPatch(plain, (weight, index) => weight && weight * Math.log(gain.field.data[index] || 1));
+  const averaged = (sigma: number): Patch => {
+    const weights = soften(plain, sigma * stature).field.data;
+    return mapPatch(soften(weighted, sigma * stature), (sum, index) => sum / (weights[index] + 0.02));
+  };
+  const [fine, broad] = [averaged(0.0024), averaged(0.05)];
+  const known = pixelsWhere(plain.field.data.length, (index) => plain.field.data[index] > 0.99);
+  const spreadOf = (a: Patch, b: Patch): number =>
+    quantile(
+      known.map((index) => Math.abs(a.field.data[index] - b.field.data[index])),
+      0.7,
+    );
+  const [folds, weave] = [spreadOf(fine, broad), spreadOf(weighted, fine)];
+  if (!(weave < 0.075)) return undefined;
+
+  const strength = clamp(STRONGEST / folds, 0, 1.4);
+  const trust = mapPatch(soften(plain, 0.006 * stature), (weight) => smoothstep(0.2, 0.9, weight));
+  const shade = mapPatch(fine, (value, index) => {
+    const fold = strength * (value - broad.field.data[index]);
+    return trust.field.data[index] * (fold > 0 ? 0.1 * Math.tanh(fold / 0.1) : 0.24 * Math.tanh(fold / 0.24));
+  });
+  return { shade, trust };
+}

@@ -1,0 +1,63 @@
+import type { Fitted } from '../../fit/fit';
+import type { Panel } from '../../fit/panel';
+import type { Clothing, Part } from '../../garment/garment';
+import { smoothstep } from '../../geometry/scalar';
+import { blur } from '../../picture/blur';
+import { toMask } from '../../picture/convert';
+import { newField, type Mask } from '../../picture/raster';
+import { fitWithin } from '../../picture/resize';
+import type { Patch } from '../patch';
+import { coverageOf, fabricOf, type Piece } from './fabric';
+import { shadePanel, type Lighting, type LitStitch } from './shading';
+
+/** A panel that is ready to draw. */
+export interface Sewn extends Piece, Pick<Panel, 'role' | 'side'> {
+  /** Where it lies; on a sleeve, this fades out towards the seam, which casts no shadow. */
+  coverage: Patch;
+  rows: LitStitch[][];
+}
+
+export interface SewnGarment extends Omit<Fitted, 'panels'> {
+  panels: Sewn[];
+}
+
+const STENCIL_SIDE = 420;
+/** Room round a coverage for its shadow, as a share of stature. */
+export const SHADOW_ROOM = 0.035;
+
+function stencilFor({ parts }: Clothing, { holds, role }: Panel): Mask {
+  const field = newField(fitWithin(parts, STENCIL_SIDE));
+  const [stepX, stepY] = [parts.width / field.width, parts.height / field.height];
+  for (let row = 0, index = 0; row < field.height; row++) {
+    const y = Math.floor((row + 0.5) * stepY);
+    for (let column = 0; column < field.width; column++, index++) {
+      const x = Math.floor((column + 0.5) * stepX);
+      field.data[index] = Number(holds(parts.data[y * parts.width + x] as Part, x, y));
+    }
+  }
+  const smooth = blur(field, 1.2);
+  // A sleeve laps over its seam, so no crack opens there.
+  const lap = role === 'sleeve' ? 3 : 1;
+  for (let index = 0; index < smooth.data.length; index++)
+    smooth.data[index] = (lap * smooth.data[index] - 0.5) * 2.4 + 0.5;
+  return toMask(smooth);
+}
+
+/** `sharpness` is the texture pixels wanted to a body pixel. */
+export async function sew(lighting: Lighting, fitted: Fitted, within: Mask, sharpness: number): Promise<SewnGarment> {
+  const fabric = await fabricOf(fitted.clothing.cutout, fitted.scale * sharpness);
+  const panels = fitted.panels.map((panel): Sewn => {
+    const rows = shadePanel(lighting, fitted, panel);
+    const piece = { fabric, rows, stencil: stencilFor(fitted.clothing, panel) };
+    const casting = rows.map((row) =>
+      row.map(({ from, to, level }) => ({
+        from,
+        to,
+        shade: panel.role === 'sleeve' ? smoothstep(0.015, 0.07, level) : 1,
+      })),
+    );
+    const coverage = coverageOf({ ...piece, rows: casting }, SHADOW_ROOM * lighting.figure.stature, within);
+    return { ...piece, role: panel.role, side: panel.side, coverage };
+  });
+  return { ...fitted, panels };
+}

@@ -1,0 +1,55 @@
+import type { Point } from '../geometry/point';
+import { blur } from '../picture/blur';
+import { newField, type Box, type Field, type Size } from '../picture/raster';
+import { clipBox, growBox } from '../picture/resize';
+import { sample } from '../picture/sample';
+
+/** A field over a box of the body's rasters. A coarse one has `cell` of their pixels to each of its own. */
+export interface Patch {
+  box: Box;
+  cell: number;
+  field: Field;
+}
+
+export function boxAround(points: Point[], margin: number, within: Size): Box {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return clipBox(growBox({ x: left, y: top, width: right - left, height: bottom - top }, margin), within);
+}
+
+export const blankPatch = (box: Box, cell = 1): Patch => ({
+  box,
+  cell,
+  field: newField({ width: Math.ceil(box.width / cell), height: Math.ceil(box.height / cell) }),
+});
+
+/** `value` gets a pixel of the body's rasters, and its index in the patch. */
+export function patchOf(box: Box, value: (x: number, y: number, index: number) => number, cell = 1): Patch {
+  const patch = blankPatch(box, cell);
+  const { width, height, data } = patch.field;
+  for (let row = 0, index = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, index++) {
+      data[index] = value(box.x + column * cell, box.y + row * cell, index);
+    }
+  }
+  return patch;
+}
+
+export const mapPatch = (patch: Patch, change: (value: number, index: number, x: number, y: number) => number): Patch =>
+  patchOf(patch.box, (x, y, index) => change(patch.field.data[index], index, x, y), patch.cell);
+
+export const soften = (patch: Patch, sigma: number): Patch => ({
+  ...patch,
+  field: blur(patch.field, sigma / patch.cell),
+});
+
+/** Zero outside its box. */
+export function valueAt({ box, cell, field }: Patch, x: number, y: number): number {
+  const outside = x < box.x || y < box.y || x > box.x + box.width || y > box.y + box.height;
+  return outside ? 0 : sample(field, (x - box.x) / cell - 0.5, (y - box.y) / cell - 0.5);
+}

@@ -1,0 +1,99 @@
+import { Region, type Body } from '../body/body';
+import type { Figure } from '../fit/figure/figure';
+import type { Fitted } from '../fit/fit';
+import { layersOf, type Outfit } from '../fit/outfit';
+import { bothSides, distance } from '../geometry/point';
+import { newMask, type Picture } from '../picture/raster';
+import { paintBareBody } from './bare/bare';
+import { mapSkin } from './bare/skinMap';
+import { Surface, type Canvas } from './canvas';
+import { borrowFolds } from './cloth/borrowedFolds';
+import { coverageOf, fabricOf, type Piece } from './cloth/fabric';
+import { sew, SHADOW_ROOM, type SewnGarment } from './cloth/sew';
+import { Layers } from './layers';
+import { readLight } from './light';
+import type { Patch } from './patch';
+import type { Placement, Sticker } from './placement';
+import type { Stage } from './stage';
+import { undress } from './undress';
+
+export interface Sitting {
+  body: Body;
+  figure: Figure;
+  /** The frame at the size of the body's rasters. */
+  photo: Picture;
+  /** The frame at the size to draw at. It is drawn on. */
+  frame: Picture;
+  /** Garment pixels wanted to a pixel of the body's rasters. */
+  sharpness: number;
+}
+
+async function setStage(
+  { body, figure, photo, sharpness }: Sitting,
+  fitted: Outfit,
+  placements: Placement[],
+): Promise<Stage> {
+  const light = readLight(photo, body);
+  const hasLegs = layersOf(fitted).some(({ clothing }) => clothing.legs);
+  const borrowed = {
+    upper: fitted.upper && borrowFolds(photo, body, [Region.top], figure.stature),
+    lower: hasLegs ? borrowFolds(photo, body, [Region.trousers], figure.stature) : undefined,
+  };
+  const make = async (garment?: Fitted): Promise<SewnGarment | undefined> =>
+    garment && sew({ figure, light, borrowed }, garment, body.regions, sharpness);
+  const [lower, upper, outer] = await Promise.all([fitted.lower, fitted.upper, fitted.outer].map(make));
+  const garments = layersOf(fitted);
+  return {
+    body,
+    photo,
+    figure,
+    light,
+    skin: mapSkin(body, figure),
+    outfit: { lower, upper, outer, takesOff: fitted.takesOff },
+    replaced: [...fitted.takesOff, ...placements.flatMap(({ replaces }) => replaces)],
+    sleeved: bothSides((side) => Math.max(-1, ...garments.map(({ cuffs }) => cuffs[side] ?? -1))),
+    hemmed: Math.max(0, ...garments.filter(({ clothing }) => clothing.kind !== 'outerwear').map(({ hem }) => hem)),
+  };
+}
+
+async function pieceOf(
+  { picture, rows }: Sticker,
+  { body, figure, sharpness }: Sitting,
+): Promise<Piece & { coverage: Patch }> {
+  const [first, last] = [rows[0][0], rows[rows.length - 1][rows[0].length - 1]];
+  const fabric = await fabricOf(picture, (sharpness * distance(first.to, last.to)) / distance(first.from, last.from));
+  const piece = { fabric, rows: rows.map((row) => row.map((pin) => ({ ...pin, shade: 1 }))) };
+  return { ...piece, coverage: coverageOf(piece, SHADOW_ROOM * figure.stature, body.regions) };
+}
+
+function canvasOn(frame: Picture, { person }: Body): Canvas {
+  const zoom = frame.width / person.width;
+  const surface = newMask(frame);
+  const columns = Int32Array.from({ length: frame.width }, (_, x) => x / zoom);
+  for (let y = 0, index = 0; y < frame.height; y++) {
+    const row = Math.min(Math.floor(y / zoom), person.height - 1) * person.width;
+    for (let x = 0; x < frame.width; x++)
+      surface.data[index++] = person.data[row + columns[x]] > 127 ? Surface.real : Surface.far;
+  }
+  return { picture: frame, zoom, surface };
+}
+
+/** Redraws the frame with the outfit on, from the back to the front. */
+export async function render(sitting: Sitting, outfit: Outfit, placements: Placement[]): Promise<Stage> {
+  const stage = await setStage(sitting, outfit, placements);
+  const canvas = canvasOn(sitting.frame, sitting.body);
+  const undressed = undress(canvas, stage);
+  const layers = new Layers(canvas, stage, undressed, paintBareBody(canvas, stage, undressed));
+  const drawAccessories = async (layer: Placement['layer']): Promise<void> => {
+    const stickers = placements.filter((placement) => placement.layer === layer).flatMap(({ stickers }) => stickers);
+    for (const sticker of stickers) layers.drawSticker(await pieceOf(sticker, sitting));
+  };
+  layers.drawBehind();
+  await drawAccessories('underClothes');
+  layers.drawClothes();
+  await drawAccessories('overClothes');
+  layers.drawArms();
+  layers.drawBelongings();
+  await drawAccessories('overAll');
+  return stage;
+}
