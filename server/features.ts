@@ -2,8 +2,12 @@ import { accountRoutes } from './accounts/routes';
 import { authRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import type { Context } from './context';
+import { finderRoutes } from './finder/routes';
+import { finderRoutes } from './finder/routes';
 import { garmentRoutes } from './garments/routes';
 import type { Api } from './http/api';
+import { linkRoutes } from './links/routes';
+import { linkRoutes } from './links/routes';
 import { photoRoutes } from './photos/routes';
 import { pictureRoutes } from './pictures/routes';
 import { tryOnRoutes } from './tryons/routes';
@@ -16,4 +20,6 @@ export const FEATURES: ((api: Api, context: Context) => void)[] = [
   tryOnRoutes,
   pictureRoutes,
   billingRoutes,
+  linkRoutes,
+  finderRoutes,
 ];

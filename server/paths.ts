@@ -1,8 +1,8 @@
-import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { locate } from '../engine/models/weights';
 
-const root = dirname(createRequire(import.meta.url).resolve('#root/package.json'));
+const root = dirname(locate('#root/package.json'));
 
 /** A path inside the checkout or the installed package. */
 export const packagePath = (path: string): string => join(root, path);

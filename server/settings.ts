@@ -1,7 +1,8 @@
 import { isIP } from 'node:net';
-import { homedir } from 'node:os';
-import { join, resolve } from 'node:path';
+
+import { resolve } from 'node:path';
 import { z } from 'zod';
+import { defaultModelsDir } from '../engine/models/weights';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]', '::1'];
 const LOCAL_WELCOME_CREDITS = 5;
@@ -27,8 +28,8 @@ const Variables = z.object({
   PUBLIC_URL: SecureAddress.optional(),
   TRUSTED_PROXIES: Networks.optional(),
   DATA_DIR: Folder.prefault('data'),
-  MODELS_DIR: Folder.optional(),
-  XDG_CACHE_HOME: z.string().default(join(homedir(), '.cache')),
+  MODELS_DIR: Folder.default(defaultModelsDir),
+
   WEB_DIR: Folder.optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   S3_URL: Address.refine((address) => {
@@ -54,9 +55,10 @@ const Variables = z.object({
 type Variables = z.infer<typeof Variables>;
 
 export interface Settings extends Variables {
-  MODELS_DIR: string;
   WELCOME_CREDITS: number;
   TEST_PURCHASES: boolean;
+  /** Only someone who reads the terminal can sign in, so nothing given away reaches strangers. */
+  LOCAL: boolean;
 }
 
 /** Reads the settings from environment variables. An empty variable counts as unset. */
@@ -72,11 +74,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   if (appleKey.some(Boolean) && !appleKey.every(Boolean)) {
     throw new Error('Set APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY together.');
   }
-  // Only someone who reads the terminal can sign in, so nothing is given away to strangers.
+
   const local = !given.SMTP_URL && given.APPLE_CLIENT_IDS.length === 0 && !given.GOOGLE_WEB_CLIENT_ID;
   return {
     ...given,
-    MODELS_DIR: given.MODELS_DIR ?? join(given.XDG_CACHE_HOME, 'ai-clothes-try-on'),
+    LOCAL: local,
+
     WELCOME_CREDITS: given.WELCOME_CREDITS ?? (local ? LOCAL_WELCOME_CREDITS : 0),
     TEST_PURCHASES: given.TEST_PURCHASES ?? local,
   };

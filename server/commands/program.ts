@@ -37,11 +37,34 @@ export async function runProgram(source: EngineSource): Promise<void> {
     });
 
   program
+    .command('import')
+    .description("make a store's products in Finder those of its feed")
+    .argument('<feed>', 'a file or URL: Google Merchant, Meta, Awin, Shopify or WooCommerce')
+    .requiredOption('--store <name>', 'the name that shoppers see')
+    .option('--currency <code>', 'for a feed that names none')
+    .option('--shop-url <url>', 'for Shopify and WooCommerce exports, which have no links')
+    .action(async (feed, options) => (await import('../catalogue/command')).importCommand(source, feed, options));
+
+  program
+    .command('import')
+    .description("import a store's product feed into the finder's catalogue, or update it")
+    .argument('<feed>', 'a file or URL')
+    .requiredOption('--store <name>')
+    .option('--currency <code>', 'for feeds that name none')
+    .option('--shop-url <url>', 'for Shopify and WooCommerce exports, which have no links')
+    .action(async (feed, options) => (await import('../catalogue/command')).importCommand(source, feed, options));
+
+  program
     .command('credits')
     .description("add credits to an account's balance, or take them with a negative amount")
     .argument('<email>')
     .argument('<amount>')
     .action(async (email, amount) => (await import('./credits')).credits(email, amount));
+
+  program
+    .command('download')
+    .description('download the model now, instead of at first use')
+    .action(async () => source.prepare((await import('../settings')).readSettings(process.env).MODELS_DIR));
 
   await program.parseAsync().catch((error: Error) => {
     console.error(error instanceof Refusal ? `${error.code}: ${error.message}` : error.message);

@@ -1,0 +1,107 @@
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { install, readJson, root, run } from './project.js';
+
+const NOT_SOURCE = /^(\..*|node_modules|dist|test|ios|android)$|\.test\.tsx?$/;
+const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf|svg)$/;
+
+/** @type {(path: string) => string[]} */
+const sourceFiles = (path) =>
+  statSync(join(root, path)).isDirectory()
+    ? readdirSync(join(root, path)).flatMap((name) => (NOT_SOURCE.test(name) ? [] : sourceFiles(join(path, name))))
+    : [path];
+
+/**
+ * Runs `build` unless `output` is there and was built from sources with these sizes and times.
+ * @type {(output: string, sources: string[], build: () => Promise<void>) => Promise<void>}
+ */
+async function unlessUnchanged(output, sources, build) {
+  const hash = createHash('sha256');
+  for (const file of sources.flatMap(sourceFiles)) {
+    const { size, mtimeMs } = statSync(join(root, file));
+    hash.update(`${file} ${size} ${mtimeMs}\n`);
+  }
+  const fingerprint = hash.digest('hex');
+  const stamp = join(root, 'node_modules/.cache/tryon', `${basename(output)}.stamp`);
+  if (existsSync(join(root, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
+  rmSync(stamp, { force: true });
+  await build();
+  mkdirSync(join(stamp, '..'), { recursive: true });
+  writeFileSync(stamp, fingerprint);
+}
+
+/**
+ * Bundles server, engine and contract into dist/. Packages stay outside the bundle.
+ * @type {() => Promise<void>}
+ */
+export async function buildServer() {
+  install();
+  await unlessUnchanged('dist/onnxruntime', ['node_modules/onnxruntime-node/package.json'], copyOnnxRuntime);
+  await unlessUnchanged('dist/cli.js', ['server', 'engine', 'contract', 'scripts', 'package.json'], async () => {
+    const { build } = await import('esbuild');
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['server/cli.ts', ...sourceFiles('server').filter((file) => file.endsWith('-worker.ts'))],
+      entryNames: '[name]',
+      outdir: 'dist',
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      external: Object.keys(readJson('package.json').dependencies),
+      plugins: [useCopiedOnnxRuntime],
+    }).catch(() => process.exit(1));
+  });
+}
+
+/**
+ * On Linux, installing onnxruntime-node downloads CUDA from outside npm, and fails without it. Only this
+ * checkout's .npmrc can stop that, so the package carries the CPU runtime instead of depending on it.
+ * @type {() => Promise<void>}
+ */
+async function copyOnnxRuntime() {
+  const copy = join(root, 'dist/onnxruntime');
+  rmSync(copy, { recursive: true, force: true });
+  for (const part of ['dist', 'bin', 'package.json']) {
+    cpSync(join(root, 'node_modules/onnxruntime-node', part), join(copy, part), { recursive: true });
+  }
+}
+
+/** @type {import('esbuild').Plugin} */
+const useCopiedOnnxRuntime = {
+  name: 'onnxruntime',
+  setup(build) {
+    build.onResolve({ filter: /^onnxruntime-node$/ }, () => ({ path: './onnxruntime/dist/index.js', external: true }));
+  },
+};
+
+/**
+ * Exports the web app into app/dist, with a compressed twin of each file for the server to send.
+ * @type {() => Promise<void>}
+ */
+export async function buildWebApp() {
+  install();
+  await unlessUnchanged('app/dist/index.html.br', ['app', 'contract', 'package-lock.json'], async () => {
+    console.error('Building the web app…');
+    run('npm run export:web -w app');
+    const files = readdirSync(join(root, 'app/dist'), { recursive: true, encoding: 'utf8' });
+    await Promise.all(
+      files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(join(root, 'app/dist', file))),
+    );
+  });
+}
+
+/** @type {(path: string) => Promise<void>} */
+async function compress(path) {
+  const bytes = readFileSync(path);
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+  await writeFile(
+    `${path}.br`,
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } }),
+  );
+}
