@@ -1,0 +1,49 @@
+import { Refusal } from '@tryon/contract';
+import type { Models } from '../models/models';
+import { packing } from '../picture/pack';
+import type { Box, Picture, Size } from '../picture/raster';
+import { clipBox, fitWithin, growBox, resize, wholeOf } from '../picture/resize';
+import type { Body } from './body';
+import { lookAtPerson, parsePerson } from './parse';
+import { bodyUnit, poseWithin } from './pose';
+import { paintOut } from './scene';
+import { faceByPose, sight, type Sighting } from './sighting';
+
+const RASTER_SIDE = 1024;
+
+export const bodyPacking = packing<Body>('body 1');
+
+/** A box in the pixels of `view`, stretched to `size`. */
+function boxWithin(box: Box, view: Box, size: Size): Box {
+  const [zoomX, zoomY] = [size.width / view.width, size.height / view.height];
+  return {
+    x: (box.x - view.x) * zoomX,
+    y: (box.y - view.y) * zoomY,
+    width: box.width * zoomX,
+    height: box.height * zoomY,
+  };
+}
+
+/** Works out everything about the photo's main person that a try-on needs. The photo must be opaque. */
+export async function analyseBody(models: Models, photo: Picture, sighting?: Sighting): Promise<Body> {
+  const { overview, figure, face } = sighting ?? (await sight(models, photo));
+  if (!figure) throw new Refusal('body_part_not_visible', 'No person can be seen in the photo.');
+
+  const unit = bodyUnit(figure.pose);
+  const frame = clipBox(boxWithin(growBox(figure.box, 0.8 * unit, 0.35 * unit), wholeOf(overview), photo), photo);
+  const picture = await resize(photo, fitWithin(frame, RASTER_SIDE), frame);
+  const view = boxWithin(frame, wholeOf(photo), overview);
+
+  const pose = poseWithin(figure.pose, view, picture);
+  const closeUp = clipBox(boxWithin(growBox(figure.box, 0.3 * unit, 0.2 * unit), view, picture), picture);
+  const parse = await parsePerson(picture, await lookAtPerson(models, picture, closeUp), pose, closeUp);
+  const { centre, size } = face ?? faceByPose(figure.pose);
+  const faceBox = growBox({ ...centre, width: 0, height: 0 }, 0.45 * size, 0.5 * size);
+  return {
+    frame,
+    pose,
+    face: clipBox(boxWithin(faceBox, view, picture), picture),
+    ...parse,
+    scene: paintOut(picture, parse.person, bodyUnit(pose)),
+  };
+}
