@@ -15,6 +15,8 @@ const PictureParams = z.object({ hash: z.string().regex(/^[0-9a-f]{32}$/) });
 
 export function finderRoutes(api: Api, context: Context): void {
   const index = new ProductIndex(context.db);
+  // Spares the first search the wait. If it fails, that search loads the index itself.
+  api.addHook('onListen', async () => void index.refresh().catch(() => {}));
 
   api.post(
     '/search',

@@ -8,7 +8,7 @@ export function linkIn(pasted: string): string | undefined {
   const text = pasted.trim();
   if (/^https?:\/\/[!-~]+$/i.test(text)) return webAddress(text);
   // Chinese and Japanese put no space around a link.
-  const found = links.match(text.replace(/https?:\/\//gi, ' $&').replace(/[，。！？、（）「」【】]/g, ' ')) ?? [];
+  const found = links.match(text.replace(/https?:\/\//i, ' $&').replace(/[，。！？、（）「」【】]/g, ' ')) ?? [];
   const explicit = found.find(({ schema }) => /^https?:$/.test(schema));
   const bare = found.find(({ schema }) => schema === '');
   return webAddress(explicit?.raw ?? (bare && `https://${bare.raw}`));

@@ -5,7 +5,8 @@ import { likeness } from './heading';
 
 const MIN_USEFUL_WIDTH = 500;
 const MIN_ALT_LIKENESS = 0.6;
-const NOT_A_PRODUCT = /logo|sprite|placeholder|favicon|\.svg$|\.gif$/i;
+// "logo" inside a longer name is usually a logo T-shirt.
+const NOT_A_PRODUCT = /^([a-z]+[-_])?logo[-_\d]*\.|sprite|placeholder|favicon|\.svg$|\.gif$/i;
 const LARGE_VERSION = /^data-.*(zoom|hi-?res|large|full)/;
 
 const isDecoration = (address: string): boolean =>
@@ -18,8 +19,8 @@ function isThumbnail(address: string): boolean {
 
 /** The first of the markup's pictures that is fit to try on. */
 export function bestPicture(addresses: string[]): string | undefined {
-  const flaws = (address: string): number => 2 * Number(isDecoration(address)) + Number(isThumbnail(address));
-  return addresses.toSorted((a, b) => flaws(a) - flaws(b))[0];
+  const pictures = addresses.filter((address) => !isDecoration(address));
+  return pictures.find((address) => !isThumbnail(address)) ?? pictures[0];
 }
 
 function sourceOf({ attribs }: Element, pageUrl: string): string | undefined {
