@@ -35,7 +35,8 @@ async function makeRoom(bytes: number): Promise<void> {
 }
 
 async function download(path: string, signal: AbortSignal): Promise<string> {
-  const response = await fetchFromServer(path, { signal });
+  // The HTTP cache must not keep a second copy, which signing out could not delete.
+  const response = await fetchFromServer(path, { signal, headers: { 'cache-control': 'no-store' } });
   const mimeType = response.headers.get('content-type') ?? '';
   // A hotel's sign-in page answers 200 too.
   if (!mimeType.startsWith('image/')) throw new Error(`Expected a picture, but got "${mimeType}".`);

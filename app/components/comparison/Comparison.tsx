@@ -1,0 +1,69 @@
+import type { Area } from '@tryon/contract';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { radius } from '../../constants/theme';
+import { useIsRtl } from '../../hooks/useIsRtl';
+import { makeStyles } from '../../hooks/useTheme';
+import { DirectionFrame } from '../DirectionFrame';
+import { AccessibleStage } from './AccessibleStage';
+import { Handle } from './Handle';
+import { LoadNotice } from './LoadNotice';
+import { hasHandle, layOut, type Mode } from './logic/layout';
+import type { Pair, Size } from './logic/shapes';
+import { Pictures } from './pictures';
+import { SideLabel } from './SideLabel';
+import { StageTools } from './StageTools';
+import { useComparison } from './useComparison';
+import { useSidePictures, type Side } from './useSidePictures';
+
+interface Props {
+  sides: Pair<Side>;
+  mode: Mode;
+  /** Only its ratio matters; both sides are stretched to it. */
+  picture: Size;
+  garment: Area | null;
+  /** The most space that it may take. */
+  room: Size;
+  fullScreen: boolean;
+  onFullScreen: (on: boolean) => void;
+}
+
+export function Comparison({ sides, mode, picture, garment, room, fullScreen, onFullScreen }: Props): ReactElement {
+  const styles = useStyles();
+  const rtl = useIsRtl();
+  const layout = useMemo(
+    () => layOut({ mode, picture, garment, room, rtl, fill: fullScreen }),
+    [mode, picture, garment, room, rtl, fullScreen],
+  );
+  const { uris, labels, status, retry, reportBroken } = useSidePictures(sides);
+  const [ready, setReady] = useState(false);
+  const onShown = useCallback(() => setReady(true), []);
+  const comparison = useComparison(layout, ready);
+  const { rig, scene, gesture, zoomed } = comparison;
+
+  return (
+    <View style={[layout.stage, !fullScreen && styles.card]}>
+      <AccessibleStage comparison={comparison} labels={labels}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          {/* Every touch lands on this one view, whichever renderer is under the finger. */}
+          <View style={styles.touchable} pointerEvents="box-only" collapsable={false}>
+            <DirectionFrame rightToLeft={false} style={StyleSheet.absoluteFill}>
+              <Pictures uris={uris} scene={scene} stage={layout.stage} onShown={onShown} onError={reportBroken} />
+              {ready && <SideLabel rig={rig} scene={scene} side={0} text={labels[0]} />}
+              {ready && <SideLabel rig={rig} scene={scene} side={1} text={labels[1]} />}
+              {ready && hasHandle(mode) && <Handle rig={rig} scene={scene} />}
+            </DirectionFrame>
+          </View>
+        </GestureDetector>
+      </AccessibleStage>
+      <StageTools rig={rig} zoomed={zoomed} ready={ready} fullScreen={fullScreen} onFullScreen={onFullScreen} />
+      {(status !== 'loaded' || !ready) && <LoadNotice failed={status === 'failed'} onRetry={retry} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.fill },
+  touchable: { flex: 1, overflow: 'hidden' },
+}));

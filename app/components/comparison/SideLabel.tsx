@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { radius, space } from '../../constants/theme';
+import { makeStyles } from '../../hooks/useTheme';
+import { Text } from '../Text';
+import { labelRoom, placeLabel } from './logic/labels';
+import type { Size } from './logic/shapes';
+import type { ComparisonState } from './useComparison';
+
+interface Props extends Pick<ComparisonState, 'rig' | 'scene'> {
+  side: 0 | 1;
+  text: string;
+}
+
+export function SideLabel({ rig: { layout }, scene, side, text }: Props): ReactElement {
+  const styles = useStyles();
+  const size = useSharedValue<Size | null>(null);
+  const place = useAnimatedStyle(() => {
+    const measured = size.get();
+    const { x, y, opacity } = measured ? placeLabel(layout, scene.get(), side, measured) : { x: 0, y: 0, opacity: 0 };
+    return { opacity, transform: [{ translateX: x }, { translateY: y }] };
+  });
+  return (
+    <Animated.View
+      testID={`comparison-label-${side}`}
+      style={[styles.pill, { maxWidth: labelRoom(layout) }, place]}
+      onLayout={({ nativeEvent: { layout: box } }) => size.set({ width: box.width, height: box.height })}
+    >
+      <Text variant="label" color="onScrim" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {text}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  pill: {
+    position: 'absolute',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
+}));

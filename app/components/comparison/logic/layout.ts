@@ -1,0 +1,95 @@
+import type { Area } from '@tryon/contract';
+import { fitScale, lengthOf, slice, type Axis, type Pair, type Rect, type Size } from './shapes';
+
+export const MODES = ['leftRight', 'topBottom', 'sideBySide', 'fade', 'hold'] as const;
+export type Mode = (typeof MODES)[number];
+
+export const PANE_GAP = 4;
+const WHOLE_PICTURE: Area = { x: 0, y: 0, width: 1, height: 1 };
+
+/** What stays the same while fingers move. */
+export interface Layout {
+  mode: Mode;
+  /** The axis along which Before gives way to After. */
+  axis: Axis;
+  rtl: boolean;
+  /** Before is on the right, as in right-to-left languages. The pictures themselves are never mirrored. */
+  reversed: boolean;
+  stage: Size;
+  /** Where each side may draw. Both have one size, and they differ in place only side by side. */
+  panes: Pair<Rect>;
+  /** The picture's size on screen when all of it fits in a pane. */
+  fitted: Size;
+  garment: Area;
+}
+
+export interface LayoutRequest {
+  mode: Mode;
+  picture: Size;
+  garment: Area | null;
+  rtl: boolean;
+  /** The most space that the stage may take. */
+  room: Size;
+  /** Take all of the room, so that a zoomed picture can spread over it. */
+  fill: boolean;
+}
+
+function scaled({ width, height }: Size, scale: number): Size {
+  return { width: width * scale, height: height * scale };
+}
+
+function halved(size: Size, axis: Axis): Size {
+  const length = (lengthOf(size, axis) - PANE_GAP) / 2;
+  return axis === 'x' ? { ...size, width: length } : { ...size, height: length };
+}
+
+/** Side by side becomes one above the other where that shows the pictures larger. */
+function axisOf({ mode, picture, room }: LayoutRequest): Axis {
+  if (mode !== 'sideBySide') return mode === 'topBottom' ? 'y' : 'x';
+  return fitScale(picture, halved(room, 'y')) > fitScale(picture, halved(room, 'x')) ? 'y' : 'x';
+}
+
+function stageOf({ mode, picture, room, fill }: LayoutRequest, axis: Axis): Size {
+  if (fill) return room;
+  const single = scaled(picture, fitScale(picture, room));
+  const size = { width: Math.round(single.width), height: Math.round(single.height) };
+  if (mode !== 'sideBySide') return size;
+  const length = Math.min(lengthOf(room, axis), 2 * lengthOf(size, axis) + PANE_GAP);
+  return axis === 'x' ? { ...size, width: length } : { ...size, height: length };
+}
+
+function panesOf(stage: Size, mode: Mode, axis: Axis, reversed: boolean): Pair<Rect> {
+  const whole = { x: 0, y: 0, ...stage };
+  if (mode !== 'sideBySide') return [whole, whole];
+  const full = lengthOf(stage, axis);
+  // Whole points, so that both sides are sampled alike.
+  const half = Math.floor(lengthOf(halved(stage, axis), axis));
+  const first = slice(whole, axis, 0, half);
+  const second = slice(whole, axis, full - half, full);
+  return reversed ? [second, first] : [first, second];
+}
+
+export function layOut(request: LayoutRequest): Layout {
+  const { mode, picture, garment, rtl } = request;
+  const axis = axisOf(request);
+  const reversed = rtl && axis === 'x';
+  const stage = stageOf(request, axis);
+  const panes = panesOf(stage, mode, axis, reversed);
+  const exact = scaled(picture, fitScale(picture, panes[0]));
+  // The stage is rounded to whole points; a picture that misses it by less than one is stretched to meet it.
+  const snap = (length: number, limit: number): number => (limit - length < 1 ? limit : length);
+  const fitted = { width: snap(exact.width, panes[0].width), height: snap(exact.height, panes[0].height) };
+  const hasGarment = garment !== null && garment.width > 0 && garment.height > 0;
+  return { mode, axis, rtl, reversed, stage, panes, fitted, garment: hasGarment ? garment : WHOLE_PICTURE };
+}
+
+export function hasDivider(mode: Mode): boolean {
+  'worklet';
+  return mode === 'leftRight' || mode === 'topBottom';
+}
+
+/** The modes in which a drag sets how much of each side shows. */
+export function hasHandle(mode: Mode): boolean {
+  'worklet';
+  return hasDivider(mode) || mode === 'fade';
+}

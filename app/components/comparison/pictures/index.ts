@@ -1,0 +1,1 @@
+export { SkiaPictures as Pictures } from './SkiaPictures';

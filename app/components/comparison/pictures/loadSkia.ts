@@ -1,0 +1,24 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import type { SkiaPictures } from './SkiaPictures';
+
+function hasWebGl(): boolean {
+  const context = document.createElement('canvas').getContext('webgl2');
+  context?.getExtension('WEBGL_lose_context')?.loseContext();
+  return context !== null;
+}
+
+async function load(): Promise<typeof SkiaPictures | null> {
+  if (!hasWebGl()) return null;
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  // Skia's modules read CanvasKit as they are imported, so they must come second.
+  return (await import('./SkiaPictures')).SkiaPictures;
+}
+
+let loading: ReturnType<typeof load> | undefined;
+
+/** The Skia renderer, or null in a browser that has no WebGL or could not download it. */
+export function loadSkia(): ReturnType<typeof load> {
+  loading ??= load().catch(() => null);
+  return loading;
+}

@@ -1,0 +1,46 @@
+import type { Area } from '@tryon/contract';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHistory } from '../../hooks/queries/tryOns';
+import type { Pair } from '../comparison/logic/shapes';
+import type { Side } from '../comparison/useSidePictures';
+import { changedAreaOf, isFinished, labelsOf, withChoice, type FinishedTryOn, type Look } from './sides';
+
+export interface Sides {
+  /** The photo, this try-on, then the photo's other try-ons, newest first. */
+  choices: Look[];
+  loadMore: () => void;
+  looks: Pair<Look>;
+  pictures: Pair<Side>;
+  choose: (side: 0 | 1, look: Look) => void;
+  /** The try-on that the page's actions apply to: always one that is on screen. */
+  subject: FinishedTryOn;
+  changedArea: Area | null;
+}
+
+export function useSides(tryOn: FinishedTryOn): Sides {
+  const { t } = useTranslation();
+  const history = useHistory({ bodyPhotoId: tryOn.bodyPhotoId, status: 'succeeded' });
+  const others = history.items.filter(isFinished).filter(({ id }) => id !== tryOn.id);
+  const [ids, setIds] = useState<Pair<string | null>>([null, tryOn.id]);
+
+  const lookOf = (id: string | null): Look => (id === null ? null : (others.find((other) => other.id === id) ?? tryOn));
+  const first = lookOf(ids[0]);
+  const second = lookOf(ids[1]);
+  const labels = labelsOf([first, second], t);
+
+  return {
+    choices: [null, tryOn, ...others],
+    loadMore: () => {
+      if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
+    },
+    looks: [first, second],
+    pictures: [
+      { path: first?.resultUrl ?? tryOn.beforeUrl, label: labels[0] },
+      { path: second?.resultUrl ?? tryOn.beforeUrl, label: labels[1] },
+    ],
+    choose: (side, look) => setIds(withChoice(ids, side, look?.id ?? null)),
+    subject: second ?? first ?? tryOn,
+    changedArea: useMemo(() => changedAreaOf([first, second]), [first, second]),
+  };
+}
