@@ -38,15 +38,6 @@ export async function runProgram(source: EngineSource): Promise<void> {
 
   program
     .command('import')
-    .description("make a store's products in Finder those of its feed")
-    .argument('<feed>', 'a file or URL: Google Merchant, Meta, Awin, Shopify or WooCommerce')
-    .requiredOption('--store <name>', 'the name that shoppers see')
-    .option('--currency <code>', 'for a feed that names none')
-    .option('--shop-url <url>', 'for Shopify and WooCommerce exports, which have no links')
-    .action(async (feed, options) => (await import('../catalogue/command')).importCommand(source, feed, options));
-
-  program
-    .command('import')
     .description("import a store's product feed into the finder's catalogue, or update it")
     .argument('<feed>', 'a file or URL')
     .requiredOption('--store <name>')

@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createFetcher, TooLarge } from './fetcher';
 import { redirectTo, useShop } from './test/shop';
 
@@ -49,6 +50,14 @@ test('limits the size, also after decompression', async () => {
 test('gives up on an answer that never ends', async () => {
   const endless = shop.serve('/endless', (_, response) => response.write('<html>'));
   await expect(fetchAllowed(endless, { ...limits, timeoutMs: 200 })).rejects.toThrow('it took over 0.2 s');
+});
+
+test('the time limit does nothing once the download has ended', async () => {
+  const uncaught = vi.fn();
+  process.once('uncaughtExceptionMonitor', uncaught);
+  await fetchAllowed(shop.serve('/quick', 'done'), { ...limits, timeoutMs: 500 }).catch(() => {});
+  await sleep(600);
+  expect(uncaught).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import got, { type Response } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+import { withTimeout } from '../engine/pool';
 
 export interface FetchOptions {
   /** Counted after decompression. */
@@ -32,7 +33,7 @@ function explain(error: unknown, timeoutMs: number): FetchFailure {
   const { name, message, code, response } = error as Error & { code?: string; response?: Response };
   const failure = (reason: string): FetchFailure => new FetchFailure(reason, { cause: error });
   if (name === 'HTTPError') return failure(`the server answered ${response?.statusCode}`);
-  if (name === 'TimeoutError' || name === 'AbortError') return failure(`it took over ${timeoutMs / 1000} s`);
+  if (name === 'AbortError') return failure(`it took over ${timeoutMs / 1000} s`);
   if (name === 'MaxRedirectsError') return failure('it redirects too often');
   // The agent's own message names the address that a private host resolved to.
   if (message.includes('is not allowed')) return failure('the address is private (see FETCH_ALLOW_IPS)');
@@ -45,30 +46,27 @@ export function createFetcher(allowedIps: string[]): Fetcher {
   const filter = { allowIPAddressList: allowedIps, keepAlive: true };
   const agent = { http: new RequestFilteringHttpAgent(filter), https: new RequestFilteringHttpsAgent(filter) };
 
-  return async (url, { maxBytes, timeoutMs, headers }) => {
-    try {
-      const stream = got.stream(url, {
-        agent,
-        headers: { 'user-agent': USER_AGENT, ...headers },
-        maxRedirects: MAX_REDIRECTS,
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      const chunks: Buffer[] = [];
-      let size = 0;
-      for await (const chunk of stream as AsyncIterable<Buffer>) {
-        size += chunk.length;
-        if (size > maxBytes) throw new TooLarge(`it is over ${Math.round(maxBytes / 2 ** 20)} MB`);
-        chunks.push(chunk);
-      }
-      const response = stream.response!;
-      return {
-        url: response.url,
-        status: response.statusCode,
-        headers: response.headers,
-        bytes: Buffer.concat(chunks),
-      };
-    } catch (error) {
-      throw explain(error, timeoutMs);
+  async function download(url: string, { maxBytes, headers }: FetchOptions, signal: AbortSignal): Promise<Download> {
+    const stream = got.stream(url, {
+      agent,
+      signal,
+      maxRedirects: MAX_REDIRECTS,
+      headers: { 'user-agent': USER_AGENT, ...headers },
+    });
+    const chunks: Buffer[] = [];
+    let size = 0;
+    for await (const chunk of stream as AsyncIterable<Buffer>) {
+      size += chunk.length;
+      if (size > maxBytes) throw new TooLarge(`it is over ${Math.round(maxBytes / 2 ** 20)} MB`);
+      chunks.push(chunk);
     }
-  };
+    const response = stream.response!;
+    return { url: response.url, status: response.statusCode, headers: response.headers, bytes: Buffer.concat(chunks) };
+  }
+
+  // Not AbortSignal.timeout: got answers a signal that fires after the download with an uncaught error.
+  return (url, options) =>
+    withTimeout(options.timeoutMs, (signal) => download(url, options, signal)).catch((error: unknown) => {
+      throw explain(error, options.timeoutMs);
+    });
 }
