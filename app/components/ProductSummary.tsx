@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../constants/theme';
+import { Card } from './Card';
+import { Picture } from './Picture';
+import { Text } from './Text';
+
+interface Props {
+  picture: string;
+  title: string;
+  store: string;
+  price?: string;
+}
+
+export function ProductSummary({ picture, title, store, price }: Props): ReactElement {
+  return (
+    <Card>
+      <Picture source={picture} label={title} fit="contain" style={styles.picture} />
+      <View style={styles.words}>
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="secondary">{store}</Text>
+        {price && (
+          <Text variant="rowTitle" color="success">
+            {price}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: 280, borderTopStartRadius: radius.card - 1, borderTopEndRadius: radius.card - 1 },
+  words: { gap: space.xs, padding: space.lg },
+});

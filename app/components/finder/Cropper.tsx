@@ -1,0 +1,72 @@
+import type { Area } from '@tryon/contract';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../../constants/theme';
+import { makeStyles } from '../../hooks/useTheme';
+import type { Size } from '../../types/pictures';
+import { DirectionFrame } from '../DirectionFrame';
+import { Icon } from '../Icon';
+import { CROP_MARGIN, CropBox } from './CropBox';
+
+interface Props {
+  uri: string;
+  area: Area;
+  onChange: (area: Area) => void;
+}
+
+function fitInto(room: Size, picture: Size): Size {
+  const scale = Math.min(
+    (room.width - 2 * CROP_MARGIN) / picture.width,
+    (room.height - 2 * CROP_MARGIN) / picture.height,
+  );
+  return { width: Math.max(1, picture.width * scale), height: Math.max(1, picture.height * scale) };
+}
+
+export function Cropper({ uri, area, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const [room, setRoom] = useState<Size>();
+  const [picture, setPicture] = useState<Size | 'unreadable'>();
+  const size = room && typeof picture === 'object' ? fitInto(room, picture) : undefined;
+
+  return (
+    // A picture's left is its left in every language.
+    <DirectionFrame rightToLeft={false} style={styles.stage}>
+      <View
+        testID="crop-room"
+        style={[StyleSheet.absoluteFill, styles.room]}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      >
+        {picture === 'unreadable' ? (
+          <Icon name="image-outline" size={64} color="secondary" />
+        ) : (
+          <View style={styles.margin}>
+            <Image
+              testID="crop-picture"
+              source={{ uri }}
+              cachePolicy="memory"
+              accessibilityLabel=""
+              style={size ?? styles.unmeasured}
+              onLoad={({ source }) => setPicture((known) => known ?? source)}
+              onError={() => setPicture('unreadable')}
+            />
+            {size && <CropBox size={size} area={area} onChange={onChange} />}
+          </View>
+        )}
+      </View>
+    </DirectionFrame>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  stage: {
+    flex: 1,
+    minHeight: 160,
+    marginHorizontal: space.gutter,
+    borderRadius: radius.card,
+    backgroundColor: colors.fill,
+  },
+  room: { alignItems: 'center', justifyContent: 'center' },
+  margin: { padding: CROP_MARGIN },
+  unmeasured: { width: 200, height: 200, opacity: 0 },
+}));

@@ -1,0 +1,22 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { TryOn, type TryOnStatus } from '@tryon/contract';
+import { request } from '../../services/api';
+import { fromLists } from '../../services/queryClient';
+import { pagedOptions, usePaged, type PagedList, type PagedOptions } from './paged';
+
+type HistoryFilter = { bodyPhotoId?: string; status?: TryOnStatus };
+
+export function useTryOn(id: string): UseQueryResult<TryOn> {
+  return useQuery({
+    queryKey: ['tryOn', id],
+    queryFn: ({ signal }) => request(TryOn, `/tryons/${encodeURIComponent(id)}`, { signal }),
+    ...fromLists<TryOn>(id),
+  });
+}
+
+export const historyQuery = (filter: HistoryFilter = {}): PagedOptions<TryOn> =>
+  pagedOptions(['history', filter], TryOn, '/tryons', filter);
+
+export function useHistory(filter?: HistoryFilter): PagedList<TryOn> {
+  return usePaged(historyQuery(filter));
+}

@@ -1,0 +1,16 @@
+const UNBUILT_PACKAGES = 'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNBUILT_PACKAGES}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  })),
+};
