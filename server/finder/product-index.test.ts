@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { mixStores } from './product-index';
+import { closestOn } from './shelf';
+
+test("a large store leaves room for another's best, and keeps its own", () => {
+  const store = (name, top) => Array.from({ length: 24 }, (_, rank) => ({ lookId: name, score: top - rank / 1000 }));
+  const mixed = mixStores([store('small', 0.7), store('large', 0.9)]).map(({ lookId }) => lookId);
+  expect(mixed).toEqual([...Array(16).fill('large'), ...Array(8).fill('small')]);
+});
+
+test("a scan gives what sorting every product's best colour gives", async () => {
+  const entries = fc.uniqueArray(
+    fc.record({ product: fc.constantFrom(...'abcdefgh'), value: fc.integer({ min: -127, max: 127 }) }),
+    {
+      selector: ({ value }) => value,
+      size: 'medium',
+    },
+  );
+  await fc.assert(
+    fc.asyncProperty(entries, async (list) => {
+      const shelf = list.map(({ product, value }) => ({
+        id: String(value),
+        product,
+        embedding: Int8Array.of(value),
+        length: 127,
+      }));
+      const sorted = list.filter(({ value }) => value >= 0).sort((a, b) => b.value - a.value);
+      const expected = sorted
+        .filter((entry) => sorted.find(({ product }) => product === entry.product) === entry)
+        .slice(0, 3);
+      const found = await closestOn(shelf, Float32Array.of(1), 0, 3);
+      expect(found.map(({ lookId }) => Number(lookId))).toEqual(expected.map(({ value }) => value));
+    }),
+    { seed: 1 },
+  );
+});
