@@ -37,15 +37,6 @@ export async function runProgram(source: EngineSource): Promise<void> {
     });
 
   program
-    .command('import')
-    .description("import a store's product feed into the finder's catalogue, or update it")
-    .argument('<feed>', 'a file or URL')
-    .requiredOption('--store <name>')
-    .option('--currency <code>', 'for feeds that name none')
-    .option('--shop-url <url>', 'for Shopify and WooCommerce exports, which have no links')
-    .action(async (feed, options) => (await import('../catalogue/command')).importCommand(source, feed, options));
-
-  program
     .command('credits')
     .description("add credits to an account's balance, or take them with a negative amount")
     .argument('<email>')
