@@ -1,4 +1,4 @@
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import { revokeAppleGrant } from '../auth/apple';
 import { signInCodes } from '../auth/schema';
 import type { Context } from '../context';
@@ -24,10 +24,10 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
 
 /** Picks up after a crash, or after the file store or Apple could not be reached. */
 export async function finishErasures(context: Context): Promise<void> {
-  const overdue = lt(erasures.createdAt, secondsAgo(RETRY_AFTER_SECONDS));
+  const overdue = lt(erasures.triedAt, secondsAgo(RETRY_AFTER_SECONDS));
   const retries = await context.db
     .update(erasures)
-    .set({ createdAt: secondsAgo(0) })
+    .set({ triedAt: sql`now()` })
     .where(overdue)
     .returning();
   for (const erasure of retries) await finish(context, erasure);

@@ -2,7 +2,7 @@ import type { Locale, Quality } from '@tryon/contract';
 import { index, jsonb, pgTable, text, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 import type { NotNull } from 'drizzle-orm';
 import type { AppleGrant } from '../auth/apple';
-import { createdAtColumn, idColumn } from '../database/columns';
+import { createdAtColumn, idColumn, timeColumn } from '../database/columns';
 
 export const users = pgTable(
   'users',
@@ -29,5 +29,5 @@ export const ownerColumn = (): NotNull<PgUUIDBuilderInitial<'user_id'>> =>
 export const erasures = pgTable('erasures', {
   userId: uuid('user_id').primaryKey(),
   appleGrant: jsonb('apple_grant').$type<AppleGrant>(),
-  createdAt: createdAtColumn(),
+  triedAt: timeColumn('tried_at').notNull().defaultNow(),
 });

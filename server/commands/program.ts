@@ -37,6 +37,15 @@ export async function runProgram(source: EngineSource): Promise<void> {
     });
 
   program
+    .command('import')
+    .description("make a store's products in Finder those of its feed")
+    .argument('<feed>', 'a file or URL: Google Merchant, Meta, Awin, Shopify or WooCommerce')
+    .requiredOption('--store <name>', 'the name that shoppers see')
+    .option('--currency <code>', 'for a feed that names none')
+    .option('--shop-url <url>', 'for Shopify and WooCommerce exports, which have no links')
+    .action(async (feed, options) => (await import('../catalogue/command')).importCommand(source, feed, options));
+
+  program
     .command('credits')
     .description("add credits to an account's balance, or take them with a negative amount")
     .argument('<email>')

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -15,10 +15,9 @@ export const onS3 = Boolean(TEST_S3_URL);
 
 /** Making an embedded database takes seconds, so tests copy one that is kept for each set of migrations. */
 async function emptyDatabase() {
-  const migrations = packagePath('server/database/migrations');
-  const hash = createHash('sha256').update(await readFile(packagePath('server/queue/queue.ts')));
-  for (const file of await readdir(migrations))
-    if (file.endsWith('.sql')) hash.update(await readFile(join(migrations, file)));
+  const hash = createHash('sha256');
+  for (const source of ['server/database/migrations/meta/_journal.json', 'server/queue/queue.ts'])
+    hash.update(await readFile(packagePath(source)));
   const kept = packagePath(`node_modules/.cache/tryon/database-${hash.digest('hex').slice(0, 12)}`);
   if (!existsSync(kept)) {
     const draft = `${kept}-${randomUUID()}`;

@@ -32,7 +32,7 @@ async function read(bytes) {
 }
 
 async function obey(order, signal) {
-  if (order === 'crash') process.abort();
+  if (order === 'crash') process.kill(process.pid, 'SIGKILL');
   if (order === 'throw') throw new TypeError('A bug in the engine');
   while (order === 'spin');
   if (order === 'hang' || typeof order === 'number') {

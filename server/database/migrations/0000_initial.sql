@@ -1,7 +1,7 @@
 CREATE TABLE "erasures" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"apple_grant" jsonb,
-	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+	"tried_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
