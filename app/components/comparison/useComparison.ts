@@ -4,10 +4,11 @@ import { useAnimatedReaction, useDerivedValue, useSharedValue, type DerivedValue
 import { scheduleOnRN } from 'react-native-worklets';
 import { haptics } from '../../services/haptics';
 import { homeCamera, isZoomed } from './logic/camera';
+import { gestureOf } from './logic/gesture';
 import type { Layout } from './logic/layout';
 import { adapt, allBefore, sweep, type Rig } from './logic/rig';
 import { sceneOf, type Scene } from './logic/scene';
-import { useTouchGesture } from './useTouchGesture';
+import { NO_TOUCHES } from './logic/touches';
 
 export interface ComparisonState {
   rig: Rig;
@@ -15,8 +16,6 @@ export interface ComparisonState {
   gesture: ManualGesture;
   zoomed: boolean;
 }
-
-const tick = (): void => haptics.tick();
 
 /** All of the comparison's behaviour and none of its look. `ready` says that both pictures are on screen. */
 export function useComparison(layout: Layout, ready: boolean): ComparisonState {
@@ -26,10 +25,12 @@ export function useComparison(layout: Layout, ready: boolean): ComparisonState {
   const held = useSharedValue(0);
   const grip = useSharedValue<number | null>(null);
   const beforeTap = useSharedValue(0);
+  const touches = useSharedValue(NO_TOUCHES);
   const rig = useMemo(
-    () => ({ layout, camera, position, restingAt, held, grip, beforeTap, tick }),
-    [layout, camera, position, restingAt, held, grip, beforeTap],
+    () => ({ layout, camera, position, restingAt, held, grip, beforeTap, touches, tick: haptics.tick }),
+    [layout, camera, position, restingAt, held, grip, beforeTap, touches],
   );
+  const gesture = useMemo(() => gestureOf(rig).enabled(ready), [rig, ready]);
 
   const scene = useDerivedValue(() =>
     sceneOf(layout, { camera: camera.get(), position: position.get(), held: held.get() }),
@@ -56,5 +57,5 @@ export function useComparison(layout: Layout, ready: boolean): ComparisonState {
     sweep(rig);
   }, [ready, rig]);
 
-  return { rig, scene, gesture: useTouchGesture(rig, ready), zoomed };
+  return { rig, scene, gesture, zoomed };
 }

@@ -3,6 +3,7 @@ import { garmentCamera, homeCamera, isZoomed, moved, shifted, type Camera } from
 import { hasDivider, type Layout } from './layout';
 import { garmentPositions } from './rail';
 import { centreOf, clamp, type Point } from './shapes';
+import type { Touches } from './touches';
 
 export const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 const SWEEP = { duration: 800, easing: Easing.inOut(Easing.cubic) };
@@ -21,7 +22,9 @@ export interface Rig {
   held: SharedValue<number>;
   /** How far from the divider the finger took hold of it; null when it came down elsewhere. */
   grip: SharedValue<number | null>;
+  /** Where the handle was before the last tap, in case that tap was half of a double tap. */
   beforeTap: SharedValue<number>;
+  touches: SharedValue<Touches>;
   tick: () => void;
 }
 

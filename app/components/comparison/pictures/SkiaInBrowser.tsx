@@ -8,8 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import type { Pair } from '../logic/shapes';
-import { loadSkia } from './loadSkia';
-import type { SkiaPictures } from './SkiaPictures';
+import { loadSkia, type SkiaModule } from './loadSkia';
 import type { PicturesProps } from './types';
 
 /** Keeps a window that is being resized from opening a WebGL context at every step. */
@@ -23,17 +22,17 @@ interface Props extends PicturesProps {
   onDrawing: (drawing: boolean) => void;
 }
 
-function useSkia(): typeof SkiaPictures | null {
-  const [Skia, setSkia] = useState<typeof SkiaPictures | null>(null);
+function useSkia(): SkiaModule | null {
+  const [skia, setSkia] = useState<SkiaModule | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => void loadSkia().then((loaded) => setSkia(() => loaded)), SETTLE_MS);
+    const timer = setTimeout(() => void loadSkia().then(setSkia), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
-  return Skia;
+  return skia;
 }
 
 export function SkiaInBrowser({ onDrawing, uris, ...props }: Props): ReactElement | null {
-  const Skia = useSkia();
+  const skia = useSkia();
   const frame = useRef<HTMLDivElement>(null);
   const [phase, setPhase] = useState<Phase>('starting');
   const giveUp = useCallback(() => setPhase('lost'), []);
@@ -63,10 +62,10 @@ export function SkiaInBrowser({ onDrawing, uris, ...props }: Props): ReactElemen
     };
   }, [phase, onDrawing]);
 
-  if (!Skia || phase === 'lost') return null;
+  if (!skia || phase === 'lost') return null;
   return (
     <div ref={frame} style={FILL}>
-      <Skia
+      <skia.SkiaPictures
         {...props}
         uris={phase === 'starting' ? NOTHING_YET : uris}
         onSurface={prepare}

@@ -1,6 +1,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
-import type { SkiaPictures } from './SkiaPictures';
+
+export type SkiaModule = typeof import('./SkiaPictures');
 
 function hasWebGl(): boolean {
   const context = document.createElement('canvas').getContext('webgl2');
@@ -8,11 +9,11 @@ function hasWebGl(): boolean {
   return context !== null;
 }
 
-async function load(): Promise<typeof SkiaPictures | null> {
+async function load(): Promise<SkiaModule | null> {
   if (!hasWebGl()) return null;
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   // Skia's modules read CanvasKit as they are imported, so they must come second.
-  return (await import('./SkiaPictures')).SkiaPictures;
+  return import('./SkiaPictures');
 }
 
 let loading: ReturnType<typeof load> | undefined;
