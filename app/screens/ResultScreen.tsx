@@ -7,13 +7,16 @@ import { FavoriteButton } from '../components/FavoriteButton';
 import { Page } from '../components/Page';
 import { PageHeader } from '../components/PageHeader';
 import { QueryView } from '../components/QueryView';
-import { ResultDetails } from '../components/result/ResultDetails';
+import { GarmentRow } from '../components/result/GarmentRow';
+import { LookStrip } from '../components/result/LookStrip';
+import { ResultActions } from '../components/result/ResultActions';
 import { ResultLayout } from '../components/result/ResultLayout';
 import { ShareButton } from '../components/result/ShareButton';
 import { isFinished, type FinishedTryOn } from '../components/result/sides';
 import { useFullScreen } from '../components/result/useFullScreen';
 import { useSides } from '../components/result/useSides';
 import { Loading, StateView } from '../components/StateView';
+import { Text } from '../components/Text';
 import { useTryOn } from '../hooks/queries/tryOns';
 import type { ScreenProps } from '../types/navigation';
 
@@ -47,7 +50,14 @@ function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
       )}
     >
       <ModePicker mode={mode} onChange={setMode} />
-      <ResultDetails sides={sides} />
+      <ResultActions tryOn={sides.subject} />
+      <Text variant="caption" centered>
+        {t('common.disclaimer')}
+      </Text>
+      {sides.choices.length > 2 && <LookStrip sides={sides} />}
+      {sides.subject.garments.map((garment) => (
+        <GarmentRow key={garment.id} garment={garment} />
+      ))}
     </ResultLayout>
   );
 }

@@ -10,8 +10,8 @@ import { MODES, type Mode } from './logic/layout';
 const ICONS: Record<Mode, IconName> = {
   leftRight: 'arrow-split-vertical',
   topBottom: 'arrow-split-horizontal',
-  sideBySide: 'view-split-vertical',
-  fade: 'gradient-horizontal',
+  sideBySide: 'account-multiple-outline',
+  fade: 'circle-opacity',
   hold: 'gesture-tap-hold',
 };
 

@@ -49,13 +49,12 @@ function garmentZoom({ panes, fitted, garment }: Layout): number {
   return Math.min(across, down) / GARMENT_MARGIN;
 }
 
-/** The whole picture. Side by side, the panes are narrow, so it crops the background, though never the garment. */
+/** The whole picture. Side by side, the panes are narrow, so it crops left and right, though never the garment. */
 export function homeCamera(layout: Layout): Camera {
   'worklet';
   if (layout.mode !== 'sideBySide') return { zoom: 1, x: 0, y: 0 };
-  const { panes, fitted } = layout;
-  const cover = Math.max(panes[0].width / fitted.width, panes[0].height / fitted.height);
-  return onGarment(layout, Math.min(cover, garmentZoom(layout)));
+  const fullHeight = layout.panes[0].height / layout.fitted.height;
+  return onGarment(layout, Math.min(fullHeight, garmentZoom(layout)));
 }
 
 export function garmentCamera(layout: Layout): Camera {

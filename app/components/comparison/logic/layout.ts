@@ -43,10 +43,11 @@ function halved(size: Size, axis: Axis): Size {
   return axis === 'x' ? { ...size, width: length } : { ...size, height: length };
 }
 
-/** Side by side becomes one above the other where that shows the pictures larger. */
+/** Wide pictures lie one above the other instead of side by side, where that shows them larger. */
 function axisOf({ mode, picture, room }: LayoutRequest): Axis {
   if (mode !== 'sideBySide') return mode === 'topBottom' ? 'y' : 'x';
-  return fitScale(picture, halved(room, 'y')) > fitScale(picture, halved(room, 'x')) ? 'y' : 'x';
+  const largerStacked = fitScale(picture, halved(room, 'y')) > fitScale(picture, halved(room, 'x'));
+  return picture.width > picture.height && largerStacked ? 'y' : 'x';
 }
 
 function stageOf({ mode, picture, room, fill }: LayoutRequest, axis: Axis): Size {

@@ -4,6 +4,7 @@ import { coordinateAt, handleAt, railOf, windowOf, type Rail } from './rail';
 import { slice, type Pair, type Point, type Rect } from './shapes';
 
 const DIVIDER_WIDTH = 2;
+export const SHADE_OPACITY = 0.25;
 
 export interface Layer {
   /** Where the whole picture lies. */
@@ -20,6 +21,8 @@ export interface Scene {
   layers: Pair<Layer>;
   /** Empty in the modes that have none. */
   divider: Rect;
+  /** A dark edge under the divider, so that it shows on a white shirt too. */
+  shade: Rect;
   rail: Rail;
   handle: Point;
   /** How much of the before side shows, from 0 to 1. */
@@ -55,7 +58,10 @@ export function sceneOf(layout: Layout, { camera, position, held }: Pose): Scene
   const split = coordinateAt(rail, position);
   const beforeShare = beforeShareOf(layout, position, held);
   const divided = hasDivider(mode);
-  const reach = divided && position > 0 && position < 1 ? DIVIDER_WIDTH / 2 : 0;
+  const line = (width: number): Rect => {
+    const reach = divided && position > 0 && position < 1 ? width / 2 : 0;
+    return slice(before.window, axis, split - reach, split + reach);
+  };
   const layers: Pair<Layer> = divided
     ? [
         { ...before, clip: slice(before.window, axis, rail.from, split) },
@@ -64,7 +70,8 @@ export function sceneOf(layout: Layout, { camera, position, held }: Pose): Scene
     : [{ ...before, opacity: beforeShare }, after];
   return {
     layers,
-    divider: slice(before.window, axis, split - reach, split + reach),
+    divider: line(DIVIDER_WIDTH),
+    shade: line(DIVIDER_WIDTH + 2),
     rail,
     handle: handleAt(layout, rail, position),
     beforeShare,

@@ -2,6 +2,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { lightColors } from '../../../constants/theme';
+import { SHADE_OPACITY } from '../logic/scene';
 import type { Rect } from '../logic/shapes';
 import type { PicturesProps } from './types';
 import { useDecodedPair } from './useDecodedPair';
@@ -39,8 +40,14 @@ function Side({ uri, side, scene }: { uri: string; side: 0 | 1; scene: PicturesP
 }
 
 function Divider({ scene }: Pick<PicturesProps, 'scene'>): ReactElement {
-  const place = useAnimatedStyle(() => placed(scene.get().divider));
-  return <Animated.View style={[styles.divider, place]} />;
+  const shade = useAnimatedStyle(() => placed(scene.get().shade));
+  const divider = useAnimatedStyle(() => placed(scene.get().divider));
+  return (
+    <>
+      <Animated.View style={[styles.shade, shade]} />
+      <Animated.View style={[styles.divider, divider]} />
+    </>
+  );
 }
 
 /** The same scene in plain elements, for a browser that has not loaded Skia yet, or cannot run it. */
@@ -60,5 +67,6 @@ export function PlainPictures({ hidden, ...props }: PicturesProps & { hidden: bo
 const styles = StyleSheet.create({
   clip: { position: 'absolute', overflow: 'hidden' },
   free: { position: 'absolute' },
+  shade: { position: 'absolute', backgroundColor: lightColors.scrim, opacity: SHADE_OPACITY },
   divider: { position: 'absolute', backgroundColor: lightColors.onScrim },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { lightColors } from '../../../constants/theme';
 import { decodeForSkia } from '../../../services/decodeForSkia';
+import { SHADE_OPACITY } from '../logic/scene';
 import type { PicturesProps } from './types';
 import { useDecodedPair } from './useDecodedPair';
 
@@ -29,6 +30,7 @@ interface Props extends PicturesProps {
 export const SkiaPictures = memo(function SkiaPictures(props: Props): ReactElement {
   const { scene, onSurface } = props;
   const images = useDecodedPair(props, decodeForSkia);
+  const shade = useDerivedValue(() => scene.get().shade);
   const divider = useDerivedValue(() => scene.get().divider);
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb" onLayout={onSurface}>
@@ -36,6 +38,7 @@ export const SkiaPictures = memo(function SkiaPictures(props: Props): ReactEleme
         <>
           <Side image={images[1]} side={1} scene={scene} />
           <Side image={images[0]} side={0} scene={scene} />
+          <Rect rect={shade} color={lightColors.scrim} opacity={SHADE_OPACITY} />
           <Rect rect={divider} color={lightColors.onScrim} />
         </>
       )}

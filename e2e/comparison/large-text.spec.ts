@@ -1,0 +1,24 @@
+import { expect, test } from './result';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('large text and long names stay inside a small screen', async ({ page, result, shopper }) => {
+  const name = 'Oversized double-breasted coat in recycled wool with a belt';
+  const tryOn = await result.make({ fields: { name } });
+  await shopper.patch(`/garments/${tryOn.garmentIds[0]}`, { productUrl: 'https://shop.example/coat' });
+  await shopper.tryOn(await shopper.addGarment({}, { name: `Another ${name}` }));
+  await result.visit(tryOn);
+  await page.addStyleTag({ content: '[dir=auto]:not([aria-hidden]) { zoom: 1.6 }' });
+  await result.choose(`Another ${name}, Fast`);
+  await expect(result.stage.getByTestId('comparison-label-0')).toContainText('Another');
+
+  const boxesOf = (locator) => locator.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+  const [first, second] = await boxesOf(result.stage.getByTestId(/comparison-label/));
+  expect(first.right).toBeLessThan(second.left);
+  const buttons = await boxesOf(page.getByRole('button'));
+  expect(buttons.length).toBeGreaterThan(8);
+  for (const { left, right, width, height } of buttons) {
+    expect(Math.min(left, 320 - right)).toBeGreaterThanOrEqual(0);
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+  }
+});

@@ -1,0 +1,12 @@
+/** Counts React's commits, Skia's own included, through the hook that React offers its developer tools. */
+export async function countRenders(page): Promise<() => Promise<number>> {
+  await page.addInitScript(`
+    window.renders = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.renders++,
+    };
+  `);
+  return () => page.evaluate('window.renders');
+}
