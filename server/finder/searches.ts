@@ -2,6 +2,7 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Search } from '@tryon/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { withUserLocked } from '../accounts/lock';
+import { offerSamples } from '../catalogue/samples';
 import type { Context } from '../context';
 import { favoriteIds } from '../favorites/favorites';
 import { pictureUrl, storePicture } from '../pictures/pictures';
@@ -35,6 +36,7 @@ export async function search(
   upload: Uint8Array,
 ): Promise<Search> {
   const { embedding, attributes, thumbnail } = await context.engine.describe(upload);
+  await offerSamples(context);
   const matches = await index.closest(embedding);
   const [row] = await storePicture(context, userId, { picture: { bytes: thumbnail, type: 'image/jpeg' } }, (picture) =>
     withUserLocked(context.db, userId, async (tx) =>

@@ -19,7 +19,7 @@ export function choosePrice(claimed: Money[], shown: ShownPrice[], country: stri
     claimed.some(({ amount, currency }) => amount === money.amount && (currency ?? money.currency) === money.currency);
 
   const byHeading = current.filter(({ byHeading }) => byHeading);
-  const seen = byHeading.find(isClaimed) ?? byHeading.find(({ prominent }) => prominent);
+  const seen = byHeading.find(isClaimed) ?? (byHeading[0]?.prominent ? byHeading[0] : undefined);
   if (seen) return seen.money;
   if (claimed.length > 0) return { amount: claimed[0].amount, currency: claimed[0].currency ?? stated };
 
