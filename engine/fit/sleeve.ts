@@ -26,6 +26,7 @@ export interface SleeveCut {
 const CAP_LENGTH = 0.03;
 /** A sleeve that gets this far is meant to reach the wrist. */
 const LONG_FROM = 0.265;
+const FULL_LENGTH = ArmLevel.wrist + 0.012;
 /** The mesh runs past the smoothed edges, by this share of the sleeve's width, to take in ruffles. */
 const MARGIN = 0.22;
 
@@ -51,7 +52,7 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.24) / 2;
   const capLength = bodice.neck ? CAP_LENGTH : 0;
   const natural = (outerLength * scale) / stature + droppedShoulder - capLength;
-  const end = natural > LONG_FROM ? ArmLevel.wrist : Math.max(natural, 0.01);
+  const end = natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, 0.01);
   const [seamTop, seamBottom] = [drape(shoulder).to, drape(armpit).to];
   const innerStart = clamp(
     limb[nearestIndex(limb, seamBottom)].level,

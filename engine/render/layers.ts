@@ -27,12 +27,12 @@ export class Layers {
   drawBehind(): void {
     const { body, figure, outfit } = this.stage;
     const hoods = layersOf(outfit).flatMap(({ panels }) => panels.filter(({ role }) => role === 'back'));
-    const sleeves = SIDES.flatMap((side) => (figure.arms[side].behind ? this.sleevesOn(side) : []));
+    const sleeves = SIDES.flatMap((side) => (figure.arms[side].behind || figure.arms[side].far ? this.sleevesOn(side) : []));
     for (const panel of [...hoods, ...sleeves]) {
       const inFront = (index: number): number => {
         const region = body.regions.data[index] as Region;
         if (panel.role === 'back') return Number(this.canvas.surface.data[this.onCanvas(index)] !== Surface.far);
-        return Number(LOWER_WEAR.includes(region) && !this.undressed.off.data[index]);
+        return Number(panel.side && figure.arms[panel.side].behind && LOWER_WEAR.includes(region) && !this.undressed.off.data[index]);
       };
       drawPiece(this.canvas, this.stage.light, panel, this.matte(panel.coverage.box, inFront));
     }
@@ -67,10 +67,11 @@ export class Layers {
     const { body, figure, sleeved } = this.stage;
     const order = SIDES.toSorted((a, b) => body.pose.wrist[b].z - body.pose.wrist[a].z);
     for (const side of order) {
-      const { behind } = figure.arms[side];
+      const { behind, far } = figure.arms[side];
+ const [first, last] = [far ? ArmLevel.elbow + 0.02 : -1, behind ? ArmLevel.elbow - 0.02 : 1];
       const from = Math.max(ArmLevel.armpit, sleeved[side] - 0.03);
       const shows = (level: number): number =>
-        smoothstep(from - 0.015, from, level) * (behind ? smoothstep(ArmLevel.elbow, ArmLevel.elbow - 0.04, level) : 1);
+        smoothstep(-0.015, 0, level - Math.max(from, first)) * smoothstep(0.02, -0.02, level - last);
       this.bringForward(
         this.realArm(side, (level) => smoothstep(from - 0.015, from, level)),
         0.011,
@@ -83,9 +84,8 @@ export class Layers {
         paint(this.canvas, { ...arm, matte });
       }
       for (const sleeve of this.sleevesOn(side)) {
-        // Of a sleeve that goes behind the body, the upper arm still lies on top.
-        const rows = behind ? sleeve.rows.filter((row) => row[0].level < ArmLevel.elbow - 0.03) : sleeve.rows;
-        if (!behind) this.shade(sleeve.coverage, 0.008, 0.36, Surface.real);
+        const rows = sleeve.rows.filter(([{ level }]) => level > first && level < last);
+        if (!behind && !far) this.shade(sleeve.coverage, 0.008, 0.36, Surface.real);
         drawPiece(this.canvas, this.stage.light, { ...sleeve, rows });
       }
     }
@@ -94,7 +94,7 @@ export class Layers {
       restore(
         this.canvas,
         this.undressed.real,
-        this.realArm(side, (level) => smoothstep(ArmLevel.wrist + 0.012, ArmLevel.wrist + 0.02, level)),
+        this.realArm(side, (level) => smoothstep(ArmLevel.wrist + 0.022, ArmLevel.wrist + 0.03, level)),
       );
     }
   }

@@ -28,9 +28,16 @@ export interface Arm {
   fingertips: Point;
   /** The forearm goes behind the body, or into a pocket. */
   behind: boolean;
+  /** The body is turned so that the chest hides part of the upper arm. */
+  far: boolean;
 }
 
 const HAND_LENGTH = 0.095;
+
+export function isOnHand(point: Point, { limb, fingertips }: Arm): boolean {
+  const wrist = limb[limb.length - 1];
+  return distance(point, between(wrist, fingertips)) < 0.7 * distance(wrist, fingertips);
+}
 
 /** The pose's own finger points are rough, so the hand takes the nearby heading that holds the most skin. */
 function findHand(body: Body, side: Side, limb: Limb, stature: number): { fingertips: Point; seen: number } {
@@ -62,10 +69,11 @@ function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
   return steps(6, (share) => at(mix(seamTurn, lastTurn, share)));
 }
 
-export function findArms(body: Body, shoulders: Shoulders, stature: number): { arms: Pair<Arm>; build: number } {
+export function findArms(body: Body, shoulders: Shoulders, stature: number, turn: number): { arms: Pair<Arm>; build: number } {
   const { pose } = body;
   const up = across(direction(pose.shoulder.left, pose.shoulder.right));
-  const sectionsFor = (build: number): Pair<ReturnType<typeof sectionsOf>> =>
+  const far = bothSides((side) => OUTWARD[side] * turn > 0.13);
+ const sectionsFor = (build: number): Pair<ReturnType<typeof sectionsOf>> =>
     bothSides((side) => {
       // The shoulder's ball hangs from the outline above it.
       const root = add(shoulders.lines[side].at(-1) ?? pose.shoulder[side], up, -1.04 * armRadius(0) * stature * build);
@@ -74,7 +82,7 @@ export function findArms(body: Body, shoulders: Shoulders, stature: number): { a
         levels: [ArmLevel.shoulder, ArmLevel.elbow, ArmLevel.wrist],
         usualRadius: (level: number) => armRadius(level) * stature,
         outwardSign: OUTWARD[side],
-        freeFrom: ArmLevel.armpit + 0.02,
+        freeFrom: far[side] ? ArmLevel.elbow + 0.03 : ArmLevel.armpit + 0.02,
       };
       return sectionsOf(body, plan, EASE.arm);
     });
@@ -88,7 +96,7 @@ export function findArms(body: Body, shoulders: Shoulders, stature: number): { a
     const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
     // A hidden hand at chest height is tucked into folded arms, which stay in front.
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
-    return { limb, cap: capOf(limb, shoulders.lines[side], up, side), fingertips, behind: low && seen < 0.25 };
+    return { limb, cap: capOf(limb, shoulders.lines[side], up, side), fingertips, behind: low && seen < 0.25, far: far[side] };
   });
   return { arms, build };
 }

@@ -1,7 +1,7 @@
 import type { Body, Pose } from '../../body/body';
-import { add, bothSides, middle, OUTWARD, span, type Pair } from '../../geometry/point';
+import { add, bothSides, middle, OUTWARD, SIDES, span, type Pair, type Point } from '../../geometry/point';
 import { clamp, mix } from '../../geometry/scalar';
-import { findArms, type Arm } from './arms';
+import { findArms, isOnHand, type Arm } from './arms';
 import { buildOf, EASE, sectionsOf, shapeLimb, type Limb } from './limb';
 import { legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
 import { findShoulders, type Shoulders } from './shoulders';
@@ -23,7 +23,7 @@ export interface Figure {
 export const turnOf = ({ shoulder }: Pose): number =>
   clamp(0.55 * Math.sin(Math.atan2(shoulder.right.z - shoulder.left.z, span(shoulder))), -0.5, 0.5);
 
-function findLegs(body: Body, trunk: Trunk, stature: number): Pair<Limb> {
+function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): Pair<Limb> {
   const hips = rowAt(trunk, Level.hip);
   const edges = bothSides((side) => edgeOf(hips, side));
   const sections = bothSides((side) => {
@@ -34,19 +34,21 @@ function findLegs(body: Body, trunk: Trunk, stature: number): Pair<Limb> {
       usualRadius: (level: number) => legRadius(level) * stature,
       outwardSign: OUTWARD[side],
       freeFrom: Level.crotch + 0.02,
+ isHidden: (point: Point) => SIDES.some((arm) => isOnHand(point, arms[arm])),
     };
     return sectionsOf(body, plan, EASE.leg);
   });
   const hipBuild = span(edges) / (2 * trunkHalfWidth(Level.hip) * stature);
-  const build = buildOf([...sections.left, ...sections.right], mix(1, hipBuild, 0.8));
+  const build = Math.min(buildOf([...sections.left, ...sections.right], mix(1, hipBuild, 0.8)), 1.08 * hipBuild);
   return bothSides((side) => shapeLimb(sections[side], build, OUTWARD[side]));
 }
 
 export function measureFigure(body: Body): Figure {
   const stature = statureOf(body.pose);
   const shoulders = findShoulders(body, stature);
-  const { arms, build } = findArms(body, shoulders, stature);
+  const turn = turnOf(body.pose);
+ const { arms, build } = findArms(body, shoulders, stature, turn);
   const torso = measureTrunk(body, arms, stature, build);
-  const legs = findLegs(body, torso, stature);
-  return { stature, turn: turnOf(body.pose), shoulders, trunk: spanLegs(torso, legs), arms, legs };
+  const legs = findLegs(body, torso, arms, stature);
+  return { stature, turn, shoulders, trunk: spanLegs(torso, legs), arms, legs };
 }

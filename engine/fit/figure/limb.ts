@@ -28,6 +28,8 @@ export interface LimbPlan {
   outwardSign: number;
   /** Above this level the limb's inner side is joined to the trunk. */
   freeFrom: number;
+  /** Whether something else, such as a hand, lies over it at a point. */
+  isHidden?: (point: Point) => boolean;
 }
 
 const STEP = 0.005;
@@ -74,7 +76,7 @@ export function sectionsOf(body: Body, plan: LimbPlan, eases: typeof ARM_EASE): 
     const start =
       probes.slice(0, 3).find((offset) => groundAt(offset) === Region.skin) ??
       probes.find((offset) => eases[groundAt(offset)]);
-    if (start === undefined) return section;
+    if (start === undefined || plan.isHidden?.(centre)) return section;
 
     const cover = groundAt(start);
     const edge = (sign: number): number | undefined => {

@@ -17,9 +17,9 @@ import {
 import type { Pair, Point, Side } from '../../geometry/point';
 import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
 import { trend, type Reading } from '../../geometry/trend';
-import type { Arm } from './arms';
+import { isOnHand, type Arm } from './arms';
 import { stationAt, type Limb } from './limb';
-import { Level, trunkHalfWidth } from './proportions';
+import { ArmLevel, Level, trunkHalfWidth } from './proportions';
 import { isOverlay, regionAt, walk } from './survey';
 
 /** A line across the body. Below the hips it spans both legs. */
@@ -70,12 +70,11 @@ export function usualTrunk(pose: Body['pose'], stature: number): Trunk {
   });
 }
 
-function isOnArm(point: Point, { limb, fingertips, behind }: Arm, ground: number): boolean {
-  const wrist = limb[limb.length - 1];
-  if (ground === Region.skin && distance(point, between(wrist, fingertips)) < 0.7 * distance(wrist, fingertips))
-    return true;
+function isOnArm(point: Point, arm: Arm, ground: number): boolean {
+ const { limb, far } = arm;
+  if (ground === Region.skin && isOnHand(point, arm)) return true;
   if (ground === Region.trousers || ground === Region.skirt) return false;
-  const shown = behind ? limb.slice(0, Math.round(0.7 * limb.length)) : limb;
+  const shown = far && ground !== Region.skin ? limb.filter(({ level }) => level > ArmLevel.elbow + 0.04) : limb;
   const slack = ground === Region.skin ? 1.5 : 1;
   return shown.some((station) => distance(station, point) < slack * station.clothedRadius);
 }
@@ -99,7 +98,9 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       const rim = add(row.centre, heading, exit.distance - 0.008 * stature);
       const hidden = walk(body, rim, scale(heading, -1), exit.distance, covered).distance;
       const reach = exit.distance - (hidden && hidden + 0.002 * stature);
-      const loose = standsAway(regionAt(body, add(row.centre, heading, reach - 0.015 * stature)), row.level);
+      // What is seen of a far arm's sleeve would pass for the trunk.
+      const sleeve = arms[side].far && !hidden && row.level < Level.waist && regionAt(body, rim) !== Region.skin;
+      const loose = sleeve || standsAway(regionAt(body, add(row.centre, heading, reach - 0.015 * stature)), row.level);
       const limit = exit.at === Region.background && exit.distance > 0.3 * half ? exit.distance / half : Infinity;
       return { key: row.level, value: reach / half, limit, loose, seen: !hidden && limit < Infinity };
     }),

@@ -1,0 +1,30 @@
+import { analyseBody, bodyPacking } from './body/analyse';
+import { checkPhoto } from './body/verdict';
+import { dress } from './dress';
+import type { DressRequest, DressResult, Engine } from './engine';
+import { garmentOf, readGarment } from './garment/read';
+import { loadModels, type Models } from './models/models';
+import { decodePicture } from './picture/decode';
+import { withThumbnail } from './picture/encode';
+
+export type * from './engine';
+export { downloadWeights } from './models/weights';
+
+async function dressStored(models: Models, request: DressRequest): Promise<DressResult> {
+  const [photo, garments] = await Promise.all([
+    decodePicture(request.photo.picture),
+    Promise.all(request.garments.map((stored) => garmentOf(models, stored))),
+  ]);
+  const body = bodyPacking.unpack(request.photo.analysis) ?? (await analyseBody(models, photo));
+  const { picture, changedArea } = await dress(photo, body, garments, request.quality);
+  return { ...(await withThumbnail(picture, 'image/jpeg')), changedArea };
+}
+
+export async function loadEngine(modelsDir?: string): Promise<Engine> {
+  const models = await loadModels(modelsDir);
+  return {
+    checkPhoto: (upload) => checkPhoto(models, upload),
+    readGarment: (upload, category) => readGarment(models, upload, category),
+    dress: (request) => dressStored(models, request),
+  };
+}
