@@ -5,27 +5,28 @@ import { removeOldNonces } from './auth/identity-tokens';
 import { removeIdleSessions } from './auth/sessions';
 import { settleSubscriptions } from './billing/billing';
 import type { Context } from './context';
+import { vacuumEmbedded } from './database/vacuum';
 import { failOverdueTryOns } from './tryons/worker';
 
 type Chore = (context: Context) => Promise<void>;
 
 /** Each chore with the seconds between its runs. Any number of processes may do them at once. */
-const CHORES: [Chore, number][] = [
+export const CHORES: [Chore, number][] = [
   [failOverdueTryOns, 5],
   [settleSubscriptions, 30],
   [finishErasures, 30],
   [removeOldCodes, 600],
   [removeOldNonces, 600],
   [removeIdleSessions, 3600],
+  [vacuumEmbedded, 600],
 ];
 
 /** Does the chores until the answered function is called. */
 export function startHousekeeping(context: Context): () => Promise<void> {
   const stop = new AbortController();
   const loops = CHORES.map(async ([chore, seconds]) => {
-    while (!stop.signal.aborted) {
+    while (await sleep(seconds * 1000, true, { signal: stop.signal }).catch(() => false)) {
       await chore(context).catch((err: unknown) => context.log.warn({ err }, `${chore.name} failed`));
-      await sleep(seconds * 1000, undefined, { signal: stop.signal }).catch(() => {});
     }
   });
   return async () => {

@@ -1,7 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
+import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { enginesOf, installation, statusOf } from '../test/command';
 import { onPostgres, onS3 } from '../test/scratch';
@@ -86,25 +87,25 @@ test.skipIf(onPostgres || !canMount)('a full disk gives a clear error, charges n
   });
   const shopper = await shopperOn(server);
   const garment = await shopper.addGarment();
-  const filler = `/proc/${server.pid}/root${disk}/filler`;
-  await expect(writeFile(filler, Buffer.alloc(200 * 2 ** 20))).rejects.toMatchObject({ code: 'ENOSPC' });
+  const seenFromHere = `/proc/${server.pid}/root${disk}`;
+  const filler = `${seenFromHere}/filler`;
+  const fill = () => expect(writeFile(filler, Buffer.alloc(200 * 2 ** 20))).rejects.toMatchObject({ code: 'ENOSPC' });
 
+  await fill();
+  await truncate(filler, (await stat(filler)).size - 2 ** 20);
   expect((await shopper.addGarment()).code).toBe('storage_full');
-  // Enough to make the database want more room too.
-  for (let attempt = 0; attempt < 40; attempt++) {
-    const { body } = await shopper.submit(garment);
-    expect(body.code ?? (await shopper.get(`/tryons/${body.id}?wait=1`)).body.errorCode ?? 'storage_full').toMatch(
-      /storage_full|no_credits/,
-    );
-    if (body.id) await shopper.post(`/tryons/${body.id}/cancel`);
-  }
+  expect(await shopper.tryOn(garment)).toMatchObject({ status: 'failed', errorCode: 'storage_full' });
+
+  await fill();
+  // A write that the database's own log has no room for makes it panic.
+  const guest = new pg.Client(await readFile(`${seenFromHere}/data/database.url`, 'utf8')).on('error', () => {});
+  await guest.connect();
+  await expect(guest.query(`select pg_logical_emit_message(true, '', repeat('x', 50000000))`)).rejects.toThrow();
+  expect(await shopper.submit(garment)).toMatchObject({ status: 507, body: { code: 'storage_full' } });
 
   await rm(filler);
-  await expect.poll(async () => (await shopper.credits()).reserved).toBe(0);
-  const charged = (await shopper.get('/tryons?status=succeeded')).body.items.length;
-  expect((await shopper.credits()).balance).toBe(5 - charged);
-  expect((await shopper.addGarment()).category).toBe('tops');
-  expect((await shopper.tryOn(garment)).status).toBe('succeeded');
+  expect(await shopper.credits()).toEqual({ balance: 5, reserved: 0 });
+  expect((await shopper.tryOn(await shopper.addGarment())).status).toBe('succeeded');
 });
 
 describe.skipIf(!onPostgres)('on PostgreSQL', () => {

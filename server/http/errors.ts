@@ -2,6 +2,7 @@ import { Refusal, type ErrorBody, type ErrorCode } from '@tryon/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { causesOf } from '../log';
+import { DISK_FULL } from '../storage/disk';
 
 const UNPROCESSABLE = 422;
 const STATUS: Partial<Record<ErrorCode, number>> = {
@@ -28,7 +29,7 @@ const STATUS: Partial<Record<ErrorCode, number>> = {
 
 /** Tested against the code, or else the message, of system and PostgreSQL errors. */
 const KNOWN_CAUSES: [RegExp, ErrorCode, string][] = [
-  [/^(ENOSPC|EDQUOT|53100)$/, 'storage_full', "The server's disk is full."],
+  [/^(ENOSPC|EDQUOT|53100)$/, 'storage_full', DISK_FULL],
   [/^(22021|22P05)$/, 'invalid_request', 'The text holds a character that cannot be stored.'],
   [/^23503$/, 'not_found', 'Something that this request needs has just been deleted.'],
   [
@@ -40,14 +41,16 @@ const KNOWN_CAUSES: [RegExp, ErrorCode, string][] = [
 
 /** What the user is told of any failure. */
 export function asRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
+  const causes = causesOf(error);
+  const refusal = causes.find((cause) => cause instanceof Refusal);
+  if (refusal) return refusal;
   if (error instanceof ZodError) {
     const faults = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
     return new Refusal('invalid_request', faults.join('; '));
   }
   const { statusCode, message } = error as FastifyError;
   if (statusCode && statusCode < 500) return new Refusal('invalid_request', message);
-  const cause = causesOf(error).at(-1);
+  const cause = causes.at(-1);
   const known = KNOWN_CAUSES.find(([pattern]) => pattern.test(String(cause?.code ?? cause?.message)));
   return known ? new Refusal(known[1], known[2]) : new Refusal('internal', 'Something went wrong on the server.');
 }

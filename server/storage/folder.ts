@@ -1,6 +1,6 @@
-import { mkdir, readFile, rm, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { Refusal } from '@tryon/contract';
+import { requireRoom } from './disk';
 import type { Storage } from './storage';
 
 /** Pictures leave this much of the disk to the embedded database, so that users can still sign in and delete. */
@@ -11,8 +11,7 @@ export function folderStorage(root: string): Storage {
     async put(key, bytes) {
       const path = join(root, key);
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      const { bavail, bsize } = await statfs(root);
-      if (bavail * bsize - bytes.length < SPARE_BYTES) throw new Refusal('storage_full', "The server's disk is full.");
+      await requireRoom(root, bytes.length + SPARE_BYTES);
       await writeFile(path, bytes, { mode: 0o600 });
     },
     get: (key) =>
