@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { installation } from '../test/command';
 import { onPostgres } from '../test/scratch';
-import { picture } from '../test/stand-in-engine';
+import { picture } from '../test/orders';
 
 describe.skipIf(onPostgres)('on the embedded database', () => {
   test('other commands work through a running server, and after it stops', async () => {

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { workerEntry } from '../paths';
 import { enginesOf } from '../test/command';
-import { picture } from '../test/stand-in-engine';
+import { picture } from '../test/orders';
 import { EnginePool, withTimeout } from './pool';
 
 const entry = workerEntry(new URL('../test/cli.ts', import.meta.url).href, 'stand-in-worker');

@@ -7,7 +7,7 @@ import { Client } from './client';
 import { scratchInstallation } from './scratch';
 import { standInEngine } from './stand-in-engine';
 
-export { picture } from './stand-in-engine';
+export { picture } from './orders';
 
 /** The API and a worker in this process, on an empty installation and a free loopback port. */
 export async function startTestServer(variables = {}, engine = standInEngine()) {

@@ -28,31 +28,30 @@ async function emptyDatabase() {
   return kept;
 }
 
-export async function asAdministrator(statement) {
+async function asAdministrator(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   return client.query(statement).finally(() => client.end());
 }
 
 /** Settings for an empty installation, and the way to remove it. */
-export async function scratchInstallation({ embedded = !onPostgres } = {}) {
+export async function scratchInstallation() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const folder = await mkdtemp(join(tmpdir(), 'tryon-test-'));
   const variables = { PORT: '0', DATA_DIR: join(folder, 'data'), WEB_DIR: folder + '/web' };
   await mkdir(variables.WEB_DIR);
-  if (embedded) await cp(await emptyDatabase(), variables.DATA_DIR, { recursive: true });
+  if (!onPostgres) await cp(await emptyDatabase(), variables.DATA_DIR, { recursive: true });
   else {
     await asAdministrator(`create database ${name}`);
     variables.DATABASE_URL = new URL(name, TEST_DATABASE_URL).href;
     if (onS3) variables.S3_URL = `${TEST_S3_URL}/${name}`;
   }
   return {
-    name,
     folder,
     variables,
     async remove() {
       await rm(folder, { recursive: true, force: true });
-      if (!embedded) await asAdministrator(`drop database ${name} with (force)`);
+      if (onPostgres) await asAdministrator(`drop database ${name} with (force)`);
     },
   };
 }

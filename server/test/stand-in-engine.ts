@@ -1,23 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal, resultSize } from '@tryon/contract';
 import sharp from 'sharp';
+import { ordersIn } from './orders';
 
-/**
- * A plain picture with orders for the stand-in engine after its last byte:
- * `reject`, `refuse` and `category` act when it is read, `dress` when it is tried on.
- * `dress` is milliseconds of delay, an error code, 'throw', 'hang', 'spin', 'crash' or 'wrong size'.
- */
-export async function picture(orders = {}, { width = 600, height = 800, colour = '#88aacc' } = {}) {
-  const jpeg = await sharp({ create: { width, height, channels: 3, background: colour } })
-    .jpeg()
-    .toBuffer();
-  return Buffer.concat([jpeg, Buffer.from(`ORDERS${JSON.stringify(orders)}`)]);
-}
-
-function ordersIn(bytes) {
-  const start = Buffer.from(bytes).lastIndexOf('ORDERS');
-  return start < 0 ? {} : JSON.parse(Buffer.from(bytes.subarray(start + 'ORDERS'.length)).toString());
-}
+export { picture } from './orders';
 
 async function read(bytes) {
   const { refuse } = ordersIn(bytes);
