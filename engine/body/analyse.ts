@@ -1,4 +1,5 @@
 import { Refusal } from '@tryon/contract';
+import { bothSides, SIDES } from '../geometry/point';
 import type { Models } from '../models/models';
 import { packing } from '../picture/pack';
 import type { Box, Picture, Size } from '../picture/raster';
@@ -34,7 +35,10 @@ export async function analyseBody(models: Models, photo: Picture, sighting?: Sig
   const picture = await resize(photo, fitWithin(frame, RASTER_SIDE), frame);
   const view = boxWithin(frame, wholeOf(photo), overview);
 
-  const pose = poseWithin(figure.pose, view, picture);
+  // The face detector places the eyes better than the pose does.
+  const eyes = face?.points.toSorted((a, b) => a.x - b.x) ?? [];
+  const eye = bothSides((side) => ({ ...figure.pose.eye[side], ...eyes[SIDES.indexOf(side)] }));
+  const pose = poseWithin({ ...figure.pose, eye }, view, picture);
   const closeUp = clipBox(boxWithin(growBox(figure.box, 0.3 * unit, 0.2 * unit), view, picture), picture);
   const parse = await parsePerson(picture, await lookAtPerson(models, picture, closeUp), pose, closeUp);
   const { centre, size } = face ?? faceByPose(figure.pose);

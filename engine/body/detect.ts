@@ -9,7 +9,7 @@ export interface Detection {
   score: number;
   centre: Point;
   size: number;
-  /** From the person detector: the middle of the hips, then a point above the head. */
+  /** The eyes; or from the person detector, the middle of the hips and a point above the head. */
   points: Point[];
 }
 

@@ -83,10 +83,11 @@ export async function findFault(
 export async function checkPhoto(models: Models, upload: Uint8Array): Promise<PhotoVerdict> {
   const decoded = await decodeUpload(upload);
   const { width, height } = decoded;
-  if (Math.min(width, height) < MIN_PHOTO_SIDE) return { status: 'rejected', reason: 'too_small', width, height };
   const photo = isOpaque(decoded) ? decoded : await flatten(decoded);
   const sighting = await sight(models, photo);
-  const reason = await findFault(models, sighting);
+  const fault = await findFault(models, sighting);
+  // A larger copy of a group photo would be refused too, so the shopper is not sent to look for one.
+  const reason = Math.min(width, height) < MIN_PHOTO_SIDE && fault !== 'multiple_people' ? 'too_small' : fault;
   if (reason) return { status: 'rejected', reason, width, height };
   const [stored, body] = await Promise.all([withThumbnail(photo, 'image/jpeg'), analyseBody(models, photo, sighting)]);
   return { status: 'ready', analysis: bodyPacking.pack(body), ...stored };
