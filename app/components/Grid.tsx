@@ -59,7 +59,7 @@ export function Grid<Item extends { id: string }>({
       renderItem={({ item }) => <View style={{ flex: 1, maxWidth: cellWidth }}>{renderItem(item)}</View>}
       columnWrapperStyle={columns > 1 ? styles.row : undefined}
       contentContainerStyle={styles.content}
-      initialNumToRender={4}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={7}
       onEndReachedThreshold={3}

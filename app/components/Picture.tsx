@@ -9,7 +9,7 @@ interface Props {
   /** A path on our server, or the address of a picture on this device or at a shop. */
   source: string | null | undefined;
   /** A smaller picture on our server, shown until the source has loaded, and offline. */
-  standIn?: string;
+  standIn?: string | null;
   /** Leave out where the words beside it say the same. */
   label?: string;
   fit?: ImageContentFit;

@@ -17,7 +17,7 @@ export function ProductSummary({ picture, title, store, price }: Props): ReactEl
     <Card>
       <Picture source={picture} label={title} fit="contain" style={styles.picture} />
       <View style={styles.words}>
-        <Text variant="rowTitle">{title}</Text>
+        {!!title && <Text variant="rowTitle">{title}</Text>}
         <Text variant="secondary">{store}</Text>
         {price && (
           <Text variant="rowTitle" color="success">

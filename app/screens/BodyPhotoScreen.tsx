@@ -47,7 +47,12 @@ export function BodyPhotoScreen({ navigation }: ScreenProps<'BodyPhoto'>): React
     return (
       <Page title={title} footer={footer}>
         <View style={styles.stage}>
-          <Picture source={photo.thumbnailUrl} label={title} style={styles.photo} />
+          <Picture
+            source={photo.imageUrl}
+            standIn={photo.thumbnailUrl}
+            label={title}
+            style={[styles.photo, { aspectRatio: Math.max(0.6, photo.width / photo.height) }]}
+          />
           <Badge
             aria-live="polite"
             icon="check-circle"

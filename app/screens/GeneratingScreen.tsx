@@ -90,7 +90,10 @@ export function GeneratingScreen({ navigation, route }: ScreenProps<'Generating'
   return (
     <Page footer={footer}>
       <View style={styles.middle}>
-        <Ingredients photo={photo?.thumbnailUrl} garments={picturesOf(order?.wear, garments, t)} />
+        <Ingredients
+          photo={!tryOn || tryOn.bodyPhotoId === photo?.id ? photo?.thumbnailUrl : tryOn.beforeUrl}
+          garments={picturesOf(order?.wear, garments, t)}
+        />
         {step.name === 'choosing' ? (
           <GarmentChoice garment={garments[0]} onChoose={(category) => run.start(category)} />
         ) : (

@@ -4,7 +4,7 @@ import { Locale } from '@tryon/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { english, loadTranslation } from '../locales';
+import { english, TRANSLATIONS } from '../locales';
 import { bestLocale } from '../utils/locale';
 import { applyDirection } from './direction';
 import { useSettings } from './settings';
@@ -24,7 +24,7 @@ export const currentLocale = (): Locale => Locale.parse(i18n.language);
 /** Shows the app in the chosen language, or else in the device's. */
 export async function applyLanguage(): Promise<void> {
   const locale = useSettings.getState().language ?? bestLocale(getLocales().map(({ languageTag }) => languageTag));
-  i18n.addResourceBundle(locale, 'translation', loadTranslation(locale));
+  i18n.addResourceBundle(locale, 'translation', TRANSLATIONS[locale]());
   applyDirection(locale);
   await i18n.changeLanguage(locale);
 }

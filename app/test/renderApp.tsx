@@ -56,7 +56,7 @@ export function setOnline(online) {
 /** Presses the first control with this accessibility label, once it is there. */
 export async function press(label) {
   const [control] = await screen.findAllByLabelText(label);
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label, text) {

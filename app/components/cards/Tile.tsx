@@ -10,7 +10,7 @@ import { Text } from '../Text';
 interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked'> {
   picture: string | null | undefined;
   fit?: ImageContentFit;
-  aspectRatio?: number;
+
   title: string;
   subtitle?: string;
   price?: string;
@@ -29,7 +29,7 @@ export function Tile(props: Props): ReactElement {
   const {
     picture,
     fit,
-    aspectRatio = 1,
+
     title,
     subtitle,
     price,
@@ -44,7 +44,7 @@ export function Tile(props: Props): ReactElement {
   return (
     <Card style={[styles.tile, target['aria-checked'] === true && cards.featured]}>
       <Tappable label={[title, spoken, subtitle, price].filter(Boolean).join(', ')} style={styles.tile} {...target}>
-        <Picture source={picture} fit={fit} style={[styles.picture, { aspectRatio }]} />
+        <Picture source={picture} fit={fit} style={styles.picture} />
         <View style={styles.words}>
           <Text variant="label" numberOfLines={2}>
             {title}
@@ -71,7 +71,7 @@ export function Tile(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  picture: { borderTopStartRadius: radius.card - 1, borderTopEndRadius: radius.card - 1 },
+  picture: { aspectRatio: 4 / 5, borderTopStartRadius: radius.card - 1, borderTopEndRadius: radius.card - 1 },
   words: { gap: 2, padding: space.md, paddingTop: space.sm },
   status: { marginTop: space.xs },
   badge: { position: 'absolute', top: space.sm, start: space.sm, maxWidth: '85%' },

@@ -1,6 +1,7 @@
 import type { Category, Garment } from '@tryon/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { errorCode, errorText } from '../../utils/errors';
 import { Button } from '../Button';
 import { CategoryChips } from '../CategoryChips';
@@ -31,7 +32,14 @@ export function Failure({ error, free, garments, onRetry }: Props): ReactElement
       <Text variant="strong" color="success" centered>
         {t(free ? 'generating.free' : 'generating.unsure')}
       </Text>
-      {category && <CategoryChips centered value={category} onChange={setCategory} />}
+      {category && (
+        <View>
+          <Text variant="secondary" centered>
+            {t('generating.correct')}
+          </Text>
+          <CategoryChips centered value={category} onChange={setCategory} />
+        </View>
+      )}
       <Button label={t('common.retry')} icon="refresh" onPress={() => onRetry(category)} />
     </StateView>
   );
