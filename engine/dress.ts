@@ -1,14 +1,12 @@
 import { Refusal, resultSize, type Area, type Quality } from '@tryon/contract';
-import type { Body } from './body/body';
 import { checkFace, checkFit } from './check/check';
-import { measureFigure } from './fit/figure/figure';
 import { fitOutfit } from './fit/outfit';
-import { asSeparates } from './fit/worn';
 import type { Accessory, Clothing, Garment } from './garment/garment';
-import type { Box, Picture, Size } from './picture/raster';
-import { clipBox, crop, fitWithin, resize, wholeOf } from './picture/resize';
-import { changedBox, enlargeChanges } from './render/changes';
+import type { Box, Picture } from './picture/raster';
+import { clipBox, crop, fitWithin, wholeOf } from './picture/resize';
+import { changedBox, enlargeChanges, paste, viewOf } from './render/changes';
 import { render } from './render/render';
+import type { Sitter } from './sitter';
 
 export interface Dressed {
   picture: Picture;
@@ -36,36 +34,22 @@ const scaleBox = ({ x, y, width, height }: Box, factor: number): Box => ({
   height: height * factor,
 });
 
-/** A copy of part of a picture at a size. */
-const viewOf = async (picture: Picture, box: Box, size: Size): Promise<Picture> =>
-  box.width === size.width && box.height === size.height ? crop(picture, box) : resize(picture, size, box);
-
-function paste(picture: Picture, part: Picture, { x, y }: Box): void {
-  for (let row = 0; row < part.height; row++) {
-    picture.data.set(
-      part.data.subarray(4 * row * part.width, 4 * (row + 1) * part.width),
-      4 * ((y + row) * picture.width + x),
-    );
-  }
-}
-
 /** Puts garments on the person in a photo. Pixels that the clothes do not touch stay exactly as they were. */
-export async function dress(photo: Picture, seen: Body, garments: Garment[], quality: Quality): Promise<Dressed> {
+export async function dress(photo: Picture, sitter: Sitter, garments: Garment[], quality: Quality): Promise<Dressed> {
+  const { body, figure } = sitter;
   const items = garments.map(wearable);
   const size = resultSize(photo, quality);
   const [picture, small] = await Promise.all([
     viewOf(photo, wholeOf(photo), size),
-    viewOf(photo, seen.frame, seen.regions),
+    viewOf(photo, body.frame, body.regions),
   ]);
-  const frameBox = clipBox(scaleBox(seen.frame, size.width / photo.width), size);
+  const frameBox = clipBox(scaleBox(body.frame, size.width / photo.width), size);
   const before = await viewOf(picture, frameBox, quality === 'fast' ? fitWithin(frameBox, FAST_SIDE) : frameBox);
 
-  const figure = measureFigure(seen);
-  const body = asSeparates(seen, figure);
   const outfit = fitOutfit(body, figure, items.filter(isClothing));
   const frame = { ...before, data: before.data.slice() };
   const sharpness = Math.min(1.15 * frame.width, FINEST[quality] * body.frame.width) / small.width;
-  checkFit(await render({ body, figure, photo: small, frame, sharpness }, outfit, []));
+  checkFit(await render({ ...sitter, photo: small, frame, sharpness }, outfit, []));
   checkFace(body, before, frame);
 
   if (frame.width === frameBox.width) {

@@ -1,4 +1,4 @@
-import { analyseBody, bodyPacking } from './body/analyse';
+import { analyseBody } from './body/analyse';
 import { checkPhoto } from './body/verdict';
 import { dress } from './dress';
 import type { DressRequest, DressResult, Engine } from './engine';
@@ -6,6 +6,7 @@ import { garmentOf, readGarment } from './garment/read';
 import { loadModels, type Models } from './models/models';
 import { decodePicture } from './picture/decode';
 import { withThumbnail } from './picture/encode';
+import { sitterPacking, studySitter } from './sitter';
 
 export type * from './engine';
 export { downloadWeights } from './models/weights';
@@ -15,8 +16,9 @@ async function dressStored(models: Models, request: DressRequest): Promise<Dress
     decodePicture(request.photo.picture),
     Promise.all(request.garments.map((stored) => garmentOf(models, stored))),
   ]);
-  const body = bodyPacking.unpack(request.photo.analysis) ?? (await analyseBody(models, photo));
-  const { picture, changedArea } = await dress(photo, body, garments, request.quality);
+  const sitter =
+    sitterPacking.unpack(request.photo.analysis) ?? (await studySitter(photo, await analyseBody(models, photo)));
+  const { picture, changedArea } = await dress(photo, sitter, garments, request.quality);
   return { ...(await withThumbnail(picture, 'image/jpeg')), changedArea };
 }
 

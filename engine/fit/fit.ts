@@ -73,7 +73,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, pattern: Pattern, bodic
   // A jumpsuit's bodice ends at its crotch, where the legs take over.
   const bottom = legs ? legs.crotch.y : flanks.bottom;
   const hem = legs ? Level.crotch + 0.015 : hemFor(clothing, naturalAt(bottom), waistline);
-  const armpitLevel = clamp(lineThrough([topY, topLevel], [bottom, hem])(armpitY), Level.armpit - 0.005, 0.15);
+  const armpitLevel = clamp(lineThrough([topY, topLevel], [bottom, hem])(armpitY), Level.armpit - 0.005, 0.132);
   const [above, below] = [topY < armpitY - pattern.step, bottom > armpitY + pattern.step];
   const lower = below ? lineThrough([armpitY, armpitLevel], [bottom, hem]) : shapeless();
   const upper = above && bodice.neck ? lineThrough([topY, topLevel], [armpitY, armpitLevel]) : lower;

@@ -1,13 +1,14 @@
 import type { Bodice, Clothing } from '../garment/garment';
 import { lengthOf } from '../geometry/curve';
 import { middle, SIDES, span } from '../geometry/point';
+import { bell } from '../geometry/scalar';
 import { statureOf } from './figure/proportions';
 
 /** A guess at how tall the garment's wearer is in its pixels, and how far to trust it. */
 type Ruler = [stature: number, weight: number];
 
 /** What garments usually measure, as shares of their wearer's stature. */
-const USUAL = { shoulders: 0.23, chest: 0.235, sleevelessChest: 0.2, longSleeve: 0.32, top: 0.36, waist: 0.19 };
+const USUAL = { shoulders: 0.215, chest: 0.215, sleevelessChest: 0.188, longSleeve: 0.315, top: 0.34, waist: 0.19 };
 
 function bodiceRulers({ kind }: Clothing, bodice: Bodice, bottom: number): Ruler[] {
   const sleeves = SIDES.flatMap((side) => bodice.sleeves[side] ?? []);
@@ -21,8 +22,8 @@ function bodiceRulers({ kind }: Clothing, bodice: Bodice, bottom: number): Ruler
   const sleeveLength = Math.max(0, ...sleeves.map(({ spine }) => lengthOf(spine)));
   if (sleeveLength > 1.1 * span(bodice.shoulder)) rulers.push([sleeveLength / USUAL.longSleeve, 1.5]);
   // A cropped or long cut must not be taken for a small or large wearer.
-  const ordinary = Math.abs(Math.log(length / USUAL.top / rulers[0][0])) < 0.3;
-  if (kind === 'top' && bodice.neck && ordinary) rulers.push([length / USUAL.top, 1]);
+  const ordinary = bell(Math.log(length / USUAL.top / rulers[0][0]), 0.08, 0.3);
+  if (kind === 'top' && bodice.neck) rulers.push([length / USUAL.top, 4 * ordinary]);
   return rulers;
 }
 

@@ -65,7 +65,7 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const ownRadius = profile(
     steps(12, (step) => {
       const share = mix(fan, 1, step);
-      return [outerLevel(share), 0.42 * scale * distance(...rungAt(share))];
+      return [outerLevel(share), 0.39 * scale * distance(...rungAt(share))];
     }),
   );
   const edgeAt = (level: number, sign: number): Point => {
@@ -82,12 +82,12 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
     return add(onBody, lift);
   };
   const outerOnArm = (level: number): Point => (level < 0 ? roundCap(1 + level / capLength) : edgeAt(level, 1));
+  // The underarm stretches to meet a seam that lies off the arm, but never draws back from an arm that overlaps it.
+  const gap = subtract(seamBottom, edgeAt(innerStart, -1));
+  const { outward } = stationAt(limb, innerStart);
+  const toSeam = add(gap, outward, -Math.max(0, dot(gap, outward)));
   const innerOnArm = (level: number): Point =>
-    add(
-      edgeAt(level, -1),
-      subtract(seamBottom, edgeAt(innerStart, -1)),
-      smoothstep(innerStart + 0.035, innerStart, level),
-    );
+    add(edgeAt(level, -1), toSeam, smoothstep(innerStart + 0.035, innerStart, level));
 
   const seamLength = distance(shoulder, armpit);
   const offSeam = across(direction(shoulder, armpit));

@@ -1,8 +1,8 @@
 import { createNoise2D } from 'simplex-noise';
 import type { Point } from '../geometry/point';
+import { clamp } from '../geometry/scalar';
 import type { Box, Mask, Picture } from '../picture/raster';
 import { clipBox } from '../picture/resize';
-import { samplePicture } from '../picture/sample';
 import { mapPatch, patchOf, soften, valueAt, type Patch } from './patch';
 
 /** The frame of the photo as it is being redrawn. */
@@ -37,26 +37,38 @@ export const grainAt = (x: number, y: number): number => GRAIN[(y & 255) * GRAIN
 const zoomBox = ({ x, y, width, height }: Box, { zoom, picture }: Canvas): Box =>
   clipBox({ x: x * zoom, y: y * zoom, width: width * zoom, height: height * zoom }, picture);
 
-/** Visits the canvas pixels where a patch is above zero, with the patch's value there. */
-function sweep(
-  canvas: Canvas,
-  patch: Patch,
-  visit: (index: number, value: number, x: number, y: number) => void,
-): void {
-  const area = zoomBox(patch.box, canvas);
-  const { width, height, data } = patch.field;
-  const placeOf = (pixel: number, origin: number, last: number): number =>
-    Math.min(Math.max(((pixel + 0.5) / canvas.zoom - origin) / patch.cell - 0.5, 0), last);
-  const columns = Float32Array.from({ length: area.width }, (_, x) => placeOf(area.x + x, patch.box.x, width - 1));
-  const line = new Float32Array(width + 1);
+/** A patch's values along part of a canvas row. They are indexed by x. */
+type Span = (y: number, from: number, to: number, values: Float32Array) => void;
+
+const FAINT = 0.004;
+
+/** Visits the runs of canvas pixels where a patch is above zero. */
+function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: Span): void {
+  const area = zoomBox(box, canvas);
+  const { width, height, data } = field;
+  const step = 1 / (canvas.zoom * cell);
+  const placeOf = (pixel: number, origin: number): number => (pixel + 0.5) * step - origin / cell - 0.5;
+  const origin = placeOf(0, box.x);
+  const [line, values] = [new Float32Array(width + 1), new Float32Array(canvas.picture.width)];
   for (let y = area.y; y < area.y + area.height; y++) {
-    const row = placeOf(y, patch.box.y, height - 1);
-    const [upper, lower, down] = [Math.floor(row) * width, Math.ceil(row) * width, row % 1];
+    const row = clamp(placeOf(y, box.y), 0, height - 1);
+    const upper = Math.floor(row) * width;
+    const lower = Math.ceil(row) * width;
+    const down = row - Math.floor(row);
     for (let x = 0; x < width; x++) line[x] = data[upper + x] + (data[lower + x] - data[upper + x]) * down;
-    for (let x = 0; x < area.width; x++) {
-      const left = columns[x] | 0;
-      const value = line[left] + (line[left + 1] - line[left]) * (columns[x] - left);
-      if (value > 0.004) visit(y * canvas.picture.width + area.x + x, value, area.x + x, y);
+    for (let first = 0; first < width; first++) {
+      if (line[first] < FAINT) continue;
+      let last = first;
+      while (line[last + 1] >= FAINT || line[last + 2] >= FAINT) last++;
+      const from = Math.max(area.x, Math.ceil((first - 1 - origin) / step));
+      const to = Math.min(area.x + area.width, Math.ceil((last + 1 - origin) / step));
+      for (let x = from; x < to; x++) {
+        const place = clamp(origin + x * step, 0, width - 1);
+        const left = place | 0;
+        values[x] = line[left] + (line[left + 1] - line[left]) * (place - left);
+      }
+      visit(y, from, to, values);
+      first = last + 1;
     }
   }
 }
@@ -76,28 +88,45 @@ export interface Wash {
 
 export function paint(canvas: Canvas, { matte, colours, grain, surface }: Wash): void {
   const pixels = writable(canvas.picture);
-  const colour = new Float32Array(4);
+  const surfaces = canvas.surface.data;
   const { box } = matte;
-  const [scaleX, scaleY, step] = [colours.width / box.width, colours.height / box.height, 1 / canvas.zoom];
-  sweep(canvas, matte, (index, alpha, x, y) => {
-    samplePicture(
-      colours,
-      ((x + 0.5) * step - box.x) * scaleX - 0.5,
-      ((y + 0.5) * step - box.y) * scaleY - 0.5,
-      colour,
-    );
-    const speck = grain * grainAt(x, y);
-    for (let c = 0; c < 3; c++) pixels[4 * index + c] += (colour[c] + speck - pixels[4 * index + c]) * alpha;
-    if (surface !== undefined && alpha > 0.5) canvas.surface.data[index] = surface;
+  const { width, height, data } = colours;
+  const [stepX, stepY] = [width / box.width / canvas.zoom, height / box.height / canvas.zoom];
+  const [originX, originY] = [(0.5 - box.x * canvas.zoom) * stepX - 0.5, (0.5 - box.y * canvas.zoom) * stepY - 0.5];
+  const line = new Float32Array(4 * width + 4);
+  sweep(canvas, matte, (y, from, to, alphas) => {
+    const row = clamp(originY + y * stepY, 0, height - 1);
+    const upper = 4 * Math.floor(row) * width;
+    const lower = 4 * Math.ceil(row) * width;
+    const down = row - Math.floor(row);
+    const end = 4 * clamp(Math.floor(originX + to * stepX) + 2, 1, width);
+    for (let at = 4 * clamp(Math.floor(originX + from * stepX), 0, width - 1); at < end; at++) {
+      line[at] = data[upper + at] + (data[lower + at] - data[upper + at]) * down;
+    }
+    for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
+      const place = clamp(originX + x * stepX, 0, width - 1);
+      const left = 4 * (place | 0);
+      const along = place - (place | 0);
+      const alpha = alphas[x];
+      const speck = grain * grainAt(x, y);
+      for (let c = 0; c < 3; c++) {
+        const colour = line[left + c] + (line[left + 4 + c] - line[left + c]) * along + speck;
+        pixels[4 * index + c] += (colour - pixels[4 * index + c]) * alpha;
+      }
+      if (surface !== undefined && alpha > 0.5) surfaces[index] = surface;
+    }
   });
 }
 
 /** Brings part of a picture of the canvas's size back to the front. */
-export function restore(canvas: Canvas, source: Picture, matte: Patch): void {
+export function restore(canvas: Canvas, { data: source }: Picture, matte: Patch): void {
   const pixels = writable(canvas.picture);
-  sweep(canvas, matte, (index, alpha) => {
-    for (let c = 4 * index; c < 4 * index + 3; c++) pixels[c] += (source.data[c] - pixels[c]) * alpha;
-    if (alpha > 0.5) canvas.surface.data[index] = Surface.real;
+  const surfaces = canvas.surface.data;
+  sweep(canvas, matte, (y, from, to, alphas) => {
+    for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
+      for (let c = 4 * index; c < 4 * index + 3; c++) pixels[c] += (source[c] - pixels[c]) * alphas[x];
+      if (alphas[x] > 0.5) surfaces[index] = Surface.real;
+    }
   });
 }
 
@@ -112,17 +141,20 @@ export interface Shadow {
 
 /** Darkens what lies beside and beneath something that is about to be laid on the canvas. */
 export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, depth, fallsOn }: Shadow): void {
-  const cell = Math.max(2, Math.round(softness / 2));
+  const cell = Math.max(2, Math.round(softness / 1.5));
   const moved = patchOf(caster.box, (x, y) => valueAt(caster, x + cell / 2 - offset.x, y + cell / 2 - offset.y), cell);
   const [near, wide] = [soften(moved, 0.4 * softness), soften(moved, 1.4 * softness)];
   // Deep under the caster it would be painted over.
   const shade = mapPatch(wide, (value, index) => (value > 0.97 ? 0 : (depth * (value + near.field.data[index])) / 2));
   const pixels = writable(canvas.picture);
-  sweep(canvas, shade, (index, value) => {
-    if (canvas.surface.data[index] < fallsOn) return;
-    // Bounced light keeps shadows a little warm.
-    pixels[4 * index] *= 1 - 0.94 * value;
-    pixels[4 * index + 1] *= 1 - value;
-    pixels[4 * index + 2] *= 1 - 1.02 * value;
+  const surfaces = canvas.surface.data;
+  sweep(canvas, shade, (y, from, to, values) => {
+    for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
+      if (surfaces[index] < fallsOn) continue;
+      // Bounced light keeps shadows a little warm.
+      pixels[4 * index] *= 1 - 0.94 * values[x];
+      pixels[4 * index + 1] *= 1 - values[x];
+      pixels[4 * index + 2] *= 1 - 1.02 * values[x];
+    }
   });
 }

@@ -53,3 +53,9 @@ export function valueAt({ box, cell, field }: Patch, x: number, y: number): numb
   const outside = x < box.x || y < box.y || x > box.x + box.width || y > box.y + box.height;
   return outside ? 0 : sample(field, (x - box.x) / cell - 0.5, (y - box.y) / cell - 0.5);
 }
+
+export function overlapOf(a: Box, b: Box): Box | undefined {
+  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
+  const [width, height] = [Math.min(a.x + a.width, b.x + b.width) - x, Math.min(a.y + a.height, b.y + b.height) - y];
+  return width > 0 && height > 0 ? { x, y, width, height } : undefined;
+}

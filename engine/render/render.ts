@@ -1,25 +1,20 @@
-import { Region, type Body } from '../body/body';
-import type { Figure } from '../fit/figure/figure';
+import type { Body } from '../body/body';
 import type { Fitted } from '../fit/fit';
 import { layersOf, type Outfit } from '../fit/outfit';
 import { bothSides, distance } from '../geometry/point';
 import { newMask, type Picture } from '../picture/raster';
+import type { Sitter } from '../sitter';
 import { paintBareBody } from './bare/bare';
-import { mapSkin } from './bare/skinMap';
 import { Surface, type Canvas } from './canvas';
-import { borrowFolds } from './cloth/borrowedFolds';
 import { coverageOf, fabricOf, type Piece } from './cloth/fabric';
 import { sew, SHADOW_ROOM, type SewnGarment } from './cloth/sew';
 import { Layers } from './layers';
-import { readLight } from './light';
 import type { Patch } from './patch';
 import type { Placement, Sticker } from './placement';
 import type { Stage } from './stage';
 import { undress } from './undress';
 
-export interface Sitting {
-  body: Body;
-  figure: Figure;
+export interface Sitting extends Sitter {
   /** The frame at the size of the body's rasters. */
   photo: Picture;
   /** The frame at the size to draw at. It is drawn on. */
@@ -28,27 +23,13 @@ export interface Sitting {
   sharpness: number;
 }
 
-async function setStage(
-  { body, figure, photo, sharpness }: Sitting,
-  fitted: Outfit,
-  placements: Placement[],
-): Promise<Stage> {
-  const light = readLight(photo, body);
-  const hasLegs = layersOf(fitted).some(({ clothing }) => clothing.legs);
-  const borrowed = {
-    upper: fitted.upper && borrowFolds(photo, body, [Region.top], figure.stature),
-    lower: hasLegs ? borrowFolds(photo, body, [Region.trousers], figure.stature) : undefined,
-  };
+async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[]): Promise<Stage> {
   const make = async (garment?: Fitted): Promise<SewnGarment | undefined> =>
-    garment && sew({ figure, light, borrowed }, garment, body.regions, sharpness);
+    garment && sew(sitting, garment, sitting.sharpness);
   const [lower, upper, outer] = await Promise.all([fitted.lower, fitted.upper, fitted.outer].map(make));
   const garments = layersOf(fitted);
   return {
-    body,
-    photo,
-    figure,
-    light,
-    skin: mapSkin(body, figure),
+    ...sitting,
     outfit: { lower, upper, outer, takesOff: fitted.takesOff },
     replaced: [...fitted.takesOff, ...placements.flatMap(({ replaces }) => replaces)],
     sleeved: bothSides((side) => Math.max(-1, ...garments.map(({ cuffs }) => cuffs[side] ?? -1))),

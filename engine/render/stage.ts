@@ -1,21 +1,16 @@
-import type { Body, Region } from '../body/body';
-import type { Figure } from '../fit/figure/figure';
+import type { Region } from '../body/body';
 import type { Outfit } from '../fit/outfit';
 import type { Pair } from '../geometry/point';
 import { fillPicture } from '../picture/fill';
 import { newMask, newPicture, type Box, type Picture } from '../picture/raster';
-import type { SkinMap } from './bare/skinMap';
+import type { Sitter } from '../sitter';
 import type { SewnGarment } from './cloth/sew';
-import type { Light } from './light';
 
 /** All that is known before drawing starts. */
-export interface Stage {
-  body: Body;
+export interface Stage extends Sitter {
   /** The frame, at the size of the body's rasters. */
   photo: Picture;
-  figure: Figure;
-  light: Light;
-  skin: SkinMap;
+
   outfit: Outfit<SewnGarment>;
   /** Regions that new clothes or accessories take the place of. */
   replaced: Region[];

@@ -1,132 +1,125 @@
 import { Region } from '../body/body';
+import { locator } from '../fit/figure/locate';
 import { Level } from '../fit/figure/proportions';
 import { rowAt } from '../fit/figure/trunk';
+import { LOWER_WEAR } from '../fit/worn';
+import { bothSides } from '../geometry/point';
 import { smoothstep } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import { distanceTo } from '../picture/distance';
-import { newMask, type Box, type Mask, type Picture } from '../picture/raster';
+import { newMask, type Mask, type Picture } from '../picture/raster';
 import { clipBox, crop, growBox, wholeOf } from '../picture/resize';
-import { Owner } from './bare/skinMap';
+import { LEVEL_STEPS, Owner } from './bare/skinMap';
 import { paint, Surface, type Canvas } from './canvas';
-import { colourAt } from './light';
-import { mapPatch, patchOf, soften, type Patch } from './patch';
-import { spread, type Stage } from './stage';
+import { cleanEdges } from './edges';
+import { blankPatch, type Patch } from './patch';
+import type { Stage } from './stage';
 
 export interface Undressed {
-  /** Around all that changes. */
-  box: Box;
   /** 255 on the old clothes that come off. */
   off: Mask;
-  /** The distance in pixels to them, over the box. */
+  /** The distance in pixels to all that was painted out, over a box around it. */
   distance: Patch;
-  /** The photo at the canvas's size, with their colour cleaned out of the edges of what stays. */
+  /** The photo at the canvas's size, with the old clothes' colour cleaned out of the edges of what stays. */
   real: Picture;
 }
 
 /** Skin this close above a new cuff or hem is left, since the cuff may slant. */
 const SLANT = 0.03;
-/** The pixels over which two things mix at their border. */
-const RIM = 1.5;
 
-function whatComesOff({ body, figure, outfit, replaced }: Stage): Mask {
-  const { regions } = body;
-  const off = newMask(regions);
-  const comesOff = Uint8Array.from({ length: 256 }, (_, region) => (replaced.includes(region as Region) ? 255 : 0));
-  const socksFrom = rowAt(figure.trunk, Level.ankle - 0.07).centre.y * regions.width;
-  for (let index = 0; index < off.data.length; index++) {
-    off.data[index] = regions.data[index] === Region.hosiery && index > socksFrom ? 0 : comesOff[regions.data[index]];
-  }
-  const { outer, upper } = outfit;
-  if (!outer || upper || outer.cuffs.left === null) return off;
+/** The first pixel of the raster row at which a level crosses the body's middle. */
+const pixelAtLevel = ({ figure, photo }: Stage, level: number): number =>
+  Math.max(0, Math.round(rowAt(figure.trunk, level).centre.y)) * photo.width;
 
-  // Of a top under new outerwear, only the middle can show; the rest would poke out.
-  const hem = rowAt(figure.trunk, outer.hem - 0.015).centre.y;
-  const rowsByHeight = figure.trunk.toSorted((a, b) => a.centre.y - b.centre.y);
+/** Of a top under new outerwear, only the middle can show; the rest would poke out. */
+function trimOldTop(off: Mask, { body: { regions }, figure }: Stage, outerHem: number): void {
   for (let y = 0; y < regions.height; y++) {
-    const { centre, reach, level } = rowsByHeight.find((row) => row.centre.y > y) ?? rowsByHeight[0];
-    const share = y > hem ? 1.12 : level < Level.shoulder ? 0.5 : 0.7;
+    const { centre, reach, level } = figure.trunk.find((row) => row.centre.y > y) ?? figure.trunk[0];
+    const share = level > outerHem - 0.015 ? 1.12 : level < Level.shoulder ? 0.5 : 0.7;
     for (let x = 0, index = y * regions.width; x < regions.width; x++, index++) {
       const aside = x < centre.x - share * reach.left || x > centre.x + share * reach.right;
       if (aside && regions.data[index] === Region.top) off.data[index] = 255;
     }
   }
+}
+
+/** The tails of a dark coat get taken for the trousers beside them; cloth well clear of both legs goes with the coat. */
+function trimCoatTails(off: Mask, stage: Stage): void {
+  const { body, figure } = stage;
+  const { width, data } = body.regions;
+  const [from, to] = [Level.crotch, Level.knee + 0.06].map((level) => pixelAtLevel(stage, level));
+  if (!data.subarray(from, to).includes(Region.outerwear)) return;
+  const onLeg = bothSides((side) => locator(figure.legs[side]));
+  for (let index = from; index < Math.min(to, data.length); index++) {
+    if (data[index] !== Region.trousers) continue;
+    const [x, y] = [index % width, Math.floor(index / width)];
+    if (Math.max(onLeg.left(x, y).depth, onLeg.right(x, y).depth) < -0.01 * figure.stature) off.data[index] = 255;
+  }
+}
+
+function whatComesOff(stage: Stage): Mask {
+  const { body, outfit, replaced } = stage;
+  const regions = body.regions.data;
+  const off = newMask(body.regions);
+  const comesOff = Uint8Array.from({ length: 256 }, (_, region) => (replaced.includes(region as Region) ? 255 : 0));
+  const socksFrom = pixelAtLevel(stage, Level.ankle - 0.07);
+  for (let index = 0; index < regions.length; index++) {
+    if (regions[index] !== Region.hosiery || index < socksFrom) off.data[index] = comesOff[regions[index]];
+  }
+  const { outer, upper } = outfit;
+  if (outer && !upper && outer.cuffs.left !== null) trimOldTop(off, stage, outer.hem);
+  if (replaced.includes(Region.outerwear)) trimCoatTails(off, stage);
   return off;
 }
 
-/** Whether a pixel is skin that new clothes cover, and that must not peep out beside them. */
-function coveredSkin({ skin, sleeved, hemmed }: Stage): (index: number) => boolean {
-  const coveredTo = new Float32Array(Object.keys(Owner).length).fill(-1);
-  coveredTo[Owner.leftArm] = sleeved.left - SLANT;
-  coveredTo[Owner.rightArm] = sleeved.right - SLANT;
-  coveredTo[Owner.legs] = hemmed - SLANT;
-  return (index) => {
-    const level = skin.levels.data[index];
-    return level > 0.01 && level < coveredTo[skin.owners.data[index]];
-  };
-}
-
-/** Gives the border pixels of what stays the colour from just inside it, and loose hair the colour of thick hair. */
-function cleanEdges(canvas: Canvas, { body, photo, figure }: Stage, distance: Patch): void {
-  const { box } = distance;
-  const { regions, hair } = body;
-  const away = (x: number, y: number): number => distance.field.data[(y - box.y) * box.width + x - box.x];
-  const inside = spread(box, 2, (x, y) => {
-    const index = y * photo.width + x;
-    return away(x, y) > RIM + 1 && regions.data[index] !== Region.background ? colourAt(photo, index) : undefined;
-  });
-  const rim = mapPatch(distance, (value, _, x, y) => {
-    const index = y * photo.width + x;
-    return value > RIM + 1 || regions.data[index] === Region.background ? 0 : smoothstep(RIM + 1, RIM - 0.5, value);
-  });
-  if (inside) paint(canvas, { matte: rim, colours: inside, grain: 0 });
-
-  const reach = 0.012 * figure.stature;
-  const thickHair = spread(box, 4, (x, y) => {
-    const index = y * photo.width + x;
-    return hair.data[index] > 245 && away(x, y) > 0.4 * reach ? colourAt(photo, index) : undefined;
-  });
-  const loose = mapPatch(distance, (value, _, x, y) => {
-    const cover = hair.data[y * photo.width + x];
-    return (
-      cover &&
-      smoothstep(reach, 0.7 * reach, value) * Math.max(smoothstep(255, 225, cover), smoothstep(0.4 * reach, 0, value))
-    );
-  });
-  if (thickHair) paint(canvas, { matte: loose, colours: thickHair, grain: 2 });
+/** Adds the skin and the waistband that new clothes cover, and that must not peep out beside them. */
+function withCovered(off: Mask, stage: Stage): Mask {
+  const { body, skin, sleeved, hemmed, outfit } = stage;
+  const coveredTo = new Uint8ClampedArray(Object.keys(Owner).length);
+  coveredTo[Owner.leftArm] = (sleeved.left - SLANT) * LEVEL_STEPS;
+  coveredTo[Owner.rightArm] = (sleeved.right - SLANT) * LEVEL_STEPS;
+  coveredTo[Owner.legs] = (hemmed - SLANT) * LEVEL_STEPS;
+  const isLower = Uint8Array.from({ length: 256 }, (_, region) => Number(LOWER_WEAR.includes(region as Region)));
+  const waistbandTo = outfit.upper ? pixelAtLevel(stage, outfit.upper.hem - 1.5 * SLANT) : 0;
+  const [regions, owners, levels] = [body.regions.data, skin.owners.data, skin.levels.data];
+  const gone = off.data.slice();
+  for (let index = 0; index < gone.length; index++) {
+    if (regions[index] === Region.background) continue;
+    const bare = levels[index] > 0 && levels[index] < coveredTo[owners[index]];
+    if (bare || (index < waistbandTo && isLower[regions[index]])) gone[index] = 255;
+  }
+  return { ...off, data: gone };
 }
 
 /** Paints out what the new clothes replace, leaving the scene behind it. */
 export function undress(canvas: Canvas, stage: Stage): Undressed {
   const { body, figure, light } = stage;
-  const { regions, hair } = body;
+  const { width, data: regions } = body.regions;
   const off = whatComesOff(stage);
-  const isCovered = coveredSkin(stage);
-  const gone = newMask(off);
-  for (let index = 0; index < gone.data.length; index++) {
-    gone.data[index] = off.data[index] || (regions.data[index] === Region.skin && isCovered(index) ? 255 : 0);
-  }
-  const box = clipBox(growBox(boundsOf(gone) ?? wholeOf(gone), 0.03 * figure.stature), gone);
-  const distance = { box, cell: 1, field: distanceTo(crop(off, box)) };
+  const gone = withCovered(off, stage);
+  const box = clipBox(growBox(boundsOf(gone) ?? wholeOf(gone), 0.015 * figure.stature + 4), gone);
+  const distance = { box, cell: 1, field: distanceTo(crop(gone, box)) };
   cleanEdges(canvas, stage, distance);
   const real = { ...canvas.picture, data: canvas.picture.data.slice() };
 
-  const toGone = distanceTo(crop(gone, box)).data;
   // Sharpening and compression leave a ghost of the outline a few pixels out.
-  const halo = 2.5 + 0.003 * figure.stature;
-  const erased = patchOf(box, (x, y, at) => {
-    const index = y * regions.width + x;
-    if (regions.data[index] === Region.background)
-      return toGone[at] > 2 * halo ? 0 : smoothstep(2 * halo, halo, toGone[at]);
-    return Number(
-      toGone[at] === 0 ||
-        (hair.data[index] > 0 && regions.data[index] === Region.hair && toGone[at] < 0.008 * figure.stature),
-    );
-  });
-  paint(canvas, {
-    matte: soften(erased, 0.8),
-    colours: crop(body.scene, box),
-    grain: 0.5 * light.grain,
-    surface: Surface.far,
-  });
-  return { box, off, distance, real };
+  const [halo, underHair] = [2.5 + 0.003 * figure.stature, 0.008 * figure.stature];
+  const matte = blankPatch(box);
+  const [erased, away] = [matte.field.data, distance.field.data];
+  for (let y = box.y, at = 0; y < box.y + box.height; y++) {
+    for (let index = y * width + box.x, end = index + box.width; index < end; index++, at++) {
+      if (away[at] === 0) erased[at] = 1;
+      else if (regions[index] === Region.background) erased[at] = smoothstep(2 * halo, halo, away[at]);
+      else if (regions[index] === Region.hair && away[at] < underHair) erased[at] = 1;
+      else if (away[at] < 1.2) erased[at] = 0.35;
+    }
+  }
+  paint(canvas, { matte, colours: crop(body.scene, box), grain: 0.5 * light.grain, surface: Surface.far });
+  return { off, distance, real };
+}
+
+/** Whether a pixel of the body's rasters was painted out, or touches one that was. */
+export function isErased({ distance: { box, field } }: Undressed, x: number, y: number): boolean {
+  const inside = x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
+  return inside && field.data[(y - box.y) * box.width + x - box.x] < 1.2;
 }

@@ -69,11 +69,16 @@ function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
   return steps(6, (share) => at(mix(seamTurn, lastTurn, share)));
 }
 
-export function findArms(body: Body, shoulders: Shoulders, stature: number, turn: number): { arms: Pair<Arm>; build: number } {
+export function findArms(
+  body: Body,
+  shoulders: Shoulders,
+  stature: number,
+  turn: number,
+): { arms: Pair<Arm>; build: number } {
   const { pose } = body;
   const up = across(direction(pose.shoulder.left, pose.shoulder.right));
   const far = bothSides((side) => OUTWARD[side] * turn > 0.13);
- const sectionsFor = (build: number): Pair<ReturnType<typeof sectionsOf>> =>
+  const sectionsFor = (build: number): Pair<ReturnType<typeof sectionsOf>> =>
     bothSides((side) => {
       // The shoulder's ball hangs from the outline above it.
       const root = add(shoulders.lines[side].at(-1) ?? pose.shoulder[side], up, -1.04 * armRadius(0) * stature * build);
@@ -96,7 +101,13 @@ export function findArms(body: Body, shoulders: Shoulders, stature: number, turn
     const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
     // A hidden hand at chest height is tucked into folded arms, which stay in front.
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
-    return { limb, cap: capOf(limb, shoulders.lines[side], up, side), fingertips, behind: low && seen < 0.25, far: far[side] };
+    return {
+      limb,
+      cap: capOf(limb, shoulders.lines[side], up, side),
+      fingertips,
+      behind: low && seen < 0.25,
+      far: far[side],
+    };
   });
   return { arms, build };
 }

@@ -34,7 +34,7 @@ function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): P
       usualRadius: (level: number) => legRadius(level) * stature,
       outwardSign: OUTWARD[side],
       freeFrom: Level.crotch + 0.02,
- isHidden: (point: Point) => SIDES.some((arm) => isOnHand(point, arms[arm])),
+      isHidden: (point: Point) => SIDES.some((arm) => isOnHand(point, arms[arm])),
     };
     return sectionsOf(body, plan, EASE.leg);
   });
@@ -47,7 +47,7 @@ export function measureFigure(body: Body): Figure {
   const stature = statureOf(body.pose);
   const shoulders = findShoulders(body, stature);
   const turn = turnOf(body.pose);
- const { arms, build } = findArms(body, shoulders, stature, turn);
+  const { arms, build } = findArms(body, shoulders, stature, turn);
   const torso = measureTrunk(body, arms, stature, build);
   const legs = findLegs(body, torso, arms, stature);
   return { stature, turn, shoulders, trunk: spanLegs(torso, legs), arms, legs };

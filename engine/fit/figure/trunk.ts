@@ -71,7 +71,7 @@ export function usualTrunk(pose: Body['pose'], stature: number): Trunk {
 }
 
 function isOnArm(point: Point, arm: Arm, ground: number): boolean {
- const { limb, far } = arm;
+  const { limb, far } = arm;
   if (ground === Region.skin && isOnHand(point, arm)) return true;
   if (ground === Region.trousers || ground === Region.skirt) return false;
   const shown = far && ground !== Region.skin ? limb.filter(({ level }) => level > ArmLevel.elbow + 0.04) : limb;

@@ -1,50 +1,53 @@
 import { Region } from '../../body/body';
+import type { Arm } from '../../fit/figure/arms';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
-import { bothSides, dot, SIDES, subtract, type Pair } from '../../geometry/point';
-import { smoothstep } from '../../geometry/scalar';
+import { bothSides, SIDES, type Pair } from '../../geometry/point';
 import { paint, type Canvas } from '../canvas';
 import type { Stage } from '../stage';
 import type { Undressed } from '../undress';
-import { armForm, armShare, legForm, trunkForm } from './anatomy';
-import { newSkin, skinTone, type NewSkin, type SkinRequest } from './skin';
+import type { Form } from './form';
+import { armForm, legForm } from './limbs';
+import { newSkin, type NewSkin } from './skin';
 import { ARM_OWNER, Owner } from './skinMap';
+import { trunkForm } from './trunk';
 import { paintUnderlays } from './underlay';
 
 /** New skin starts this far up inside a sleeve or hem. */
-const OVERLAP = 0.04;
+const OVERLAP = 0.045;
+/** A top that ends above this shows the waist. */
+const MIDRIFF = 0.3;
+
+/** The ArmLevels between which an arm lies in front of the trunk. */
+export const frontStretch = ({ far, behind }: Arm): [number, number] => [
+  far ? ArmLevel.elbow + 0.02 : -1,
+  behind ? ArmLevel.elbow - 0.02 : 1,
+];
 
 /** Draws the body where the old clothes hid it and the new ones will not. Gives the arms, to be drawn again in front. */
 export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed): Pair<NewSkin | undefined> {
   const { body, figure, light, outfit, replaced, sleeved, hemmed } = stage;
-  const tone = skinTone(stage);
-  const draw = (request: SkinRequest): NewSkin | undefined => {
-    const skin = newSkin(stage, undressed, tone, request);
+  const draw = (form: Form, owner: number): NewSkin | undefined => {
+    const skin = newSkin(stage, undressed, form, owner);
     if (skin) paint(canvas, skin);
     return skin;
   };
 
-  if (replaced.includes(Region.trousers) && hemmed < Level.ankle + OVERLAP) {
-    for (const side of figure.turn > 0 ? SIDES.toReversed() : SIDES) {
-      const share: SkinRequest['share'] = ({ level }) => Number(level > Math.max(hemmed - 1.5 * OVERLAP, Level.crotch));
-      draw({ form: legForm(figure, side, light), joins: [Owner.legs], share });
-    }
+  if (replaced.includes(Region.trousers)) {
+    const from = Math.max(hemmed - 1.5 * OVERLAP, Level.crotch);
+    for (const side of figure.turn > 0 ? SIDES.toReversed() : SIDES)
+      draw(legForm(figure, side, light, from), Owner.legs);
   }
   const top = outfit.upper ?? outfit.outer;
   if (top) {
     const chin = { x: body.face.x + body.face.width / 2, y: body.face.y + body.face.height };
-    const lowest = top.hem < 0.3 ? 0.3 : Level.bust + 0.04;
-    draw({ form: trunkForm(figure, light, chin, lowest, 0.004), joins: [Owner.trunk], share: () => 1 });
+    draw(trunkForm(figure, light, chin, top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04), Owner.trunk);
   }
   paintUnderlays(canvas, stage, undressed);
 
   return bothSides((side) => {
     if (!top) return undefined;
-    const [root] = figure.arms[side].limb;
+    const [first, last] = frontStretch(figure.arms[side]);
     const from = top.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
-    const share: SkinRequest['share'] = (touch, x, y) => {
-      const towardsChest = touch.level < ArmLevel.elbow && dot(subtract({ x, y }, root), root.outward) < 0;
-      return smoothstep(from - 0.002, from, touch.level) * armShare(touch, towardsChest, figure.stature);
-    };
-    return draw({ form: armForm(figure, side, light), joins: [ARM_OWNER[side]], share });
+    return draw(armForm(figure, side, light, from, [Math.max(first, sleeved[side] - 0.012), last]), ARM_OWNER[side]);
   });
 }

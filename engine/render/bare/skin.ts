@@ -1,120 +1,139 @@
 import { Region } from '../../body/body';
-import { clamp, quantile, smoothstep } from '../../geometry/scalar';
-import { newPicture } from '../../picture/raster';
+import { clamp, smoothstep } from '../../geometry/scalar';
+import { newPicture, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
 import { seededNoise, Surface, writable, type Wash } from '../canvas';
-import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from '../light';
+import { brightness, colourAt, eachChannel, type Colour } from '../light';
 import { blankPatch, boxAround, mapPatch, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
-import type { Undressed } from '../undress';
-import type { Form, Touch } from './anatomy';
+import { isErased, type Undressed } from '../undress';
+import type { Form } from './form';
 
 export interface NewSkin extends Wash {
-  levels: Patch;
+  /** The part of it that lies in front of the clothes on the trunk. */
+  front: Patch;
 }
 
-export interface SkinRequest {
-  form: Form;
-  /** The owners of the real skin that it joins. */
-  joins: number[];
-  /** From 0 to 1: how much of it is wanted at a point. */
-  share: (touch: Touch, x: number, y: number) => number;
+/** A form, sampled over its box. */
+interface Survey extends Record<'depth' | 'share' | 'front' | 'shade' | 'sheen', Patch> {
+  /** 1 well inside the form, where old clothes hid it. */
+  hidden: Patch;
+  /** 1 well inside the form, where its real skin shows. */
+  shown: Patch;
 }
 
 const noise = seededNoise(3);
 /** Light scatters in skin, so its shadows keep their red. */
-const SHADOW_DEPTH: Colour = [0.9, 1.08, 1.16];
+const SHADOW_DEPTH: Colour = [0.93, 1.1, 1.18];
 const lit = (shade: number, channel: number): number => 1 + (shade - 1) * SHADOW_DEPTH[channel];
 
-/** The person's colour where light falls evenly on them. */
-export function skinTone({ body, photo }: Stage): Colour {
-  const colours = pixelsWhere(body.regions.data.length, (index) => body.regions.data[index] === Region.skin).map(
-    (index) => colourAt(photo, index),
-  );
-  const [low, high] = [0.45, 0.8].map((share) => quantile(colours.map(brightness), share));
-  return medianColour(colours.filter((colour) => brightness(colour) >= low && brightness(colour) <= high));
-}
-
-/** Draws a part of the body where old clothes hid it, in colours carried on from the real skin that it meets. */
-export function newSkin(
-  stage: Stage,
-  { off, distance }: Undressed,
-  tone: Colour,
-  { form, joins, share }: SkinRequest,
-): NewSkin | undefined {
-  const { body, photo, figure, skin, light } = stage;
-  const { stature } = figure;
+function survey({ photo, figure, skin }: Stage, { off }: Undressed, form: Form, owner: number): Survey {
   const box = boxAround(form.outline, form.margin, photo);
-  const [shape, shades, levels, core, hidden] = Array.from({ length: 5 }, () => blankPatch(box));
-  let wanted = 0;
-  for (let y = box.y, at = 0; y < box.y + box.height; y++) {
-    for (let x = box.x, index = y * photo.width + x; x < box.x + box.width; x++, at++, index++) {
-      if (!body.person.data[index]) continue;
-      const touch = form.at(x + 0.5, y + 0.5);
-      if (touch.depth < -2) continue;
-      shape.field.data[at] = clamp(0.7 * touch.depth + 0.5, 0, 1) * share(touch, x, y);
-      shades.field.data[at] = touch.shade;
-      levels.field.data[at] = touch.level;
-      if (touch.depth < 0.006 * stature || !(off.data[index] || joins.includes(skin.owners.data[index]))) continue;
-      core.field.data[at] = 1;
-      hidden.field.data[at] = Number(off.data[index] > 0);
-      wanted += hidden.field.data[at] * shape.field.data[at];
+  const cell = clamp(Math.round(figure.stature / 650), 1, 3);
+  const [depth, share, front, shade, sheen, hidden, shown] = Array.from({ length: 7 }, () => blankPatch(box, cell));
+  for (let row = 0, at = 0; row < depth.field.height; row++) {
+    for (let column = 0; column < depth.field.width; column++, at++) {
+      const x = box.x + (column + 0.5) * cell;
+      const y = box.y + (row + 0.5) * cell;
+      const touch = form.at(x, y);
+      depth.field.data[at] = touch.depth;
+      if (touch.depth < -2 * cell - 2) continue;
+      form.light(touch);
+      share.field.data[at] = touch.share;
+      front.field.data[at] = touch.front;
+      shade.field.data[at] = touch.shade;
+      sheen.field.data[at] = touch.sheen;
+      if (touch.depth < 0.006 * figure.stature) continue;
+      const index = Math.floor(y) * photo.width + Math.floor(x);
+      if (off.data[index]) hidden.field.data[at] = 1;
+      else if (skin.owners.data[index] === owner) shown.field.data[at] = 1;
     }
   }
-  if (wanted < 1e-5 * stature ** 2) return undefined;
+  return { depth, share, front, shade, sheen, hidden, shown };
+}
 
-  // It fades over the real skin's last stretch, which lay in the old clothes' shadow.
-  const blend = 0.008 * stature;
-  const [nearCore, nearHidden] = [soften(core, blend).field.data, soften(hidden, blend).field.data];
-  const matte = mapPatch(shape, (value, at, x, y) => {
-    if (!value) return 0;
-    const index = y * photo.width + x;
-    const region = body.regions.data[index];
-    const need = nearCore[at] > 1e-4 ? nearHidden[at] / nearCore[at] : 1;
-    const inPerson = Math.min(1, body.person.data[index] / 200);
-    if (joins.includes(skin.owners.data[index]))
-      return value * inPerson * smoothstep(0.02, 0.36, need) * Number(nearHidden[at] > 0);
-    const free = off.data[index] || region === Region.hair || valueAt(distance, x + 0.5, y + 0.5) === 1;
-    return free ? value * inPerson * smoothstep(0.02, 0.25, need) : 0;
-  });
-
+/** The form's light on the person's tone, which near real skin gives way to that skin's own colour. */
+function colourIn(
+  { photo, figure, skin: { tone }, light }: Stage,
+  { shade, sheen, shown }: Survey,
+  need: Patch,
+): Picture {
+  const { box, cell, field } = shade;
+  const { stature } = figure;
   const toneLevel = brightness(tone);
-  const isSeed = (x: number, y: number, at: number): boolean => {
-    const index = y * photo.width + x;
-    const level = brightness(colourAt(photo, index)) / toneLevel;
-    return (
-      core.field.data[at] > hidden.field.data[at] && nearHidden[at] < 0.16 * nearCore[at] && level > 0.55 && level < 1.6
+  // What the light's own colour adds in a highlight; it shows most on dark skin.
+  const glint = eachChannel((c) => (255 * light.white[c] - tone[c]) * (0.5 + (0.5 * toneLevel) / 255));
+  const seeds = mapPatch(shown, (value, at, x, y) => {
+    const level = value && brightness(colourAt(photo, y * photo.width + x)) / toneLevel;
+    return Number(need.field.data[at] < 0.14 && level > 0.55 && level < 1.6);
+  });
+  const nearby = spread(box, 2 * cell, (x, y) => {
+    const at = Math.floor((y - box.y) / cell) * field.width + Math.floor((x - box.x) / cell);
+    if (!seeds.field.data[at]) return undefined;
+    return eachChannel(
+      (c) =>
+        Math.max(0, photo.data[4 * (y * photo.width + x) + c] - glint[c] * sheen.field.data[at]) /
+        lit(field.data[at], c),
     );
-  };
-  const seeds = mapPatch(core, (value, at, x, y) => value && Number(isSeed(x, y, at)));
-  const cell = Math.max(1, Math.round(0.004 * stature));
-  const nearby = spread(box, cell, (x, y) => {
-    const at = (y - box.y) * box.width + x - box.x;
-    return seeds.field.data[at]
-      ? eachChannel((c) => photo.data[4 * (y * photo.width + x) + c] / lit(shades.field.data[at], c))
-      : undefined;
   });
   const seeded = soften(seeds, 0.025 * stature).field.data;
 
-  const colours = newPicture(box);
+  const colours = newPicture(field);
   const [pixels, local] = [writable(colours), Float32Array.from([...tone, 255])];
-  for (let y = 0, at = 0; y < box.height; y++) {
-    for (let x = 0; x < box.width; x++, at++) {
-      if (!shades.field.data[at]) continue;
+  for (let y = 0, at = 0; y < field.height; y++) {
+    for (let x = 0; x < field.width; x++, at++) {
+      if (!field.data[at]) continue;
       if (nearby)
         samplePicture(
           nearby,
-          ((x + 0.5) * nearby.width) / box.width - 0.5,
-          ((y + 0.5) * nearby.height) / box.height - 0.5,
+          ((x + 0.5) * nearby.width) / field.width - 0.5,
+          ((y + 0.5) * nearby.height) / field.height - 0.5,
           local,
         );
-      const trust = 0.35 + 0.65 * smoothstep(0, 0.12, seeded[at]);
-      const [u, v] = [(box.x + x) / stature, (box.y + y) / stature];
-      const flush = noise(38 * u, 26 * v);
-      const shade = shades.field.data[at] + 0.011 * flush + 0.006 * noise(150 * u, 120 * v + 9);
-      for (let c = 0; c < 3; c++)
-        pixels[4 * at + c] = (tone[c] + (local[c] - tone[c]) * trust) * lit(shade, c) + (c ? 0 : -1.2 * flush);
+      const trust = 0.3 + 0.7 * smoothstep(0, 0.12, seeded[at]);
+      const u = (box.x + x * cell) / stature;
+      const v = (box.y + y * cell) / stature;
+      const [flush, mottle] = [noise(34 * u, 20 * v), noise(130 * u, 90 * v + 9)];
+      const brightened = field.data[at] + 0.014 * flush + 0.006 * mottle;
+      const gloss = sheen.field.data[at] * (1 + 0.3 * flush + 0.15 * mottle);
+      for (let c = 0; c < 3; c++) {
+        pixels[4 * at + c] =
+          (tone[c] + (local[c] - tone[c]) * trust) * lit(brightened, c) + glint[c] * gloss - (c ? 0 : 1.5 * flush);
+      }
     }
   }
-  return { matte, colours, levels, grain: 1.1 * light.grain, surface: Surface.drawn };
+  return colours;
+}
+
+/** Draws a part of the body where old clothes hid it. `owner` is that of the real skin that it joins. */
+export function newSkin(stage: Stage, undressed: Undressed, form: Form, owner: number): NewSkin | undefined {
+  const { body, photo, figure, skin, light } = stage;
+  const surveyed = survey(stage, undressed, form, owner);
+  const { depth, share, hidden, shown } = surveyed;
+  if (!hidden.field.data.some((value, at) => value && share.field.data[at])) return undefined;
+
+  // It fades over the real skin's last stretch, which lay in the old clothes' shadow.
+  const [nearHidden, nearShown] = [hidden, shown].map((patch) => soften(patch, form.blend * figure.stature));
+  const need = mapPatch(nearHidden, (value, at) => (value > 1e-4 ? value / (value + nearShown.field.data[at]) : 0));
+
+  const { box, cell, field } = depth;
+  const [matte, front] = [blankPatch(box), blankPatch(box)];
+  for (let y = box.y, at = 0; y < box.y + box.height; y++) {
+    const coarseRow = Math.floor((y - box.y) / cell) * field.width;
+    for (let x = box.x, index = y * photo.width + x; x < box.x + box.width; x++, at++, index++) {
+      const coarse = coarseRow + Math.floor((x - box.x) / cell);
+      if (field.data[coarse] < -cell - 1 || !share.field.data[coarse] || !need.field.data[coarse]) continue;
+      const real = skin.owners.data[index] === owner;
+      if (!real && body.regions.data[index] !== Region.hair && !isErased(undressed, x, y)) continue;
+      const shape =
+        clamp(0.75 * valueAt(depth, x + 0.5, y + 0.5) + 0.5, 0, 1) * Math.min(1, body.person.data[index] / 200);
+      const alpha =
+        shape *
+        valueAt(share, x + 0.5, y + 0.5) *
+        smoothstep(0.02, real ? 0.36 : 0.25, valueAt(need, x + 0.5, y + 0.5));
+      matte.field.data[at] = alpha;
+      if (alpha) front.field.data[at] = alpha * clamp(0.6 * valueAt(surveyed.front, x + 0.5, y + 0.5) + 0.5, 0, 1);
+    }
+  }
+  return { matte, front, colours: colourIn(stage, surveyed, need), grain: 1.1 * light.grain, surface: Surface.drawn };
 }

@@ -2,20 +2,21 @@ import { Region } from '../../body/body';
 import { locator } from '../../fit/figure/locate';
 import { Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
+import { layersOf } from '../../fit/outfit';
 import { hemOf } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
-import { between, bothSides, SIDES } from '../../geometry/point';
-import { clamp, mix } from '../../geometry/scalar';
-import { nearest } from '../../picture/distance';
-import { newMask, newPicture } from '../../picture/raster';
+import { between, bothSides, SIDES, type Point } from '../../geometry/point';
+import { clamp, mix, smoothstep } from '../../geometry/scalar';
+import { erode, nearest } from '../../picture/distance';
+import { newMask, newPicture, type Box, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
 import { paint, Surface, writable, type Canvas } from '../canvas';
 import type { SewnGarment } from '../cloth/sew';
 import { colourAt, medianColour, pixelsWhere, shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
-import { blankPatch, boxAround, mapPatch, soften, valueAt } from '../patch';
+import { blankPatch, boxAround, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
-import type { Undressed } from '../undress';
+import { isErased, type Undressed } from '../undress';
 
 /** Cloth drawn on the body where old clothes came off, under the new ones. */
 interface Underlay {
@@ -26,7 +27,7 @@ interface Underlay {
   /** Clothes that stay on, and that it continues. */
   continues: Region[];
   /** Its colour when there are none. */
-  plain: Colour;
+  plain: () => Colour;
   /** Below the crotch it follows each leg. */
   legged?: boolean;
 }
@@ -34,6 +35,14 @@ interface Underlay {
 const BASE_TOP: Colour = [226, 224, 220];
 const BASE_BOTTOM: Colour = [44, 46, 54];
 const WAISTBAND = 0.262;
+const CELL = 3;
+const NEIGHBOURS = [
+  [-5, -5],
+  [5, -5],
+  [-5, 5],
+  [5, 5],
+  [0, 0],
+];
 
 function liningOf({ clothing: { cutout } }: SewnGarment): Colour {
   const picks = pixelsWhere(cutout.width * cutout.height, (index) => cutout.data[4 * index + 3] > 200);
@@ -51,7 +60,7 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
       to,
       width: 0.85,
       continues: [],
-      plain: liningOf(covering),
+      plain: () => liningOf(covering),
     });
   } else if (upper ?? outer) {
     const legged = hemOf(body, figure, [Region.skirt]) === undefined;
@@ -61,29 +70,24 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
       to,
       width: 1,
       continues: [Region.trousers, Region.skirt],
-      plain: BASE_BOTTOM,
+      plain: () => BASE_BOTTOM,
       legged,
     });
   }
   if (upper) {
     const to = Math.min(upper.hem - 0.035, Level.hip);
-    underlays.push({ from: Level.bust - 0.012, to, width: 0.8, continues: [], plain: liningOf(upper) });
+    underlays.push({ from: Level.bust - 0.012, to, width: 0.8, continues: [], plain: () => liningOf(upper) });
   } else if (outer) {
     const to = Math.max(hemOf(body, figure, [Region.top]) ?? 0, WAISTBAND + 0.03);
-    underlays.push({ from: Level.shoulder + 0.012, to, width: 0.8, continues: [Region.top], plain: BASE_TOP });
+    underlays.push({ from: Level.shoulder + 0.012, to, width: 0.8, continues: [Region.top], plain: () => BASE_TOP });
   }
   return underlays;
 }
 
-function paintUnderlay(
-  canvas: Canvas,
-  { body, photo, figure, light }: Stage,
-  { off, distance }: Undressed,
-  underlay: Underlay,
-): void {
-  const { from, to, width, continues, plain, legged } = underlay;
-  if (to <= from) return;
-  const rowsDownTo = (last: number): { x: number; y: number; across: number }[][] =>
+/** The light on an underlay's round shape; 0 outside it, and where it will not be seen. */
+function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }: Underlay): Patch {
+  const { photo, figure, light, outfit } = stage;
+  const rowsDownTo = (last: number): (Point & { across: number })[][] =>
     steps(20, (down) => {
       const row = rowAt(figure.trunk, mix(from, last, down));
       return steps(9, (along) => {
@@ -92,63 +96,100 @@ function paintUnderlay(
         return { x, y: y + 0.008 * figure.stature * (1 - across * across), across };
       });
     });
-  const box = boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo);
-  const shades = blankPatch(box);
+  const trunk = blankPatch(boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo), CELL);
+  const { box, field } = trunk;
   const mesh = meshOf(rowsDownTo(legged ? Level.crotch : to), ({ x, y, across }) => [
-    x - box.x,
-    y - box.y,
+    (x - box.x) / CELL,
+    (y - box.y) / CELL,
     0,
     0,
-    shadeOf(light, 0.9 * across, 0, 0.25),
+    across,
   ]);
-  rasterise(mesh, box, (x, y, _u, _v, shade) => (shades.field.data[y * box.width + x] = shade));
+  rasterise(
+    mesh,
+    field,
+    (x, y, _u, _v, across) => (field.data[y * field.width + x] = shadeOf(light, 0.9 * across, 0, 0.25)),
+  );
+
   const onLeg = bothSides((side) =>
     locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * station.radius }))),
   );
-  const shape = mapPatch(shades, (shade, at, x, y) => {
-    if (!off.data[y * photo.width + x] && valueAt(distance, x + 0.5, y + 0.5) !== 1) return 0;
-    if (shade || !legged) return Number(shade > 0);
+  const covers = layersOf(outfit).flatMap(({ panels }) =>
+    panels.filter(({ role }) => role === 'front' || role === 'leg'),
+  );
+  const isCovered = (x: number, y: number): boolean =>
+    covers.some(({ coverage }) => NEIGHBOURS.every(([along, down]) => valueAt(coverage, x + along, y + down) > 0.98));
+  return mapPatch(trunk, (shade, _, x, y) => {
+    if (!(shade || legged) || !isErased(undressed, x, y) || isCovered(x, y)) return 0;
+    if (shade) return shade;
     const place = SIDES.map((side) => onLeg[side](x, y)).find(
       ({ depth, level }) => depth > 0 && level > Level.hip + 0.01 && level < to,
     );
-    if (place) shades.field.data[at] = shadeOf(light, 0.9 * place.offX, 0, 0.25);
-    return Number(place !== undefined);
+    return place ? shadeOf(light, 0.9 * place.offX, 0, 0.25) : 0;
   });
-  if (!shape.field.data.includes(1)) return;
+}
 
-  const kept = newMask(box);
-  mapPatch(shape, (_, at, x, y) => {
-    const index = y * photo.width + x;
-    const clear = !off.data[index] && (valueAt(distance, x + 0.5, y + 0.5) || Infinity) > 0.006 * figure.stature;
-    return (kept.data[at] = clear && continues.includes(body.regions.data[index] as Region) ? 255 : 0);
-  });
-  const cell = Math.max(2, Math.round(0.008 * figure.stature));
-  const smooth = spread(box, cell, (x, y) =>
+/** The colours of kept clothes carried on over a box: their mirror image, over their spread colour. */
+function continuation(
+  { body, photo, figure }: Stage,
+  undressed: Undressed,
+  box: Box,
+  regions: Region[],
+): Picture | undefined {
+  const isWorn = (x: number, y: number): boolean =>
+    regions.includes(body.regions.data[y * photo.width + x] as Region) && !isErased(undressed, x, y);
+  const worn = newMask(box);
+  patchOf(box, (x, y, at) => (worn.data[at] = isWorn(x, y) ? 255 : 0));
+  // The last stretch lay in the shadow of what came off.
+  const kept = erode(worn, 0.006 * figure.stature);
+  const smooth = spread(box, Math.ceil(0.008 * figure.stature), (x, y) =>
     kept.data[(y - box.y) * box.width + x - box.x] ? colourAt(photo, y * photo.width + x) : undefined,
   );
-  const closest = smooth && nearest(kept).index;
-
-  const colours = newPicture(box);
-  const [pixels, colour] = [
-    writable(colours),
-    Float32Array.from([...plain.map((value, c) => value * light.white[c]), 255]),
-  ];
-  for (let at = 0; at < shape.field.data.length; at++) {
+  if (!smooth) return undefined;
+  const closest = nearest(kept).index;
+  const [colours, colour] = [newPicture(box), new Float32Array(4)];
+  for (let at = 0; at < closest.length; at++) {
     const [x, y] = [at % box.width, Math.floor(at / box.width)];
-    if (smooth)
-      samplePicture(smooth, (x * smooth.width) / box.width - 0.5, (y * smooth.height) / box.height - 0.5, colour);
-    // The weave carries on as its mirror image.
-    const mirrorX = closest ? clamp(2 * (closest[at] % box.width) - x, 0, box.width - 1) : 0;
-    const mirrorY = closest ? clamp(2 * Math.floor(closest[at] / box.width) - y, 0, box.height - 1) : 0;
+    samplePicture(smooth, (x * smooth.width) / box.width - 0.5, (y * smooth.height) / box.height - 0.5, colour);
+    const mirrorX = clamp(2 * (closest[at] % box.width) - x, 0, box.width - 1);
+    const mirrorY = clamp(2 * Math.floor(closest[at] / box.width) - y, 0, box.height - 1);
     const weave = kept.data[mirrorY * box.width + mirrorX] ? 0.65 : 0;
     const mirrored = 4 * ((box.y + mirrorY) * photo.width + box.x + mirrorX);
-    const shade = smooth ? mix(1, shades.field.data[at] || 0.85, 0.4) : shades.field.data[at] || 0.85;
-    for (let c = 0; c < 3; c++) pixels[4 * at + c] = mix(colour[c], photo.data[mirrored + c], weave) * shade;
+    for (let c = 0; c < 3; c++) colours.data[4 * at + c] = mix(colour[c], photo.data[mirrored + c], weave);
   }
-  paint(canvas, { matte: soften(shape, 0.8), colours, grain: light.grain, surface: Surface.drawn });
+  return colours;
+}
+
+function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, underlay: Underlay): void {
+  const { photo, figure, light } = stage;
+  const shades = shapeOf(stage, undressed, underlay);
+  const seen: Point[] = [];
+  mapPatch(shades, (shade, _, x, y) => shade && seen.push({ x, y }));
+  if (!seen.length) return;
+
+  const box = boxAround(seen, underlay.continues.length ? 0.04 * figure.stature : 2 * CELL, photo);
+  const continued = underlay.continues.length ? continuation(stage, undressed, box, underlay.continues) : undefined;
+  const colours = continued ?? newPicture(box);
+  const plain = underlay.plain();
+  const pixels = writable(colours);
+  const inside = soften(
+    mapPatch(shades, (shade) => Number(shade > 0)),
+    CELL,
+  );
+  const lit = soften(shades, CELL);
+  const matte = patchOf(box, (x, y, at) => {
+    const share = valueAt(inside, x + 0.5, y + 0.5);
+    if (!share) return 0;
+    const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
+    for (let c = 0; c < 3; c++)
+      pixels[4 * at + c] = continued ? pixels[4 * at + c] * mix(1, shade, 0.4) : plain[c] * light.white[c] * shade;
+    return isErased(undressed, x, y) ? smoothstep(0.1, 0.45, share) : 0;
+  });
+  paint(canvas, { matte, colours, grain: light.grain, surface: Surface.drawn });
 }
 
 /** Completes the clothes that stay on, and lines the new ones, so that no gap shows the chest, the hips or the wall. */
 export function paintUnderlays(canvas: Canvas, stage: Stage, undressed: Undressed): void {
-  for (const underlay of underlaysFor(stage)) paintUnderlay(canvas, stage, undressed, underlay);
+  for (const underlay of underlaysFor(stage))
+    if (underlay.to > underlay.from) paintUnderlay(canvas, stage, undressed, underlay);
 }

@@ -18,20 +18,20 @@ const FLOOR = 22;
 const STRONGEST = 0.07;
 
 /** Undefined when the garment is patterned, since its pattern would show through as a ghost. */
-export function borrowFolds(photo: Picture, body: Body, worn: Region[], stature: number): BorrowedFolds | undefined {
+export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: number): BorrowedFolds | undefined {
   const { data: regions, width } = body.regions;
-  const picks = pixelsWhere(regions.length, (index) => worn.includes(regions[index] as Region));
+  const picks = pixelsWhere(regions.length, (index) => regions[index] === worn);
   if (picks.length < 200) return undefined;
   const usual = medianColour(picks.map((index) => colourAt(photo, index)));
   const usualLevel = brightness(usual) + FLOOR;
-  const cell = Math.max(1, Math.round(stature / 700));
+  const cell = Math.max(1, Math.round(stature / 450));
   const box = boxAround(
     picks.map((index) => ({ x: index % width, y: index / width })),
     0.02 * stature,
     wholeOf(photo),
   );
 
-  const cloth = patchOf(box, (x, y) => Number(worn.includes(regions[y * width + x] as Region)), cell);
+  const cloth = patchOf(box, (x, y) => Number(regions[y * width + x] === worn), cell);
   const gain = mapPatch(
     cloth,
     (inside, _, x, y) => inside && (brightness(colourAt(photo, y * width + x)) + FLOOR) / usualLevel,

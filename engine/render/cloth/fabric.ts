@@ -5,7 +5,7 @@ import { sample } from '../../picture/sample';
 import { grainAt, Surface, writable, type Canvas } from '../canvas';
 import type { Light } from '../light';
 import { meshOf, rasterise } from '../mesh';
-import { blankPatch, boxAround, valueAt, type Patch } from '../patch';
+import { blankPatch, boxAround, type Patch } from '../patch';
 
 /** A cutout brought to the size at which it is drawn. */
 export interface Fabric {
@@ -53,7 +53,7 @@ export function coverageOf(piece: Piece, margin: number, within: Mask): Patch {
       margin,
       within,
     ),
-    2,
+    3,
   );
   const { box, cell, field } = patch;
   const shown = stencilOf(piece);
@@ -73,8 +73,8 @@ export function coverageOf(piece: Piece, margin: number, within: Mask): Patch {
   return patch;
 }
 
-/** `hiddenBy` is a matte of what lies in front of the piece. */
-export function drawPiece(canvas: Canvas, light: Light, piece: Piece, hiddenBy?: Patch): void {
+/** A piece that is `behind` shows only where the scene does. */
+export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = false): void {
   const { zoom, picture, surface } = canvas;
   const { width, height, data } = piece.fabric.texture;
   const { scale } = piece.fabric;
@@ -106,11 +106,10 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, hiddenBy?:
       (data[upper + 3] * ofFirst + data[upper + 7] * ofRight + data[lower + 3] * ofBelow + data[lower + 7] * ofLast) /
       255;
     if (opacity === 0) return;
-    let share = shown(u, v) * Math.min(1, inside);
-    if (hiddenBy) share *= 1 - valueAt(hiddenBy, (x + 0.5) / zoom, (y + 0.5) / zoom);
-    if (share <= 0) return;
-
+    const share = shown(u, v) * Math.min(1, inside);
     const index = y * picture.width + x;
+    if (share <= 0 || (behind && surface.data[index] !== Surface.far)) return;
+
     const alpha = opacity * share;
     const lift = alpha * (light.black + SHEEN * (shade - 1) + 0.7 * light.grain * grainAt(x, y));
     for (let c = 0; c < 3; c++) {

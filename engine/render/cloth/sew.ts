@@ -6,9 +6,10 @@ import { blur } from '../../picture/blur';
 import { toMask } from '../../picture/convert';
 import { newField, type Mask } from '../../picture/raster';
 import { fitWithin } from '../../picture/resize';
+import type { Sitter } from '../../sitter';
 import type { Patch } from '../patch';
 import { coverageOf, fabricOf, type Piece } from './fabric';
-import { shadePanel, type Lighting, type LitStitch } from './shading';
+import { shadePanel, type LitStitch } from './shading';
 
 /** A panel that is ready to draw. */
 export interface Sewn extends Piece, Pick<Panel, 'role' | 'side'> {
@@ -44,10 +45,10 @@ function stencilFor({ parts }: Clothing, { holds, role }: Panel): Mask {
 }
 
 /** `sharpness` is the texture pixels wanted to a body pixel. */
-export async function sew(lighting: Lighting, fitted: Fitted, within: Mask, sharpness: number): Promise<SewnGarment> {
+export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Promise<SewnGarment> {
   const fabric = await fabricOf(fitted.clothing.cutout, fitted.scale * sharpness);
   const panels = fitted.panels.map((panel): Sewn => {
-    const rows = shadePanel(lighting, fitted, panel);
+    const rows = shadePanel(sitter, fitted, panel);
     const piece = { fabric, rows, stencil: stencilFor(fitted.clothing, panel) };
     const casting = rows.map((row) =>
       row.map(({ from, to, level }) => ({
@@ -56,7 +57,7 @@ export async function sew(lighting: Lighting, fitted: Fitted, within: Mask, shar
         shade: panel.role === 'sleeve' ? smoothstep(0.015, 0.07, level) : 1,
       })),
     );
-    const coverage = coverageOf({ ...piece, rows: casting }, SHADOW_ROOM * lighting.figure.stature, within);
+    const coverage = coverageOf({ ...piece, rows: casting }, SHADOW_ROOM * sitter.figure.stature, sitter.body.regions);
     return { ...piece, role: panel.role, side: panel.side, coverage };
   });
   return { ...fitted, panels };

@@ -1,22 +1,16 @@
-import type { Figure } from '../../fit/figure/figure';
 import { Level } from '../../fit/figure/proportions';
 import type { Fitted } from '../../fit/fit';
 import type { Panel, Stitch } from '../../fit/panel';
 import { direction, type Point } from '../../geometry/point';
 import { clamp, smoothstep } from '../../geometry/scalar';
-import { shadeOf, type Light } from '../light';
+import type { Sitter } from '../../sitter';
+import { shadeOf } from '../light';
 import { valueAt } from '../patch';
-import type { BorrowedFolds } from './borrowedFolds';
+
 import { reliefOf } from './folds';
 
 export interface LitStitch extends Stitch {
   shade: number;
-}
-
-export interface Lighting {
-  figure: Figure;
-  light: Light;
-  borrowed: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
 /** The change of a height per pixel in x and y, from its change over two steps of the mesh. */
@@ -28,11 +22,16 @@ function gradient(a: Point, riseA: number, b: Point, riseB: number): Point {
 }
 
 /** Gives each stitch the light of a round body and of its folds, and lets the folds move the print and the outline. */
-export function shadePanel({ figure, light, borrowed }: Lighting, fitted: Fitted, panel: Panel): LitStitch[][] {
+export function shadePanel({ figure, light, folds: borrowed }: Sitter, fitted: Fitted, panel: Panel): LitStitch[][] {
   const { rows, role } = panel;
   const { stature } = figure;
   const relief = reliefOf(figure, fitted, panel);
-  const real = role === 'leg' ? borrowed.lower : fitted.clothing.bodice ? borrowed.upper : undefined;
+  const real =
+    role === 'leg'
+      ? borrowed.lower
+      : fitted.clothing.bodice && fitted.clothing.kind !== 'outerwear'
+        ? borrowed.upper
+        : undefined;
   // A picture of a worn garment brings its own folds and roundness.
   const wanted = fitted.clothing.wearer ? 0.35 : 1;
   const heights = rows.map((row) =>

@@ -1,0 +1,36 @@
+import { Region, type Body } from './body/body';
+import { measureFigure, type Figure } from './fit/figure/figure';
+import { asSeparates } from './fit/worn';
+import { packing } from './picture/pack';
+import type { Picture } from './picture/raster';
+import { viewOf } from './render/changes';
+import { mapSkin, type SkinMap } from './render/bare/skinMap';
+import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
+import { readLight, type Light } from './render/light';
+
+/** All that a try-on needs to know of a body photo, whatever the garment. It is worked out once, at upload. */
+export interface Sitter {
+  body: Body;
+  figure: Figure;
+  light: Light;
+  skin: SkinMap;
+  folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
+}
+
+export const sitterPacking = packing<Sitter>('sitter 1');
+
+export async function studySitter(photo: Picture, seen: Body): Promise<Sitter> {
+  const frame = await viewOf(photo, seen.frame, seen.regions);
+  const figure = measureFigure(seen);
+  const body = asSeparates(seen, figure);
+  return {
+    body,
+    figure,
+    light: readLight(frame, body),
+    skin: mapSkin(frame, body, figure),
+    folds: {
+      upper: borrowFolds(frame, body, Region.top, figure.stature),
+      lower: borrowFolds(frame, body, Region.trousers, figure.stature),
+    },
+  };
+}
