@@ -1,0 +1,165 @@
+import { type Curve, nearestIndex, relax, resample } from '../geometry/curve';
+import {
+  between,
+  bothSides,
+  distance,
+  middle,
+  OUTWARD,
+  type Pair,
+  type Point,
+  type Side,
+  span,
+} from '../geometry/point';
+import { median, mix } from '../geometry/scalar';
+import { type Bodice, type Clothing, type Cuff, type Legs, Part, type Sleeve } from './garment';
+import type { Mark, Marks } from './look';
+import { NO_CLOTH, pointsOf, type Sketch, SLEEVE_OF } from './sketch';
+
+export type Landmarks = Pick<Clothing, 'bodice' | 'waist' | 'legs'>;
+
+/** The front of a garment, as a ruler for checking landmarks and for guessing those that were not found. */
+interface Front {
+  rim: Curve;
+  top: number;
+  bottom: number;
+  axis: number;
+  /** Its sides at a height. */
+  sidesAt(y: number): Pair<Point>;
+}
+
+const CREDIBLE = 0.04;
+
+const snap = (point: Point, rim: Curve): Point => rim[nearestIndex(rim, point)] ?? { x: point.x, y: point.y };
+
+function frontOf(sketch: Sketch): Front {
+  const own = pointsOf(sketch, (part) => part === Part.front, true);
+  const rim = own.length ? own : pointsOf(sketch, (part) => part !== NO_CLOTH, true);
+  const [top, bottom] = [rim[0].y, rim[rim.length - 1].y];
+  const sidesAt = (y: number): Pair<Point> => {
+    const level = rim.reduce((best, point) => (Math.abs(point.y - y) < Math.abs(best - y) ? point.y : best), top);
+    const row = rim.filter((point) => point.y === level);
+    return { left: row[0], right: row[row.length - 1] };
+  };
+  const axis = median([0.15, 0.25, 0.35, 0.45, 0.55].map((share) => middle(sidesAt(mix(top, bottom, share))).x));
+  return { rim, top, bottom, axis, sidesAt };
+}
+
+/** Keeps a pair that is credible and about symmetric. Otherwise mirrors the better one, or falls back on a guess. */
+function checked(pair: Pair<Mark>, { axis }: Front, guess: () => Pair<Point>): Pair<Point> {
+  const credible = (side: Side): boolean => pair[side].belief > CREDIBLE && OUTWARD[side] * (pair[side].x - axis) > 0;
+  const level = Math.abs(pair.left.y - pair.right.y) < 0.3 * span(pair);
+  const centred = Math.abs(middle(pair).x - axis) < 0.25 * span(pair);
+  if (credible('left') && credible('right') && level && centred) return pair;
+  const better: Side =
+    Number(credible('left')) * pair.left.belief > Number(credible('right')) * pair.right.belief ? 'left' : 'right';
+  if (!credible(better)) return guess();
+  const { x, y } = pair[better];
+  return bothSides((side) => ({ x: side === better ? x : 2 * axis - x, y }));
+}
+
+/** The sleeve's pixels in bands, by their distance along it from the shoulder. */
+function bandsOf(sleeve: Point[], shoulder: Point, count: number): Point[][] {
+  const reach = sleeve.reduce((most, point) => Math.max(most, distance(point, shoulder)), 0) + 1;
+  const bands = Array.from({ length: count }, (): Point[] => []);
+  for (const point of sleeve) bands[Math.floor((distance(point, shoulder) / reach) * count)].push(point);
+  return bands.filter((band) => band.length);
+}
+
+const centreOf = (points: Point[]): Point =>
+  points.reduce((mean, point, index) => between(mean, point, 1 / (index + 1)));
+
+/** The two corners of the end of a piece that runs from one point to another. */
+function endOf(rim: Curve, from: Point, to: Point, side: Side): Cuff {
+  const [alongX, alongY] = [to.x - from.x, to.y - from.y];
+  const corner = (outward: number): Point => {
+    const reach = ({ x, y }: Point): number => x * alongX + y * alongY + 0.7 * outward * (x * alongY - y * alongX);
+    return rim.reduce((best, point) => (reach(point) > reach(best) ? point : best));
+  };
+  return { outer: corner(OUTWARD[side]), inner: corner(-OUTWARD[side]) };
+}
+
+function sleeveOf(sketch: Sketch, marks: Marks, side: Side, shoulder: Point, armpit: Point): Sleeve | null {
+  const holds = (part: number): boolean => part === SLEEVE_OF[side];
+  const rim = pointsOf(sketch, holds, true);
+  if (rim.length < 12) return null;
+  const bands = bandsOf(pointsOf(sketch, holds), shoulder, 12);
+  const centres = bands.map(centreOf);
+  const reach = distance(centres[centres.length - 1], shoulder);
+  const [outer, inner] = [marks.cuffOuter[side], marks.cuffInner[side]];
+  const seen = { outer: snap(outer, rim), inner: snap(inner, rim) };
+  const atEnd = Math.max(distance(seen.outer, shoulder), distance(seen.inner, shoulder)) > 0.88 * reach;
+  const width = distance(seen.outer, seen.inner) / distance(shoulder, armpit);
+  const credible = Math.min(outer.belief, inner.belief) > CREDIBLE && atEnd && width > 0.15 && width < 1.5;
+  const cuff = credible ? seen : endOf(rim, centres[centres.length >> 1], centres[centres.length - 1], side);
+  const beyondArmpit = centres
+    .slice(0, -1)
+    .filter((centre) => distance(centre, shoulder) > 1.1 * distance(armpit, shoulder));
+  const spine = [
+    between(shoulder, armpit),
+    ...(beyondArmpit.length > 2 ? beyondArmpit : []),
+    between(cuff.outer, cuff.inner),
+  ];
+  return { cuff, spine: relax(resample(spine, 9), 2) };
+}
+
+function bodiceOf(sketch: Sketch, marks: Marks, front: Front): Bodice {
+  const outline = pointsOf(sketch, (part) => part !== NO_CLOTH && part !== Part.hood && part !== Part.inside, true);
+  const chest = span(front.sidesAt(mix(front.top, front.bottom, 0.35)));
+  const shoulders = checked(marks.shoulder, front, () => front.sidesAt(front.top + 0.12 * chest));
+  const shoulder = bothSides((side) => snap(shoulders[side], outline));
+  const below = (): Pair<Point> =>
+    front.sidesAt(Math.min(middle(shoulder).y + 0.45 * chest, mix(front.top, front.bottom, 0.6)));
+  const armpits = checked(marks.armpit, front, below);
+  const sound = middle(armpits).y >= middle(shoulder).y && middle(armpits).y < mix(front.top, front.bottom, 0.85);
+  const armpit = bothSides((side) => snap((sound ? armpits : below())[side], front.rim));
+  const inward = (): Pair<Point> => bothSides((side) => ({ x: mix(front.axis, shoulder[side].x, 0.45), y: front.top }));
+  const necks = checked(marks.neck, front, inward);
+  const strapless =
+    Math.max(marks.neck.left.belief, marks.neck.right.belief) < 0.3 && isLevelOnTop(front, shoulder, armpit);
+  const neck = bothSides((side) => {
+    const point = snap(necks[side], outline);
+    // A strap can be narrower than the marks are exact.
+    const inside = OUTWARD[side] * (shoulder[side].x - point.x) >= sketch.step;
+    return inside ? point : { x: shoulder[side].x - OUTWARD[side] * sketch.step, y: shoulder[side].y };
+  });
+  const sleeves = bothSides((side) => sleeveOf(sketch, marks, side, shoulder[side], armpit[side]));
+  return { neck: strapless ? null : neck, shoulder, armpit, sleeves };
+}
+
+/** With neither straps nor shoulders, little cloth stands above the armpits. */
+const isLevelOnTop = (front: Front, shoulder: Pair<Point>, armpit: Pair<Point>): boolean =>
+  middle(armpit).y - Math.min(front.top, middle(shoulder).y) < 0.42 * span(armpit);
+
+function legsOf(marks: Marks, front: Front, hips: Pair<Point>): Legs {
+  const found = marks.crotch.left;
+  const [hipY, width] = [middle(hips).y, span(hips)];
+  const sound = found.belief > CREDIBLE && found.y > hipY + 0.3 * width && found.y < front.bottom;
+  const crotch = sound
+    ? { x: found.x, y: found.y }
+    : { x: front.axis, y: Math.min(hipY + 0.8 * width, mix(hipY, front.bottom, 0.8)) };
+  const cuffs = bothSides((side) => {
+    const own = front.rim.filter(({ x }) => OUTWARD[side] * (x - crotch.x) >= 0);
+    const rim = own.length ? own : front.rim;
+    const [outer, inner] = [marks.hemOuter[side], marks.hemInner[side]];
+    const seen = { outer: snap(outer, front.rim), inner: snap(inner, front.rim) };
+    const atEnd = Math.max(seen.outer.y, seen.inner.y) > mix(front.top, rim[rim.length - 1].y, 0.92);
+    const apart = OUTWARD[side] * (seen.outer.x - seen.inner.x) > 0.1 * width;
+    return Math.min(outer.belief, inner.belief) > CREDIBLE && atEnd && apart
+      ? seen
+      : endOf(rim, crotch, { x: crotch.x, y: crotch.y + 1 }, side);
+  });
+  return { crotch, cuffs };
+}
+
+/** The landmarks that a kind needs, on the garment's outline, even where the head took it for another kind. */
+export function landmarksOf(kind: Clothing['kind'], sketch: Sketch, marks: Marks): Landmarks {
+  const front = frontOf(sketch);
+  if (kind !== 'trousers' && kind !== 'skirt') {
+    const bodice = bodiceOf(sketch, marks, front);
+    const hips = (): Pair<Point> => front.sidesAt(middle(bodice.armpit).y + 0.6 * span(bodice.armpit));
+    return { bodice, waist: null, legs: kind === 'jumpsuit' ? legsOf(marks, front, hips()) : null };
+  }
+  const corners = checked(marks.waist, front, () => front.sidesAt(mix(front.top, front.bottom, 0.04)));
+  const waist = bothSides((side) => snap(corners[side], front.rim));
+  return { bodice: null, waist, legs: kind === 'trousers' ? legsOf(marks, front, waist) : null };
+}

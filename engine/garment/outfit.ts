@@ -1,0 +1,59 @@
+import type { Category } from '@tryon/contract';
+import { Region } from '../body/body';
+import { type Chances, likeliestRegions, regionChances } from '../body/chances';
+import { voteOnGarments } from '../body/vote';
+import type { Models } from '../models/models';
+import { select } from '../picture/convert';
+import type { Box } from '../picture/raster';
+import { resize } from '../picture/resize';
+import { boxOver, type Glance, mainPieces } from './glance';
+import { CATEGORY_OF, type Kind } from './kinds';
+import type { Look } from './look';
+import { areaOf } from './sketch';
+
+/** One of the things that a model wears. */
+export interface Item {
+  kind: Kind;
+  category: Category;
+  region: Region;
+  /** In the picture's pixels. */
+  box: Box;
+}
+
+/** Each kind's region, and the least share of the person at which it is worth offering. */
+const OFFERED: [Kind, Region, number][] = [
+  ['top', Region.top, 0.12],
+  ['outerwear', Region.outerwear, 0.15],
+  ['dress', Region.dress, 0.2],
+  ['trousers', Region.trousers, 0.1],
+  ['skirt', Region.skirt, 0.1],
+  ['shoes', Region.shoes, 0.015],
+  ['bag', Region.bag, 0.04],
+  ['hat', Region.hat, 0.015],
+];
+/** An item that the picture's top or bottom cuts off must show this share of the person. */
+const LEAST_WHEN_CUT = 0.35;
+
+/** The person parser's reading of a look. */
+export async function parseLook(models: Models, look: Look): Promise<Chances> {
+  const chances = await regionChances(models, look.features);
+  voteOnGarments(chances, await resize(look.view, chances));
+  return chances;
+}
+
+/** What the model in a picture wears, largest first. */
+export async function outfitOf(models: Models, glance: Glance): Promise<Item[]> {
+  const regions = likeliestRegions(await parseLook(models, glance));
+  const person = regions.data.length - areaOf(regions, Region.background);
+  const near = 0.02 * glance.square.height;
+  const items = OFFERED.flatMap(([kind, region, least]) => {
+    const share = areaOf(regions, region) / person;
+    const box = share > least && boxOver(mainPieces(select(regions, [region]), 1), glance.square);
+    if (!box) return [];
+    const cut = box.y < near || box.y + box.height > glance.picture.height - near;
+    return cut && kind !== 'shoes' && share < LEAST_WHEN_CUT
+      ? []
+      : [{ kind, category: CATEGORY_OF[kind], region, box, share }];
+  });
+  return items.sort((a, b) => b.share - a.share);
+}

@@ -1,0 +1,140 @@
+import { middle, type Point } from '../geometry/point';
+import { blur } from '../picture/blur';
+import { components } from '../picture/components';
+import { select, toField, where } from '../picture/convert';
+import { nearest } from '../picture/distance';
+import { type Field, type Mask, newMask, type Picture, type Size } from '../picture/raster';
+import { resizeField, scaleSize, wholeOf } from '../picture/resize';
+import { sample } from '../picture/sample';
+import { Part } from './garment';
+import { type Look, type Marks, spread } from './look';
+
+/** A small map of a garment's parts, on which they are tidied and measured. */
+export interface Sketch extends Mask {
+  /** Pixels of the picture to one of its own. */
+  step: number;
+}
+
+export const NO_CLOTH = 255;
+export const SLEEVE_OF = { left: Part.leftSleeve, right: Part.rightSleeve } as const;
+
+const SKETCH_SIDE = 336;
+const UNDECIDED = 254;
+/** Shares of the garment's area. */
+const [LEAST_SLEEVES, SURE_SLEEVES, LEAST_HOOD, LEAST_PIECE] = [0.012, 0.07, 0.015, 0.03];
+
+export const areaOf = ({ data }: Mask, part: number): number =>
+  data.reduce((sum, value) => sum + Number(value === part), 0);
+
+/** Gives each pixel with this value the nearest part. */
+function giveToNeighbours(parts: Mask, value: number): void {
+  const { index } = nearest(where(parts, (part) => part < UNDECIDED));
+  for (let i = 0; i < index.length; i++)
+    if (parts.data[i] === value) parts.data[i] = parts.data[index[i]] ?? Part.front;
+}
+
+function likeliestParts(look: Look, matte: Field, withBodice: boolean): Sketch {
+  const step = Math.max(matte.width, matte.height) / SKETCH_SIDE;
+  const size = scaleSize(matte, 1 / step);
+  const { ground, front, sleeve, inside, hood } = look.layers;
+  const [grounds, ...chances] = [ground, front, inside, ...(withBodice ? [sleeve, hood] : [])].map(
+    (layer) => spread(layer, look.square, wholeOf(matte), size).data,
+  );
+  const cloth = resizeField(matte, size).data;
+  const axis = (middle(look.marks.shoulder).x + middle(look.marks.armpit).x) / 2 / step;
+  const parts = newMask(size);
+  for (let i = 0; i < cloth.length; i++) {
+    let best = 0;
+    for (let layer = 1; layer < chances.length; layer++) if (chances[layer][i] > chances[best][i]) best = layer;
+    const part = [Part.front, Part.inside, SLEEVE_OF[i % size.width < axis ? 'left' : 'right'], Part.hood][best];
+    parts.data[i] = cloth[i] < 0.4 ? NO_CLOTH : grounds[i] > 0.8 ? UNDECIDED : part;
+  }
+  giveToNeighbours(parts, UNDECIDED);
+  return { ...parts, step };
+}
+
+/** Drops parts that the garment does not really have, and stray patches of those that it has. */
+export function tidy(sketch: Sketch, marks: Marks): Sketch {
+  const { data } = sketch;
+  const area = data.length - areaOf(sketch, NO_CLOTH);
+  const sleeveShare = (areaOf(sketch, Part.leftSleeve) + areaOf(sketch, Part.rightSleeve)) / area;
+  const cuffed = Math.max(marks.cuffOuter.left.belief, marks.cuffOuter.right.belief) > 0.15;
+  const sleeved = sleeveShare > (cuffed ? LEAST_SLEEVES : SURE_SLEEVES);
+  const hooded = areaOf(sketch, Part.hood) > LEAST_HOOD * area;
+  const seen = new Set<number>();
+  for (const { value, pixels, box } of components(sketch)) {
+    if (value === NO_CLOTH) continue;
+    const isSleeve = value === Part.leftSleeve || value === Part.rightSleeve;
+    // Above the shoulders, a small piece of front is a collar or a strap.
+    const onTop = value === Part.front && box.y * sketch.step < middle(marks.shoulder).y;
+    const least = value === Part.inside || onTop ? 0.001 : LEAST_PIECE;
+    const unreal = (isSleeve && !sleeved) || (value === Part.hood && !hooded);
+    const stray = seen.has(value) && pixels.length < least * area;
+    seen.add(value);
+    if (unreal || stray) for (const pixel of pixels) data[pixel] = unreal ? Part.front : UNDECIDED;
+  }
+  giveToNeighbours(sketch, UNDECIDED);
+  return sketch;
+}
+
+export const sketchOf = (look: Look, matte: Field, withBodice: boolean): Sketch =>
+  tidy(likeliestParts(look, matte, withBodice), look.marks);
+
+/** The middles of a part's pixels, in the picture's pixels. With `rim`, only those on its outline. */
+export function pointsOf(
+  { width, height, data, step }: Sketch,
+  holds: (part: number) => boolean,
+  rim = false,
+): Point[] {
+  const has = (x: number, y: number): boolean =>
+    x >= 0 && y >= 0 && x < width && y < height && holds(data[y * width + x]);
+  const points: Point[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (!has(x, y) || (rim && has(x - 1, y) && has(x + 1, y) && has(x, y - 1) && has(x, y + 1))) continue;
+      points.push({ x: (x + 0.5) * step, y: (y + 0.5) * step });
+    }
+  }
+  return points;
+}
+
+/** The parts, running on beyond the outline. */
+export function withoutGaps(sketch: Mask): Mask {
+  const filled = { ...sketch, data: sketch.data.slice() };
+  giveToNeighbours(filled, NO_CLOTH);
+  return filled;
+}
+
+export function shrinkParts(parts: Mask, cutout: Picture, side = SKETCH_SIDE): Sketch {
+  const step = Math.max(cutout.width, cutout.height) / side;
+  const small = newMask({ width: Math.ceil(cutout.width / step - 0.5), height: Math.ceil(cutout.height / step - 0.5) });
+  for (let y = 0; y < small.height; y++) {
+    for (let x = 0; x < small.width; x++) {
+      const pixel = Math.floor((y + 0.5) * step) * cutout.width + Math.floor((x + 0.5) * step);
+      small.data[y * small.width + x] = cutout.data[4 * pixel + 3] > 127 ? parts.data[pixel] : NO_CLOTH;
+    }
+  }
+  return { ...small, step };
+}
+
+/** The parts at full size, with smooth borders, running on beyond the outline. */
+export function enlargeParts(sketch: Mask, size: Size): Mask {
+  const small = withoutGaps(sketch);
+  const present = [...new Set(small.data)];
+  const shares = present.map((part) => blur(toField(select(small, [part])), 1.2));
+  const parts = newMask(size);
+  const [stepX, stepY] = [small.width / size.width, small.height / size.height];
+  for (let y = 0, i = 0; y < size.height; y++) {
+    const row = Math.floor((y + 0.5) * stepY) * small.width;
+    for (let x = 0; x < size.width; x++, i++) {
+      const cell = row + Math.floor((x + 0.5) * stepX);
+      let best = present.indexOf(small.data[cell]);
+      if (shares[best].data[cell] < 0.85) {
+        const chances = shares.map((share) => sample(share, (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5));
+        best = chances.indexOf(Math.max(...chances));
+      }
+      parts.data[i] = present[best];
+    }
+  }
+  return parts;
+}

@@ -1,0 +1,80 @@
+import { type Category, Refusal } from '@tryon/contract';
+import type { Pose } from '../body/body';
+import type { Models } from '../models/models';
+import type { Field, Picture } from '../picture/raster';
+import { crop } from '../picture/resize';
+import { cutOut, matteOf } from './cutout';
+import { clothBox, type Glance, withMargin } from './glance';
+import { jointOdds, type Kind, likeliestKind } from './kinds';
+import { CLOSE, type Look, lookAt } from './look';
+import type { Box } from '../picture/raster';
+
+/** A garment taken out of its picture, but not yet measured. All is in the cutout's pixels. */
+export interface Subject {
+  kind: Kind;
+  cutout: Picture;
+  matte: Field;
+  /** A close look at `seen`, which is opaque. */
+  look: Look;
+  seen: Picture;
+  wearer: Pose | null;
+  worn: boolean;
+  alternatives: Category[];
+}
+
+export interface CloseUp {
+  /** In the glance's picture. */
+  box: Box;
+  picture: Picture;
+  opaque: Picture;
+  look: Look;
+}
+
+const MARGIN = 0.06;
+
+export function noGarment(): never {
+  throw new Refusal(
+    'no_garment',
+    'No garment was found in this picture. Try one that shows a single item from the front.',
+  );
+}
+
+/** Whether cloth runs out of a box on a side where the picture goes on. */
+function spills(cloth: Box, box: Box, picture: Picture): boolean {
+  const near = 0.01 * Math.max(box.width, box.height);
+  return (
+    (cloth.x < near && box.x > near) ||
+    (cloth.y < near && box.y > near) ||
+    (cloth.x + cloth.width > box.width - near && box.x + box.width < picture.width - near) ||
+    (cloth.y + cloth.height > box.height - near && box.y + box.height < picture.height - near)
+  );
+}
+
+/** Looks closely round a box, and once more with a wider margin if a hem or a strap turns out to lie beyond it. */
+export async function closeUp(models: Models, glance: Glance, around: Box, margin = MARGIN): Promise<CloseUp> {
+  const box = withMargin(around, margin, glance.picture);
+  const opaque = crop(glance.opaque, box);
+  const look = await lookAt(models, opaque, CLOSE);
+  const cloth = clothBox(look);
+  if (cloth && margin === MARGIN && look.worn < 0.5 && spills(cloth, box, glance.picture)) {
+    return closeUp(models, glance, { ...cloth, x: box.x + cloth.x, y: box.y + cloth.y }, 0.16);
+  }
+  return { box, opaque, look, picture: glance.picture === glance.opaque ? opaque : crop(glance.picture, box) };
+}
+
+/** A garment that nobody wears: a packshot, or one on a hanger or a bed. */
+export async function pickUp(models: Models, glance: Glance, category?: Category): Promise<Subject> {
+  const { picture, opaque, look } = await closeUp(models, glance, glance.box ?? noGarment());
+  const matte = await matteOf(models, picture, opaque, look);
+  const kind = likeliestKind(jointOdds(glance.odds, look.odds), category);
+  return {
+    kind,
+    cutout: cutOut(picture, matte),
+    matte,
+    look,
+    seen: opaque,
+    wearer: null,
+    worn: false,
+    alternatives: [],
+  };
+}
