@@ -7,6 +7,7 @@ import { viewOf } from './render/changes';
 import { mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
 import { readLight, type Light } from './render/light';
+import { unmixClothes, type Spill } from './render/spill';
 
 /** All that a try-on needs to know of a body photo, whatever the garment. It is worked out once, at upload. */
 export interface Sitter {
@@ -14,6 +15,7 @@ export interface Sitter {
   figure: Figure;
   light: Light;
   skin: SkinMap;
+  spill: Spill;
   folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
@@ -22,12 +24,14 @@ export const sitterPacking = packing<Sitter>('sitter 1');
 export async function studySitter(photo: Picture, seen: Body): Promise<Sitter> {
   const frame = await viewOf(photo, seen.frame, seen.regions);
   const figure = measureFigure(seen);
-  const body = asSeparates(seen, figure);
+  const skin = mapSkin(frame, seen, figure);
+  const { body, spill } = unmixClothes(frame, asSeparates(seen, figure), skin, figure.stature);
   return {
     body,
     figure,
     light: readLight(frame, body),
-    skin: mapSkin(frame, body, figure),
+    skin,
+    spill,
     folds: {
       upper: borrowFolds(frame, body, Region.top, figure.stature),
       lower: borrowFolds(frame, body, Region.trousers, figure.stature),

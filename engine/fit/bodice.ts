@@ -11,8 +11,7 @@ import { rowAt } from './figure/trunk';
 /** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */
 function restingLine({ figure, ease }: Wearing, side: Side): Curve {
   const up = across(rowAt(figure.trunk, Level.shoulder).right);
-  const line = [...figure.shoulders.lines[side].slice(0, -1), figure.arms[side].cap[0]];
-  return line.map((point) => add(point, up, 0.6 * ease * figure.stature));
+  return figure.shoulders.lines[side].map((point) => add(point, up, 0.6 * ease * figure.stature));
 }
 
 /** Where the neckline, the shoulder seams and the cloth between them come to rest on the shoulders. */
@@ -25,7 +24,7 @@ export function shoulderPins(wearing: Wearing, bodice: Bodice, scale: number): P
   const sleeved = SIDES.some((side) => sleeves[side]);
   const widthScale = sleeved
     ? mix(scale, bodySpan / span(shoulder), 0.5)
-    : (scale * bodySpan) / (0.23 * wearing.figure.stature);
+    : (scale * bodySpan) / (0.215 * wearing.figure.stature);
   /** How far out along the shoulder a pair of points falls, from 0 at the neck to 1 at the seam. */
   const shareOf = (pair: Pair<Point>): number => (span(pair) * widthScale - neckSpan) / (bodySpan - neckSpan);
 

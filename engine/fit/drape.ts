@@ -31,7 +31,7 @@ export interface Hang {
 export type Drape = (point: Point) => Stitch;
 
 /** How much of the width that a garment has to spare stands out from the body; the rest falls into folds. */
-const FLARE = 0.7;
+const FLARE = { atWaist: 0.5, atKnee: 0.75 };
 
 /** Hangs a bodice or a skirt on the trunk. Width comes from the body, and flare from the garment. */
 export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
@@ -47,7 +47,11 @@ export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, level
       const body = Math.max(row.reach[side], beneath(row, side)) + ease * stature;
       const lean = ((row.reach[side] - row.reach[side === 'left' ? 'right' : 'left']) / 2) * 0.7;
       const spare = Math.max(0, halfAt(y) * widthScale + lean - body);
-      return { key: y, value: body + FLARE * spare, weight: 10 };
+      return {
+        key: y,
+        value: body + mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level)) * spare,
+        weight: 10,
+      };
     });
     const smooth = trend(readings, {
       reach: (0.018 * stature) / scale,

@@ -80,7 +80,7 @@ export function edgeBetween(outline: Curve, from: Point, to: Point, avoiding: Po
   const ring = [...outline.slice(start), ...outline.slice(0, start)];
   const [end, avoided] = [nearestIndex(ring, to), nearestIndex(ring, avoiding)];
   const stretch = avoided > end ? ring.slice(0, end + 1) : ring.slice(end).reverse();
-  const edge = relax(resample([from, ...stretch.slice(2, -2), to], 24), 4);
+  const edge = relax(resample([from, ...stretch.slice(2, -2), to], 32), 2);
   const wanders = lengthOf(edge) > 1.7 * lengthOf([from, to]);
   return wanders ? [from, to] : edge;
 }

@@ -26,7 +26,7 @@ export interface SleeveCut {
 const CAP_LENGTH = 0.03;
 /** A sleeve that gets this far is meant to reach the wrist. */
 const LONG_FROM = 0.265;
-const FULL_LENGTH = ArmLevel.wrist + 0.012;
+const FULL_LENGTH = ArmLevel.wrist + 0.008;
 /** The mesh runs past the smoothed edges, by this share of the sleeve's width, to take in ruffles. */
 const MARGIN = 0.22;
 
@@ -102,7 +102,7 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
       const source = between(...from, inward);
       const round = wrap(2 * inward - 1);
       const onArm = between(...to, (round + 1) / 2);
-      const sewn = smoothstep(0.22, 0, pastSeam(source)) * smoothstep(0.12, 0, innerShare(share) * (1 - fan));
+      const sewn = smoothstep(0.13, 0, pastSeam(source)) * smoothstep(0.12, 0, innerShare(share) * (1 - fan));
       const level = mix(outerLevel(share), innerLevel(share), clamp(inward, 0, 1));
       return {
         from: source,

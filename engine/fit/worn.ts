@@ -3,7 +3,8 @@ import { steps } from '../geometry/curve';
 import { across, add, between, dot, OUTWARD, scale, subtract, type Side } from '../geometry/point';
 import { median, mix } from '../geometry/scalar';
 import type { Figure } from './figure/figure';
-import { Level } from './figure/proportions';
+import { stationAt } from './figure/limb';
+import { ArmLevel, Level } from './figure/proportions';
 import { regionAt, walk } from './figure/survey';
 import { edgeOf, rowAt, type Row } from './figure/trunk';
 
@@ -42,7 +43,10 @@ export function asSeparates(body: Body, figure: Figure): Body {
     const offset = subtract(point, waist.centre);
     if (dot(offset, up) > 0) return Region.top;
     const onSleeve = Object.values(figure.arms).some(({ limb }) =>
-      limb.some(({ x, y, clothedRadius }) => (x - point.x) ** 2 + (y - point.y) ** 2 < (1.25 * clothedRadius) ** 2),
+      [...limb, stationAt(limb, ArmLevel.wrist + 0.015)].some(
+        ({ x, y, clothedRadius }) =>
+          (x - point.x) ** 2 + (y - point.y) ** 2 < Math.max(1.3 * clothedRadius, 0.03 * figure.stature) ** 2,
+      ),
     );
     return onSleeve ? Region.top : Region.skirt;
   });

@@ -15,7 +15,7 @@ export interface Canvas {
 }
 
 /** What a pixel shows decides which shadows it takes. */
-export const Surface = { far: 0, real: 1, drawn: 2 } as const;
+export const Surface = { far: 0, real: 1, drawn: 2, newCloth: 3 } as const;
 export type Surface = (typeof Surface)[keyof typeof Surface];
 
 /** The same every run, so that a try-on can be repeated. */

@@ -9,12 +9,19 @@ import { spread, type Stage } from './stage';
 
 /** The pixels over which two things mix at their border. */
 const RIM = 2.4;
-const SEARCH = 4;
+const SEARCH = 3;
 
-/** Gives the border pixels of what stays the colour from just inside it. */
-function cleanRim(canvas: Canvas, { body, photo }: Stage, { box, field: { data: away } }: Patch): void {
+/** Gives the border pixels of what stays the colour from just inside it, and takes the spill out of the rest. */
+function cleanRim(canvas: Canvas, { body, photo, spill }: Stage, { box, field: { data: away } }: Patch): void {
   const { width, data: regions } = body.regions;
   const [matte, colours] = [blankPatch(box), crop(photo, box)];
+  spill.pixels.forEach((index, order) => {
+    const [x, y] = [(index % width) - box.x, Math.floor(index / width) - box.y];
+    if (x < 0 || y < 0 || x >= box.width || y >= box.height) return;
+    colours.data.set(spill.colours.subarray(4 * order, 4 * order + 4), 4 * (y * box.width + x));
+    matte.field.data[y * box.width + x] = 1;
+  });
+  const inside = colours.data.slice();
   const stays = (at: number, index: number): boolean => away[at] > 0 && regions[index] !== Region.background;
   for (let y = SEARCH; y < box.height - SEARCH; y++) {
     let index = (box.y + y) * width + box.x + SEARCH;
@@ -27,22 +34,26 @@ function cleanRim(canvas: Canvas, { body, photo }: Stage, { box, field: { data: 
         stays(at - box.width, index - width) ||
         stays(at + box.width, index + width);
       if (!beside) continue;
-      let [red, green, blue, total] = [0, 0, 0, 0];
+      let red = 0;
+      let green = 0;
+      let blue = 0;
+      let total = 0;
       for (let down = -SEARCH; down <= SEARCH; down++) {
         for (let along = -SEARCH; along <= SEARCH; along++) {
-          const other = index + down * width + along;
-          if (regions[other] === Region.background) continue;
+          const other = at + down * box.width + along;
+          if (away[other] === 0 || regions[index + down * width + along] === Region.background) continue;
           // The farther in and the nearer by, the better a pixel stands in; a thin finger makes do with its middle.
-          const weight =
-            Math.min(away[at + down * box.width + along], RIM + 0.6) ** 6 / (1 + (down * down + along * along) ** 2);
-          red += weight * photo.data[4 * other];
-          green += weight * photo.data[4 * other + 1];
-          blue += weight * photo.data[4 * other + 2];
+          const inward = Math.min(away[other] * away[other], RIM * RIM + 2);
+          const apart = down * down + along * along;
+          const weight = (inward * inward * inward) / (1 + apart * apart);
+          red += weight * inside[4 * other];
+          green += weight * inside[4 * other + 1];
+          blue += weight * inside[4 * other + 2];
           total += weight;
         }
       }
       colours.data.set([red / total, green / total, blue / total], 4 * at);
-      matte.field.data[at] = smoothstep(RIM + 0.3, 1, away[at]);
+      matte.field.data[at] = Math.max(matte.field.data[at], smoothstep(RIM + 0.3, 1, away[at]));
     }
   }
   paint(canvas, { matte, colours, grain: 0 });

@@ -75,10 +75,14 @@ export class Layers {
     const order = SIDES.toSorted((a, b) => body.pose.wrist[b].z - body.pose.wrist[a].z);
     for (const side of order) {
       const { behind, far } = figure.arms[side];
-      this.bringForward(this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.025)), STANDOFF.arm);
+      this.bringForward(
+        this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.025)),
+        STANDOFF.arm,
+        Surface.newCloth,
+      );
       const arm = this.newArms[side];
       if (arm) {
-        this.shade(arm.front, STANDOFF.arm, Surface.drawn);
+        this.shade(arm.front, STANDOFF.arm, Surface.newCloth);
         paint(this.canvas, { ...arm, matte: arm.front });
       }
       const [first, last] = frontStretch(figure.arms[side]);
@@ -139,9 +143,9 @@ export class Layers {
     return matteOf(values, shares, 0.03 * this.stage.figure.stature, only);
   }
 
-  private bringForward(matte: Patch | undefined, standoff: Standoff): void {
+  private bringForward(matte: Patch | undefined, standoff: Standoff, shades: Surface = Surface.drawn): void {
     if (!matte) return;
-    this.shade(matte, standoff, Surface.drawn);
+    this.shade(matte, standoff, shades);
     restore(this.canvas, this.undressed.real, matte);
   }
 

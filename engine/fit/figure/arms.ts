@@ -56,6 +56,20 @@ function findHand(body: Body, side: Side, limb: Limb, stature: number): { finger
   return tries.reduce((best, next) => (next.seen > best.seen ? next : best));
 }
 
+/** The pose puts a sleeved wrist too high or beside the hand, so it moves to where the hand's skin starts. */
+function findWrist(body: Body, side: Side, stature: number): Point {
+  const { elbow, wrist } = body.pose;
+  const heading = direction(elbow[side], wrist[side]);
+  const cuts = steps(14, (share) => {
+    const centre = add(wrist[side], heading, mix(-0.02, 0.055, share) * stature);
+    const line = steps(21, (along) => add(centre, across(heading), mix(-0.026, 0.026, along) * stature));
+    return line.filter((point) => regionAt(body, point) === Region.skin);
+  });
+  const first = cuts.findIndex(({ length }) => length >= 8);
+  if (first <= 0) return wrist[side];
+  return add(cuts[first][cuts[first].length >> 1], heading, -0.006 * stature);
+}
+
 function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
   const root = limb[0];
   const out = scale(across(up), -OUTWARD[side]);
@@ -83,7 +97,7 @@ export function findArms(
       // The shoulder's ball hangs from the outline above it.
       const root = add(shoulders.lines[side].at(-1) ?? pose.shoulder[side], up, -1.04 * armRadius(0) * stature * build);
       const plan = {
-        joints: [root, pose.elbow[side], pose.wrist[side]],
+        joints: [root, pose.elbow[side], findWrist(body, side, stature)],
         levels: [ArmLevel.shoulder, ArmLevel.elbow, ArmLevel.wrist],
         usualRadius: (level: number) => armRadius(level) * stature,
         outwardSign: OUTWARD[side],

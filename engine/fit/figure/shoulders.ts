@@ -1,5 +1,5 @@
 import { Region, type Body } from '../../body/body';
-import { steps, type Curve } from '../../geometry/curve';
+import { relax, resample, steps, type Curve } from '../../geometry/curve';
 import {
   across,
   add,
@@ -22,7 +22,7 @@ import { isOverlay, regionAt, walk } from './survey';
 export interface Shoulders {
   /** The neck's sides, level with the mouth. */
   neckTop: Pair<Point>;
-  /** The top outline, from the base of the neck to above the shoulder joint. */
+  /** The top outline, from the base of the neck to the shoulder's tip. */
   lines: Pair<Curve>;
 }
 
@@ -88,3 +88,7 @@ export function findShoulders(body: Body, stature: number): Shoulders {
     }),
   };
 }
+
+/** Leads a shoulder line smoothly into the curve of the arm. */
+export const joinShoulder = (line: Curve, tip: Point): Curve =>
+  relax(resample([...line.slice(0, -3), tip], line.length), 2);

@@ -19,7 +19,7 @@ import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
 import { trend, type Reading } from '../../geometry/trend';
 import { isOnHand, type Arm } from './arms';
 import { stationAt, type Limb } from './limb';
-import { ArmLevel, Level, trunkHalfWidth } from './proportions';
+import { Level, trunkHalfWidth } from './proportions';
 import { isOverlay, regionAt, walk } from './survey';
 
 /** A line across the body. Below the hips it spans both legs. */
@@ -71,12 +71,12 @@ export function usualTrunk(pose: Body['pose'], stature: number): Trunk {
 }
 
 function isOnArm(point: Point, arm: Arm, ground: number): boolean {
-  const { limb, far } = arm;
+  const { limb, far, behind } = arm;
   if (ground === Region.skin && isOnHand(point, arm)) return true;
   if (ground === Region.trousers || ground === Region.skirt) return false;
-  const shown = far && ground !== Region.skin ? limb.filter(({ level }) => level > ArmLevel.elbow + 0.04) : limb;
-  const slack = ground === Region.skin ? 1.5 : 1;
-  return shown.some((station) => distance(station, point) < slack * station.clothedRadius);
+  if (far && behind && ground !== Region.skin) return false;
+  const slack = ground === Region.skin ? 1.5 : 1.1;
+  return limb.some((station) => distance(station, point) < slack * station.clothedRadius);
 }
 
 /** Coats and skirts stand away from the body, so their outline only says how wide it is not. */
@@ -95,9 +95,9 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       const exit = walk(body, row.centre, heading, 2.6 * half, (ground) => ground !== Region.background);
       const covered = (ground: number, point: Point): boolean =>
         isOverlay(ground as Region) || SIDES.some((arm) => isOnArm(point, arms[arm], ground));
-      const rim = add(row.centre, heading, exit.distance - 0.008 * stature);
+      const rim = add(row.centre, heading, exit.distance - 0.012 * stature);
       const hidden = walk(body, rim, scale(heading, -1), exit.distance, covered).distance;
-      const reach = exit.distance - (hidden && hidden + 0.002 * stature);
+      const reach = exit.distance - (hidden && hidden + 0.006 * stature);
       // What is seen of a far arm's sleeve would pass for the trunk.
       const sleeve = arms[side].far && !hidden && row.level < Level.waist && regionAt(body, rim) !== Region.skin;
       const loose = sleeve || standsAway(regionAt(body, add(row.centre, heading, reach - 0.015 * stature)), row.level);

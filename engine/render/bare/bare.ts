@@ -46,8 +46,8 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
 
   return bothSides((side) => {
     if (!top) return undefined;
-    const [first, last] = frontStretch(figure.arms[side]);
+    const [, last] = frontStretch(figure.arms[side]);
     const from = top.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
-    return draw(armForm(figure, side, light, from, [Math.max(first, sleeved[side] - 0.012), last]), ARM_OWNER[side]);
+    return draw(armForm(figure, side, light, from, [sleeved[side] - 0.012, last]), ARM_OWNER[side]);
   });
 }

@@ -36,5 +36,5 @@ export function lightSkin(touch: Touch, light: Light, slopeX: number, slopeY: nu
   const turned = slopeX * slopeX + slopeY * slopeY;
   touch.shade = shadeOf(light, slopeX, slopeY, 0.36) - 0.13 * turned + relief;
   const highlight = bell(slopeX, 0.32 * light.side, 0.4) * bell(slopeY, -0.25, 0.6);
-  touch.sheen = Math.max(0, highlight * (0.11 + 1.1 * relief));
+  touch.sheen = Math.max(0, highlight * (0.07 + 1.1 * relief));
 }

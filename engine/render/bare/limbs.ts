@@ -35,13 +35,14 @@ const LEG_MARKS: Mark[] = [
   [0.76, 0.02, 0, 1, -0.04], // the ankle
 ];
 
-/** A limb runs on this far past its last joint, to meet the hand or the shoe. */
-const OVERRUN = 0.03;
+/** A limb runs on this far past its last joint, to take its colour from the hand or the foot and fade into it. */
+const OVERRUN = 0.06;
 
 type Finish = (touch: Touch, level: number, position: number, radius: number) => void;
 
 function limbForm(limb: Limb, from: number, marks: Mark[], light: Light, blend: number, finish?: Finish): Form {
-  const knots = [...limb, stationAt(limb, limb[limb.length - 1].level + OVERRUN)];
+  const end = limb[limb.length - 1].level;
+  const knots = [...limb, stationAt(limb, end + OVERRUN)];
   const locate = locator(knots);
   const touch = newTouch();
   let place: Place;
@@ -66,7 +67,7 @@ function limbForm(limb: Limb, from: number, marks: Mark[], light: Light, blend: 
       }
       const inside = 0.96 / Math.max(1, Math.sqrt(offX * offX + offY * offY));
       lightSkin(touch, light, inside * offX, inside * offY, relief);
-      touch.share = Number(level >= from);
+      touch.share = level < from ? 0 : smoothstep(end + 0.75 * OVERRUN, end + 0.35 * OVERRUN, level);
       finish?.(touch, level, position, radius);
     },
   };
@@ -83,12 +84,13 @@ export function armForm(
   from: number,
   inFront: [number, number],
 ): Form {
+  const emerges = arms[side].far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
   return limbForm(arms[side].limb, from, ARM_MARKS, light, 0.008, (touch, level, position, radius) => {
     // At the shoulder, the arm's inner side melts into the chest; from the armpit down it comes clear of it.
     const clear = smoothstep(0.025, ArmLevel.armpit + 0.02, level);
     const melting = smoothstep(0, 0.028 * stature, touch.depth);
     if (level < ArmLevel.elbow) touch.share *= mix(1, mix(melting, 1, clear), clamp(-3 * position + 0.6, 0, 1));
-    const crease = (position + mix(-0.5, 1.15, smoothstep(0.015, ArmLevel.armpit + 0.045, level))) * radius;
+    const crease = (position + mix(-1, 1.15, smoothstep(emerges - 0.09, emerges, level))) * radius;
     touch.front = Math.min(crease, stature * Math.min(level - inFront[0], inFront[1] - level));
   });
 }

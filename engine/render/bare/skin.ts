@@ -1,5 +1,5 @@
 import { Region } from '../../body/body';
-import { clamp, smoothstep } from '../../geometry/scalar';
+import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import { newPicture, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
 import { seededNoise, Surface, writable, type Wash } from '../canvas';
@@ -24,8 +24,13 @@ interface Survey extends Record<'depth' | 'share' | 'front' | 'shade' | 'sheen',
 
 const noise = seededNoise(3);
 /** Light scatters in skin, so its shadows keep their red. */
-const SHADOW_DEPTH: Colour = [0.93, 1.1, 1.18];
-const lit = (shade: number, channel: number): number => 1 + (shade - 1) * SHADOW_DEPTH[channel];
+const SHADOW_DEPTH: Colour = [0.9, 1.17, 1.34];
+
+/** A channel's gain at a shade. Cameras compress bright tones, so pale skin shows less contrast. */
+function lighting(tone: Colour): (shade: number, channel: number) => number {
+  const depths = SHADOW_DEPTH.map((depth) => depth * mix(1.15, 0.68, smoothstep(90, 225, brightness(tone))));
+  return (shade, channel) => 1 + (shade - 1) * depths[channel];
+}
 
 function survey({ photo, figure, skin }: Stage, { off }: Undressed, form: Form, owner: number): Survey {
   const box = boxAround(form.outline, form.margin, photo);
@@ -60,7 +65,7 @@ function colourIn(
 ): Picture {
   const { box, cell, field } = shade;
   const { stature } = figure;
-  const toneLevel = brightness(tone);
+  const [toneLevel, lit] = [brightness(tone), lighting(tone)];
   // What the light's own colour adds in a highlight; it shows most on dark skin.
   const glint = eachChannel((c) => (255 * light.white[c] - tone[c]) * (0.5 + (0.5 * toneLevel) / 255));
   const seeds = mapPatch(shown, (value, at, x, y) => {
@@ -90,7 +95,7 @@ function colourIn(
           ((y + 0.5) * nearby.height) / field.height - 0.5,
           local,
         );
-      const trust = 0.3 + 0.7 * smoothstep(0, 0.12, seeded[at]);
+      const trust = 0.45 + 0.55 * smoothstep(0, 0.08, seeded[at]);
       const u = (box.x + x * cell) / stature;
       const v = (box.y + y * cell) / stature;
       const [flush, mottle] = [noise(34 * u, 20 * v), noise(130 * u, 90 * v + 9)];

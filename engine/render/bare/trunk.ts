@@ -1,5 +1,6 @@
 import type { Figure } from '../../fit/figure/figure';
-import { Level } from '../../fit/figure/proportions';
+import { locator } from '../../fit/figure/locate';
+import { ArmLevel, Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import { profile, steps } from '../../geometry/curve';
 import { bothSides, middle, SIDES, type Point } from '../../geometry/point';
@@ -30,7 +31,7 @@ function chestRelief(out: number, down: number): number {
 
 /** The neck, shoulders and torso, down to a level. */
 export function trunkForm(
-  { stature, shoulders, trunk, turn }: Figure,
+  { stature, shoulders, trunk, arms, turn }: Figure,
   light: Light,
   chin: Point,
   lowest: number,
@@ -55,6 +56,8 @@ export function trunkForm(
   const [jaw, navel, bottom] = [chin, rowAt(trunk, 0.255).centre, rowAt(trunk, lowest).centre].map(local);
   const notch = { x: neckBase.x + 0.03 * turn, y: Math.max(neckBase.y + 0.034, jaw.y + 0.025) };
 
+  // The roots of the arms, into which new arms melt.
+  const roots = bothSides((side) => locator(arms[side].limb.filter(({ level }) => level < ArmLevel.armpit)));
   const touch = newTouch();
   const last = { x: 0, y: 0, belowTop: 0, inNeck: 0 };
   /** From -1 at the left side to 1 at the right. */
@@ -66,7 +69,7 @@ export function trunkForm(
       ...shoulders.lines[side],
       ...rows.map((row) => edgeOf(row, side)),
     ]),
-    margin: 0.012 * stature,
+    margin: 0.06 * stature,
     blend: 0.008,
     at(pixelX, pixelY) {
       const { x, y } = local({ x: pixelX, y: pixelY });
@@ -76,6 +79,8 @@ export function trunkForm(
       last.inNeck = Math.min(x - neckAt.left(y), neckAt.right(y) - x, y - jaw.y + 0.04, 0.02 - y);
       const inSides = Math.min(x - sideAt.left(y), sideAt.right(y) - x) - INSET * smoothstep(0.03, 0.07, y);
       touch.depth = stature * Math.min(filleted(Math.min(last.belowTop, inSides), last.inNeck, 0.012), bottom.y - y);
+      const root = roots[x < 0 ? 'left' : 'right'](pixelX, pixelY);
+      touch.depth = Math.max(touch.depth, root.depth - INSET * stature * smoothstep(0, 0.04, root.level));
       return touch;
     },
     light() {

@@ -25,6 +25,8 @@ export interface Piece {
 
 /** Folds in black cloth show by their sheen, so shading acts as if cloth were this much lighter. */
 const SHEEN = 34;
+/** Pale cloth bounces light into its own folds, which takes this share off their depth. */
+const BOUNCE = 0.36;
 
 export async function fabricOf(cutout: Picture, wantedScale: number): Promise<Fabric> {
   const texture = await resize(cutout, scaleSize(cutout, wantedScale));
@@ -118,9 +120,9 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
         data[upper + 4 + c] * ofRight +
         data[lower + c] * ofBelow +
         data[lower + 4 + c] * ofLast;
-      const lit = colour * gains[c] * shade - (SHEEN / 255) * colour * (shade - 1);
+      const lit = colour * (gains[c] * shade - (BOUNCE / 255) * colour * (shade - 1));
       pixels[4 * index + c] = pixels[4 * index + c] * (1 - alpha) + lit * share + lift;
     }
-    if (alpha > 0.5) surface.data[index] = Surface.drawn;
+    if (alpha > 0.5) surface.data[index] = Surface.newCloth;
   });
 }

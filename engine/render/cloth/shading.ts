@@ -70,7 +70,7 @@ export function shadePanel({ figure, light, folds: borrowed }: Sitter, fitted: F
         -0.22,
         0.1,
       );
-      const shade = round * (1 + folds + (real ? (0.5 + 0.5 * wanted) * valueAt(real.shade, to.x, to.y) : 0));
+      const shade = round * (1.04 + folds + (real ? (0.5 + 0.5 * wanted) * valueAt(real.shade, to.x, to.y) : 0));
       const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.3) };
       return { from, to: moved, across, level, shade };
     });
