@@ -36,7 +36,11 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={() => void queryClient.invalidateQueries()}
+        >
           <Shell />
         </PersistQueryClientProvider>
       </SafeAreaProvider>

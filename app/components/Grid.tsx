@@ -78,10 +78,7 @@ export function Grid<Item extends { id: string }>({
 export function PagedGrid<Item extends { id: string }>(
   props: Omit<GridProps<Item>, 'items'> & { list: PagedList<Item> },
 ): ReactElement {
-  const { list } = props;
-  // A stand-in with no items says nothing about the real list.
-  const data = list.isPlaceholderData && list.items.length === 0 && !list.isPaused ? undefined : list.data;
-  return <QueryView query={{ ...list, data }}>{(items) => <Grid items={items} {...props} />}</QueryView>;
+  return <QueryView query={props.list}>{(items) => <Grid items={items} {...props} />}</QueryView>;
 }
 
 const styles = StyleSheet.create({

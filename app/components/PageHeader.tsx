@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, TARGET } from '../constants/theme';
@@ -20,16 +20,28 @@ function BackButton(): ReactElement | null {
   return <IconButton icon="chevron-left" fill="fill" label={t('common.back')} onPress={() => navigation.goBack()} />;
 }
 
+/** The two sides share the free room equally, which centres the title, but never get less than their content. */
+function Side({ end, children }: { end?: boolean; children: ReactNode }): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View style={[styles.side, end && styles.end, { minWidth: Math.max(TARGET, width) }]}>
+      <View style={styles.content} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
 export function PageHeader({ title, leading = <BackButton />, actions }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
+      <Side>{leading}</Side>
       {title && (
         <Text variant="section" centered numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.end]}>{actions}</View>
+      <Side end>{actions}</Side>
     </View>
   );
 }
@@ -43,7 +55,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: 0, minWidth: TARGET, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexShrink: 0, flexBasis: 0, flexDirection: 'row' },
+  content: { flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import type { Garment } from '@tryon/contract';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { recoverPick } from '../services/picks';
 import { localPicture } from '../services/pictureCache';
 import { queryClient } from '../services/queryClient';
@@ -8,7 +9,6 @@ import { favoritesQueries } from './queries/favorites';
 import { wardrobeQuery } from './queries/garments';
 import type { Pages } from './queries/paged';
 import { useOnline } from './useOnline';
-import type { Garment } from '@tryon/contract';
 
 /** The Try-On tab loads History itself. */
 async function saveListsForOffline(): Promise<void> {
@@ -28,8 +28,10 @@ async function saveListsForOffline(): Promise<void> {
 export function useArrival(): void {
   const navigation = useNavigation();
   const online = useOnline();
-  const me = useMe().data;
-  const known = me !== undefined;
+  const { data: me, isStale } = useMe();
+  const resumed = useRef(false);
+  // A saved account without a photo may have got one since.
+  const known = me !== undefined && (me.bodyPhoto !== null || !isStale);
 
   useEffect(() => {
     // A list that fails here reports it when it is opened.
@@ -44,6 +46,7 @@ export function useArrival(): void {
   });
 
   useEffect(() => {
-    if (known) void resume();
+    if (known && !resumed.current) void resume();
+    resumed.current ||= known;
   }, [known]);
 }

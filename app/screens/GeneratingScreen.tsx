@@ -74,11 +74,7 @@ export function GeneratingScreen({ navigation, route }: ScreenProps<'Generating'
   }
 
   if (step.name === 'failed') {
-    return (
-      <Page>
-        <Failure {...step} garments={garments} onRetry={(category) => run.start(category)} />
-      </Page>
-    );
+    return <Failure {...step} garments={garments} onRetry={(category) => run.start(category)} />;
   }
 
   const footer = (

@@ -33,7 +33,11 @@ export function ProfileScreen(): ReactElement {
     <Page title={t('tabs.profile')}>
       <OfflineNotice />
       <BodyPhotoCard>
-        {me?.email && <Text variant="strong">{me.email}</Text>}
+        {me?.email && (
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {me.email}
+          </Text>
+        )}
         <BalanceButton />
       </BodyPhotoCard>
       <SettingsGroup>

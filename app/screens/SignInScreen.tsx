@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
 import { FinePrint } from '../components/FinePrint';
 import { IconButton } from '../components/IconButton';
 import { IconDisc } from '../components/IconDisc';
@@ -9,7 +10,6 @@ import { Page } from '../components/Page';
 import { CodeForm } from '../components/signIn/CodeForm';
 import { EmailForm } from '../components/signIn/EmailForm';
 import { ProviderButtons } from '../components/signIn/ProviderButtons';
-import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { space } from '../constants/theme';
 import { useSignInOptions } from '../hooks/queries/signIn';

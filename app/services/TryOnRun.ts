@@ -24,7 +24,7 @@ export interface RunState {
   tryOn?: TryOn;
 }
 
-const isRunning = ({ status }: TryOn): boolean => status === 'queued' || status === 'generating';
+export const isRunning = ({ status }: TryOn): boolean => status === 'queued' || status === 'generating';
 
 /** Takes one try-on from an order, or from a job that the server already has, to its end. */
 export class TryOnRun {

@@ -50,7 +50,7 @@ export const GarmentCard = memo(function GarmentCard({ garment, selected, onTogg
             compact
             kind="tinted"
             label={t('common.tryOn')}
-            style={styles.action}
+
             onPress={() => startTryOn({ garments: [garment] })}
           />
         )
@@ -60,7 +60,6 @@ export const GarmentCard = memo(function GarmentCard({ garment, selected, onTogg
 });
 
 const useStyles = makeStyles((colors) => ({
-  action: { flex: 1 },
   tick: {
     width: 28,
     height: 28,

@@ -50,7 +50,7 @@ export function Tile(props: Props): ReactElement {
             {title}
           </Text>
           {subtitle && (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   status: { marginTop: space.xs },
   badge: { position: 'absolute', top: space.sm, start: space.sm, maxWidth: '85%' },
   corner: { position: 'absolute', top: 6, end: 6, pointerEvents: 'box-none' },
-  footer: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingTop: 0 },
+  footer: { padding: space.sm, paddingTop: 0 },
 });

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TryOn, TryOnStatus } from '@tryon/contract';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ColorName } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { outfitName } from '../../utils/garments';
 import { Badge } from '../Badge';
 import { FavoriteButton } from '../FavoriteButton';
 import { Tile } from './Tile';
 
-const STATUS_LOOKS: Record<TryOnStatus, Pick<ComponentProps<typeof Badge>, 'icon' | 'color'>> = {
-  queued: { icon: 'clock-outline', color: 'primaryText' },
-  generating: { icon: 'creation', color: 'primaryText' },
-  succeeded: { icon: 'check', color: 'success' },
-  failed: { icon: 'alert-circle-outline', color: 'destructive' },
-  cancelled: { icon: 'close', color: 'secondary' },
+const STATUS_COLORS: Record<TryOnStatus, ColorName> = {
+  queued: 'primaryText',
+  generating: 'primaryText',
+  succeeded: 'success',
+  failed: 'destructive',
+  cancelled: 'secondary',
 };
 
 export const TryOnCard = memo(function TryOnCard({ tryOn }: { tryOn: TryOn }): ReactElement {
@@ -35,7 +36,7 @@ export const TryOnCard = memo(function TryOnCard({ tryOn }: { tryOn: TryOn }): R
       title={outfitName(garments, t)}
       subtitle={`${useFormat().date(tryOn.createdAt)} · ${t(`quality.${tryOn.quality}`)}`}
       spoken={t(`history.status.${status}`)}
-      status={<Badge label={t(`history.status.${status}`)} {...STATUS_LOOKS[status]} />}
+      status={<Badge label={t(`history.status.${status}`)} color={STATUS_COLORS[status]} />}
       corner={succeeded && <FavoriteButton kind="tryon" target={tryOn} fill="well" />}
       onPress={open}
     />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { errorCode, errorText } from '../../utils/errors';
 import { Button } from '../Button';
 import { CategoryChips } from '../CategoryChips';
+import { Page } from '../Page';
 import { StateView } from '../StateView';
 import { Text } from '../Text';
 
@@ -23,24 +24,25 @@ export function Failure({ error, free, garments, onRetry }: Props): ReactElement
   const correctable = garments.length === 1 && MAY_BE_MISREAD.includes(errorCode(error));
   const [category, setCategory] = useState(correctable ? garments[0].category : undefined);
   return (
-    <StateView
-      icon="alert-circle-outline"
-      color="destructive"
-      title={t('generating.failed')}
-      message={errorText(error, t)}
-    >
-      <Text variant="strong" color="success" centered>
-        {t(free ? 'generating.free' : 'generating.unsure')}
-      </Text>
-      {category && (
-        <View>
-          <Text variant="secondary" centered>
-            {t('generating.correct')}
-          </Text>
-          <CategoryChips centered value={category} onChange={setCategory} />
-        </View>
-      )}
-      <Button label={t('common.retry')} icon="refresh" onPress={() => onRetry(category)} />
-    </StateView>
+    <Page footer={<Button label={t('common.retry')} icon="refresh" onPress={() => onRetry(category)} />}>
+      <StateView
+        icon="alert-circle-outline"
+        color="destructive"
+        title={t('generating.failed')}
+        message={errorText(error, t)}
+      >
+        <Text variant="strong" color="success" centered>
+          {t(free ? 'generating.free' : 'generating.unsure')}
+        </Text>
+        {category && (
+          <View>
+            <Text variant="secondary" centered>
+              {t('generating.correct')}
+            </Text>
+            <CategoryChips centered value={category} onChange={setCategory} />
+          </View>
+        )}
+      </StateView>
+    </Page>
   );
 }

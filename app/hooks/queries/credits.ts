@@ -5,5 +5,5 @@ import { request } from '../../services/api';
 export const creditsQuery = { queryKey: ['credits'], queryFn: (): Promise<Credits> => request(Credits, '/credits') };
 
 export function useCredits(): UseQueryResult<Credits> {
-  return useQuery(creditsQuery);
+  return useQuery({ ...creditsQuery, staleTime: 0 });
 }

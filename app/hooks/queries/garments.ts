@@ -10,15 +10,12 @@ export const wardrobeQuery = (category?: Category): PagedOptions<Garment> =>
   pagedOptions(['wardrobe', category ?? 'all'], Garment, '/garments', { category });
 
 export function useWardrobe(category?: Category): PagedList<Garment> {
-  return usePaged({
-    ...wardrobeQuery(category),
-    // A category shows at once, and offline, from what is known of the whole wardrobe.
-    placeholderData: () =>
-      keepItems(
-        queryClient.getQueryData<Pages<Garment>>(wardrobeQuery().queryKey),
-        (item) => item.category === category,
-      ),
-  });
+  const list = usePaged(wardrobeQuery(category));
+  const whole = usePaged(wardrobeQuery());
+  if (list.data || !whole.data) return list;
+  // A category shows at once, and offline, from what is known of the whole wardrobe.
+  const items = whole.items.filter((garment) => garment.category === category);
+  return items.length > 0 || !whole.hasNextPage ? { ...list, data: items, items } : list;
 }
 
 export function useGarment(id: string): UseQueryResult<Garment> {

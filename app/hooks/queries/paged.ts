@@ -14,7 +14,10 @@ const PAGE_SIZE = 60;
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | null>;
 export type PagedOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | null>;
-export type PagedList<Item> = UseInfiniteQueryResult<Item[]> & { items: Item[] };
+export type PagedList<Item> = Omit<UseInfiniteQueryResult<Item[]>, 'data'> & {
+  data: Item[] | undefined;
+  items: Item[];
+};
 
 const allItems = <Item>({ pages }: Pages<Item>): Item[] => pages.flatMap((page) => page.items);
 

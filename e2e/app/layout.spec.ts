@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import { Locale } from '@tryon/contract';
+import sharp from 'sharp';
+import { picture } from '../../server/test/orders';
+import { button, choosePicture, expect, test } from '../harness';
+import { tab } from './steps';
+
+test.use({ engine: 'stand-in', viewport: { width: 320, height: 568 } });
+
+const textsOf = (locale) =>
+  JSON.parse(readFileSync(new URL(`../../app/locales/${locale}.json`, import.meta.url), 'utf8'));
+
+/** Controls that are too small for a thumb or have no name, and labels that are cut or stick out of them. */
+const faultyControls = (page) =>
+  page
+    .locator('[role=button], [role=tab], [role=radio]')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls.flatMap((control) => {
+        const box = control.getBoundingClientRect();
+        const spills = [...control.querySelectorAll('[dir=auto]:not([aria-hidden])')].some((label) => {
+          const { left, right } = label.getBoundingClientRect();
+          return label.scrollWidth > label.clientWidth + 1 || left < box.left - 1 || right > box.right + 1;
+        });
+        return spills || !control.ariaLabel || Math.min(box.width, box.height) < 43.5
+          ? [control.ariaLabel ?? control.outerHTML]
+          : [];
+      }),
+    );
+
+test('every language fits the tabs of a small phone, and two run right to left', async ({ page, shopper }) => {
+  await shopper.addPhoto();
+  await shopper.addGarment({}, { inWardrobe: true });
+  await page.goto('/app/profile');
+  let texts = textsOf('en');
+  for (const [place, locale] of Locale.options.entries()) {
+    await button(page, new RegExp(`^${texts.profile.language},`)).click();
+    await page.getByRole('radio').nth(place).click();
+    texts = textsOf(locale);
+    for (const label of [texts.tabs.home, texts.tabs.wardrobe, texts.tabs.profile]) {
+      await tab(page, label).click();
+      expect.soft(await faultyControls(page), `${locale}: ${label}`).toEqual([]);
+    }
+    const home = await tab(page, texts.tabs.home).boundingBox();
+    expect(home.x > 160).toBe(['ar', 'he'].includes(locale));
+  }
+});
+
+test('the crop box follows the mouse, and only what it frames is searched', async ({ page, shopper }) => {
+  await shopper.addPhoto();
+  await page.goto('/app/finder');
+  await choosePicture(page, button(page, 'Upload a screenshot'), await picture({}, { width: 800, height: 800 }));
+  const { x, y, width, height } = await page.getByRole('slider', { name: 'Crop area' }).boundingBox();
+  await page.mouse.move(x + width, y + height);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height, { steps: 4 });
+  await page.mouse.up();
+  const answer = page.waitForResponse('**/search', { timeout: 100_000 });
+  await button(page, 'Search').click();
+  const searched = await sharp((await shopper.get((await (await answer).json()).thumbnailUrl)).body).metadata();
+  expect(searched.width / searched.height).toBeCloseTo(0.5, 1);
+});
