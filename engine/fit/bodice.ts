@@ -8,6 +8,19 @@ import type { Drape, Wearing } from './drape';
 import { Level } from './figure/proportions';
 import { rowAt } from './figure/trunk';
 
+/** An armhole is at most this deep, as a share of the width across the shoulders. */
+const DEEPEST_ARMHOLE = 0.52;
+
+/** A sleeve that lies against the side seems to join it far down. This moves the armpit back up the join. */
+export function withTrueArmpits(bodice: Bodice): Bodice {
+  const armpit = bothSides((side) => {
+    const [top, seen] = [bodice.shoulder[side], bodice.armpit[side]];
+    const share = (DEEPEST_ARMHOLE * span(bodice.shoulder)) / distance(top, seen);
+    return bodice.sleeves[side] && share < 1 ? between(top, seen, share) : seen;
+  });
+  return { ...bodice, armpit };
+}
+
 /** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */
 function restingLine({ figure, ease }: Wearing, side: Side): Curve {
   const up = across(rowAt(figure.trunk, Level.shoulder).right);

@@ -6,7 +6,7 @@ import type { Figure } from './figure/figure';
 import { Level } from './figure/proportions';
 import { rowAt, type Row } from './figure/trunk';
 import { meshSteps, wrapRound, type Stitch } from './panel';
-import type { Flanks } from './pattern';
+import type { Flanks } from './outline';
 
 /** What a garment is put on over. */
 export interface Wearing {

@@ -1,15 +1,16 @@
 import { Refusal } from '@tryon/contract';
 import { Part, type Bodice, type Clothing } from '../garment/garment';
+import { shrinkParts, SLEEVE_OF, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
-import { offShoulderPins, pinUp, shoulderPins } from './bodice';
+import { offShoulderPins, pinUp, shoulderPins, withTrueArmpits } from './bodice';
 import { drapeOn, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
 import { levelOf } from './figure/trunk';
 import { fitLegs } from './legs';
 import type { Panel } from './panel';
-import { flanksOf, patternOf, type Pattern } from './pattern';
+import { flanksOf } from './outline';
 import { statureFor } from './sizing';
 import { fitSleeve } from './sleeve';
 
@@ -33,6 +34,7 @@ export interface Fitting extends Wearing {
 }
 
 const isFront: Panel['holds'] = (part) => part === Part.front;
+const SKETCH_SIDE = 240;
 const SHORTEST_SKIRT = Level.crotch + 0.045;
 /** A top that ends above this is meant to show the waist. */
 const CROPPED = 0.25;
@@ -56,12 +58,12 @@ function hemFor({ kind }: Clothing, natural: number, waistline: number): number 
   return clamp(natural, letDown, Level.ankle);
 }
 
-function fitBodice(fitting: Fitting, clothing: Clothing, pattern: Pattern, bodice: Bodice): Fitted {
+function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice: Bodice): Fitted {
   const { figure, waistline } = fitting;
   const { cutout, legs, wearer } = clothing;
   const armpitY = Math.max(bodice.armpit.left.y, bodice.armpit.right.y);
-  const flanks = flanksOf(pattern, isFront, armpitY) ?? shapeless();
-  const perPixel = 1 / statureFor(clothing, flanks.bottom);
+  const flanks = flanksOf(sketch, isFront, armpitY) ?? shapeless();
+  const perPixel = 1 / statureFor({ ...clothing, bodice }, flanks.bottom);
   const scale = figure.stature * perPixel;
 
   const pins = bodice.neck ? shoulderPins(fitting, bodice, scale) : offShoulderPins(fitting, bodice);
@@ -73,8 +75,9 @@ function fitBodice(fitting: Fitting, clothing: Clothing, pattern: Pattern, bodic
   // A jumpsuit's bodice ends at its crotch, where the legs take over.
   const bottom = legs ? legs.crotch.y : flanks.bottom;
   const hem = legs ? Level.crotch + 0.015 : hemFor(clothing, naturalAt(bottom), waistline);
-  const armpitLevel = clamp(lineThrough([topY, topLevel], [bottom, hem])(armpitY), Level.armpit - 0.005, 0.132);
-  const [above, below] = [topY < armpitY - pattern.step, bottom > armpitY + pattern.step];
+  const deepest = (bodice.sleeves.left ?? bodice.sleeves.right) ? 0.132 : 0.16;
+  const armpitLevel = clamp(lineThrough([topY, topLevel], [bottom, hem])(armpitY), Level.armpit - 0.005, deepest);
+  const [above, below] = [topY < armpitY - sketch.step, bottom > armpitY + sketch.step];
   const lower = below ? lineThrough([armpitY, armpitLevel], [bottom, hem]) : shapeless();
   const upper = above && bodice.neck ? lineThrough([topY, topLevel], [armpitY, armpitLevel]) : lower;
   const levelAt = (y: number): number => (y < armpitY ? upper(y) : lower(y));
@@ -84,14 +87,13 @@ function fitBodice(fitting: Fitting, clothing: Clothing, pattern: Pattern, bodic
   const rows = meshOver(drape, cutout.width, 0, legs ? mix(armpitY, bottom, 0.8) : cutout.height, perPixel);
   const sleeves = bothSides((side) => {
     const sleeve = bodice.sleeves[side];
-    return sleeve && fitSleeve(fitting, { pattern, bodice, sleeve, side, scale, drape });
+    return sleeve && fitSleeve(fitting, { sketch, bodice, sleeve, side, scale, drape });
   });
   const waistY = mix(armpitY, bottom, 0.6);
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
-  const trousers = legs && fitLegs(fitting, { pattern, legs, waist, waistLevel: levelAt(waistY), top: waistY });
+  const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
 
-  const isStraySleeve = (part: Part): boolean =>
-    (part === Part.leftSleeve && !sleeves.left) || (part === Part.rightSleeve && !sleeves.right);
+  const isStraySleeve = (part: Part): boolean => SIDES.some((side) => part === SLEEVE_OF[side] && !sleeves[side]);
   return {
     clothing,
     scale,
@@ -107,17 +109,17 @@ function fitBodice(fitting: Fitting, clothing: Clothing, pattern: Pattern, bodic
   };
 }
 
-function fitBottoms(fitting: Fitting, clothing: Clothing, pattern: Pattern): Fitted {
+function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitted {
   const { figure, waistline } = fitting;
   const { cutout, legs } = clothing;
   const waist = clothing.waist ?? shapeless();
   const waistY = Math.max(waist.left.y, waist.right.y);
-  const flanks = flanksOf(pattern, isFront, waistY + pattern.step) ?? shapeless();
+  const flanks = flanksOf(sketch, isFront, waistY + sketch.step) ?? shapeless();
   const perPixel = 1 / statureFor(clothing, flanks.bottom);
   const scale = figure.stature * perPixel;
   const fitted = { clothing, scale, from: waistline, cuffs: { left: null, right: null } };
   if (legs) {
-    const { panels, end } = fitLegs(fitting, { pattern, legs, waist, waistLevel: waistline, top: 0 }) ?? shapeless();
+    const { panels, end } = fitLegs(fitting, { sketch, legs, waist, waistLevel: waistline, top: 0 }) ?? shapeless();
     return { ...fitted, panels, hem: end };
   }
   const hem = hemFor(clothing, waistline + (flanks.bottom - waistY) * perPixel, waistline);
@@ -129,8 +131,8 @@ function fitBottoms(fitting: Fitting, clothing: Clothing, pattern: Pattern): Fit
 
 /** Length, sleeves and flare come from the garment, and width from the body. */
 export function fit(fitting: Fitting, clothing: Clothing): Fitted {
-  const pattern = patternOf(clothing);
+  const sketch = shrinkParts(clothing.parts, clothing.cutout, SKETCH_SIDE);
   return clothing.bodice
-    ? fitBodice(fitting, clothing, pattern, clothing.bodice)
-    : fitBottoms(fitting, clothing, pattern);
+    ? fitBodice(fitting, clothing, sketch, withTrueArmpits(clothing.bodice))
+    : fitBottoms(fitting, clothing, sketch);
 }

@@ -1,4 +1,5 @@
 import { Part, type Legs } from '../garment/garment';
+import type { Sketch } from '../garment/sketch';
 import { pathThrough, profile } from '../geometry/curve';
 import { across, add, between, bothSides, distance, middle, OUTWARD, SIDES } from '../geometry/point';
 import type { Pair, Point, Side } from '../geometry/point';
@@ -8,10 +9,10 @@ import { stationAt } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
 import { meshSteps, wrapRound, type Panel } from './panel';
-import { flanksOf, type Pattern } from './pattern';
+import { flanksOf } from './outline';
 
 export interface LegsCut {
-  pattern: Pattern;
+  sketch: Sketch;
   legs: Legs;
   /** The sides of the waist in the cutout. */
   waist: Pair<Point>;
@@ -32,11 +33,11 @@ const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
-  const { pattern, legs, waist, waistLevel, top } = cut;
+  const { sketch, legs, waist, waistLevel, top } = cut;
   const { stature, trunk } = figure;
   const waistY = middle(waist).y;
   const cuffsMiddle = between(legs.cuffs.left.inner, legs.cuffs.right.inner);
-  const crotchY = Math.max(legs.crotch.y, waistY + pattern.step);
+  const crotchY = Math.max(legs.crotch.y, waistY + sketch.step);
   const seamAt = profile([
     [waistY, middle(waist).x],
     [crotchY, legs.crotch.x],
@@ -46,9 +47,9 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
     (side): Panel['holds'] =>
       // The halves overlap above the crotch, so no crack shows down the fly.
       (part, x, y) =>
-        part === Part.front && OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * pattern.step : 0),
+        part === Part.front && OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * sketch.step : 0),
   );
-  const { left, right } = bothSides((side) => flanksOf(pattern, holds[side], waistY + 2 * pattern.step));
+  const { left, right } = bothSides((side) => flanksOf(sketch, holds[side], waistY + 2 * sketch.step));
   if (!left || !right) return undefined;
   const flanks = { left, right };
 
@@ -65,7 +66,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
       [waistY, crotchY, Math.max(bottom, crotchY + 1)],
     );
     const rows = meshSteps(end - levels(top).x, (down) => {
-      const y = mix(top, bottom + pattern.step, down);
+      const y = mix(top, bottom + sketch.step, down);
       const level = levels(y).x;
       const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.04, level);
       const [outerX, innerX] = [at[side](y), mix(seamAt(y), at[otherSide(side)](y), parted)];

@@ -1,18 +1,18 @@
-import { Part, type Bodice, type Sleeve } from '../garment/garment';
+import type { Bodice, Sleeve } from '../garment/garment';
+import { SLEEVE_OF, type Sketch } from '../garment/sketch';
 import { lengthOf, nearestIndex, pathThrough, profile, steps } from '../geometry/curve';
 import { across, add, between, direction, distance, dot, middle, OUTWARD, span, subtract } from '../geometry/point';
 import type { Point, Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Drape, Wearing } from './drape';
+import { CAP_END } from './figure/arms';
 import { stationAt } from './figure/limb';
 import { ArmLevel } from './figure/proportions';
 import { meshSteps, wrapRound, type Panel } from './panel';
-import { edgeBetween, outlineOf, type Pattern } from './pattern';
-
-export const SLEEVE_PART = { left: Part.leftSleeve, right: Part.rightSleeve } as const;
+import { edgeBetween, outlineOf } from './outline';
 
 export interface SleeveCut {
-  pattern: Pattern;
+  sketch: Sketch;
   bodice: Bodice;
   sleeve: Sleeve;
   side: Side;
@@ -32,12 +32,12 @@ const MARGIN = 0.22;
 
 /** Lays a sleeve along the arm. Its rows fan out round the armpit, then run across the arm down to the cuff. */
 export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: Panel; end: number } {
-  const { pattern, bodice, sleeve, side, scale, drape } = cut;
+  const { sketch, bodice, sleeve, side, scale, drape } = cut;
   const { stature } = figure;
   const { limb, cap } = figure.arms[side];
   const [shoulder, armpit] = [bodice.shoulder[side], bodice.armpit[side]];
 
-  const outline = outlineOf(pattern, SLEEVE_PART[side]);
+  const outline = outlineOf(sketch, SLEEVE_OF[side]);
   const outerEdge = edgeBetween(outline, shoulder, sleeve.cuff.outer, armpit);
   const innerEdge = edgeBetween(outline, armpit, sleeve.cuff.inner, shoulder);
   const [outerLength, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
@@ -50,9 +50,9 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   ];
 
   const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.24) / 2;
-  const capLength = bodice.neck ? CAP_LENGTH : 0;
+  const capLength = bodice.neck ? CAP_LENGTH : -CAP_END;
   const natural = (outerLength * scale) / stature + droppedShoulder - capLength;
-  const end = natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, 0.01);
+  const end = natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, 0.02 - capLength);
   const [seamTop, seamBottom] = [drape(shoulder).to, drape(armpit).to];
   const innerStart = clamp(
     limb[nearestIndex(limb, seamBottom)].level,
@@ -78,10 +78,11 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const capAt = pathThrough(cap);
   const roundCap = (share: number): Point => {
     const onBody = capAt(share * lengthOf(cap));
-    const lift = between(subtract(seamTop, cap[0]), subtract(edgeAt(0, 1), cap[cap.length - 1]), share);
+    const lift = between(subtract(seamTop, cap[0]), subtract(edgeAt(CAP_END, 1), cap[cap.length - 1]), share);
     return add(onBody, lift);
   };
-  const outerOnArm = (level: number): Point => (level < 0 ? roundCap(1 + level / capLength) : edgeAt(level, 1));
+  const outerOnArm = (level: number): Point =>
+    level < CAP_END && bodice.neck ? roundCap((level + capLength) / (CAP_END + capLength)) : edgeAt(level, 1);
   // The underarm stretches to meet a seam that lies off the arm, but never draws back from an arm that overlaps it.
   const gap = subtract(seamBottom, edgeAt(innerStart, -1));
   const { outward } = stationAt(limb, innerStart);
@@ -127,5 +128,5 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
     ...meshSteps(end + capLength + 0.05, (share) => rowOf(rungAt(share), onArmAt(share), share)),
     rowOf(pastCuff(rungAt(1)), pastCuff(onArmAt(1)), 1),
   ];
-  return { panel: { role: 'sleeve', side, holds: (part) => part === SLEEVE_PART[side], rows }, end };
+  return { panel: { role: 'sleeve', side, holds: (part) => part === SLEEVE_OF[side], rows }, end };
 }

@@ -79,13 +79,15 @@ function withCovered(off: Mask, stage: Stage): Mask {
   coveredTo[Owner.leftArm] = (sleeved.left - SLANT) * LEVEL_STEPS;
   coveredTo[Owner.rightArm] = (sleeved.right - SLANT) * LEVEL_STEPS;
   coveredTo[Owner.legs] = (hemmed - SLANT) * LEVEL_STEPS;
+  // Off-the-shoulder sleeves leave the tops of the arms bare.
+  const coveredFrom = outfit.upper?.clothing.bodice?.neck === null ? 0.05 * LEVEL_STEPS : 0;
   const isLower = Uint8Array.from({ length: 256 }, (_, region) => Number(LOWER_WEAR.includes(region as Region)));
   const waistbandTo = outfit.upper ? pixelAtLevel(stage, outfit.upper.hem - 1.5 * SLANT) : 0;
   const [regions, owners, levels] = [body.regions.data, skin.owners.data, skin.levels.data];
   const gone = off.data.slice();
   for (let index = 0; index < gone.length; index++) {
     if (regions[index] === Region.background) continue;
-    const bare = levels[index] > 0 && levels[index] < coveredTo[owners[index]];
+    const bare = levels[index] >= coveredFrom && levels[index] < coveredTo[owners[index]];
     if (bare || (index < waistbandTo && isLower[regions[index]])) gone[index] = 255;
   }
   return { ...off, data: gone };

@@ -15,14 +15,14 @@ import {
 } from '../../geometry/point';
 import type { Pair, Point, Side } from '../../geometry/point';
 import { clamp, mix } from '../../geometry/scalar';
-import { buildOf, EASE, sectionsOf, shapeLimb, type Limb } from './limb';
+import { buildOf, EASE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { ArmLevel, armRadius } from './proportions';
 import type { Shoulders } from './shoulders';
 import { OUTSIDE, regionAt } from './survey';
 
 export interface Arm {
   limb: Limb;
-  /** The outline round the shoulder, from where a sleeve's seam sits to the arm's first station. */
+  /** The outline round the shoulder, from where a sleeve's seam sits to the side of the arm. */
   cap: Curve;
   /** About where the fingers end. */
   fingertips: Point;
@@ -33,6 +33,8 @@ export interface Arm {
 }
 
 const HAND_LENGTH = 0.095;
+/** The ArmLevel at which the cap ends. */
+export const CAP_END = 0.02;
 
 export function isOnHand(point: Point, { limb, fingertips }: Arm): boolean {
   const wrist = limb[limb.length - 1];
@@ -74,13 +76,14 @@ function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
   const root = limb[0];
   const out = scale(across(up), -OUTWARD[side]);
   const turnOf = (heading: Point): number => Math.atan2(dot(heading, out), dot(heading, up));
-  const seamTurn = 0.45;
+  const seamTurn = 0.35;
   const lastTurn = turnOf(root.outward);
   const at = (turn: number): Point =>
     add(add(root, up, Math.cos(turn) * root.radius), out, Math.sin(turn) * root.radius);
   // A raised arm swallows the shoulder's curve.
   if (lastTurn < seamTurn) return [between(shoulderLine[shoulderLine.length - 2], at(Math.max(lastTurn, -0.6)))];
-  return steps(6, (share) => at(mix(seamTurn, lastTurn, share)));
+  const below = stationAt(limb, CAP_END);
+  return [...steps(4, (share) => at(mix(seamTurn, lastTurn, share))), add(below, below.outward, below.radius)];
 }
 
 export function findArms(

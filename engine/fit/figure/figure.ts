@@ -4,7 +4,7 @@ import { clamp, mix } from '../../geometry/scalar';
 import { findArms, isOnHand, type Arm } from './arms';
 import { buildOf, EASE, sectionsOf, shapeLimb, type Limb } from './limb';
 import { legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
-import { findShoulders, joinShoulder, type Shoulders } from './shoulders';
+import { findShoulders, roundShoulder, type Shoulders } from './shoulders';
 import { edgeOf, measureTrunk, rowAt, spanLegs, type Trunk } from './trunk';
 
 /** The body under the clothes, in the pixels of its rasters. */
@@ -50,6 +50,13 @@ export function measureFigure(body: Body): Figure {
   const { arms, build } = findArms(body, shoulders, stature, turn);
   const torso = measureTrunk(body, arms, stature, build);
   const legs = findLegs(body, torso, arms, stature);
-  const lines = bothSides((side) => joinShoulder(shoulders.lines[side], arms[side].cap[0]));
-  return { stature, turn, shoulders: { ...shoulders, lines }, trunk: spanLegs(torso, legs), arms, legs };
+  const rounded = bothSides((side) => roundShoulder(shoulders.lines[side], arms[side].cap));
+  return {
+    stature,
+    turn,
+    shoulders: { ...shoulders, lines: bothSides((side) => rounded[side].line) },
+    trunk: spanLegs(torso, legs),
+    arms: bothSides((side) => ({ ...arms[side], cap: rounded[side].cap })),
+    legs,
+  };
 }

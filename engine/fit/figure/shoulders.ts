@@ -89,6 +89,9 @@ export function findShoulders(body: Body, stature: number): Shoulders {
   };
 }
 
-/** Leads a shoulder line smoothly into the curve of the arm. */
-export const joinShoulder = (line: Curve, tip: Point): Curve =>
-  relax(resample([...line.slice(0, -3), tip], line.length), 2);
+/** Makes one smooth curve of a shoulder line and the cap of its arm, which meet where a sleeve's seam sits. */
+export function roundShoulder(line: Curve, cap: Curve): { line: Curve; cap: Curve } {
+  const run = resample([...line.slice(0, -3), cap[0]], line.length);
+  const outline = relax([...run, ...cap.slice(1)], 7);
+  return { line: outline.slice(0, run.length), cap: outline.slice(run.length - 1) };
+}

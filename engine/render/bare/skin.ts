@@ -8,6 +8,7 @@ import { blankPatch, boxAround, mapPatch, soften, valueAt, type Patch } from '..
 import { spread, type Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 import type { Form } from './form';
+import { Owner } from './skinMap';
 
 export interface NewSkin extends Wash {
   /** The part of it that lies in front of the clothes on the trunk. */
@@ -32,7 +33,8 @@ function lighting(tone: Colour): (shade: number, channel: number) => number {
   return (shade, channel) => 1 + (shade - 1) * depths[channel];
 }
 
-function survey({ photo, figure, skin }: Stage, { off }: Undressed, form: Form, owner: number): Survey {
+function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form, owner: number): Survey {
+  const { off } = undressed;
   const box = boxAround(form.outline, form.margin, photo);
   const cell = clamp(Math.round(figure.stature / 650), 1, 3);
   const [depth, share, front, shade, sheen, hidden, shown] = Array.from({ length: 7 }, () => blankPatch(box, cell));
@@ -50,7 +52,7 @@ function survey({ photo, figure, skin }: Stage, { off }: Undressed, form: Form, 
       sheen.field.data[at] = touch.sheen;
       if (touch.depth < 0.006 * figure.stature) continue;
       const index = Math.floor(y) * photo.width + Math.floor(x);
-      if (off.data[index]) hidden.field.data[at] = 1;
+      if (off.data[index] || (owner === Owner.trunk && isErased(undressed, x | 0, y | 0))) hidden.field.data[at] = 1;
       else if (skin.owners.data[index] === owner) shown.field.data[at] = 1;
     }
   }

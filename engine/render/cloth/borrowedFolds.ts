@@ -36,11 +36,19 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
     cloth,
     (inside, _, x, y) => inside && (brightness(colourAt(photo, y * width + x)) + FLOOR) / usualLevel,
   );
+  // A print in another shade of the same hue gives itself away by standing out from the usual run of folds.
+  const usualFold = quantile(
+    picks.map((index) => Math.abs(Math.log((brightness(colourAt(photo, index)) + FLOOR) / usualLevel))),
+    0.5,
+  );
+  const deepestFold = clamp(3.2 * usualFold, 0.24, 0.55);
   const printed = mapPatch(gain, (ratio, _, x, y) => {
     if (!ratio) return 0;
     const colour = colourAt(photo, y * width + x);
     const offHue = Math.max(...colour.map((value, c) => Math.abs(value + FLOOR - ratio * (usual[c] + FLOOR))));
-    return Number(offHue > 12 + 0.3 * (Math.max(...usual) - Math.min(...usual)) || ratio > 1.9 || ratio < 0.4);
+    return Number(
+      offHue > 12 + 0.3 * (Math.max(...usual) - Math.min(...usual)) || Math.abs(Math.log(ratio)) > deepestFold,
+    );
   });
   const [core, nearPrint] = [soften(cloth, 0.003 * stature), soften(printed, 0.007 * stature)];
   const plain = mapPatch(

@@ -1,32 +1,10 @@
 import { contours } from 'd3-contour';
-import type { Clothing, Part } from '../garment/garment';
+import type { Part } from '../garment/garment';
+import { NO_CLOTH, type Sketch } from '../garment/sketch';
 import { lengthOf, nearestIndex, profile, relax, resample, type Curve } from '../geometry/curve';
 import { bothSides, OUTWARD, type Pair, type Point } from '../geometry/point';
 import { trend } from '../geometry/trend';
-import { newMask, type Mask } from '../picture/raster';
 import type { Panel } from './panel';
-
-/** A small map of a garment's parts, for taking measurements. */
-export interface Pattern {
-  parts: Mask;
-  /** Cutout pixels to one of its own. */
-  step: number;
-}
-
-const NO_CLOTH = 255;
-const PATTERN_SIDE = 240;
-
-export function patternOf({ cutout, parts }: Clothing): Pattern {
-  const step = Math.max(cutout.width, cutout.height) / PATTERN_SIDE;
-  const small = newMask({ width: Math.floor(cutout.width / step), height: Math.floor(cutout.height / step) });
-  for (let y = 0; y < small.height; y++) {
-    for (let x = 0; x < small.width; x++) {
-      const index = Math.floor((y + 0.5) * step) * cutout.width + Math.floor((x + 0.5) * step);
-      small.data[y * small.width + x] = cutout.data[index * 4 + 3] > 127 ? parts.data[index] : NO_CLOTH;
-    }
-  }
-  return { parts: small, step };
-}
 
 export interface Flanks {
   /** The x of each side at a height. Beside a curved or slanted hem, the side runs straight on. */
@@ -35,7 +13,8 @@ export interface Flanks {
 }
 
 /** The smoothed sides of a piece that hangs down from `top`. */
-export function flanksOf({ parts, step }: Pattern, holds: Panel['holds'], top: number): Flanks | undefined {
+export function flanksOf(parts: Sketch, holds: Panel['holds'], top: number): Flanks | undefined {
+  const { step } = parts;
   const rows: (Pair<number> & { y: number })[] = [];
   for (let row = Math.max(0, Math.floor(top / step)); row < parts.height; row++) {
     const y = (row + 0.5) * step;
@@ -66,9 +45,9 @@ export function flanksOf({ parts, step }: Pattern, holds: Panel['holds'], top: n
 }
 
 /** The outline of a part's largest piece. */
-export function outlineOf({ parts, step }: Pattern, part: Part): Curve {
-  const inside = Array.from(parts.data, (value) => Number(value === part));
-  const { coordinates } = contours().size([parts.width, parts.height]).contour(inside, 0.5);
+export function outlineOf({ width, height, data, step }: Sketch, part: Part): Curve {
+  const inside = Array.from(data, (value) => Number(value === part));
+  const { coordinates } = contours().size([width, height]).contour(inside, 0.5);
   const [longest = []] = coordinates.map(([ring]) => ring).sort((a, b) => b.length - a.length);
   return longest.map(([x, y]) => ({ x: x * step, y: y * step }));
 }
