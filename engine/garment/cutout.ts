@@ -1,16 +1,46 @@
 import type { Models } from '../models/models';
 import { boxBlur } from '../picture/blur';
 import { components } from '../picture/components';
-import { boundsOf, channel, toMask, where } from '../picture/convert';
+import { channel, toMask, where } from '../picture/convert';
 import { fillPicture } from '../picture/fill';
-import { type Field, type Mask, newMask, type Picture } from '../picture/raster';
-import { clipBox, crop, growBox, resizeField, wholeOf } from '../picture/resize';
-import { Part } from './garment';
+import { type Field, newMask, type Picture } from '../picture/raster';
+import { clipBox, growBox, resizeField, wholeOf } from '../picture/resize';
 import { clothOf, mainPieces, reachOf } from './glance';
+import { plainGround, rimColour, unlikeGround } from './ground';
 import { type Look, spread } from './look';
-import { crispMatte, edgeZoom, sharpenOutline } from './matte';
-import { labelAt } from '../picture/sample';
-import { withoutGaps } from './sketch';
+import { crispMatte, sharpenOutline } from './matte';
+
+/** On a plain ground, a colour that no shadow explains multiplies the odds of cloth by this. */
+const COLOUR_EVIDENCE = 15;
+
+function withColourEvidence(cloth: Field, { view, worn }: Look): Field {
+  const ground = worn < 0.5 && plainGround(view);
+  if (!ground) return cloth;
+  const unlike = resizeField(unlikeGround(view, ground, 0.5, [5, 14]), cloth).data;
+  const raised = (chance: number, cell: number): number => {
+    const odds = chance * (1 + COLOUR_EVIDENCE * unlike[cell] ** 4);
+    return odds / (odds + 1 - chance);
+  };
+  return { ...cloth, data: cloth.data.map(raised) };
+}
+
+/** Closes holes that lie wholly in the front, where the head took a print for ground. Gaps under sleeves stay. */
+function withoutHoles(cloth: Field, { layers: { front }, odds }: Look): Field {
+  if (odds.top + odds.dress + odds.outerwear + odds.skirt + odds.hat < 0.7) return cloth;
+  const { width } = cloth;
+  const sure = where(toMask(cloth), (value) => value > 215);
+  for (const { value, pixels, box } of components(sure)) {
+    if (value || box.x < 2 || box.y < 2 || box.x + box.width > width - 2 || box.y + box.height > cloth.height - 2)
+      continue;
+    const around = [...pixels]
+      .flatMap((cell) => [cell - 2, cell + 2, cell - 2 * width, cell + 2 * width])
+      .filter((cell) => sure.data[cell]);
+    const inFront = around.filter((cell) => front.data[cell] > 0.5).length > 0.9 * around.length;
+    const doubtful = pixels.reduce((sum, cell) => sum + cloth.data[cell], 0) > 0.3 * pixels.length;
+    if (inFront && doubtful) for (const cell of pixels) cloth.data[cell] = 1;
+  }
+  return cloth;
+}
 
 /** The head's chance of cloth, without other things that the picture shows. */
 function withoutStrays(cloth: Field, reach: number): Field {
@@ -58,43 +88,16 @@ export async function matteOf(
 ): Promise<Field> {
   const own = picture === opaque ? null : ownMatte(picture, look);
   if (own) return own;
-  const [box, cloth] = [wholeOf(picture), withoutStrays(coarse, reachOf(look))];
-  const outline = await sharpenOutline(models, opaque, box, edgeZoom(box), (size) =>
-    spread(cloth, look.square, box, size),
-  );
+  const box = wholeOf(picture);
+  const cloth = withoutHoles(withoutStrays(withColourEvidence(coarse, look), reachOf(look)), look);
+  const outline = await sharpenOutline(models, opaque, (size) => spread(cloth, look.square, box, size));
   return despeckle(crispMatte(outline));
 }
 
-/** Moves the border between the front and the inside of the back onto the picture's real edge. */
-export async function sharpenNeckline(
-  models: Models,
-  opaque: Picture,
-  matte: Field,
-  parts: Mask,
-  outer: Mask,
-): Promise<void> {
-  const inside = newMask(parts);
-  for (let i = 0; i < inside.data.length; i++)
-    if (parts.data[i] === Part.inside && matte.data[i] > 0.5) inside.data[i] = 255;
-  const bounds = boundsOf(inside);
-  if (!bounds) return;
-  const zoom = edgeZoom(opaque);
-  const box = clipBox(growBox(bounds, 24 / zoom), opaque);
-  const shown = { width: box.width, height: box.height, data: new Float32Array(box.width * box.height) };
-  const at = (i: number): number => (box.y + Math.floor(i / box.width)) * opaque.width + box.x + (i % box.width);
-  for (let i = 0; i < shown.data.length; i++) shown.data[i] = parts.data[at(i)] === Part.inside ? 0 : matte.data[at(i)];
-  const soft = boxBlur(boxBlur(shown, 3 / zoom), 3 / zoom);
-  const edge = await sharpenOutline(models, opaque, box, zoom, (size) => resizeField(soft, size));
-  const near = boxBlur({ ...shown, data: Float32Array.from(crop(inside, box).data) }, 7 / zoom).data;
-  const filled = withoutGaps(outer);
-  const step = outer.width / parts.width;
-  for (let i = 0; i < near.length; i++) {
-    const pixel = at(i);
-    if (near[i] < 1 || matte.data[pixel] < 0.5) continue;
-    if (edge.data[i] < 0) parts.data[pixel] = Part.inside;
-    else if (parts.data[pixel] === Part.inside)
-      parts.data[pixel] = labelAt(filled, (pixel % parts.width) * step, (pixel / parts.width) * step);
-  }
+/** Lets the wearer's eyes show through lenses that have the ground's colour. */
+export function clearLenses(cutout: Picture, opaque: Picture): void {
+  const frame = unlikeGround(opaque, rimColour(opaque), 0.92, [10, 50]).data;
+  for (let i = 0; i < frame.length; i++) cutout.data[4 * i + 3] *= 0.08 + 0.92 * frame[i];
 }
 
 /** The picture with its matte as alpha. Cloth colour runs on from a little inside the edge, so no ground is left in it. */

@@ -2,6 +2,7 @@ import { Region } from '../body/body';
 import { blur, boxBlur } from '../picture/blur';
 import { boundsOf, invert, select, toField, toMask } from '../picture/convert';
 import { dilate, distanceTo, nearest } from '../picture/distance';
+import { quilt } from '../picture/quilt';
 import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
 import { fitWithin, resizeField } from '../picture/resize';
 import { labelAt } from '../picture/sample';
@@ -95,8 +96,7 @@ export function restoreHidden(picture: Picture, shown: Field, around: Surroundin
   const matte = { ...shown, data: shown.data.map((share, i) => share + (outline[i] - share) * replaced[i]) };
   const smooth = cutOut(picture, real);
   const untouched = toMask({ ...shown, data: replaced.map((share, i) => (share > 0.5 && outline[i] ? 0 : 1)) });
-  const cutout = smooth;
-  void untouched;
+  const cutout = quilt(smooth, untouched, distanceTo(invert(toMask(real))).data, Infinity);
   for (let i = 0; i < matte.data.length; i++) cutout.data[4 * i + 3] = matte.data[i] * 255 + 0.5;
   return { cutout, matte };
 }

@@ -13,7 +13,7 @@ import {
 import { median, mix } from '../geometry/scalar';
 import { type Bodice, type Clothing, type Cuff, type Legs, Part, type Sleeve } from './garment';
 import type { Mark, Marks } from './look';
-import { NO_CLOTH, pointsOf, type Sketch, SLEEVE_OF } from './sketch';
+import { centreOf, NO_CLOTH, pointsOf, type Sketch, SLEEVE_OF } from './sketch';
 
 export type Landmarks = Pick<Clothing, 'bodice' | 'waist' | 'legs'>;
 
@@ -28,6 +28,8 @@ interface Front {
 }
 
 const CREDIBLE = 0.04;
+/** As a share of the chest's width. */
+const DEEPEST_ARMHOLE = 0.66;
 
 const snap = (point: Point, rim: Curve): Point => rim[nearestIndex(rim, point)] ?? { x: point.x, y: point.y };
 
@@ -64,9 +66,6 @@ function bandsOf(sleeve: Point[], shoulder: Point, count: number): Point[][] {
   for (const point of sleeve) bands[Math.floor((distance(point, shoulder) / reach) * count)].push(point);
   return bands.filter((band) => band.length);
 }
-
-const centreOf = (points: Point[]): Point =>
-  points.reduce((mean, point, index) => between(mean, point, 1 / (index + 1)));
 
 /** The two corners of the end of a piece that runs from one point to another. */
 function endOf(rim: Curve, from: Point, to: Point, side: Side): Cuff {
@@ -111,7 +110,10 @@ function bodiceOf(sketch: Sketch, marks: Marks, front: Front): Bodice {
     front.sidesAt(Math.min(middle(shoulder).y + 0.45 * chest, mix(front.top, front.bottom, 0.6)));
   const armpits = checked(marks.armpit, front, below);
   const sound = middle(armpits).y >= middle(shoulder).y && middle(armpits).y < mix(front.top, front.bottom, 0.85);
-  const armpit = bothSides((side) => snap((sound ? armpits : below())[side], front.rim));
+  const found = sound ? armpits : below();
+  // Where a sleeve hangs against the torso, the gap under it opens well below the armpit.
+  const lowest = (side: Side): number => shoulder[side].y + DEEPEST_ARMHOLE * span(found);
+  const armpit = bothSides((side) => snap({ x: found[side].x, y: Math.min(found[side].y, lowest(side)) }, front.rim));
   const inward = (): Pair<Point> => bothSides((side) => ({ x: mix(front.axis, shoulder[side].x, 0.45), y: front.top }));
   const necks = checked(marks.neck, front, inward);
   const strapless =

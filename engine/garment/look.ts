@@ -1,11 +1,11 @@
 import { Tensor } from 'onnxruntime-node';
 import { bothSides, type Pair, type Point } from '../geometry/point';
-import { median } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import type { Features } from '../models/onnx';
 import { type Box, type Field, newField, newPicture, type Picture, type Size } from '../picture/raster';
 import { resize, scaleSize, wholeOf } from '../picture/resize';
 import { sample } from '../picture/sample';
+import { rimColour } from './ground';
 import { type Odds, oddsFrom } from './kinds';
 
 /** The sides of the squares that the head was trained on. */
@@ -43,13 +43,6 @@ export interface Look {
   turns: number[];
   /** The chance that someone wears it. */
   worn: number;
-}
-
-function rimColour({ width, height, data }: Picture): number[] {
-  const rim: number[] = [];
-  for (let x = 0; x < width; x++) rim.push(x, (height - 1) * width + x);
-  for (let y = 0; y < height; y++) rim.push(y * width, y * width + width - 1);
-  return [0, 1, 2].map((channel) => median(rim.map((pixel) => data[4 * pixel + channel])));
 }
 
 async function squared(picture: Picture, box: Box, side: number): Promise<{ view: Picture; square: Box }> {

@@ -1,36 +1,31 @@
 import { Tensor } from 'onnxruntime-node';
-import { smoothstep } from '../geometry/scalar';
+import { clamp, smoothstep } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { imageTensor } from '../models/onnx';
-import { type Box, type Field, newField, type Picture, type Size } from '../picture/raster';
+import { type Field, newField, type Picture, type Size } from '../picture/raster';
 import { resize, resizeField } from '../picture/resize';
 
 /** The edge network works on a garment of about this size: the head's outline then strays by the pixels it was trained on. */
 const [SMALLEST, LARGEST] = [560, 840];
 const STRIDE = 8;
 
-export const edgeZoom = ({ width, height }: Size): number => {
-  const long = Math.max(width, height);
-  return Math.min(Math.max(long, SMALLEST), LARGEST) / long;
-};
-
 /**
- * Moves a coarse outline onto the picture's real edges, within a box. The result has the box's size, and is above zero
- * on the cloth. `coarseAt` gives the chance of cloth over the box, at the size it is asked for.
+ * Moves a coarse outline onto the picture's real edges. The result has the picture's size, and is above zero on the
+ * cloth. `coarseAt` gives the chance of cloth over the picture, at the size it is asked for.
  */
 export async function sharpenOutline(
   models: Models,
   picture: Picture,
-  box: Box,
-  zoom: number,
   coarseAt: (size: Size) => Field,
 ): Promise<Field> {
+  const long = Math.max(picture.width, picture.height);
+  const zoom = clamp(long, SMALLEST, LARGEST) / long;
   const strides = (length: number): number => Math.max(2, Math.round((length * zoom) / STRIDE)) * STRIDE;
-  const size = { width: strides(box.width), height: strides(box.height) };
-  const [view, network] = await Promise.all([resize(picture, size, box), models.head('garment-edges')]);
+  const size = { width: strides(picture.width), height: strides(picture.height) };
+  const [view, network] = await Promise.all([resize(picture, size), models.head('garment-edges')]);
   const coarse = new Tensor(coarseAt(size).data, [1, 1, size.height, size.width]);
   const { logits } = await network.run({ image: imageTensor(view), coarse });
-  return resizeField({ ...size, data: logits.data as Float32Array }, box);
+  return resizeField({ ...size, data: logits.data as Float32Array }, picture);
 }
 
 /** An edge about a pixel wide, however sure the network was, and drawn in a little so that no ground clings to it. */

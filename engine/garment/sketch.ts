@@ -1,6 +1,6 @@
-import { middle, type Point } from '../geometry/point';
+import { between, middle, type Point } from '../geometry/point';
 import { blur } from '../picture/blur';
-import { components } from '../picture/components';
+import { type Component, components } from '../picture/components';
 import { select, toField, where } from '../picture/convert';
 import { nearest } from '../picture/distance';
 import { type Field, type Mask, newMask, type Picture, type Size } from '../picture/raster';
@@ -53,8 +53,16 @@ function likeliestParts(look: Look, matte: Field, withBodice: boolean): Sketch {
   return { ...parts, step };
 }
 
+/** The inside shows only at an opening: not in the middle of a print, and not at a hem, which is worse lost than kept. */
+function opensOut({ width, height, data }: Sketch, { pixels, box }: Component, mayBeOpen: boolean): boolean {
+  if (mayBeOpen && box.height > box.width) return true;
+  const isOpen = (pixel: number): boolean => (data[pixel] ?? NO_CLOTH) === NO_CLOTH || data[pixel] === Part.hood;
+  const touches = pixels.some((pixel) => [-3, 3, -3 * width].some((step) => isOpen(pixel + step)));
+  return touches && box.y < 0.5 * height;
+}
+
 /** Drops parts that the garment does not really have, and stray patches of those that it has. */
-export function tidy(sketch: Sketch, marks: Marks): Sketch {
+function tidy(sketch: Sketch, { marks, odds }: Look): Sketch {
   const { data } = sketch;
   const area = data.length - areaOf(sketch, NO_CLOTH);
   const sleeveShare = (areaOf(sketch, Part.leftSleeve) + areaOf(sketch, Part.rightSleeve)) / area;
@@ -62,13 +70,15 @@ export function tidy(sketch: Sketch, marks: Marks): Sketch {
   const sleeved = sleeveShare > (cuffed ? LEAST_SLEEVES : SURE_SLEEVES);
   const hooded = areaOf(sketch, Part.hood) > LEAST_HOOD * area;
   const seen = new Set<number>();
-  for (const { value, pixels, box } of components(sketch)) {
+  for (const piece of components(sketch)) {
+    const { value, pixels, box } = piece;
     if (value === NO_CLOTH) continue;
     const isSleeve = value === Part.leftSleeve || value === Part.rightSleeve;
     // Above the shoulders, a small piece of front is a collar or a strap.
     const onTop = value === Part.front && box.y * sketch.step < middle(marks.shoulder).y;
     const least = value === Part.inside || onTop ? 0.001 : LEAST_PIECE;
-    const unreal = (isSleeve && !sleeved) || (value === Part.hood && !hooded);
+    const sealed = value === Part.inside && !opensOut(sketch, piece, odds.outerwear > 0.5);
+    const unreal = sealed || (isSleeve && !sleeved) || (value === Part.hood && !hooded);
     const stray = seen.has(value) && pixels.length < least * area;
     seen.add(value);
     if (unreal || stray) for (const pixel of pixels) data[pixel] = unreal ? Part.front : UNDECIDED;
@@ -78,7 +88,7 @@ export function tidy(sketch: Sketch, marks: Marks): Sketch {
 }
 
 export const sketchOf = (look: Look, matte: Field, withBodice: boolean): Sketch =>
-  tidy(likeliestParts(look, matte, withBodice), look.marks);
+  tidy(likeliestParts(look, matte, withBodice), look);
 
 /** The middles of a part's pixels, in the picture's pixels. With `rim`, only those on its outline. */
 export function pointsOf(
@@ -98,8 +108,11 @@ export function pointsOf(
   return points;
 }
 
+export const centreOf = (points: Point[]): Point =>
+  points.reduce((mean, point, index) => between(mean, point, 1 / (index + 1)));
+
 /** The parts, running on beyond the outline. */
-export function withoutGaps(sketch: Mask): Mask {
+function withoutGaps(sketch: Mask): Mask {
   const filled = { ...sketch, data: sketch.data.slice() };
   giveToNeighbours(filled, NO_CLOTH);
   return filled;

@@ -1,8 +1,9 @@
-import { middle, type Pair, type Point, span, subtract } from '../geometry/point';
-import { type Box, type Mask, newMask, newPicture, type Picture } from '../picture/raster';
-import { crop } from '../picture/resize';
-import { labelAt, samplePicture } from '../picture/sample';
-import type { Marks } from './look';
+import { steps } from '../geometry/curve';
+import type { Point } from '../geometry/point';
+import { type Box, type Field, type Mask, newMask, newPicture, type Picture } from '../picture/raster';
+import { crop, fitWithin, resizeField } from '../picture/resize';
+import { labelAt, sample, samplePicture } from '../picture/sample';
+import { centreOf } from './sketch';
 
 export interface Straightened {
   cutout: Picture;
@@ -13,24 +14,31 @@ export interface Straightened {
 
 /** In radians. Less than this is not worth the softening that resampling brings. */
 const LEAST_TILT = 0.03;
-const MOST_TILT = 0.6;
+const MOST_TILT = 0.5;
 const BORDER = 4;
 
-/** How far clockwise the garment leans, by its pairs of landmarks and the line down its middle. */
-export function tiltOf(marks: Marks, withBodice: boolean): number {
-  const belief = (pair: Marks['neck']): number => Math.min(pair.left.belief, pair.right.belief);
-  const level = (pair: Pair<Point>): Point => subtract(pair.right, pair.left);
-  const pairs = withBodice ? [marks.neck, marks.shoulder, marks.armpit] : [marks.waist];
-  const readings = pairs.map((pair) => ({ ...level(pair), weight: belief(pair) }));
-  if (!withBodice) {
-    const down = subtract(middle(marks.hemOuter), middle(marks.waist));
-    readings.push({ x: down.y, y: -down.x, weight: belief(marks.hemOuter) * belief(marks.waist) });
-  }
-  const [x, y] = (['x', 'y'] as const).map((axis) =>
-    readings.reduce((sum, reading) => sum + reading[axis] * reading.weight, 0),
-  );
-  const tilt = x > 0.15 * span(pairs[0]) ? Math.atan2(y, x) : 0;
-  return Math.abs(tilt) > LEAST_TILT && Math.abs(tilt) < MOST_TILT ? tilt : 0;
+/** How far clockwise a garment leans: the angle of the line that best mirrors it, if that beats upright clearly. */
+export function tiltOf(matte: Field): number {
+  const small = resizeField(matte, fitWithin(matte, 96));
+  const cells = [...small.data.keys()].filter((cell) => small.data[cell] > 0.5);
+  const points = cells.map((cell) => ({ x: cell % small.width, y: Math.floor(cell / small.width) }));
+  const centre = centreOf(points);
+  const symmetry = (tilt: number): number => {
+    const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+    let matched = 0;
+    for (const { x, y } of points) {
+      const off = 2 * ((x - centre.x) * cos + (y - centre.y) * sin);
+      const [mirrorX, mirrorY] = [x - off * cos, y - off * sin];
+      const within = mirrorX >= 0 && mirrorY >= 0 && mirrorX < small.width && mirrorY < small.height;
+      if (within) matched += sample(small, mirrorX, mirrorY);
+    }
+    return matched / points.length;
+  };
+  const tried = steps(61, (share) => (2 * share - 1) * MOST_TILT).map((tilt) => ({ tilt, score: symmetry(tilt) }));
+  const best = tried.reduce((top, other) => (other.score > top.score ? other : top));
+  // The larger the turn, the surer it must be: one sleeve folded in also makes a garment lopsided.
+  const sure = best.score > 0.86 + 0.12 * Math.abs(best.tilt) && best.score > symmetry(0) + 0.012;
+  return sure && Math.abs(best.tilt) > LEAST_TILT ? best.tilt : 0;
 }
 
 function boundsWhenTurned({ width, height, data }: Picture, cos: number, sin: number): Box {

@@ -3,7 +3,7 @@ import type { Pose } from '../body/body';
 import type { Models } from '../models/models';
 import type { Field, Picture } from '../picture/raster';
 import { crop } from '../picture/resize';
-import { cutOut, matteOf } from './cutout';
+import { clearLenses, cutOut, matteOf } from './cutout';
 import { clothBox, type Glance, withMargin } from './glance';
 import { jointOdds, type Kind, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt } from './look';
@@ -14,9 +14,7 @@ export interface Subject {
   kind: Kind;
   cutout: Picture;
   matte: Field;
-  /** A close look at `seen`, which is opaque. */
   look: Look;
-  seen: Picture;
   wearer: Pose | null;
   worn: boolean;
   alternatives: Category[];
@@ -67,12 +65,13 @@ export async function pickUp(models: Models, glance: Glance, category?: Category
   const { picture, opaque, look } = await closeUp(models, glance, glance.box ?? noGarment());
   const matte = await matteOf(models, picture, opaque, look);
   const kind = likeliestKind(jointOdds(glance.odds, look.odds), category);
+  const cutout = cutOut(picture, matte);
+  if (kind === 'glasses' && picture === opaque) clearLenses(cutout, opaque);
   return {
     kind,
-    cutout: cutOut(picture, matte),
+    cutout,
     matte,
     look,
-    seen: opaque,
     wearer: null,
     worn: false,
     alternatives: [],

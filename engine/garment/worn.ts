@@ -5,6 +5,7 @@ import { findPose, poseWithin } from '../body/pose';
 import type { Models } from '../models/models';
 import type { Field } from '../picture/raster';
 import { cutOut, matteOf } from './cutout';
+import type { Clothing } from './garment';
 import { clothOf, type Glance, onPlainGround } from './glance';
 import { restoreHidden } from './hidden';
 import { CATEGORY_OF, isClothing, jointOdds, likeliestKind } from './kinds';
@@ -12,15 +13,29 @@ import { CLOSE, type Look, lookAt } from './look';
 import { outfitOf, parseLook } from './outfit';
 import { closeUp, noGarment, type Subject } from './subject';
 
+/** The regions that the parser hardly ever takes each kind for. */
+const RIVALS: Record<Clothing['kind'], number[]> = {
+  top: [Region.trousers, Region.skirt],
+  outerwear: [Region.trousers],
+  dress: [],
+  jumpsuit: [],
+  trousers: [Region.top, Region.outerwear],
+  skirt: [Region.top, Region.outerwear],
+};
+
 function chanceOf({ width, height, data }: Chances, regions: readonly number[]): Field {
   const inCell = (cell: number): number => regions.reduce((sum, region) => sum + data[cell * REGION_COUNT + region], 0);
   return { width, height, data: Float32Array.from({ length: width * height }, (_, cell) => inCell(cell)) };
 }
 
 /** Our head knows which garment the picture is about, and the parser knows better what is no cloth at all. */
-function mainCloth(look: Look, chances: Chances): Field {
+function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field {
   const cloth = clothOf(look);
-  const clothes = chanceOf(chances, [...CLOTHES, Region.belt, Region.scarf]).data;
+  const clothes = chanceOf(chances, [
+    ...CLOTHES.filter((region) => !RIVALS[kind].includes(region)),
+    Region.belt,
+    Region.scarf,
+  ]).data;
   return { ...cloth, data: cloth.data.map((chance, cell) => chance * Math.min(1, 0.3 + 1.2 * clothes[cell])) };
 }
 
@@ -36,11 +51,14 @@ export async function takeOff(models: Models, glance: Glance, category?: Categor
   );
 
   const chances = await parseLook(models, look);
-  const cloth = other ? chanceOf(chances, [other.region]) : isClothing(kind) ? mainCloth(look, chances) : clothOf(look);
+  const cloth = other
+    ? chanceOf(chances, [other.region])
+    : isClothing(kind)
+      ? mainCloth(look, chances, kind)
+      : clothOf(look);
   const shown = await matteOf(models, picture, opaque, look, cloth);
   const taken = { kind, alternatives, worn: true };
-  if (!isClothing(kind))
-    return { ...taken, cutout: cutOut(picture, shown), matte: shown, look, seen: opaque, wearer: null };
+  if (!isClothing(kind)) return { ...taken, cutout: cutOut(picture, shown), matte: shown, look, wearer: null };
 
   const { cutout, matte } = restoreHidden(picture, shown, {
     regions: likeliestRegions(chances),
@@ -50,5 +68,5 @@ export async function takeOff(models: Models, glance: Glance, category?: Categor
   // On a plain ground it looks like the packshots from which the head learnt parts and landmarks.
   const seen = await onPlainGround(cutout);
   const [alone, pose] = await Promise.all([lookAt(models, seen, CLOSE), findPose(models, glance.opaque)]);
-  return { ...taken, cutout, matte, look: alone, seen, wearer: pose && poseWithin(pose, box, box) };
+  return { ...taken, cutout, matte, look: alone, wearer: pose && poseWithin(pose, box, box) };
 }

@@ -1,0 +1,46 @@
+import { median, smoothstep } from '../geometry/scalar';
+import { type Field, newField, type Picture } from '../picture/raster';
+
+export type Colour = number[];
+
+function rimOf({ width, height }: Picture): number[] {
+  const rim: number[] = [];
+  for (let x = 0; x < width; x++) rim.push(x, (height - 1) * width + x);
+  for (let y = 0; y < height; y++) rim.push(y * width, y * width + width - 1);
+  return rim;
+}
+
+export function rimColour(picture: Picture): Colour {
+  const rim = rimOf(picture);
+  return [0, 1, 2].map((channel) => median(rim.map((pixel) => picture.data[4 * pixel + channel])));
+}
+
+const gap = ({ data }: Picture, pixel: number, [red, green, blue]: Colour, shade = 1): number =>
+  Math.max(
+    Math.abs(data[4 * pixel] - red * shade),
+    Math.abs(data[4 * pixel + 1] - green * shade),
+    Math.abs(data[4 * pixel + 2] - blue * shade),
+  );
+
+/** The colour of a studio's even ground. Null for a floor, a bed or a street. */
+export function plainGround(picture: Picture): Colour | null {
+  const [rim, colour] = [rimOf(picture), rimColour(picture)];
+  return rim.filter((pixel) => gap(picture, pixel, colour) < 8).length > 0.85 * rim.length ? colour : null;
+}
+
+/** From 0 where a pixel could be the ground, in a shadow down to `darkest` of its light, to 1 where it cannot. */
+export function unlikeGround(
+  picture: Picture,
+  ground: Colour,
+  darkest: number,
+  [least, most]: [number, number],
+): Field {
+  const { data } = picture;
+  const light = ground[0] + ground[1] + ground[2] + 1;
+  const field = newField(picture);
+  for (let pixel = 0; pixel < field.data.length; pixel++) {
+    const shade = (data[4 * pixel] + data[4 * pixel + 1] + data[4 * pixel + 2] + 1) / light;
+    field.data[pixel] = smoothstep(least, most, gap(picture, pixel, ground, Math.min(Math.max(shade, darkest), 1)));
+  }
+  return field;
+}
