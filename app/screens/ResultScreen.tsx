@@ -23,7 +23,7 @@ import type { ScreenProps } from '../types/navigation';
 function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
   const { t } = useTranslation();
   const sides = useSides(tryOn);
-  const [mode, setMode] = useRememberedMode();
+  const { mode } = useRememberedMode();
   const [fullScreen, setFullScreen] = useFullScreen();
 
   const actions = (
@@ -49,7 +49,7 @@ function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
         />
       )}
     >
-      <ModePicker mode={mode} onChange={setMode} />
+      <ModePicker />
       <ResultActions tryOn={sides.subject} />
       <Text variant="caption" centered>
         {t('common.disclaimer')}

@@ -29,6 +29,7 @@ test('a mouse drags from anywhere without a React render, and clicks to jump', a
   });
 
   await test.step('the drag goes on outside the picture', async () => {
+    await moveTo(0.5, 1.1);
     await moveTo(1.02, 1.2);
     await result.see((shot) => shot.order()).toEqual(['before']);
   });

@@ -6,6 +6,7 @@ import type { IconName } from '../Icon';
 import { Segments } from '../Segments';
 import { Text } from '../Text';
 import { MODES, type Mode } from './logic/layout';
+import { useRememberedMode } from './useRememberedMode';
 
 const ICONS: Record<Mode, IconName> = {
   leftRight: 'arrow-split-vertical',
@@ -15,12 +16,19 @@ const ICONS: Record<Mode, IconName> = {
   hold: 'gesture-tap-hold',
 };
 
-export function ModePicker({ mode, onChange }: { mode: Mode; onChange: (mode: Mode) => void }): ReactElement {
+export function ModePicker(): ReactElement {
   const { t } = useTranslation();
+  const { mode } = useRememberedMode();
   const options = MODES.map((value) => ({ value, icon: ICONS[value], label: t(`comparison.mode.${value}`) }));
   return (
     <View style={styles.picker}>
-      <Segments iconsOnly label={t('comparison.picture')} options={options} value={mode} onChange={onChange} />
+      <Segments
+        iconsOnly
+        label={t('comparison.picture')}
+        options={options}
+        value={mode}
+        onChange={(chosen) => useRememberedMode.setState({ mode: chosen })}
+      />
       <Text variant="caption" centered aria-hidden>
         {t(`comparison.mode.${mode}`)}
       </Text>

@@ -1,9 +1,9 @@
 import { QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { fetchFromServer } from '../api';
 import { surplus } from './eviction';
+import { MAX_CACHE_BYTES } from './limit';
 import { shelf } from './shelf';
 
-export const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 /** Listing the shelf is slow, so each trim frees this much, and the next comes when it is used up. */
 const HEADROOM = MAX_CACHE_BYTES / 10;
 

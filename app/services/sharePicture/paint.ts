@@ -42,7 +42,7 @@ export async function paint(collage: Collage): Promise<Uint8Array<ArrayBuffer>> 
     for (const { uri, rect, caption } of panels) {
       const image = await decodeForSkia(uri);
       const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
-      canvas.drawImageRectOptions(image, whole, rect, FilterMode.Linear, MipmapMode.Linear);
+      canvas.drawImageRectOptions(image, whole, rect, FilterMode.Linear, MipmapMode.None);
       image.dispose();
       if (caption) drawCaption(canvas, caption, collage.rtl);
     }

@@ -77,6 +77,7 @@ export function perform(rig: Rig, intent: Intent): void {
     case 'slide':
       return drag(rig, intent.at);
     case 'drop':
+      drag(rig, intent.at);
       return rig.restingAt.set(rig.position.get());
     case 'tap':
       return tap(rig, intent.at);

@@ -43,8 +43,8 @@ export interface Offer {
 }
 
 export type Intent =
-  | { kind: 'none' | 'drop' }
-  | { kind: 'press' | 'slide' | 'tap' | 'doubleTap'; at: Point }
+  | { kind: 'none' }
+  | { kind: 'press' | 'slide' | 'drop' | 'tap' | 'doubleTap'; at: Point }
   | { kind: 'move'; from: Point; to: Point; factor: number }
   | { kind: 'throw'; velocity: Point };
 
@@ -71,15 +71,16 @@ function midpoint([a, b]: Finger[]): Point {
 }
 
 /** What it means for the touch to end, or to turn into something else. */
-function interruption({ phase }: Touches): Intent {
+function interruption({ phase }: Touches, { x, y }: Point): Intent {
   'worklet';
-  return { kind: phase === 'sliding' ? 'drop' : 'none' };
+  return phase === 'sliding' ? { kind: 'drop', at: { x, y } } : { kind: 'none' };
 }
 
 function down(touches: Touches, { changed, time }: TouchEvent): Step {
   'worklet';
   const fingers = [...without(touches.fingers, changed), ...changed];
-  if (fingers.length > 1) return [{ ...touches, fingers, phase: 'pinching', lastTap: null }, interruption(touches)];
+  if (fingers.length > 1)
+    return [{ ...touches, fingers, phase: 'pinching', lastTap: null }, interruption(touches, fingers[0])];
   const origin = { x: fingers[0].x, y: fingers[0].y };
   const started = { ...NO_TOUCHES, lastTap: touches.lastTap, fingers, origin, startedAt: time, movedAt: time };
   return [
@@ -135,7 +136,7 @@ function up(touches: Touches, { changed, time }: TouchEvent): Step {
   }
   const { phase, origin, startedAt, movedAt, velocity, lastTap } = touches;
   if (phase === 'panning' && time - movedAt < THROW_MS) return [NO_TOUCHES, { kind: 'throw', velocity }];
-  if (phase !== 'pressing') return [NO_TOUCHES, interruption(touches)];
+  if (phase !== 'pressing') return [NO_TOUCHES, interruption(touches, changed[0])];
   if (lastTap && startedAt - lastTap.time < DOUBLE_TAP_MS && distance(origin, lastTap) < DOUBLE_TAP_REACH) {
     return [NO_TOUCHES, { kind: 'doubleTap', at: origin }];
   }
@@ -151,7 +152,7 @@ export function readTouch(touches: Touches, event: TouchEvent, offer: Offer): St
   'worklet';
   if (event.type === 'down') return down(touches, event);
   if (touches.phase === 'idle') return [touches, { kind: 'none' }];
-  if (event.type === 'cancel') return [NO_TOUCHES, interruption(touches)];
+  if (event.type === 'cancel') return [NO_TOUCHES, interruption(touches, touches.fingers[0])];
   return event.type === 'move' ? move(touches, event, offer) : up(touches, event);
 }
 

@@ -11,7 +11,11 @@ function hasWebGl(): boolean {
 
 async function load(): Promise<SkiaModule | null> {
   if (!hasWebGl()) return null;
-  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  // A download of CanvasKit's own that fails is an error that no caller can catch.
+  const response = await fetch(canvasKitUrl);
+  if (!response.ok) return null;
+  const engine = URL.createObjectURL(await response.blob());
+  await LoadSkiaWeb({ locateFile: () => engine }).finally(() => URL.revokeObjectURL(engine));
   // Skia's modules read CanvasKit as they are imported, so they must come second.
   return import('./SkiaPictures');
 }
