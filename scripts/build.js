@@ -42,7 +42,7 @@ export async function buildServer() {
   install();
   await unlessUnchanged('dist/onnxruntime', ['node_modules/onnxruntime-node/package.json'], copyOnnxRuntime);
   await unlessUnchanged('dist/cli.js', ['server', 'engine', 'contract', 'scripts', 'package.json'], async () => {
-    const { build } = await import('esbuild');
+    const { build, stop } = await import('esbuild');
     await build({
       absWorkingDir: root,
       entryPoints: ['server/cli.ts', ...sourceFiles('server').filter((file) => file.endsWith('-worker.ts'))],
@@ -56,6 +56,7 @@ export async function buildServer() {
       external: Object.keys(readJson('package.json').dependencies),
       plugins: [useCopiedOnnxRuntime],
     }).catch(() => process.exit(1));
+    await stop();
   });
 }
 

@@ -1,5 +1,6 @@
 import { CREDITS_PER_PERIOD, PACK_CREDITS, Refusal, type BillingState, type Plan } from '@tryon/contract';
-import { add, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { withUserLocked } from '../accounts/lock';
 import type { Context } from '../context';

@@ -12,7 +12,7 @@ const RESTART_DELAY_MS = 1000;
 const HUGE_PIXELS = 30_000_000;
 const MAX_WAITING_CALLS = 200;
 /** WebAssembly memory never shrinks, so a process that a big picture has swollen is replaced. */
-const MAX_RESIDENT_BYTES = 600 * 1024 * 1024;
+const MAX_RESIDENT_BYTES = 700 * 1024 * 1024;
 
 export interface StoppableEngine extends Engine {
   /** Aborting stops the work, and rejects with the signal's reason. */

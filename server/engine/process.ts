@@ -3,6 +3,9 @@ import { Refusal } from '@tryon/contract';
 import type { WorkerEntry } from '../paths';
 import type { Answer, Call } from './protocol';
 
+/** Left alone, glibc keeps about 150 MB of freed pictures in each process. */
+const MALLOC_TUNING = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: String(2 ** 20) };
+
 /** One child process that runs one engine call at a time. Killing it is the only way to stop a call. */
 export class EngineProcess {
   readonly loaded: Promise<unknown>;
@@ -13,7 +16,11 @@ export class EngineProcess {
   private pending?: { resolve(value: unknown): void; reject(error: Error): void };
 
   constructor({ filename, execArgv }: WorkerEntry, args: string[]) {
-    this.child = fork(filename, args, { execArgv, serialization: 'advanced' });
+    this.child = fork(filename, args, {
+      execArgv,
+      env: { ...MALLOC_TUNING, ...process.env },
+      serialization: 'advanced',
+    });
     this.loaded = this.nextAnswer();
     this.child.on('message', (answer: Answer) => this.receive(answer));
     this.ended = new Promise((resolve) => {
