@@ -1,10 +1,8 @@
 import type { Models } from '../models/models';
-import { boxBlur } from '../picture/blur';
 import { components } from '../picture/components';
 import { channel, toMask, where } from '../picture/convert';
-import { fillPicture } from '../picture/fill';
-import { type Field, newMask, type Picture } from '../picture/raster';
-import { clipBox, growBox, resizeField, wholeOf } from '../picture/resize';
+import { type Field, type Picture } from '../picture/raster';
+import { resizeField, wholeOf } from '../picture/resize';
 import { clothOf, mainPieces, reachOf } from './glance';
 import { plainGround, rimColour, unlikeGround } from './ground';
 import { type Look, spread } from './look';
@@ -62,22 +60,6 @@ function ownMatte(picture: Picture, look: Look): Field | null {
   return look.worn < 0.5 && shown < 0.97 * own.length && ground < 0.08 * shown ? alpha : null;
 }
 
-/** Removes specks of ground in the cloth, and of cloth on the ground. */
-function despeckle(matte: Field): Field {
-  const pieces = components(where(toMask(matte), (value) => value >= 128));
-  const area = pieces.find(({ value }) => value)?.pixels.length ?? 0;
-  for (const { value, pixels, box } of pieces) {
-    if (pixels.length > (value ? 0.004 : 0.0002) * area) continue;
-    const around = clipBox(growBox(box, 1), matte);
-    for (const pixel of pixels) matte.data[pixel] = value ? 0 : 1;
-    for (let y = around.y; y < around.y + around.height; y++) {
-      for (let i = y * matte.width + around.x, end = i + around.width; i < end; i++)
-        matte.data[i] = Math.round(matte.data[i]);
-    }
-  }
-  return matte;
-}
-
 /** The garment's matte, at the picture's size. `opaque` is the picture on a plain ground. */
 export async function matteOf(
   models: Models,
@@ -91,24 +73,11 @@ export async function matteOf(
   const box = wholeOf(picture);
   const cloth = withoutHoles(withoutStrays(withColourEvidence(coarse, look), reachOf(look)), look);
   const outline = await sharpenOutline(models, opaque, (size) => spread(cloth, look.square, box, size));
-  return despeckle(crispMatte(outline));
+  return crispMatte(outline);
 }
 
 /** Lets the wearer's eyes show through lenses that have the ground's colour. */
 export function clearLenses(cutout: Picture, opaque: Picture): void {
   const frame = unlikeGround(opaque, rimColour(opaque), 0.92, [10, 50]).data;
   for (let i = 0; i < frame.length; i++) cutout.data[4 * i + 3] *= 0.08 + 0.92 * frame[i];
-}
-
-/** The picture with its matte as alpha. Cloth colour runs on from a little inside the edge, so no ground is left in it. */
-export function cutOut(picture: Picture, matte: Field): Picture {
-  const solid = boxBlur(matte, Math.max(1, Math.max(picture.width, picture.height) / 900));
-  const known = newMask(matte);
-  const thin = boxBlur(matte, 4).data;
-  // A strap may be too thin to have an inside.
-  for (let i = 0; i < known.data.length; i++)
-    if (solid.data[i] > 0.93 || (matte.data[i] > 0.9 && thin[i] < 0.5)) known.data[i] = 255;
-  const cutout = fillPicture(picture, known);
-  for (let i = 0; i < matte.data.length; i++) cutout.data[4 * i + 3] = matte.data[i] * 255 + 0.5;
-  return cutout;
 }

@@ -6,7 +6,7 @@ import { quilt } from '../picture/quilt';
 import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
 import { fitWithin, resizeField } from '../picture/resize';
 import { labelAt } from '../picture/sample';
-import { cutOut } from './cutout';
+import { cutOut } from './bleed';
 import type { Clothing } from './garment';
 import { crispMatte } from './matte';
 

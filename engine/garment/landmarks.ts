@@ -59,7 +59,7 @@ function checked(pair: Pair<Mark>, { axis }: Front, guess: () => Pair<Point>): P
   return bothSides((side) => ({ x: side === better ? x : 2 * axis - x, y }));
 }
 
-/** The sleeve's pixels in bands, by their distance along it from the shoulder. */
+/** A sleeve's outline in bands, by their distance along it from the shoulder. */
 function bandsOf(sleeve: Point[], shoulder: Point, count: number): Point[][] {
   const reach = sleeve.reduce((most, point) => Math.max(most, distance(point, shoulder)), 0) + 1;
   const bands = Array.from({ length: count }, (): Point[] => []);
@@ -81,7 +81,7 @@ function sleeveOf(sketch: Sketch, marks: Marks, side: Side, shoulder: Point, arm
   const holds = (part: number): boolean => part === SLEEVE_OF[side];
   const rim = pointsOf(sketch, holds, true);
   if (rim.length < 12) return null;
-  const bands = bandsOf(pointsOf(sketch, holds), shoulder, 12);
+  const bands = bandsOf(rim, shoulder, 12);
   const centres = bands.map(centreOf);
   const reach = distance(centres[centres.length - 1], shoulder);
   const [outer, inner] = [marks.cuffOuter[side], marks.cuffInner[side]];

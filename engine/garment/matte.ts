@@ -2,12 +2,39 @@ import { Tensor } from 'onnxruntime-node';
 import { clamp, smoothstep } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { imageTensor } from '../models/onnx';
-import { type Field, newField, type Picture, type Size } from '../picture/raster';
+import { components } from '../picture/components';
+import { type Field, newField, newMask, type Picture, type Size } from '../picture/raster';
 import { resize, resizeField } from '../picture/resize';
 
 /** The edge network works on a garment of about this size: the head's outline then strays by the pixels it was trained on. */
 const [SMALLEST, LARGEST] = [560, 840];
 const STRIDE = 8;
+
+const SURE = 8;
+
+/** Removes specks of ground in the cloth, and of cloth on the ground. It finds them in cells of two by two pixels. */
+function despeckle(outline: Field): Field {
+  const { width, height, data } = outline;
+  const cells = newMask({ width: width / 2, height: height / 2 });
+  const firstOf = (cell: number): number => 4 * cell - 2 * (cell % cells.width);
+  for (let cell = 0; cell < cells.data.length; cell++) {
+    const i = firstOf(cell);
+    cells.data[cell] = Number(Math.max(data[i], data[i + 1], data[i + width], data[i + width + 1]) > 0);
+  }
+  const pieces = components(cells);
+  const area = pieces.find(({ value }) => value)?.pixels.length ?? 0;
+  for (const { value, pixels } of pieces) {
+    if (pixels.length > (value ? 0.004 : 0.0002) * area) continue;
+    const reach = value ? 0 : 1;
+    for (const cell of pixels) {
+      for (let row = -reach; row < 2 + reach; row++) {
+        const start = Math.max(firstOf(cell) + row * width - reach, 0);
+        data.fill(value ? -SURE : SURE, start, start + 2 + 2 * reach);
+      }
+    }
+  }
+  return outline;
+}
 
 /**
  * Moves a coarse outline onto the picture's real edges. The result has the picture's size, and is above zero on the
@@ -25,7 +52,7 @@ export async function sharpenOutline(
   const [view, network] = await Promise.all([resize(picture, size), models.head('garment-edges')]);
   const coarse = new Tensor(coarseAt(size).data, [1, 1, size.height, size.width]);
   const { logits } = await network.run({ image: imageTensor(view), coarse });
-  return resizeField({ ...size, data: logits.data as Float32Array }, picture);
+  return resizeField(despeckle({ ...size, data: logits.data as Float32Array }), picture);
 }
 
 /** An edge about a pixel wide, however sure the network was, and drawn in a little so that no ground clings to it. */

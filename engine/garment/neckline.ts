@@ -1,5 +1,6 @@
 import { distance, middle, SIDES, span } from '../geometry/point';
 import { components } from '../picture/components';
+import { select } from '../picture/convert';
 import type { Box, Mask, Picture } from '../picture/raster';
 import { samplePicture } from '../picture/sample';
 import { type Bodice, Part } from './garment';
@@ -14,7 +15,7 @@ type Opening = Record<'centre' | 'lean' | 'half' | 'depth' | 'fullness' | 'taper
 /** A seam that plainly shows draws the neckline this many of the sketch's pixels from where the head put it. */
 const SEAM_PULL = 4.5;
 const LEAST_OVERLAP = 0.55;
-const SEAM_SAMPLES = 40;
+const SEAM_SAMPLES = 24;
 const STEPS: Opening = { centre: 1, lean: 1, half: 2, depth: 2, fullness: 0.4, taper: 0.12 };
 
 function sidesAt(
@@ -75,7 +76,7 @@ function climb(start: Opening, score: (opening: Opening) => number): Opening {
   const sound = ({ half, depth, fullness, taper }: Opening): boolean =>
     half > 2 && depth > 1 && fullness >= 1 && fullness < 8 && taper > 0.2 && taper < 1.25;
   let [best, most] = [start, score(start)];
-  for (const stride of [2, 1, 2, 1, 0.5, 1, 0.5, 0.25]) {
+  for (const stride of [2, 1, 1, 0.5, 0.25]) {
     for (const [name, step] of Object.entries(STEPS) as [keyof Opening, number][]) {
       const from = best;
       for (const times of [-2, -1, 1, 2]) {
@@ -105,9 +106,9 @@ export function smoothNeckline(cutout: Picture, parts: Mask, sketch: Sketch, { n
   const { step } = sketch;
   if (!neck || SIDES.some((side) => distance(neck[side], shoulder[side]) < 0.07 * span(armpit))) return;
   const axis = middle(neck).x / step;
-  const inside = components(sketch).find(
+  const inside = components(select(sketch, [Part.inside])).find(
     ({ value, box }) =>
-      value === Part.inside && box.x < axis && box.x + box.width > axis && box.y * step < middle(armpit).y,
+      value && box.x < axis && box.x + box.width > axis && box.y * step < middle(shoulder).y + 0.15 * span(armpit),
   );
   if (!inside) return;
   const { box, pixels } = inside;

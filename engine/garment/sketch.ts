@@ -7,7 +7,7 @@ import { type Field, type Mask, newMask, type Picture, type Size } from '../pict
 import { resizeField, scaleSize, wholeOf } from '../picture/resize';
 import { sample } from '../picture/sample';
 import { Part } from './garment';
-import { type Look, type Marks, spread } from './look';
+import { type Look, spread } from './look';
 
 /** A small map of a garment's parts, on which they are tidied and measured. */
 export interface Sketch extends Mask {
@@ -18,13 +18,17 @@ export interface Sketch extends Mask {
 export const NO_CLOTH = 255;
 export const SLEEVE_OF = { left: Part.leftSleeve, right: Part.rightSleeve } as const;
 
-const SKETCH_SIDE = 336;
+/** Parts are tidied at the first size, which is near the head's own, and measured at the second. */
+const [ROUGH_SIDE, SKETCH_SIDE] = [210, 336];
 const UNDECIDED = 254;
 /** Shares of the garment's area. */
 const [LEAST_SLEEVES, SURE_SLEEVES, LEAST_HOOD, LEAST_PIECE] = [0.012, 0.07, 0.015, 0.03];
 
-export const areaOf = ({ data }: Mask, part: number): number =>
-  data.reduce((sum, value) => sum + Number(value === part), 0);
+export function areaOf({ data }: Mask, part: number): number {
+  let area = 0;
+  for (let i = 0; i < data.length; i++) if (data[i] === part) area++;
+  return area;
+}
 
 /** Gives each pixel with this value the nearest part. */
 function giveToNeighbours(parts: Mask, value: number): void {
@@ -34,7 +38,7 @@ function giveToNeighbours(parts: Mask, value: number): void {
 }
 
 function likeliestParts(look: Look, matte: Field, withBodice: boolean): Sketch {
-  const step = Math.max(matte.width, matte.height) / SKETCH_SIDE;
+  const step = Math.max(matte.width, matte.height) / ROUGH_SIDE;
   const size = scaleSize(matte, 1 / step);
   const { ground, front, sleeve, inside, hood } = look.layers;
   const [grounds, ...chances] = [ground, front, inside, ...(withBodice ? [sleeve, hood] : [])].map(
@@ -57,7 +61,7 @@ function likeliestParts(look: Look, matte: Field, withBodice: boolean): Sketch {
 function opensOut({ width, height, data }: Sketch, { pixels, box }: Component, mayBeOpen: boolean): boolean {
   if (mayBeOpen && box.height > box.width) return true;
   const isOpen = (pixel: number): boolean => (data[pixel] ?? NO_CLOTH) === NO_CLOTH || data[pixel] === Part.hood;
-  const touches = pixels.some((pixel) => [-3, 3, -3 * width].some((step) => isOpen(pixel + step)));
+  const touches = pixels.some((pixel) => [-2, 2, -2 * width].some((step) => isOpen(pixel + step)));
   return touches && box.y < 0.5 * height;
 }
 
@@ -91,18 +95,20 @@ export const sketchOf = (look: Look, matte: Field, withBodice: boolean): Sketch 
   tidy(likeliestParts(look, matte, withBodice), look);
 
 /** The middles of a part's pixels, in the picture's pixels. With `rim`, only those on its outline. */
-export function pointsOf(
-  { width, height, data, step }: Sketch,
-  holds: (part: number) => boolean,
-  rim = false,
-): Point[] {
-  const has = (x: number, y: number): boolean =>
-    x >= 0 && y >= 0 && x < width && y < height && holds(data[y * width + x]);
+export function pointsOf(sketch: Sketch, holds: (part: number) => boolean, rim = false): Point[] {
+  const { width, height, step } = sketch;
+  const held = where(sketch, holds).data;
   const points: Point[] = [];
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (!has(x, y) || (rim && has(x - 1, y) && has(x + 1, y) && has(x, y - 1) && has(x, y + 1))) continue;
-      points.push({ x: (x + 0.5) * step, y: (y + 0.5) * step });
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, i++) {
+      if (!held[i]) continue;
+      const inner =
+        x > 0 &&
+        y > 0 &&
+        x < width - 1 &&
+        y < height - 1 &&
+        held[i - 1] & held[i + 1] & held[i - width] & held[i + width];
+      if (!(rim && inner)) points.push({ x: (x + 0.5) * step, y: (y + 0.5) * step });
     }
   }
   return points;
@@ -133,20 +139,22 @@ export function shrinkParts(parts: Mask, cutout: Picture, side = SKETCH_SIDE): S
 /** The parts at full size, with smooth borders, running on beyond the outline. */
 export function enlargeParts(sketch: Mask, size: Size): Mask {
   const small = withoutGaps(sketch);
-  const present = [...new Set(small.data)];
-  const shares = present.map((part) => blur(toField(select(small, [part])), 1.2));
+  const present = Object.values(Part).filter((part) => small.data.includes(part));
+  const shares = present.map((part) => blur(toField(select(small, [part])), 1));
+  const settled = small.data.map((part, cell) => Number(shares[present.indexOf(part as Part)].data[cell] > 0.8));
   const parts = newMask(size);
   const [stepX, stepY] = [small.width / size.width, small.height / size.height];
   for (let y = 0, i = 0; y < size.height; y++) {
     const row = Math.floor((y + 0.5) * stepY) * small.width;
     for (let x = 0; x < size.width; x++, i++) {
       const cell = row + Math.floor((x + 0.5) * stepX);
-      let best = present.indexOf(small.data[cell]);
-      if (shares[best].data[cell] < 0.85) {
-        const chances = shares.map((share) => sample(share, (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5));
-        best = chances.indexOf(Math.max(...chances));
+      parts.data[i] = small.data[cell];
+      for (let n = 0, most = 0; !settled[cell] && n < present.length; n++) {
+        const share = sample(shares[n], (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5);
+        if (share <= most) continue;
+        most = share;
+        parts.data[i] = present[n];
       }
-      parts.data[i] = present[best];
     }
   }
   return parts;

@@ -4,7 +4,8 @@ import { type Chances, CLOTHES, likeliestRegions, REGION_COUNT } from '../body/c
 import { findPose, poseWithin } from '../body/pose';
 import type { Models } from '../models/models';
 import type { Field } from '../picture/raster';
-import { cutOut, matteOf } from './cutout';
+import { cutOut } from './bleed';
+import { matteOf } from './cutout';
 import type { Clothing } from './garment';
 import { clothOf, type Glance, onPlainGround } from './glance';
 import { restoreHidden } from './hidden';
