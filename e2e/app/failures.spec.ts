@@ -46,7 +46,7 @@ test('a file that is no picture is named as such', async ({ page }) => {
 test('a session ended elsewhere leads to Sign-in', async ({ page, shopper }) => {
   await expect(button(page, '5 credits')).toBeVisible();
   await shopper.post('/auth/sign-out');
-  await button(page, '5 credits').click();
+  await page.reload();
   await expect(button(page, 'Send code')).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(shopper.user.email);
 });
