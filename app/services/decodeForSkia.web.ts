@@ -1,7 +1,13 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { bitmapOf } from '../utils/bitmapOf';
 
-/** The browser decodes off the main thread, where CanvasKit's own decoder would freeze a drag. */
+/**
+ * The browser decodes off the main thread, where CanvasKit's own decoder would freeze the page. Skia gets the pixels
+ * through a canvas, because it makes no mipmaps for a bitmap that it is handed directly.
+ */
 export async function decodeForSkia(uri: string): Promise<SkImage> {
-  return Skia.Image.MakeImageFromNativeBuffer(await bitmapOf(uri));
+  const bitmap = await bitmapOf(uri);
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
+  return Skia.Image.MakeImageFromNativeBuffer(canvas);
 }

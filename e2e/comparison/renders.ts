@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
+
 /** Counts React's commits, Skia's own included, through the hook that React offers its developer tools. */
-export async function countRenders(page): Promise<() => Promise<number>> {
+export async function countRenders(page: Page): Promise<() => Promise<number>> {
   await page.addInitScript(`
     window.renders = 0;
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {

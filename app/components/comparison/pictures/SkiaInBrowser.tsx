@@ -8,54 +8,66 @@ import {
   type ReactElement,
 } from 'react';
 import type { Pair } from '../logic/shapes';
+import { forgetView, keepTrueColours } from './browserCanvas';
 import { loadSkia, type SkiaModule } from './loadSkia';
 import type { PicturesProps } from './types';
 
-/** Keeps a window that is being resized from opening a WebGL context at every step. */
-const SETTLE_MS = 200;
+const STILL_MS = 250;
+/** Skia records a picture in one frame and draws it in the next; the rest is margin. */
+const FRAMES_TO_DRAW = 4;
 const NOTHING_YET: Pair<undefined> = [undefined, undefined];
 const FILL: CSSProperties = { position: 'absolute', inset: 0 };
-
-type Phase = 'starting' | 'blank' | 'decoded' | 'lost';
 
 interface Props extends PicturesProps {
   onDrawing: (drawing: boolean) => void;
 }
 
-function useSkia(): SkiaModule | null {
+/** Starting Skia costs a few frames, so it waits until nothing moves: no sweep, no drag, no resizing. */
+function useSkiaWhenStill(scene: PicturesProps['scene']): SkiaModule | null {
   const [skia, setSkia] = useState<SkiaModule | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => void loadSkia().then(setSkia), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    let loaded: SkiaModule | null | undefined;
+    void loadSkia().then((outcome) => (loaded = outcome));
+    let last = scene.get();
+    const timer = setInterval(() => {
+      const still = last === scene.get();
+      last = scene.get();
+      if (!still || loaded === undefined) return;
+      clearInterval(timer);
+      setSkia(loaded);
+    }, STILL_MS);
+    return () => clearInterval(timer);
+  }, [scene]);
   return skia;
 }
 
 export function SkiaInBrowser({ onDrawing, uris, ...props }: Props): ReactElement | null {
-  const skia = useSkia();
+  const skia = useSkiaWhenStill(props.scene);
   const frame = useRef<HTMLDivElement>(null);
-  const [phase, setPhase] = useState<Phase>('starting');
+  const [phase, setPhase] = useState<'starting' | 'blank' | 'decoded' | 'lost'>('starting');
   const giveUp = useCallback(() => setPhase('lost'), []);
   const decoded = useCallback(() => setPhase('decoded'), []);
 
   const prepare = useCallback(() => {
     const canvas = frame.current?.querySelector('canvas');
-    const context = canvas?.getContext('webgl2');
-    if (!canvas || !context) return giveUp();
-    // Skia draws sRGB but declares the canvas to be Display P3, which would make every garment too vivid.
-    context.drawingBufferColorSpace = 'srgb';
+    if (!canvas) return;
+    keepTrueColours(canvas);
     canvas.addEventListener('webglcontextlost', giveUp);
     setPhase('blank');
   }, [giveUp]);
 
+  useEffect(() => {
+    const view = frame.current?.firstElementChild;
+    return view ? () => forgetView(view.id) : undefined;
+  }, [skia]);
+
   useLayoutEffect(() => {
     if (phase !== 'decoded') return;
-    // Skia records a picture in one frame and draws it in the next.
     let request = 0;
     const after = (frames: number): void => {
       request = requestAnimationFrame(() => (frames > 1 ? after(frames - 1) : onDrawing(true)));
     };
-    after(4);
+    after(FRAMES_TO_DRAW);
     return () => {
       cancelAnimationFrame(request);
       onDrawing(false);

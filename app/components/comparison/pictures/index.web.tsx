@@ -10,9 +10,11 @@ export const Pictures = memo(function Pictures(props: PicturesProps): ReactEleme
   // Skia leaks its textures when its canvas is resized, and throws when it is hidden, so both get a new canvas.
   const visible = useIsFocused();
   const size = `${props.stage.width}x${props.stage.height}`;
+  // Its large download must not compete with the pictures'.
+  const downloaded = props.uris.every(Boolean);
   return (
     <>
-      {visible && <SkiaInBrowser key={size} {...props} onDrawing={setSkiaDraws} />}
+      {visible && downloaded && <SkiaInBrowser key={size} {...props} onDrawing={setSkiaDraws} />}
       <PlainPictures {...props} hidden={skiaDraws} />
     </>
   );
