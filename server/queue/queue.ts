@@ -27,7 +27,11 @@ export async function openQueue({ queueOptions }: Database, log: Logger): Promis
   const boss = new PgBoss({
     ...queueOptions,
     useListenNotify: true,
+    // Schedules, flows and the register of instances are not used, and their upkeep would hold up calls.
     schedule: false,
+    flowIntervalSeconds: 3600,
+    registerInstance: false,
+    monitorVacuum: false,
     superviseIntervalSeconds: 5,
     monitorIntervalSeconds: 5,
   });

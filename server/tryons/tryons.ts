@@ -10,35 +10,24 @@ import { selectPage } from '../database/paging';
 import { found, ownedRow } from '../database/rows';
 import { findGarments } from '../garments/garments';
 import { currentPhoto } from '../photos/photos';
-import { bodyPhotos } from '../photos/schema';
+import { bodyPhotos, type PhotoRow } from '../photos/schema';
 import { endTryOns, waitForEnd } from './ending';
 import { refuseConflict } from './outfit';
-import { presentTryOns } from './present';
+import { presentTryOn, presentTryOns } from './present';
 import { tryOns, type TryOnRow } from './schema';
 
 /** Reserves a credit and queues the job. A key that was used before answers that try-on again. */
-export async function submitTryOn(
+export function submitTryOn(
   context: Context,
   userId: string,
   request: TryOnRequest,
   idempotencyKey?: string,
 ): Promise<TryOn> {
-  const row = await withUserLocked(context.db, userId, async (tx) => {
+  return withUserLocked(context.db, userId, async (tx) => {
     const earlier = idempotencyKey && (await findRepeated(tx, userId, request, idempotencyKey));
-    if (earlier) return earlier;
+    if (earlier) return presentOne(tx, earlier);
 
-    const [photo] = request.bodyPhotoId
-      ? [
-          found(
-            await tx
-              .select()
-              .from(bodyPhotos)
-              .where(ownedRow(bodyPhotos, userId, request.bodyPhotoId)),
-            'body photo',
-          ),
-        ]
-      : [await currentPhoto(tx, userId)];
-    if (!photo) throw new Refusal('no_body_photo', 'Add a photo of yourself first.');
+    const photo = await chosenPhoto(tx, userId, request.bodyPhotoId);
     const outfit = await findGarments(tx, userId, request.garmentIds);
     refuseConflict(outfit);
     const { balance, reserved } = await getCredits(tx, userId);
@@ -49,9 +38,22 @@ export async function submitTryOn(
       .values({ ...request, userId, bodyPhotoId: photo.id, idempotencyKey })
       .returning();
     await context.queue.add(tx, created.id);
-    return created;
+    return presentTryOn(created, photo, outfit, false);
   });
-  return presentOne(context.db, row);
+}
+
+async function chosenPhoto(tx: Db, userId: string, id?: string): Promise<PhotoRow> {
+  if (id)
+    return found(
+      await tx
+        .select()
+        .from(bodyPhotos)
+        .where(ownedRow(bodyPhotos, userId, id)),
+      'body photo',
+    );
+  const photo = await currentPhoto(tx, userId);
+  if (!photo) throw new Refusal('no_body_photo', 'Add a photo of yourself first.');
+  return photo;
 }
 
 async function findRepeated(tx: Db, userId: string, request: TryOnRequest, key: string): Promise<TryOnRow | undefined> {
