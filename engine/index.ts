@@ -1,5 +1,6 @@
 import { analyseBody } from './body/analyse';
 import { checkPhoto } from './body/verdict';
+import { describe } from './describe/describe';
 import { dress } from './dress';
 import type { DressRequest, DressResult, Engine } from './engine';
 import { garmentOf, readGarment } from './garment/read';
@@ -27,6 +28,7 @@ export async function loadEngine(modelsDir?: string): Promise<Engine> {
   return {
     checkPhoto: (upload) => checkPhoto(models, upload),
     readGarment: (upload, category) => readGarment(models, upload, category),
+    describe: (upload) => describe(models, upload),
     dress: (request) => dressStored(models, request),
   };
 }

@@ -1,24 +1,69 @@
-import type { Bodice } from '../garment/garment';
+import { Part, type Bodice } from '../garment/garment';
 import { lengthOf, pathThrough, type Curve } from '../geometry/curve';
-import { across, add, between, bothSides, distance, middle, SIDES, span, subtract } from '../geometry/point';
+import {
+  across,
+  add,
+  between,
+  bothSides,
+  direction,
+  distance,
+  middle,
+  OUTWARD,
+  scale as scaled,
+  SIDES,
+  span,
+  subtract,
+} from '../geometry/point';
 import type { Pair, Point, Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { thinPlate, type Pin } from '../geometry/spline';
 import type { Drape, Wearing } from './drape';
 import { Level } from './figure/proportions';
 import { rowAt } from './figure/trunk';
+import type { Flanks } from './outline';
+import type { Panel } from './panel';
 
 /** An armhole is at most this deep, as a share of the width across the shoulders. */
 const DEEPEST_ARMHOLE = 0.52;
 
-/** A sleeve that lies against the side seems to join it far down. This moves the armpit back up the join. */
-export function withTrueArmpits(bodice: Bodice): Bodice {
+/** A sleeve shorter than this share of that width only caps the shoulder. */
+const CAP_SLEEVE = 0.17;
+
+/**
+ * A sleeve that lies against the side seems to join it far down, so its armpit is moved back up the join.
+ * Cap sleeves become part of the front.
+ */
+export function regularised(bodice: Bodice): Bodice {
+  const tips = bothSides((side) => bodice.sleeves[side]?.cuff.outer ?? bodice.shoulder[side]);
+  const reach = SIDES.reduce((sum, side) => sum + distance(bodice.shoulder[side], tips[side]) / 2, 0);
+  if (reach < CAP_SLEEVE * span(bodice.shoulder))
+    return { ...bodice, shoulder: tips, sleeves: { left: null, right: null } };
   const armpit = bothSides((side) => {
     const [top, seen] = [bodice.shoulder[side], bodice.armpit[side]];
     const share = (DEEPEST_ARMHOLE * span(bodice.shoulder)) / distance(top, seen);
     return bodice.sleeves[side] && share < 1 ? between(top, seen, share) : seen;
   });
   return { ...bodice, armpit };
+}
+
+/** How far a point lies past the armhole's seam towards the sleeve, in lengths of that seam. */
+export function seamGauge({ shoulder, armpit }: Bodice, side: Side): (x: number, y: number) => number {
+  const top = shoulder[side];
+  const normal = scaled(across(direction(top, armpit[side])), OUTWARD[side] / distance(top, armpit[side]));
+  return (x, y) => (x - top.x) * normal.x + (y - top.y) * normal.y;
+}
+
+/** The front runs a little way under each sleeve, and takes in a sleeve that lies across it rather than show a hole. */
+export function frontOf(bodice: Bodice, flanks: Flanks): Panel['holds'] {
+  const pastSeam = bothSides((side) => seamGauge(bodice, side));
+  const centre = middle(bodice.armpit).x;
+  return (part, x, y) => {
+    if (part === Part.inside || part === Part.hood) return false;
+    const side = x < centre ? 'left' : 'right';
+    if (!bodice.sleeves[side]) return true;
+    if (y < bodice.armpit[side].y) return pastSeam[side](x, y) < 0.03;
+    return part === Part.front || OUTWARD[side] * (x - flanks.at[side](y)) < 0;
+  };
 }
 
 /** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */

@@ -1,9 +1,9 @@
 import { Refusal } from '@tryon/contract';
 import { Part, type Bodice, type Clothing } from '../garment/garment';
-import { shrinkParts, SLEEVE_OF, type Sketch } from '../garment/sketch';
+import { shrinkParts, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
-import { offShoulderPins, pinUp, shoulderPins, withTrueArmpits } from './bodice';
+import { offShoulderPins, frontOf, pinUp, regularised, shoulderPins } from './bodice';
 import { drapeOn, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
@@ -93,14 +93,13 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
   const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
 
-  const isStraySleeve = (part: Part): boolean => SIDES.some((side) => part === SLEEVE_OF[side] && !sleeves[side]);
   return {
     clothing,
     scale,
     panels: [
       { role: 'back', holds: (part) => part === Part.hood, rows: rows.filter(([{ level }]) => level < Level.armpit) },
       ...(trousers?.panels ?? []),
-      { role: 'front', holds: (part) => part === Part.front || isStraySleeve(part), rows },
+      { role: 'front', holds: frontOf(bodice, flanks), rows },
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),
     ],
     from: topLevel,
@@ -133,6 +132,6 @@ function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitte
 export function fit(fitting: Fitting, clothing: Clothing): Fitted {
   const sketch = shrinkParts(clothing.parts, clothing.cutout, SKETCH_SIDE);
   return clothing.bodice
-    ? fitBodice(fitting, clothing, sketch, withTrueArmpits(clothing.bodice))
+    ? fitBodice(fitting, clothing, sketch, regularised(clothing.bodice))
     : fitBottoms(fitting, clothing, sketch);
 }

@@ -44,9 +44,13 @@ export function flanksOf(parts: Sketch, holds: Panel['holds'], top: number): Fla
   };
 }
 
-/** The outline of a part's largest piece. */
-export function outlineOf({ width, height, data, step }: Sketch, part: Part): Curve {
-  const inside = Array.from(data, (value) => Number(value === part));
+/** The outline of a panel's largest piece. */
+export function outlineOf({ width, height, data, step }: Sketch, holds: Panel['holds']): Curve {
+  const inside = Array.from(data, (part, at) =>
+    Number(
+      part !== NO_CLOTH && holds(part as Part, ((at % width) + 0.5) * step, (Math.floor(at / width) + 0.5) * step),
+    ),
+  );
   const { coordinates } = contours().size([width, height]).contour(inside, 0.5);
   const [longest = []] = coordinates.map(([ring]) => ring).sort((a, b) => b.length - a.length);
   return longest.map(([x, y]) => ({ x: x * step, y: y * step }));

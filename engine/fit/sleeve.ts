@@ -1,9 +1,22 @@
-import type { Bodice, Sleeve } from '../garment/garment';
+import { Part, type Bodice, type Sleeve } from '../garment/garment';
 import { SLEEVE_OF, type Sketch } from '../garment/sketch';
 import { lengthOf, nearestIndex, pathThrough, profile, steps } from '../geometry/curve';
-import { across, add, between, direction, distance, dot, middle, OUTWARD, span, subtract } from '../geometry/point';
+import {
+  across,
+  add,
+  between,
+  direction,
+  distance,
+  dot,
+  middle,
+  OUTWARD,
+  SIDES,
+  span,
+  subtract,
+} from '../geometry/point';
 import type { Point, Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
+import { seamGauge } from './bodice';
 import type { Drape, Wearing } from './drape';
 import { CAP_END } from './figure/arms';
 import { stationAt } from './figure/limb';
@@ -37,9 +50,20 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const { limb, cap } = figure.arms[side];
   const [shoulder, armpit] = [bodice.shoulder[side], bodice.armpit[side]];
 
-  const outline = outlineOf(sketch, SLEEVE_OF[side]);
+  // Down to the armpit the seam decides what is sleeve, since the parts' own border is rough there.
+  const pastSeam = seamGauge(bodice, side);
+  const holds: Panel['holds'] = (part, x, y) =>
+    y < armpit.y
+      ? (part === Part.front || part === SLEEVE_OF[side]) && pastSeam(x, y) > -0.04
+      : part === SLEEVE_OF[side];
+  const outline = outlineOf(sketch, holds);
   const outerEdge = edgeBetween(outline, shoulder, sleeve.cuff.outer, armpit);
-  const innerEdge = edgeBetween(outline, armpit, sleeve.cuff.inner, shoulder);
+  const seamLength = distance(shoulder, armpit);
+  // A short sleeve often shows no underarm at all, so the cloth beside the seam stands in for it.
+  const innerEdge =
+    distance(armpit, sleeve.cuff.inner) < 0.15 * seamLength
+      ? [between(armpit, shoulder, 0.22), sleeve.cuff.inner]
+      : edgeBetween(outline, armpit, sleeve.cuff.inner, shoulder);
   const [outerLength, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
   const [outerAt, innerAt] = [pathThrough(outerEdge), pathThrough(innerEdge)];
   const fan = clamp(1 - innerLength / outerLength, 0.1, 0.97);
@@ -51,7 +75,12 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
 
   const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.24) / 2;
   const capLength = bodice.neck ? CAP_LENGTH : -CAP_END;
-  const natural = (outerLength * scale) / stature + droppedShoulder - capLength;
+  const longest = Math.max(...SIDES.map((each) => lengthOf(bodice.sleeves[each]?.spine ?? sleeve.spine)));
+  // Sleeves come in pairs, so one that is folded or half hidden takes the other's length.
+  const natural =
+    (Math.min(outerLength + longest - lengthOf(sleeve.spine), 2 * outerLength) * scale) / stature +
+    droppedShoulder -
+    capLength;
   const end = natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, 0.02 - capLength);
   const [seamTop, seamBottom] = [drape(shoulder).to, drape(armpit).to];
   const innerStart = clamp(
@@ -90,9 +119,6 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const innerOnArm = (level: number): Point =>
     add(edgeAt(level, -1), toSeam, smoothstep(innerStart + 0.035, innerStart, level));
 
-  const seamLength = distance(shoulder, armpit);
-  const offSeam = across(direction(shoulder, armpit));
-  const pastSeam = (point: Point): number => (OUTWARD[side] * dot(subtract(point, shoulder), offSeam)) / seamLength;
   const columns = meshSteps(0.085, (share) => share);
 
   const rowOf = (from: [Point, Point], to: [Point, Point], share: number): Panel['rows'][number] => {
@@ -103,7 +129,8 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
       const source = between(...from, inward);
       const round = wrap(2 * inward - 1);
       const onArm = between(...to, (round + 1) / 2);
-      const sewn = smoothstep(0.13, 0, pastSeam(source)) * smoothstep(0.12, 0, innerShare(share) * (1 - fan));
+      const sewn =
+        smoothstep(0.13, 0, pastSeam(source.x, source.y)) * smoothstep(0.12, 0, innerShare(share) * (1 - fan));
       const level = mix(outerLevel(share), innerLevel(share), clamp(inward, 0, 1));
       return {
         from: source,
@@ -121,12 +148,12 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const pastCuff = (rung: [Point, Point]): [Point, Point] =>
     shifted(rung, across(direction(...rung)), OUTWARD[side] * 0.35 * distance(...rung));
 
-  // An armhole curves into the bodice and a cuff curves outward, so the mesh runs on past both.
+  // The mesh runs on past the seam, which it laps, and past the cuff, which curves outward.
   const intoBodice = direction(shoulder, { x: middle(bodice.shoulder).x, y: shoulder.y });
   const rows = [
-    ...[0.35, 0.2, 0.08].map((depth) => rowOf(shifted(rungAt(0), intoBodice, depth * seamLength), onArmAt(0), 0)),
+    rowOf(shifted(rungAt(0), intoBodice, 0.08 * seamLength), onArmAt(0), 0),
     ...meshSteps(end + capLength + 0.05, (share) => rowOf(rungAt(share), onArmAt(share), share)),
     rowOf(pastCuff(rungAt(1)), pastCuff(onArmAt(1)), 1),
   ];
-  return { panel: { role: 'sleeve', side, holds: (part) => part === SLEEVE_OF[side], rows }, end };
+  return { panel: { role: 'sleeve', side, holds, rows }, end };
 }

@@ -3,7 +3,7 @@ import { ArmLevel } from '../fit/figure/proportions';
 import { layersOf } from '../fit/outfit';
 import { LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { SIDES, type Pair, type Side } from '../geometry/point';
-import { smoothstep } from '../geometry/scalar';
+import { clamp, smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
 import { frontStretch } from './bare/bare';
 import type { NewSkin } from './bare/skin';
@@ -69,7 +69,7 @@ export class Layers {
     drawPiece(this.canvas, this.stage.light, piece);
   }
 
-  /** The arms that lie in front of the body, the farther one first, then the hands. */
+  /** The arms that lie in front of the body, the farther one first, then bare forearms and hands over any sleeve. */
   drawArms(): void {
     const { body, figure, sleeved, light } = this.stage;
     const order = SIDES.toSorted((a, b) => body.pose.wrist[b].z - body.pose.wrist[a].z);
@@ -94,9 +94,10 @@ export class Layers {
         });
       }
     }
-    if (Math.max(sleeved.left, sleeved.right) < ArmLevel.elbow) return;
-    for (const hand of order.flatMap((side) => this.realArm(side, HAND) ?? []))
-      restore(this.canvas, this.undressed.real, hand);
+    for (const side of Math.max(sleeved.left, sleeved.right) > 0 ? order : []) {
+      const forearm = this.realArm(side, clamp(sleeved[side] + 0.04, ArmLevel.elbow + 0.03, HAND));
+      if (forearm) restore(this.canvas, this.undressed.real, forearm);
+    }
   }
 
   /** Bags, the head and the hair lie over all clothes. */

@@ -1,4 +1,4 @@
-import type { Body, Pose } from '../../body/body';
+import { Region, type Body, type Pose } from '../../body/body';
 import { add, bothSides, middle, OUTWARD, SIDES, span, type Pair, type Point } from '../../geometry/point';
 import { clamp, mix } from '../../geometry/scalar';
 import { findArms, isOnHand, type Arm } from './arms';
@@ -25,6 +25,7 @@ export const turnOf = ({ shoulder }: Pose): number =>
 
 function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): Pair<Limb> {
   const hips = rowAt(trunk, Level.hip);
+  const coatHem = body.regions.data.lastIndexOf(Region.outerwear) / body.regions.width;
   const edges = bothSides((side) => edgeOf(hips, side));
   const sections = bothSides((side) => {
     const root = add(middle(edges), hips.right, (OUTWARD[side] * span(edges)) / 4);
@@ -34,7 +35,7 @@ function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): P
       usualRadius: (level: number) => legRadius(level) * stature,
       outwardSign: OUTWARD[side],
       freeFrom: Level.crotch + 0.02,
-      isHidden: (point: Point) => SIDES.some((arm) => isOnHand(point, arms[arm])),
+      isHidden: (point: Point) => point.y < coatHem || SIDES.some((arm) => isOnHand(point, arms[arm])),
     };
     return sectionsOf(body, plan, EASE.leg);
   });

@@ -28,7 +28,10 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
   const { body, figure, light, outfit, replaced, sleeved, hemmed } = stage;
   const draw = (form: Form, owner: number): NewSkin | undefined => {
     const skin = newSkin(stage, undressed, form, owner);
-    if (skin) paint(canvas, skin);
+    if (!skin) return undefined;
+    paint(canvas, skin);
+    // Real arms are brought to the front again later, and must come with their blend into the new skin.
+    if (owner !== Owner.trunk && owner !== Owner.legs) paint({ ...canvas, picture: undressed.real }, skin);
     return skin;
   };
 

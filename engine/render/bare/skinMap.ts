@@ -1,6 +1,6 @@
 import { Region, type Body } from '../../body/body';
 import type { Figure } from '../../fit/figure/figure';
-import { locator } from '../../fit/figure/locate';
+import { locator, type Place } from '../../fit/figure/locate';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
 import { rowAt } from '../../fit/figure/trunk';
 import { steps } from '../../geometry/curve';
@@ -67,7 +67,17 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       level: ArmLevel.wrist + 0.015 + 0.07 * share,
       radius: stature * mix(HAND_RADIUS.atWrist, HAND_RADIUS.atKnuckles, Math.min(1, 2 * share)),
     }));
-    return locator([...limb, ...hand]);
+    const [upper, fore] = [
+      limb.filter(({ level }) => level <= ArmLevel.elbow + 0.02),
+      [...limb.filter(({ level }) => level >= ArmLevel.elbow + 0.015), ...hand],
+    ].map(locator);
+    // Where a folded arm overlaps itself, what shows is the forearm.
+    return (x: number, y: number): Place => {
+      const onFore = fore(x, y);
+      if (onFore.depth > -0.004 * stature && onFore.level > ArmLevel.elbow + 0.025) return onFore;
+      const onUpper = upper(x, y);
+      return onUpper.depth > onFore.depth ? onUpper : onFore;
+    };
   });
   const onLeg = bothSides((side) => locator(figure.legs[side]));
   const onHead = headTest(body);

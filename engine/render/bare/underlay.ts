@@ -6,9 +6,8 @@ import { layersOf } from '../../fit/outfit';
 import { hemOf } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
 import { between, bothSides, SIDES, type Point } from '../../geometry/point';
-import { clamp, mix, smoothstep } from '../../geometry/scalar';
-import { erode, nearest } from '../../picture/distance';
-import { newMask, newPicture, type Box, type Picture } from '../../picture/raster';
+import { mix, smoothstep } from '../../geometry/scalar';
+import { newPicture, type Box, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
 import { paint, Surface, writable, type Canvas } from '../canvas';
 import type { SewnGarment } from '../cloth/sew';
@@ -98,7 +97,7 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }
     });
   const trunk = blankPatch(boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo), CELL);
   const { box, field } = trunk;
-  const mesh = meshOf(rowsDownTo(legged ? Level.crotch : to), ({ x, y, across }) => [
+  const mesh = meshOf(rowsDownTo(legged ? Level.crotch + 0.045 : to), ({ x, y, across }) => [
     (x - box.x) / CELL,
     (y - box.y) / CELL,
     0,
@@ -129,33 +128,37 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }
   });
 }
 
-/** The colours of kept clothes carried on over a box: their mirror image, over their spread colour. */
+/** The colours of kept clothes carried on over a box: the mirror image of what is below, over their spread colour. */
 function continuation(
   { body, photo, figure }: Stage,
   undressed: Undressed,
   box: Box,
   regions: Region[],
 ): Picture | undefined {
-  const isWorn = (x: number, y: number): boolean =>
-    regions.includes(body.regions.data[y * photo.width + x] as Region) && !isErased(undressed, x, y);
-  const worn = newMask(box);
-  patchOf(box, (x, y, at) => (worn.data[at] = isWorn(x, y) ? 255 : 0));
   // The last stretch lay in the shadow of what came off.
-  const kept = erode(worn, 0.006 * figure.stature);
+  const shadow = Math.round(0.006 * figure.stature);
+  const isKept = (x: number, y: number): boolean =>
+    regions.includes(body.regions.data[y * photo.width + x] as Region) &&
+    !isErased(undressed, x, y) &&
+    !isErased(undressed, x, y - shadow);
   const smooth = spread(box, Math.ceil(0.008 * figure.stature), (x, y) =>
-    kept.data[(y - box.y) * box.width + x - box.x] ? colourAt(photo, y * photo.width + x) : undefined,
+    isKept(x, y) ? colourAt(photo, y * photo.width + x) : undefined,
   );
   if (!smooth) return undefined;
-  const closest = nearest(kept).index;
   const [colours, colour] = [newPicture(box), new Float32Array(4)];
-  for (let at = 0; at < closest.length; at++) {
-    const [x, y] = [at % box.width, Math.floor(at / box.width)];
-    samplePicture(smooth, (x * smooth.width) / box.width - 0.5, (y * smooth.height) / box.height - 0.5, colour);
-    const mirrorX = clamp(2 * (closest[at] % box.width) - x, 0, box.width - 1);
-    const mirrorY = clamp(2 * Math.floor(closest[at] / box.width) - y, 0, box.height - 1);
-    const weave = kept.data[mirrorY * box.width + mirrorX] ? 0.65 : 0;
-    const mirrored = 4 * ((box.y + mirrorY) * photo.width + box.x + mirrorX);
-    for (let c = 0; c < 3; c++) colours.data[4 * at + c] = mix(colour[c], photo.data[mirrored + c], weave);
+  for (let x = 0; x < box.width; x++) {
+    let top = -Infinity;
+    for (let y = box.height - 1; y >= 0; y--) {
+      if (isKept(box.x + x, box.y + y)) top = y;
+      const mirrorY = box.y + 2 * top - y;
+      const weave = top >= 0 && isKept(box.x + x, mirrorY) ? 0.75 * smoothstep(0.06 * figure.stature, 0, top - y) : 0;
+      samplePicture(smooth, (x * smooth.width) / box.width - 0.5, (y * smooth.height) / box.height - 0.5, colour);
+      for (let c = 0; c < 3; c++) {
+        colours.data[4 * (y * box.width + x) + c] = weave
+          ? mix(colour[c], photo.data[4 * (mirrorY * photo.width + box.x + x) + c], weave)
+          : colour[c];
+      }
+    }
   }
   return colours;
 }

@@ -15,7 +15,7 @@ export interface BorrowedFolds {
 
 /** Keeps the noise of nearly black cloth from reading as deep folds. */
 const FLOOR = 22;
-const STRONGEST = 0.07;
+const STRONGEST = 0.05;
 
 /** Undefined when the garment is patterned, since its pattern would show through as a ghost. */
 export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: number): BorrowedFolds | undefined {
@@ -63,7 +63,7 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
     const weights = soften(plain, sigma * stature).field.data;
     return mapPatch(soften(weighted, sigma * stature), (sum, index) => sum / (weights[index] + 0.02));
   };
-  const [fine, broad] = [averaged(0.0024), averaged(0.05)];
+  const [fine, broad] = [averaged(0.002), averaged(0.03)];
   const known = pixelsWhere(plain.field.data.length, (index) => plain.field.data[index] > 0.99);
   const spreadOf = (a: Patch, b: Patch): number =>
     quantile(
