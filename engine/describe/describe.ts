@@ -1,0 +1,89 @@
+import { Attributes } from '@tryon/contract';
+import { Tensor } from 'onnxruntime-node';
+import type { Description } from '../engine';
+import { boxOver, onPlainGround, withMargin } from '../garment/glance';
+import { CATEGORY_OF, jointOdds, likeliestKind } from '../garment/kinds';
+import { GLANCE, lookAt, type Look } from '../garment/look';
+import type { Models } from '../models/models';
+import { PATCH } from '../models/onnx';
+import { toMask } from '../picture/convert';
+import { decodeUpload } from '../picture/decode';
+import { thumbnailOf } from '../picture/encode';
+import type { Box, Field, Picture } from '../picture/raster';
+import { resizeField } from '../picture/resize';
+import { colourSignature, mainColour, type Swatch } from './colour';
+
+const READ_SIDE = 1024;
+const CLOSE_MARGIN = 0.08;
+/** What colour adds to the likeness of two garments, where cut and cloth count 1. */
+const COLOUR_WEIGHT = 0.2;
+
+interface View extends Look {
+  /** How surely each pixel of the look's square is the main garment, with the surest at 1. */
+  cloth: Field;
+  outputs: Record<'embedding' | 'pattern' | 'style', Float32Array>;
+}
+
+async function viewOf(models: Models, picture: Picture, box?: Box): Promise<View> {
+  const [look, head] = await Promise.all([lookAt(models, picture, GLANCE, box), models.head('finder')]);
+  const { features, token } = look.features;
+  const answer = await head.run({ features, token: new Tensor(token, [1, token.length]) });
+  const [patches, embedding, pattern, style] = ['cloth', 'embedding', 'pattern', 'style'].map(
+    (name) => answer[name].data as Float32Array,
+  );
+  const surest = Math.max(...patches);
+  const shares = { width: GLANCE / PATCH, height: GLANCE / PATCH, data: patches.map((share) => share / surest) };
+  return {
+    ...look,
+    cloth: resizeField(shares, { width: GLANCE, height: GLANCE }),
+    outputs: { embedding, pattern, style },
+  };
+}
+
+/** Every other pixel, weighted so that the garment's rim, where the ground mixes in, hardly counts. */
+function swatchesOf({ features, cloth }: View): Swatch[] {
+  const planes = features.image.data as Float32Array;
+  const area = GLANCE * GLANCE;
+  const swatches: Swatch[] = [];
+  for (let y = 0; y < GLANCE; y += 2) {
+    for (let i = y * GLANCE; i < (y + 1) * GLANCE; i += 2) {
+      if (cloth.data[i] > 0.3) swatches.push([planes[i], planes[area + i], planes[2 * area + i], cloth.data[i] ** 4]);
+    }
+  }
+  return swatches;
+}
+
+function withLength(vector: Float32Array, length: number): Float32Array {
+  const factor = length / Math.hypot(...vector);
+  return vector.map((value) => value * factor);
+}
+
+const likeliest = <Value>(values: Value[], chances: Float32Array): Value =>
+  values[chances.indexOf(Math.max(...chances))];
+
+/** Looks at the whole picture to find the main garment, then at the garment alone. */
+export async function describe(models: Models, upload: Uint8Array): Promise<Description> {
+  const picture = await decodeUpload(upload, READ_SIDE);
+  const opaque = await onPlainGround(picture);
+  const whole = await viewOf(models, opaque);
+  const box = boxOver(toMask(whole.cloth), whole.square);
+  const close = box ? await viewOf(models, opaque, withMargin(box, CLOSE_MARGIN, opaque)) : whole;
+
+  const [far, near] = [whole, close].map(({ outputs }) => withLength(outputs.embedding, 1));
+  const cut = withLength(
+    far.map((value, i) => value + near[i]),
+    1,
+  );
+  const swatches = swatchesOf(close);
+  const colours = withLength(colourSignature(swatches), Math.sqrt(COLOUR_WEIGHT));
+  return {
+    embedding: withLength(Float32Array.of(...cut, ...colours), 1),
+    attributes: {
+      category: CATEGORY_OF[likeliestKind(jointOdds(whole.odds, close.odds))],
+      colour: mainColour(swatches),
+      pattern: likeliest(Attributes.shape.pattern.options, close.outputs.pattern),
+      style: likeliest(Attributes.shape.style.options, close.outputs.style),
+    },
+    thumbnail: await thumbnailOf(picture),
+  };
+}
