@@ -10,9 +10,9 @@ from garment.views import Random
 
 def draw_glasses(drawing: Drawing, random: Random) -> None:
     uniform = random.uniform
-    rim, tall, square = uniform(0.015, 0.1), uniform(0.28, 0.44), uniform(1, 2)
+    rim, tall, square = uniform(0.1, 0.32) ** 2, uniform(0.28, 0.44), uniform(1, 2)
     frame, yaw = pick(random, metal=1, label=2), uniform(-1, 1) * chance(random, 0.6)
-    lens = pick(random, lens=2, hole=1)
+    lens = pick(random, lens=1, glass=1)
     for side in (-1, 1):
         ear = np.array([side * uniform(0.55, 0.8) + yaw, -0.2 - abs(yaw) * 0.5])
         temple = join(path((side * 1.02, -tall * 0.5), ear), bezier(ear, ear + (yaw * 0.2, 0), ear + (yaw * 0.35, 0.3)))
@@ -20,7 +20,9 @@ def draw_glasses(drawing: Drawing, random: Random) -> None:
     drawing.add(Piece(ribbon(bezier((-0.16, -0.1), (0, -0.2), (0.16, -0.1)), rim * 1.4), cloth=frame))
     for grow, cloth in ((rim, frame), (0, lens)):
         ring = oval((0, 0), 0.44 + grow, tall + grow, square)
-        drawing.add_pair(Piece(ring * (1 - 0.25 * ring[:, 1:] * (1, 0)) + (0.56, 0), cloth=cloth, bulge=0.6))
+        drawing.add_pair(
+            Piece(ring * (1 - 0.25 * ring[:, 1:] * (1, 0)) + (0.56, 0), cloth=cloth, bulge=0.6 * (cloth != "glass"))
+        )
     slant = np.array([[1, -yaw * 0.25], [0, 1]])
     drawing.layers = drawing.moved(lambda curve: curve @ slant).layers
 

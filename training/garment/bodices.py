@@ -1,6 +1,6 @@
 """Tops, outerwear, dresses and jumpsuits."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -21,7 +21,7 @@ from garment.drawing import (
     ruffled,
     whole,
 )
-from garment.necklines import add_back, finish_neck, front_line
+from garment.necklines import add_back, add_bow, finish_neck, front_line
 from garment.sleeves import add_sleeves, cut_sleeve
 from garment.views import FRONT, INSIDE, Random
 
@@ -57,7 +57,7 @@ def cut_yoke(random: Random, kind: str, sleeves: str) -> Yoke:
         )
         return Yoke("straps", line, hole, uniform(apex - 0.1, dip) if chance(random, 0.7) else None)
     if kind == "outerwear":
-        style = pick(random, lapels=3, collar=2, open_collar=1, hood=3, turtle=1.5, vee=1.5, crew=1)
+        style = pick(random, lapels=3, collar=2, open_collar=1, hood=3, turtle=1.5, vee=3, crew=1)
     else:
         style = pick(
             random, crew=7, scoop=3, vee=3, boat=1, square=1, collar=2, open_collar=1.5, turtle=2, hood=kind == "top"
@@ -97,10 +97,10 @@ def add_trimmings(drawing: Drawing, random: Random, yoke: Yoke, side: Curve, hem
     if chance(random, 0.15):
         level = uniform(0.5, 2)
         drawing.add(Piece(box(-2, level, 2, level + uniform(0.2, 3)), cloth="second", trimming=True))
-    if not outer and chance(random, 0.4):
+    if not outer and chance(random, 0.5):
         drawing.add(
             Piece(
-                oval((0, top + uniform(0.7, 1.1)), uniform(0.3, 0.75), uniform(0.2, 0.8), 3),
+                oval((0, top + 1.25), uniform(0.55, 0.8), uniform(0.8, 1.15), 4),
                 cloth="print",
                 trimming=True,
             )
@@ -172,7 +172,7 @@ def draw_bodice(random: Random, kind: str) -> Drawing:
         add_sleeves(drawing, random, cut, yoke.armhole, bulge)
     if kind == "jumpsuit":
         add_legs(drawing, random, bezier((0, hem[0, 1] - 0.1), hem[0] - (0, 0.1)), bulge)
-    drawing.add(Piece(whole(join(yoke.edge(), side, hem)), FRONT, shadow=uniform(0.1, 0.55), bulge=bulge))
+    drawing.add(Piece(whole(join(yoke.edge(), side, hem)), FRONT, shadow=uniform(0.02, 0.5), bulge=bulge))
     add_trimmings(drawing, random, yoke, side, hem)
     if cut and not behind:
         add_sleeves(drawing, random, cut, yoke.armhole, bulge)
@@ -182,6 +182,14 @@ def draw_bodice(random: Random, kind: str) -> Drawing:
         drawing.mark_pair("neck", yoke.neckline[-1])
     if yoke.style not in ("bare", "straps"):
         finish_neck(drawing, random, yoke.style, yoke.neckline)
+    if chance(random, 0.07):
+        add_bow(drawing, random, yoke.neckline[0, 1])
+    if chance(random, 0.13):
+        # As cut from a photo of its wearer, whose body hid the inside.
+        drawing.layers = [
+            replace(layer, cloth="hole") if isinstance(layer, Piece) and layer.part == INSIDE else layer
+            for layer in drawing.layers
+        ]
     drawing.mark_pair("shoulder", yoke.armhole[0])
     drawing.mark_pair("armpit", yoke.armhole[-1])
     return drawing

@@ -38,12 +38,11 @@ def draw_accessory(random: Random) -> Drawing:
 class Sources:
     def __init__(self, dataset: Path, co_parsing: Path) -> None:
         self.photos = balanced(list_photos(dataset), 150)
-        self.materials = Materials(list_photos(dataset))
-        self.co_parsing = co_parsing
+        self.materials = Materials(list_photos(dataset), CoParsing(co_parsing))
 
     @cached_property
     def street(self) -> Street:
-        return Street(CoParsing(self.co_parsing))
+        return Street(self.materials.people)
 
     def painted(self, random: Random, drawing: Drawing, close: bool) -> View:
         side, fill = (CLOSE, random.uniform(0.82, 0.97)) if close else (GLANCE, random.uniform(0.3, 1.02))
@@ -62,7 +61,7 @@ class Sources:
         return View(squared(read_rgb(photo.path), GLANCE), photo.kind).turned(some_turns(random))
 
     def worn(self, random: Random, index: int) -> View:
-        close = index % 4 == 0
+        close = index % 4 == 0 or index % 4 == 2 and index > 900
         kind = pick(random, top=8, outerwear=5, dress=4, trousers=4, skirt=2, hat=1.3, glasses=0.6, shoes=0.8, bag=0.8)
         view = self.street.worn(random, kind, CLOSE if close else GLANCE, close)
         return view.turned(some_turns(random) if not close and chance(random, 0.3) else 0)
@@ -75,10 +74,10 @@ class Sources:
 
     def sets(self) -> dict[str, tuple[Callable[[Random, int], View], int]]:
         return {
-            "drawn": (self.drawn, 2200),
+            "drawn": (self.drawn, 2058),
             "photos": (self.photo, len(self.photos)),
-            "accessories": (self.drawn_accessory, 420),
-            "worn": (self.worn, 900),
+            "accessories": (self.drawn_accessory, 520),
+            "worn": (self.worn, 1259),
             "street": (self.street_item, 420),
         }
 

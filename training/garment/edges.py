@@ -1,10 +1,9 @@
 """Trains the small network that turns the head's coarse outline into a crisp matte at the picture's own size.
 
-Usage: python -m garment.edges CLOTHING_DATASET_DIR STEPS
+Usage: python -m garment.edges CLOTHING_DATASET_DIR CO_PARSING_DIR STEPS
 """
 
 import sys
-from dataclasses import replace
 from pathlib import Path
 
 import cv2
@@ -20,8 +19,9 @@ from garment.head import with_faint_edges
 from garment.materials import Materials, noise
 from garment.painter import Painting, blur, paint
 from garment.photos import list_photos
-from garment.views import INSIDE, Random
+from garment.views import Random
 from person.head import conv, enlarge
+from person.labels import CoParsing
 
 PATCH = 80
 PAINTINGS = 400
@@ -89,19 +89,13 @@ def patch_of(random: Random, painting: Painting, outline: np.ndarray) -> np.ndar
     return np.rot90(np.dstack([image, coarsened(random, alpha), alpha]), random.integers(4))
 
 
-def main(dataset: Path, steps: int) -> None:
+def main(dataset: Path, co_parsing: Path, steps: int) -> None:
     cv2.setNumThreads(1)
     torch.manual_seed(0)
-    random, materials = np.random.default_rng(0), Materials(list_photos(dataset))
+    random, materials = np.random.default_rng(0), Materials(list_photos(dataset), CoParsing(co_parsing))
     drawings = (draw_accessory(random) if index % 6 == 0 else draw_clothing(random) for index in range(PAINTINGS))
     paintings = [paint(drawing, random, materials, 560, 0.92) for drawing in drawings]
     outlines = [np.argwhere(np.abs(painting.alpha - 0.5) < 0.45) for painting in paintings]
-    # The engine also uses it on the neckline, with the inside of the back counted as ground.
-    for painting in paintings[::2]:
-        inside = cv2.GaussianBlur((painting.labels == INSIDE).astype(np.float32), (0, 0), 0.6)
-        if inside.sum() > 600:
-            paintings.append(replace(painting, alpha=painting.alpha * (1 - inside)))
-            outlines.append(np.argwhere((np.abs(inside - 0.5) < 0.4) & (painting.alpha > 0.99)))
     net = EdgeNet()
     optimiser = torch.optim.AdamW(net.parameters(), fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimiser, 8e-3, steps, pct_start=0.1)
@@ -123,4 +117,4 @@ def main(dataset: Path, steps: int) -> None:
 
 
 if __name__ == "__main__":
-    main(Path(sys.argv[1]), int(sys.argv[2]))
+    main(Path(sys.argv[1]), Path(sys.argv[2]), int(sys.argv[3]))

@@ -8,6 +8,7 @@ import numpy as np
 from garment.drawing import chance, pick
 from garment.photos import Photo
 from garment.views import Random, read_rgb
+from person.labels import CoParsing, photo_numbers
 
 
 def noise(random: Random, side: int, across: int, down: int | None = None) -> np.ndarray:
@@ -42,7 +43,9 @@ def write(random: Random, canvas: np.ndarray, x: float, y: float, size: float, i
 
 
 class Materials:
-    def __init__(self, photos: list[Photo]) -> None:
+    def __init__(self, photos: list[Photo], people: CoParsing) -> None:
+        self.people = people
+        self.tees = [photo for photo in photos if photo.label == "T-Shirt"]
         self.cloths = [photo for photo in photos if photo.label in ("T-Shirt", "Longsleeve", "Dress", "Skirt", "Top")]
         self.floors = [photo for photo in photos if photo.kind in ("shoes", "hat")]
 
@@ -79,14 +82,46 @@ class Materials:
             cloth += (ink - cloth) * cover[..., None] * (0.55 if style == "checks" else 1)
         return cloth
 
+    def motif(self, random: Random) -> tuple[np.ndarray, np.ndarray]:
+        """A picture to print and its mask: the print of a real T-shirt, or a figure, which may be a cartoon."""
+        for _ in range(5 * chance(random, 0.5)):
+            image = read_rgb(self.tees[random.integers(len(self.tees))].path)
+            chest = image[len(image) // 4 : len(image) * 2 // 3, image.shape[1] // 3 : image.shape[1] * 2 // 3]
+            inked = np.abs(chest - np.median(chest, (0, 1))).sum(2) > 130
+            if inked.mean() > 0.15:
+                return chest, inked
+        number = int(random.choice(photo_numbers(held_out=False)))
+        figure = self.people.labels(number)[0] > 0
+        x, y, width, height = cv2.boundingRect(figure.astype(np.uint8))
+        at = np.s_[y : y + int(height * random.uniform(0.25, 0.7)), x : x + width]
+        image = self.people.photo(number)[at]
+        if chance(random, 0.6):
+            flat = cv2.medianBlur(image, 7)
+            image = flat // 86 * 127
+            image[cv2.dilate(cv2.Canny(flat, 60, 140), np.ones((2, 2), np.uint8)) > 0] = 0
+        return image, figure[at]
+
+    def printed(self, random: Random, main: np.ndarray) -> np.ndarray:
+        """Cloth with a print where the chest of a top usually lies."""
+        side = len(main)
+        cloth = self.cloth(random, side) if chance(random, 0.2) else main.copy()
+        if chance(random, 0.65):
+            image, mask = self.motif(random)
+            zoom = side * random.uniform(0.28, 0.5) / max(mask.shape)
+            matrix = np.array(
+                [[zoom, 0, (side - zoom * mask.shape[1]) / 2], [0, zoom, side * random.uniform(0.18, 0.3)]]
+            )
+            ink = cv2.warpAffine(np.dstack([image, mask]).astype(np.float32), matrix, (side, side))
+            return cloth + (ink[..., :3] - cloth) * ink[..., 3:]
+        size, shade = random.uniform(0.5, 1.4) * side / 336, colour(random)
+        for y in np.arange(0.2 * side, 0.7 * side, size * 36):
+            write(random, cloth, side * random.uniform(0.25, 0.45), y, size, shade)
+        return cloth
+
     def wardrobe(self, random: Random, side: int, shade: np.ndarray | None) -> dict[str, np.ndarray]:
         """Every cloth that the pieces of one drawing may name."""
         main = self.cloth(random, side, shade)
         mean = main.mean((0, 1))
-        printed = self.cloth(random, side) if chance(random, 0.5) else main.copy()
-        size, ink = random.uniform(0.5, 1.4) * side / 336, colour(random)
-        for y in np.arange(0.2 * side, 0.7 * side, size * 36):
-            write(random, printed, side * random.uniform(0.25, 0.45), y, size, ink)
         linings = {"same": main[::-1], "pale": (main + mean + 200) / 3, "other": plain(colour(random), side)}
         return {
             "main": main,
@@ -94,7 +129,7 @@ class Materials:
             "trim": main[:, ::-1] if chance(random, 0.7) else plain(colour(random), side),
             "lining": linings[pick(random, same=7, pale=1.5, other=1.5)],
             "label": plain(colour(random), side),
-            "print": printed,
+            "print": self.printed(random, main),
             "metal": plain(np.array([1, 0.95, random.uniform(0.6, 1)]) * random.uniform(90, 230), side),
             "lens": plain(random.uniform(15, 70) + random.uniform(0, 25, 3), side),
             "prop": plain(colour(random) if chance(random, 0.7) else np.array([170, 120, 70]), side),

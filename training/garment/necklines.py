@@ -85,3 +85,10 @@ def finish_neck(drawing: Drawing, random: Random, style: str, front: Curve) -> N
     elif chance(random, 0.8):
         band = ribbon(join(front[:0:-1] * (-1, 1), front), random.uniform(0.06, 0.26))
         drawing.add(Piece(band, cloth="trim", shadow=0.15, trimming=True))
+
+
+def add_bow(drawing: Drawing, random: Random, level: float) -> None:
+    cloth, wide = pick(random, main=1, label=2), random.uniform(0.08, 0.25)
+    tail = bezier((0, level), (0.2, level + 0.3), (random.uniform(0.05, 0.3), level + random.uniform(0.6, 1.6)))
+    loop = oval((0.2, level + 0.1), 0.22, wide)
+    drawing.add_pair(Piece(ribbon(tail, wide), cloth=cloth, shadow=0.3), Piece(loop, cloth=cloth, shadow=0.3, bulge=1))

@@ -142,9 +142,9 @@ def photographed(random: Random, cloth: Painting, ground: np.ndarray, studio: bo
     """Lays premultiplied cloth on a ground, with its shadow and a camera's faults."""
     side = len(ground)
     if chance(random, 0.3 if studio else 0.85):
-        shift = (random.normal(0, 3, 2) * side / 336).astype(int)
+        shift = (random.normal((1.5, 0), 3.5) * side / 336).astype(int)
         shadow = np.roll(blur(cloth.alpha, random.uniform(1.5, 8) * side / 336), shift, (0, 1))
-        ground = ground * (1 - shadow[..., None] * random.uniform(0.08, 0.35 if studio else 0.6))
+        ground = ground * (1 - shadow[..., None] * random.uniform(0.08, 0.5 if studio else 0.6))
     image = cloth.image + ground * (1 - cloth.alpha[..., None])
     if not studio:
         image *= 1 + noise(random, side, 3)[..., None] * 0.07
@@ -164,7 +164,7 @@ def paint(drawing: Drawing, random: Random, materials: Materials, side: int, fil
         hang(drawing, random)
     ground = backdrop(random, materials, side, studio)
     alike = ground.mean((0, 1)) * random.uniform(0.93, 1.03) if chance(random, 0.14) else None
-    cloths = materials.wardrobe(random, side, alike)
+    cloths = materials.wardrobe(random, side, alike) | {"glass": ground}
     cloth = paint_cloth(placed(drawing, random, side, fill, not studio), random, cloths, side)
     image = photographed(random, cloth, ground, studio)
     worn = cv2.dilate((cloth.labels > 0).astype(np.uint8), np.ones((3, 3), np.uint8))

@@ -30,14 +30,21 @@ def cut_sleeve(random: Random, length: str, hanging: bool) -> SleeveCut:
     long = length in ("long", "three_quarter")
     reach = {"cap": (0, 0), "short": (0.08, 0.5), "elbow": (0.5, 1.1), "three_quarter": (1.3, 2), "long": (2.1, 3.1)}
     if hanging:
-        angle, width = (uniform(-3, 9) if long else uniform(-1, 18)), uniform(0.26, 0.56)
+        angle, width = (uniform(-3, 9) if long else uniform(-5, 18)), uniform(0.26, 0.56)
     else:
         angle, width = uniform(2, 30) if chance(random, 0.6 if long else 0.3) else uniform(30, 75), uniform(0.5, 0.85)
+    bend = uniform(-angle - 5, 2) if hanging else uniform(-angle - 12, 5)
+    if long and chance(random, 0.4):
+        # Pressed against the torso, so that the gap between them opens far below the armpit.
+        angle, bend = uniform(-5, 1), uniform(2, 14)
+    elif long and hanging and chance(random, 0.15):
+        # As on a model with a hand in a pocket.
+        angle, bend = uniform(8, 25), uniform(-55, -20)
     flared = chance(random, 0.12)
     return SleeveCut(
         length=uniform(*reach[length]),
         angle=np.radians(angle),
-        bend=np.radians(uniform(-angle - 5, 2) if hanging else uniform(-angle - 12, 5)) if long else 0,
+        bend=np.radians(bend) if long else 0,
         width=width,
         cuff_width=width * (uniform(1.1, 1.5) if flared else uniform(0.5, 0.85) if long else uniform(0.85, 1.05)),
         puff=uniform(0.1, 0.35) if chance(random, 0.16) else 0,
@@ -75,7 +82,7 @@ def add_sleeve(drawing: Drawing, random: Random, cut: SleeveCut, armhole: Curve,
     cuff = ruffled(bezier(outer[-1], sag, inner[-1]), cut.ruffle * 0.6, random)
     mirror = (side, 1)
     outline = join(outer, cuff, inner[::-1], armhole[::-1] - (0.02, 0))
-    drawing.add(Piece(outline * mirror, SLEEVE, cut.cloth, random.uniform(0.94, 1.04), random.uniform(0.1, 0.5), bulge))
+    drawing.add(Piece(outline * mirror, SLEEVE, cut.cloth, random.uniform(0.94, 1.04), random.uniform(0, 0.45), bulge))
     if cut.band:
         drawing.add(Piece(ribbon(cuff, cut.band * 2) * mirror, SLEEVE, "trim", shadow=0.1, trimming=True))
     if cut.seam_drop and cut.length:

@@ -6,7 +6,7 @@ import numpy as np
 from garment.drawing import chance, pick
 from garment.materials import Materials
 from garment.painter import Painting, backdrop, blur, photographed
-from garment.views import ANY_PART, GROUND, UNKNOWN, Random, View, squared
+from garment.views import ANY_PART, CLOSE, GROUND, UNKNOWN, Random, View, squared
 from person.augment import restyle
 from person.labels import CoParsing, photo_numbers
 
@@ -73,7 +73,7 @@ class Street:
             above, below, beside = random.uniform(0.03, loose, 3) * max(width, height)
             if kind in ("trousers", "skirt", "shoes", "bag"):
                 above = min(above, 0.3 * height)
-            elif kind in ("top", "outerwear", "dress") and chance(random, 0.2):
+            elif kind in ("top", "outerwear", "dress") and chance(random, 0.35):
                 above = below = len(image)
         at = np.s_[max(0, int(y - above)) : int(y + height + below), max(0, int(x - beside)) : int(x + width + beside)]
         labels = np.where(mask, ANY_PART, GROUND).astype(np.uint8)
@@ -104,15 +104,18 @@ class Street:
         return View(squared(image, side), "none", np.zeros((side, side), np.uint8))
 
 
-def cut_onto_ground(random: Random, materials: Materials, source: View, mask: np.ndarray, side: int) -> View:
-    """Makes a packshot of a real item."""
+def cut_onto_ground(
+    random: Random, materials: Materials, source: View, mask: np.ndarray, side: int, scene: np.ndarray | None = None
+) -> View:
+    """Makes a packshot of a real item, or sets it in a scene."""
     x, y, width, height = cv2.boundingRect(mask.astype(np.uint8))
-    zoom = side * random.uniform(0.7, 0.95) / max(width, height)
+    zoom = side * random.uniform(0.82 if side == CLOSE else 0.4, 0.96) / max(width, height)
     matrix = np.array([[zoom, 0, side / 2 - zoom * (x + width / 2)], [0, zoom, side / 2 - zoom * (y + height / 2)]])
     soft = cv2.warpAffine(blur(mask.astype(np.float32), 1.3), matrix, (side, side))
     alpha = np.clip((soft - 0.7) * zoom * 3 + 0.5, 0, 1).astype(np.float32)
     cloth = cv2.warpAffine(source.image, matrix, (side, side), flags=cv2.INTER_CUBIC) * alpha[..., None]
     labels = np.where(alpha > 0.5, ANY_PART, GROUND).astype(np.uint8)
-    studio = chance(random, 0.9)
-    image = photographed(random, Painting(cloth, alpha, labels, {}), backdrop(random, materials, side, studio), studio)
+    studio = scene is None and chance(random, 0.9)
+    ground = backdrop(random, materials, side, studio) if scene is None else scene.astype(np.float32)
+    image = photographed(random, Painting(cloth, alpha, labels, {}), ground, studio)
     return View(image, source.kind, labels)
