@@ -1,7 +1,6 @@
 import { Refusal } from '@tryon/contract';
 import { bothSides, SIDES } from '../geometry/point';
 import type { Models } from '../models/models';
-import { packing } from '../picture/pack';
 import type { Box, Picture, Size } from '../picture/raster';
 import { clipBox, fitWithin, growBox, resize, wholeOf } from '../picture/resize';
 import type { Body } from './body';
@@ -11,8 +10,6 @@ import { paintOut } from './scene';
 import { faceByPose, sight, type Sighting } from './sighting';
 
 const RASTER_SIDE = 1024;
-
-export const bodyPacking = packing<Body>('body 1');
 
 /** A box in the pixels of `view`, stretched to `size`. */
 function boxWithin(box: Box, view: Box, size: Size): Box {

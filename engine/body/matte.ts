@@ -1,8 +1,6 @@
 import { clamp, mix, smoothstep } from '../geometry/scalar';
-import { boxBlur } from '../picture/blur';
-import { invert, toField } from '../picture/convert';
-import { distanceTo } from '../picture/distance';
-import { type Mask, newMask, type Picture } from '../picture/raster';
+import { distanceToBorder, STEPS_PER_PIXEL } from '../picture/distance';
+import type { Mask, Picture } from '../picture/raster';
 import { spiral } from './palette';
 
 /** How far, in pixels, a matte may be soft on each side of a mask's outline. */
@@ -11,7 +9,7 @@ export interface Band {
   outward: number;
 }
 
-const PICKS = 5;
+const PICKS = 4;
 /** Below this distance between two colours, a mix of them cannot be told from noise. */
 const LEAST_CONTRAST = 14;
 const NOISE = 7;
@@ -46,24 +44,27 @@ function unmix(data: Uint8Array, pixel: number, inner: number[], outer: number[]
 /** A soft version of a hard mask, from the colours on both sides of its outline. */
 export function matteOf(picture: Picture, mask: Mask, { inward, outward }: Band): Mask {
   const { width, height, data } = picture;
-  const [outside, inside] = [distanceTo(mask).data, distanceTo(invert(mask)).data];
-  const guess = boxBlur(toField(mask), 1).data;
-  const offsets = spiral(96, 2 * (inward + outward) + 4);
-  const matte = newMask(mask);
-  for (let pixel = 0; pixel < guess.length; pixel++) {
-    matte.data[pixel] = mask.data[pixel];
-    if (inside[pixel] > inward || outside[pixel] > outward) continue;
+  const toOutline = distanceToBorder(mask).data;
+  const offsets = spiral(64, 2 * (inward + outward) + 4);
+  const [inSteps, outSteps] = [inward * STEPS_PER_PIXEL, outward * STEPS_PER_PIXEL];
+  const matte = { width, height, data: mask.data.slice() };
+  for (let pixel = 0; pixel < toOutline.length; pixel++) {
+    const within = mask.data[pixel] > 0;
+    if (toOutline[pixel] > (within ? inSteps : outSteps)) continue;
     const x = pixel % width;
     const y = (pixel - x) / width;
     const inner: number[] = [];
     const outer: number[] = [];
     for (let k = 0; k < offsets.length && inner.length + outer.length < 2 * PICKS; k += 2) {
       const other = clamp(y + offsets[k + 1], 0, height - 1) * width + clamp(x + offsets[k], 0, width - 1);
-      if (inside[other] > inward / 2 + 0.5 && inner.length < PICKS) inner.push(other);
-      else if (outside[other] > outward / 2 + 0.5 && outer.length < PICKS) outer.push(other);
+      const side = mask.data[other] ? inner : outer;
+      if (side.length < PICKS && 2 * toOutline[other] > (side === inner ? inSteps : outSteps) + STEPS_PER_PIXEL)
+        side.push(other);
     }
-    const share = clamp(1.16 * unmix(data, pixel, inner, outer, guess[pixel]) - 0.08, 0, 1);
-    const depth = Math.max(inside[pixel] / (inward + 1), outside[pixel] / (outward + 1));
+    const certainty = Math.min(toOutline[pixel] / STEPS_PER_PIXEL / 4, 0.5);
+    const guess = within ? 0.5 + certainty : 0.5 - certainty;
+    const share = clamp(1.16 * unmix(data, pixel, inner, outer, guess) - 0.08, 0, 1);
+    const depth = toOutline[pixel] / ((within ? inSteps : outSteps) + STEPS_PER_PIXEL);
     matte.data[pixel] = mix(255 * share, mask.data[pixel], smoothstep(0.6, 1, depth)) + 0.5;
   }
   return matte;

@@ -1,11 +1,16 @@
+import { clamp } from '../geometry/scalar';
 import type { Mask, Picture } from '../picture/raster';
-import { REGION_COUNT } from './chances';
+import { Region } from './body';
+import { CLOTHES, REGION_COUNT } from './chances';
 
 /** Marks, among regions, a pixel whose region is in doubt. */
 export const UNSURE = REGION_COUNT;
 
 const SWATCHES = 64;
 const TOLERANCE = 11;
+const DEEPEST_SHADE = 0.3;
+const IN_SHADE = 0.3;
+const COMMON = 0.12;
 
 /** Offsets in a sunflower's spiral, denser near the middle, as x and y in turn. */
 export function spiral(count: number, radius: number): Int32Array {
@@ -17,36 +22,71 @@ export function spiral(count: number, radius: number): Int32Array {
   return offsets;
 }
 
-/** From 1 for two pixels of one colour towards 0. Light and shade count for less than hue. */
-export function resemblance(data: Uint8Array, a: number, b: number): number {
-  const red = data[4 * a] - data[4 * b];
-  const green = data[4 * a + 1] - data[4 * b + 1];
-  const blue = data[4 * a + 2] - data[4 * b + 2];
+/** From 1 for no difference towards 0. Light and shade count for less than hue. */
+function nearness(red: number, green: number, blue: number): number {
   const sum = red + green + blue;
-  const nearness = 1 / (1 + (red * red + green * green + blue * blue - 0.26 * sum * sum) / (TOLERANCE * TOLERANCE));
-  return nearness * nearness;
+  const root = 1 / (1 + (red * red + green * green + blue * blue - 0.26 * sum * sum) / (TOLERANCE * TOLERANCE));
+  return root * root;
 }
 
-/** Gives how much a pixel resembles the sure pixels of a region, all over the picture. */
-export function paletteOf({ data }: Picture, sure: Mask): (pixel: number, region: number) => number {
+export const resemblance = (data: Uint8Array, a: number, b: number): number =>
+  nearness(data[4 * a] - data[4 * b], data[4 * a + 1] - data[4 * b + 1], data[4 * a + 2] - data[4 * b + 2]);
+
+/** The same, with the swatch dimmed as far as suits the pixel: cloth under a hand or hair lies in their shadow. */
+function resemblanceInShade(data: Uint8Array, pixel: number, swatch: number): number {
+  const [at, to] = [4 * pixel, 4 * swatch];
+  const light = data[to] ** 2 + data[to + 1] ** 2 + data[to + 2] ** 2 + 1;
+  const shade = clamp(
+    (data[at] * data[to] + data[at + 1] * data[to + 1] + data[at + 2] * data[to + 2]) / light,
+    DEEPEST_SHADE,
+    1,
+  );
+  return (
+    shade *
+    IN_SHADE *
+    nearness(data[at] - shade * data[to], data[at + 1] - shade * data[to + 1], data[at + 2] - shade * data[to + 2])
+  );
+}
+
+/** Sure pixels of each region. Hair and skin beside cloth are tinted by it, so theirs come from further off. */
+function swatchesOf(sure: Mask, nearCloth: (pixel: number) => boolean): Int32Array[] {
   const members = Array.from({ length: REGION_COUNT + 1 }, (): number[] => []);
-  for (let pixel = 0; pixel < sure.data.length; pixel += 7) members[sure.data[pixel]].push(pixel);
-  const swatches = members.map((pixels) =>
+  for (let pixel = 0; pixel < sure.data.length; pixel += 11) members[sure.data[pixel]].push(pixel);
+  for (const region of [Region.hair, Region.skin]) {
+    const clean = members[region].filter((pixel) => !nearCloth(pixel));
+    if (clean.length > SWATCHES) members[region] = clean;
+  }
+  return members.map((pixels) =>
     Int32Array.from(
       { length: pixels.length && SWATCHES },
       (_, k) => pixels[Math.floor(((k + 0.5) / SWATCHES) * pixels.length)],
     ),
   );
+}
+
+/** How much a pixel resembles the sure pixels of a region, all over the picture. */
+export type Palette = (pixel: number, region: number) => number;
+
+export function paletteOf({ width, data }: Picture, sure: Mask, tintReach: number): Palette {
+  const around = spiral(24, tintReach);
+  const nearCloth = (pixel: number): boolean =>
+    around.some((x, k) => k % 2 === 0 && CLOTHES.includes(sure.data[pixel + around[k + 1] * width + x]));
+  const swatches = swatchesOf(sure, nearCloth);
   const known = new Float32Array(REGION_COUNT << 15);
-  return (pixel, region) => {
-    const key =
-      (region << 15) | ((data[4 * pixel] >> 3) << 10) | ((data[4 * pixel + 1] >> 3) << 5) | (data[4 * pixel + 2] >> 3);
-    if (known[key] === 0) {
-      // A region with no sure pixel could be any colour.
-      let total = swatches[region].length > 0 ? 0 : 0.01 * SWATCHES;
-      for (const swatch of swatches[region]) total += resemblance(data, pixel, swatch);
-      known[key] = total / SWATCHES;
+  const measure = (pixel: number, region: number): number => {
+    const shadowed = region === Region.skin || CLOTHES.includes(region);
+    let total = 0;
+    for (const swatch of swatches[region]) {
+      total += resemblance(data, pixel, swatch) + (shadowed ? resemblanceInShade(data, pixel, swatch) : 0);
     }
-    return known[key];
+    // A region with no sure pixel could be any colour.
+    return total / SWATCHES || 0.01;
+  };
+  return (pixel, region) => {
+    const colour = ((data[4 * pixel] >> 3) << 10) | ((data[4 * pixel + 1] >> 3) << 5) | (data[4 * pixel + 2] >> 3);
+    return (known[(region << 15) | colour] ||= measure(pixel, region));
   };
 }
+
+/** Whether a colour occurs in a region says more than how often: white stripes are no less a shirt's for a white wall. */
+export const evidence = (fit: number): number => fit / (fit + COMMON);

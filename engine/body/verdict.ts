@@ -9,7 +9,8 @@ import { isOpaque, withThumbnail } from '../picture/encode';
 import type { Mask, Picture } from '../picture/raster';
 import { flatten, wholeOf } from '../picture/resize';
 import { labelAt } from '../picture/sample';
-import { analyseBody, bodyPacking } from './analyse';
+import { sitterPacking, studySitter } from '../sitter';
+import { analyseBody } from './analyse';
 import { Region } from './body';
 import { CLOTHES, likeliestRegions } from './chances';
 import type { Detection } from './detect';
@@ -90,5 +91,5 @@ export async function checkPhoto(models: Models, upload: Uint8Array): Promise<Ph
   const reason = Math.min(width, height) < MIN_PHOTO_SIDE && fault !== 'multiple_people' ? 'too_small' : fault;
   if (reason) return { status: 'rejected', reason, width, height };
   const [stored, body] = await Promise.all([withThumbnail(photo, 'image/jpeg'), analyseBody(models, photo, sighting)]);
-  return { status: 'ready', analysis: bodyPacking.pack(body), ...stored };
+  return { status: 'ready', analysis: sitterPacking.pack(await studySitter(photo, body)), ...stored };
 }

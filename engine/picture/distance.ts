@@ -70,3 +70,30 @@ export function dilate(mask: Mask, radius: number): Mask {
 
 /** By a disc. The picture's own edge does not eat into the mask. */
 export const erode = (mask: Mask, radius: number): Mask => invert(dilate(invert(mask), radius));
+
+/** Steps of `distanceToBorder` in a pixel. */
+export const STEPS_PER_PIXEL = 3;
+
+/** For each pixel, roughly how far away the nearest other value is, up to 85 pixels. Several times quicker than `nearest`. */
+export function distanceToBorder({ width, height, data }: Mask): Mask {
+  const steps = new Uint8Array(data.length).fill(255);
+  const sweep = (first: number, end: number, forward: 1 | -1): void => {
+    for (let row = first; row !== end; row += forward * width) {
+      const above = row === first ? 0 : -forward * width;
+      for (let x = 0, pixel = row; x < width; x++, pixel += forward) {
+        const before = x > 0 ? -forward : 0;
+        const after = x < width - 1 ? forward : 0;
+        if (data[pixel] !== data[pixel + before] || data[pixel] !== data[pixel + above]) {
+          steps[pixel] = STEPS_PER_PIXEL;
+          continue;
+        }
+        const straight = Math.min(steps[pixel + before], steps[pixel + above]) + STEPS_PER_PIXEL;
+        const slanting = Math.min(steps[pixel + above + before], steps[pixel + above + after]) + STEPS_PER_PIXEL + 1;
+        steps[pixel] = Math.min(steps[pixel], straight, slanting);
+      }
+    }
+  };
+  sweep(0, data.length, 1);
+  sweep(data.length - 1, -1, -1);
+  return { width, height, data: steps };
+}
