@@ -1,11 +1,13 @@
 import { Refusal, resultSize, type Area, type Quality } from '@tryon/contract';
+import { placeAccessory } from './accessories/place';
 import { checkFace, checkFit } from './check/check';
 import { fitOutfit } from './fit/outfit';
 import type { Accessory, Clothing, Garment } from './garment/garment';
 import type { Box, Picture } from './picture/raster';
 import { clipBox, crop, fitWithin, wholeOf } from './picture/resize';
-import { changedBox, enlargeChanges, paste, viewOf } from './render/changes';
+import { changedBox, enlargeChanges } from './render/changes';
 import { render } from './render/render';
+import { paste, viewOf } from './render/view';
 import type { Sitter } from './sitter';
 
 export interface Dressed {
@@ -47,10 +49,14 @@ export async function dress(photo: Picture, sitter: Sitter, garments: Garment[],
   const before = await viewOf(picture, frameBox, quality === 'fast' ? fitWithin(frameBox, FAST_SIDE) : frameBox);
 
   const outfit = fitOutfit(body, figure, items.filter(isClothing));
+  const placements = await Promise.all(
+    items.flatMap((item) => (isClothing(item) ? [] : placeAccessory(body, figure, item))),
+  );
   const frame = { ...before, data: before.data.slice() };
   const sharpness = Math.min(1.15 * frame.width, FINEST[quality] * body.frame.width) / small.width;
-  checkFit(await render({ ...sitter, photo: small, frame, sharpness }, outfit, []));
-  checkFace(body, before, frame);
+  checkFit(await render({ ...sitter, photo: small, frame, sharpness }, outfit, placements));
+  // Hats and glasses are meant to cover part of the face.
+  if (placements.every(({ layer }) => layer !== 'overAll')) checkFace(body, before, frame);
 
   if (frame.width === frameBox.width) {
     paste(picture, frame, frameBox);

@@ -3,7 +3,7 @@ import { measureFigure, type Figure } from './fit/figure/figure';
 import { asSeparates } from './fit/worn';
 import { packing } from './picture/pack';
 import type { Picture } from './picture/raster';
-import { viewOf } from './render/changes';
+import { viewOf } from './render/view';
 import { mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
 import { readLight, type Light } from './render/light';

@@ -1,6 +1,6 @@
 import { boundsOf } from '../picture/convert';
-import { newMask, type Box, type Mask, type Picture, type Size } from '../picture/raster';
-import { crop, resize, wholeOf } from '../picture/resize';
+import { newMask, type Box, type Mask, type Picture } from '../picture/raster';
+import { crop, wholeOf } from '../picture/resize';
 import { paint } from './canvas';
 import { mapPatch, patchOf, soften } from './patch';
 
@@ -31,17 +31,4 @@ export function enlargeChanges(before: Picture, after: Picture, large: Picture):
   );
   const canvas = { picture: large, zoom: large.width / after.width, surface: changed };
   paint(canvas, { matte: mapPatch(near, (share) => Math.min(1, 3 * share)), colours: crop(after, box), grain: 0 });
-}
-
-/** A copy of part of a picture at a size. */
-export const viewOf = async (picture: Picture, box: Box, size: Size): Promise<Picture> =>
-  box.width === size.width && box.height === size.height ? crop(picture, box) : resize(picture, size, box);
-
-export function paste(picture: Picture, part: Picture, { x, y }: Box): void {
-  for (let row = 0; row < part.height; row++) {
-    picture.data.set(
-      part.data.subarray(4 * row * part.width, 4 * (row + 1) * part.width),
-      4 * ((y + row) * picture.width + x),
-    );
-  }
 }

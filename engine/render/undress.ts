@@ -72,9 +72,9 @@ function whatComesOff(stage: Stage): Mask {
   return off;
 }
 
-/** Adds the skin and the waistband that new clothes cover, and that must not peep out beside them. */
+/** Adds the skin, the feet and the waistband that new things cover, and that must not peep out beside them. */
 function withCovered(off: Mask, stage: Stage): Mask {
-  const { body, skin, sleeved, hemmed, outfit } = stage;
+  const { body, skin, sleeved, hemmed, outfit, replaced } = stage;
   const coveredTo = new Uint8ClampedArray(Object.keys(Owner).length);
   coveredTo[Owner.leftArm] = (sleeved.left - SLANT) * LEVEL_STEPS;
   coveredTo[Owner.rightArm] = (sleeved.right - SLANT) * LEVEL_STEPS;
@@ -84,11 +84,13 @@ function withCovered(off: Mask, stage: Stage): Mask {
   const isLower = Uint8Array.from({ length: 256 }, (_, region) => Number(LOWER_WEAR.includes(region as Region)));
   const waistbandTo = outfit.upper ? pixelAtLevel(stage, outfit.upper.hem - 1.5 * SLANT) : 0;
   const [regions, owners, levels] = [body.regions.data, skin.owners.data, skin.levels.data];
+  const feetFrom = replaced.includes(Region.shoes) ? (Level.ankle - 0.002) * LEVEL_STEPS : Infinity;
   const gone = off.data.slice();
   for (let index = 0; index < gone.length; index++) {
     if (regions[index] === Region.background) continue;
     const bare = levels[index] >= coveredFrom && levels[index] < coveredTo[owners[index]];
-    if (bare || (index < waistbandTo && isLower[regions[index]])) gone[index] = 255;
+    const foot = levels[index] >= feetFrom;
+    if (bare || foot || (index < waistbandTo && isLower[regions[index]])) gone[index] = 255;
   }
   return { ...off, data: gone };
 }

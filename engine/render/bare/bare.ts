@@ -35,7 +35,7 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
     return skin;
   };
 
-  if (replaced.includes(Region.trousers)) {
+  if (replaced.includes(Region.trousers) || replaced.includes(Region.shoes)) {
     const from = Math.max(hemmed - 1.5 * OVERLAP, Level.crotch);
     for (const side of figure.turn > 0 ? SIDES.toReversed() : SIDES)
       draw(legForm(figure, side, light, from), Owner.legs);

@@ -28,8 +28,10 @@ const SHEEN = 34;
 /** Pale cloth bounces light into its own folds, which takes this share off their depth. */
 const BOUNCE = 0.36;
 
+const MOST_ENLARGED = 1.5;
+
 export async function fabricOf(cutout: Picture, wantedScale: number): Promise<Fabric> {
-  const texture = await resize(cutout, scaleSize(cutout, wantedScale));
+  const texture = await resize(cutout, scaleSize(cutout, Math.min(wantedScale, MOST_ENLARGED)));
   const { data } = texture;
   for (let at = 0; at < data.length; at += 4) {
     if (data[at + 3] < 255) for (let c = at; c < at + 3; c++) data[c] = (data[c] * data[at + 3]) / 255;

@@ -1,0 +1,29 @@
+import type { Box, Picture, Size } from '../picture/raster';
+import { crop, fromSharp, resize, toSharp, wholeOf } from '../picture/resize';
+
+const PADDING = 2;
+
+/** sharp's resize shifts an enlargement by half a pixel, which would show in the comparison; its affine does not. */
+async function enlarge(picture: Picture, size: Size): Promise<Picture> {
+  const padding = { top: PADDING, bottom: PADDING, left: PADDING, right: PADDING };
+  const padded = await fromSharp(toSharp(picture).extend({ ...padding, extendWith: 'copy' }));
+  const centres = { idx: 0.5 - PADDING, idy: 0.5 - PADDING, odx: -0.5, ody: -0.5 };
+  const enlarged = toSharp(padded).affine([size.width / picture.width, 0, 0, size.height / picture.height], centres);
+  return crop(await fromSharp(enlarged), wholeOf(size));
+}
+
+/** A copy of part of a picture at a size. */
+export async function viewOf(picture: Picture, box: Box, size: Size): Promise<Picture> {
+  if (size.width < box.width) return resize(picture, size, box);
+  const part = crop(picture, box);
+  return size.width === box.width && size.height === box.height ? part : enlarge(part, size);
+}
+
+export function paste(picture: Picture, part: Picture, { x, y }: Box): void {
+  for (let row = 0; row < part.height; row++) {
+    picture.data.set(
+      part.data.subarray(4 * row * part.width, 4 * (row + 1) * part.width),
+      4 * ((y + row) * picture.width + x),
+    );
+  }
+}
