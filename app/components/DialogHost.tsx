@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../constants/theme';
 import { useIsRtl } from '../hooks/useIsRtl';
@@ -7,6 +7,7 @@ import { makeStyles } from '../hooks/useTheme';
 import { dismissDialog, useDialog } from '../services/dialog';
 import { Button } from './Button';
 import { DirectionFrame } from './DirectionFrame';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 export function DialogHost(): ReactElement | null {
@@ -17,15 +18,7 @@ export function DialogHost(): ReactElement | null {
   if (!question) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={question.title}
-      onRequestClose={dismissDialog}
-    >
+    <Overlay label={question.title} onClose={dismissDialog}>
       <DirectionFrame rightToLeft={rightToLeft} style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismissDialog} />
         <View style={[styles.sheet, { marginBottom: insets.bottom }]}>
@@ -50,7 +43,7 @@ export function DialogHost(): ReactElement | null {
           </ScrollView>
         </View>
       </DirectionFrame>
-    </Modal>
+    </Overlay>
   );
 }
 
