@@ -1,11 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { causesOf } from './failures';
 import type { Settings } from './settings';
-
-/** The error and its causes, outermost first. */
-export function causesOf(error: unknown): (Error & { code?: unknown })[] {
-  return error instanceof Error ? [error, ...causesOf(error.cause)] : [];
-}
 
 /** Libraries hang query parameters and request bodies on their errors, so only the stacks are logged. */
 function describeError(error: unknown): string {

@@ -43,7 +43,9 @@ export const decodePicture = (bytes: Uint8Array, longSide = MAX_STORED_SIDE): Pr
 export async function decodeUpload(upload: Uint8Array, longSide = MAX_STORED_SIDE): Promise<Picture> {
   const header = await readHeader(upload);
   try {
-    return await (header.compression === 'hevc' ? decodeHeic(upload, longSide) : decodePicture(upload, longSide));
+    return await (header.compression === 'hevc'
+      ? decodeHeic(upload, longSide, header.icc)
+      : decodePicture(upload, longSide));
   } catch (error) {
     throw damaged(error);
   }

@@ -1,8 +1,10 @@
-import decode from 'heic-decode';
+import { decodeTiles } from './heic-tiles';
+import { fromProfile } from './profile';
 import type { Picture } from './raster';
 import { fitWithin, resize } from './resize';
 
-export async function decodeHeic(upload: Uint8Array, longSide: number): Promise<Picture> {
-  const { width, height, data } = await decode({ buffer: upload });
-  return resize({ width, height, data: new Uint8Array(data.buffer) }, fitWithin({ width, height }, longSide));
+export async function decodeHeic(upload: Uint8Array, longSide: number, profile?: Uint8Array): Promise<Picture> {
+  const decoded = decodeTiles(upload, longSide);
+  const picture = await resize(decoded, fitWithin(decoded, longSide));
+  return profile ? fromProfile(picture, profile) : picture;
 }

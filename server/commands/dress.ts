@@ -56,7 +56,10 @@ export async function dress(
   }
   refuseConflict(garments);
 
-  const { picture } = await engine.dress({ photo: { ...photo, picture: photo.picture.bytes }, garments, quality });
+  const { picture } = await about(
+    personFile,
+    engine.dress({ photo: { ...photo, picture: photo.picture.bytes }, garments, quality }),
+  );
   await about(out, writeFile(out, await inFormat(picture, format)));
   console.log(`${out} (${picture.width} x ${picture.height})`);
 }

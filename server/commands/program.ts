@@ -59,6 +59,7 @@ export async function runProgram(source: EngineSource): Promise<void> {
 
   await program.parseAsync().catch((error: Error) => {
     console.error(error instanceof Refusal ? `${error.code}: ${error.message}` : error.message);
+    if (error instanceof Refusal && error.code === 'unavailable') console.error(String(error.cause));
     process.exit(1);
   });
 }

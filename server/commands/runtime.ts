@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Engine } from '../../engine/engine';
 import { openContext, type Context } from '../context';
 import type { Role } from '../database/database';
@@ -40,6 +41,12 @@ const STOP_GRACE_MS = 10_000;
 export async function untilStopped(): Promise<void> {
   // npm passes a signal on that its process group got too, so a second one means nothing.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), npmEnded()]);
   setTimeout(() => process.exit(), STOP_GRACE_MS).unref();
+}
+
+/** A signal to `npm start` or `npx` alone ends only the shell that npm put between, and would leave this process behind. */
+async function npmEnded(): Promise<void> {
+  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return new Promise(() => {});
+  for (const parent = process.ppid; process.ppid === parent;) await sleep(250, undefined, { ref: false });
 }

@@ -10,7 +10,7 @@ import type { Call } from './protocol';
 const READ_TIMEOUT_MS = 90_000;
 const RESTART_DELAY_MS = 1000;
 const HUGE_PIXELS = 30_000_000;
-const MAX_WAITING_CALLS = 200;
+const MAX_HELD_UPLOAD_BYTES = 256 * 1024 * 1024;
 /** WebAssembly memory never shrinks, so a process that a big picture has swollen is replaced. */
 const MAX_RESIDENT_BYTES = 700 * 1024 * 1024;
 
@@ -26,6 +26,7 @@ export class EnginePool implements StoppableEngine {
   private readonly waiting: ((process: EngineProcess) => void)[] = [];
   /** Huge pictures take turns, so they hold one process and one decoded picture between them. */
   private readonly hugePictures = new PQueue({ concurrency: 1 });
+  private heldUploadBytes = 0;
   private closed = false;
 
   constructor(
@@ -53,12 +54,14 @@ export class EnginePool implements StoppableEngine {
     this.run({ method: 'dress', args: [request] }, signal);
 
   private async read<Result>(method: Call['method'], upload: Uint8Array, ...rest: unknown[]): Promise<Result> {
-    if (this.waiting.length + this.hugePictures.size >= MAX_WAITING_CALLS) {
+    if (this.heldUploadBytes > MAX_HELD_UPLOAD_BYTES) {
       throw new Refusal('unavailable', 'The server is too busy. Try again in a moment.');
     }
     const work = (): Promise<Result> =>
       withTimeout(READ_TIMEOUT_MS, (signal) => this.run({ method, args: [upload, ...rest] }, signal));
-    return (await isHuge(upload)) ? this.hugePictures.add(work, { throwOnTimeout: true }) : work();
+    this.heldUploadBytes += upload.length;
+    const reading = (await isHuge(upload)) ? this.hugePictures.add(work, { throwOnTimeout: true }) : work();
+    return reading.finally(() => (this.heldUploadBytes -= upload.length));
   }
 
   private async run<Result>(call: Call, signal: AbortSignal): Promise<Result> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Analysed, EncodedPicture } from '../../engine/engine';
 import type { Context } from '../context';
+import { asRefusal } from '../failures';
 
 /**
  * A user's picture is stored under a name that is never reused, such as `UUID.jpeg`.
@@ -19,7 +20,7 @@ const analysisName = (name: string): string => `${name}.analysis`;
 export const pictureUrl = (name: string): string => `/pictures/${name}`;
 export const thumbnailUrl = (name: string): string => pictureUrl(thumbnailName(name));
 
-/** Stores the files, then lets `record` write the row that names them. If either fails, no file stays. */
+/** Stores the files, then lets `record` write the row that names them. If either fails, the files go. */
 export async function storePicture<Result>(
   context: Context,
   userId: string,
@@ -36,7 +37,8 @@ export async function storePicture<Result>(
     return await record(name);
   } catch (error) {
     await Promise.allSettled(writes);
-    await removePicture(context, userId, name);
+    // A commit can land although the connection is lost before its answer, and then a row names these files.
+    if (asRefusal(error).code !== 'unavailable') await removePicture(context, userId, name);
     throw error;
   }
 }

@@ -6,10 +6,12 @@ import type { Context } from '../context';
 import { addCredits } from '../credits/ledger';
 import { found, secondsAgo } from '../database/rows';
 import { withTimeout } from '../engine/pool';
+import { asRefusal } from '../failures';
 import { findGarments } from '../garments/garments';
-import { asRefusal, isServerFault } from '../http/errors';
+
+import { isServerFault } from '../http/errors';
 import { bodyPhotos } from '../photos/schema';
-import { loadAnalysed, removePicture, storePicture } from '../pictures/pictures';
+import { loadAnalysed, storePicture } from '../pictures/pictures';
 import { endTryOns, waitForEnd } from './ending';
 import { isRunning, tryOns, type TryOnRow } from './schema';
 
@@ -80,19 +82,14 @@ async function dress(context: Context, row: TryOnRow, signal: AbortSignal): Prom
 }
 
 /** The picture is stored first; the success and its charge then commit together, or not at all. */
-async function deliver(context: Context, { id, userId }: TryOnRow, result: DressResult): Promise<void> {
-  const picture = await storePicture(context, userId, result, async (name) => name);
-  const outcome = { status: 'succeeded', picture, changedArea: result.changedArea } as const;
-  try {
-    await withUserLocked(context.db, userId, async (tx) => {
-      const [won] = await endTryOns(context, tx, eq(tryOns.id, id), outcome);
-      if (won) await addCredits(tx, { userId, delta: -1, reason: 'tryon', refId: id });
-    });
-  } finally {
-    // A commit can land although its answer is lost, so the row decides whether the picture stays.
-    const named = await context.db.$count(tryOns, and(eq(tryOns.id, id), eq(tryOns.picture, picture)));
-    if (!named) await removePicture(context, userId, picture);
-  }
+function deliver(context: Context, { id, userId }: TryOnRow, result: DressResult): Promise<unknown> {
+  return storePicture(context, userId, result, (picture) =>
+    withUserLocked(context.db, userId, async (tx) => {
+      const outcome = { status: 'succeeded', picture, changedArea: result.changedArea } as const;
+      found(await endTryOns(context, tx, eq(tryOns.id, id), outcome), 'running try-on');
+      return addCredits(tx, { userId, delta: -1, reason: 'tryon', refId: id });
+    }),
+  );
 }
 
 /** Fails the try-ons that no worker took or finished, which frees their credits. */
