@@ -1,4 +1,4 @@
-import { Refusal, resultSize, type Area, type Quality } from '@tryon/contract';
+import { outfitConflict, Refusal, resultSize, type Area, type Quality } from '@tryon/contract';
 import { placeAccessory } from './accessories/place';
 import { checkFace, checkFit } from './check/check';
 import { fitOutfit } from './fit/outfit';
@@ -39,6 +39,8 @@ const scaleBox = ({ x, y, width, height }: Box, factor: number): Box => ({
 /** Puts garments on the person in a photo. Pixels that the clothes do not touch stay exactly as they were. */
 export async function dress(photo: Picture, sitter: Sitter, garments: Garment[], quality: Quality): Promise<Dressed> {
   const { body, figure } = sitter;
+  if (outfitConflict(garments))
+    throw new Refusal('outfit_conflict', 'Two of the garments go on the same part of the body.');
   const items = garments.map(wearable);
   const size = resultSize(photo, quality);
   const [picture, small] = await Promise.all([

@@ -4,18 +4,20 @@ import { Level } from '../fit/figure/proportions';
 import { edgeOf, rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { steps } from '../geometry/curve';
-import { between } from '../geometry/point';
+import { across, between, distance, dot, subtract } from '../geometry/point';
 import { mix } from '../geometry/scalar';
 import type { Picture } from '../picture/raster';
 import { labelAt } from '../picture/sample';
-import type { SewnGarment } from '../render/cloth/sew';
-import { valueAt } from '../render/patch';
+import { coverAt, type SewnGarment } from '../render/cloth/sew';
 import type { Stage } from '../render/stage';
 
 /** The mean change that a face may suffer, in levels. */
 const FACE_TOLERANCE = 2;
 /** The share of the chest or hips that a garment must cover. An open jacket covers far less than a top. */
 const LEAST_COVER = { outerwear: 0.2, other: 0.55 };
+
+const MOST_STRETCH = 3;
+const MOST_TORN = 0.2;
 
 const reject = (cause: string): never => {
   throw new Refusal('result_rejected', `The result was not good enough to show: ${cause}.`);
@@ -45,14 +47,38 @@ function coverOf({ figure, body }: Stage, { clothing, panels, from, hem }: SewnG
   })
     .flat()
     .filter(({ x, y }) => x > 0 && x < body.regions.width && y < body.regions.height - 2);
-  const covered = points.filter(({ x, y }) => panels.some(({ coverage }) => valueAt(coverage, x, y) > 0.5));
+  const covered = points.filter(({ x, y }) => coverAt(panels, x, y) > 0.5);
   return points.length ? covered.length / points.length : 1;
 }
 
-/** Refuses an outfit that did not land on the body. */
+/** The share of a garment's front that is turned inside out, or stretched far more one way than the other. */
+function tornShare({ clothing: { cutout }, panels }: SewnGarment): number {
+  let [torn, all] = [0, 0];
+  for (const { rows } of panels.filter(({ role }) => role === 'front')) {
+    rows.slice(1).forEach((row, above) =>
+      row.slice(1).forEach((stitch, before) => {
+        const { x, y } = stitch.from;
+        if (Math.abs(stitch.across) > 0.85 || !cutout.data[4 * (Math.floor(y) * cutout.width + Math.floor(x)) + 3])
+          return;
+        const [left, up] = [row[before], rows[above][before + 1]];
+        const [along, down] = [subtract(stitch.to, left.to), subtract(stitch.to, up.to)];
+        const [wide, tall] = [
+          distance(stitch.to, left.to) / (x - left.from.x),
+          distance(stitch.to, up.to) / (y - up.from.y),
+        ];
+        all++;
+        if (!(dot(along, across(down)) > 0 && Math.max(wide / tall, tall / wide) < MOST_STRETCH)) torn++;
+      }),
+    );
+  }
+  return all && torn / all;
+}
+
+/** Refuses an outfit that did not land on the body, or that was torn out of shape on the way. */
 export function checkFit(stage: Stage): void {
   for (const garment of layersOf(stage.outfit)) {
     const least = garment.clothing.kind === 'outerwear' ? LEAST_COVER.outerwear : LEAST_COVER.other;
     if (coverOf(stage, garment) < least) reject('the garment does not cover the body');
+    if (tornShare(garment) > MOST_TORN) reject('the garment lost its shape');
   }
 }

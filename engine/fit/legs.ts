@@ -1,7 +1,7 @@
 import { Part, type Legs } from '../garment/garment';
 import type { Sketch } from '../garment/sketch';
-import { pathThrough, profile } from '../geometry/curve';
-import { across, add, between, bothSides, distance, middle, OUTWARD, SIDES } from '../geometry/point';
+import { profile } from '../geometry/curve';
+import { across, add, between, bothSides, distance, dot, middle, OUTWARD, SIDES, subtract } from '../geometry/point';
 import type { Pair, Point, Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Wearing } from './drape';
@@ -47,7 +47,8 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
     (side): Panel['holds'] =>
       // The halves overlap above the crotch, so no crack shows down the fly.
       (part, x, y) =>
-        part === Part.front && OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * sketch.step : 0),
+        (part === Part.front || y > (waistY + crotchY) / 2) &&
+        OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * sketch.step : 0),
   );
   const { left, right } = bothSides((side) => flanksOf(sketch, holds[side], waistY + 2 * sketch.step));
   if (!left || !right) return undefined;
@@ -61,15 +62,18 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
 
   const panels = SIDES.map((side): Panel => {
     const { at, bottom } = flanks[side];
-    const levels = pathThrough(
-      [waistLevel, CROTCH_LEVEL, end].map((level) => ({ x: level, y: 0 })),
-      [waistY, crotchY, Math.max(bottom, crotchY + 1)],
-    );
-    const rows = meshSteps(end - levels(top).x, (down) => {
-      const y = mix(top, bottom + sketch.step, down);
-      const level = levels(y).x;
+    const inseamAt = flanksOf(sketch, holds[side], crotchY)?.at[otherSide(side)] ?? seamAt;
+    const levelAt = profile([
+      [-1, waistLevel - (waistY + 1) * perPixel],
+      [waistY, waistLevel],
+      [crotchY, CROTCH_LEVEL],
+      [Math.max(bottom, crotchY + 1), end],
+    ]);
+    const rows = meshSteps(end - levelAt(top), (down) => {
+      const y = mix(top, bottom, down);
+      const level = levelAt(y);
       const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.04, level);
-      const [outerX, innerX] = [at[side](y), mix(seamAt(y), at[otherSide(side)](y), parted)];
+      const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];
 
       const row = rowAt(trunk, Math.min(level, Level.crotch + 0.04));
       const hip = add(edgeOf(row, side), row.right, OUTWARD[side] * ease * stature);
@@ -84,7 +88,10 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
         add(station, station.outward, radius),
         smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
       );
-      const inner = between(fly, add(station, station.outward, -radius), parted);
+      // Legs that touch press each other flat instead of overlapping.
+      const apart = dot(subtract(station, stationAt(figure.legs[otherSide(side)], level)), station.outward) / 2;
+      const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
+      const inner = between(fly, add(station, station.outward, -pressed), parted);
 
       const wrap = wrapRound((Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner));
       const sag = 0.007 * stature;

@@ -11,7 +11,7 @@ import { ARM_OWNER, LEVEL_STEPS, Owner } from './bare/skinMap';
 import { castShadow, paint, restore, Surface, type Canvas } from './canvas';
 import { drawPiece, type Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
-import { matteOf, tableOf } from './matte';
+import { matteOf, smoothed, tableOf } from './matte';
 import type { Patch } from './patch';
 import type { Stage } from './stage';
 import type { Undressed } from './undress';
@@ -87,7 +87,7 @@ export class Layers {
       }
       const [first, last] = frontStretch(figure.arms[side]);
       for (const sleeve of this.sleevesOn(side)) {
-        if (!behind && !far) this.shade(sleeve.coverage, STANDOFF.sleeve, Surface.real);
+        if (!behind && !far) this.shade(sleeve.caster, STANDOFF.sleeve, Surface.real);
         drawPiece(this.canvas, light, {
           ...sleeve,
           rows: sleeve.rows.filter(([{ level }]) => level > first && level < last),
@@ -141,7 +141,8 @@ export class Layers {
   }
 
   private matte(values: Mask, shares: Float32Array, only?: Parameters<typeof matteOf>[3]): Patch | undefined {
-    return matteOf(values, shares, 0.03 * this.stage.figure.stature, only);
+    const matte = matteOf(values, shares, 0.022 * this.stage.figure.stature, only);
+    return matte && smoothed(matte);
   }
 
   private bringForward(matte: Patch | undefined, standoff: Standoff, shades: Surface = Surface.drawn): void {

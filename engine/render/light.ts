@@ -26,11 +26,11 @@ export const eachChannel = (value: (channel: number) => number): Colour => [valu
 export const medianColour = (colours: Colour[]): Colour =>
   eachChannel((c) => median(colours.map((colour) => colour[c])));
 
-/** Up to a few thousand evenly spread pixels that pass a test. */
-export function pixelsWhere(count: number, test: (index: number) => boolean): number[] {
+/** The pixels that pass a test, of about `tries` evenly spread ones. */
+export function pixelsWhere(count: number, test: (index: number) => boolean, tries = 30_000): number[] {
   const found: number[] = [];
   // An odd stride keeps the picks from lining up in columns.
-  const stride = Math.floor(count / 30_000) | 1;
+  const stride = Math.floor(count / tries) | 1;
   for (let index = 0; index < count; index += stride) if (test(index)) found.push(index);
   return found;
 }
@@ -52,7 +52,7 @@ function lightSide(photo: Picture, { face, regions }: Body): number {
 /** `photo` is the frame at the size of the body's rasters. */
 export function readLight(photo: Picture, body: Body): Light {
   const { regions } = body;
-  const all = pixelsWhere(regions.data.length, () => true).filter((_, order) => order % 4 === 0);
+  const all = pixelsWhere(regions.data.length, () => true, 8000);
   const colours = all.map((index) => colourAt(photo, index));
   const levels = colours.map(brightness);
   const [dark, light, top] = [0.005, 0.8, 0.97].map((share) => quantile(levels, share));

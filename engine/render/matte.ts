@@ -1,12 +1,13 @@
+import { smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
-import { blankPatch, boxAround, type Patch } from './patch';
+import { blankPatch, boxAround, soften, type Patch } from './patch';
 
 /** A value for each byte. */
 export const tableOf = (value: (byte: number) => number): Float32Array =>
   Float32Array.from({ length: 256 }, (_, byte) => value(byte));
 
 /**
- * A matte with smoothed edges from a mask's bytes through a table, kept to where `only` holds.
+ * A matte from a mask's bytes through a table, kept to where `only` holds.
  * It spans what is not zero, and a margin. Undefined if all is.
  */
 export function matteOf(
@@ -30,11 +31,16 @@ export function matteOf(
   const matte = blankPatch(boxAround(corners, margin, { width, height }));
   const { box, field } = matte;
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
-    const [above, below] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
-    for (let x = box.x, index = y * width + x; x < box.x + box.width; x++, index++, at++) {
-      const beside = shareAt(x > 0 ? index - 1 : index) + shareAt(x < width - 1 ? index + 1 : index);
-      field.data[at] = 0.36 * shareAt(index) + 0.16 * (beside + shareAt(index - above) + shareAt(index + below));
-    }
+    for (let index = y * width + box.x, end = index + box.width; index < end; index++)
+      field.data[at++] = shareAt(index);
   }
   return matte;
+}
+
+/** Turns the steps of a hard matte into a clean curve, which also holds when it is enlarged. */
+export function smoothed(matte: Patch): Patch {
+  const soft = soften(matte, 1.15);
+  const { data } = soft.field;
+  for (let at = 0; at < data.length; at++) data[at] = smoothstep(0.12, 0.85, data[at]);
+  return soft;
 }

@@ -59,3 +59,8 @@ export function overlapOf(a: Box, b: Box): Box | undefined {
   const [width, height] = [Math.min(a.x + a.width, b.x + b.width) - x, Math.min(a.y + a.height, b.y + b.height) - y];
   return width > 0 && height > 0 ? { x, y, width, height } : undefined;
 }
+
+export const cornersOf = ({ x, y, width, height }: Box): Point[] => [
+  { x, y },
+  { x: x + width, y: y + height },
+];

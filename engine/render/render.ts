@@ -6,6 +6,7 @@ import { newMask, type Picture } from '../picture/raster';
 import type { Sitter } from '../sitter';
 import { paintBareBody } from './bare/bare';
 import { Surface, type Canvas } from './canvas';
+import { paintCreases } from './cloth/creases';
 import { coverageOf, fabricOf, type Piece } from './cloth/fabric';
 import { sew, SHADOW_ROOM, type SewnGarment } from './cloth/sew';
 import { Layers } from './layers';
@@ -64,6 +65,7 @@ export async function render(sitting: Sitting, outfit: Outfit, placements: Place
   const stage = await setStage(sitting, outfit, placements);
   const canvas = canvasOn(sitting.frame, sitting.body);
   const undressed = undress(canvas, stage);
+  paintCreases(canvas, stage, undressed);
   const layers = new Layers(canvas, stage, undressed, paintBareBody(canvas, stage, undressed));
   const drawAccessories = async (layer: Placement['layer']): Promise<void> => {
     const stickers = placements.filter((placement) => placement.layer === layer).flatMap(({ stickers }) => stickers);

@@ -1,7 +1,7 @@
 import { Region, type Body } from '../../body/body';
 import { pathThrough, relax, steps, type Curve } from '../../geometry/curve';
 import { across, add, direction, scale, type Point } from '../../geometry/point';
-import { clamp, median, mix } from '../../geometry/scalar';
+import { clamp, median, mix, quantile } from '../../geometry/scalar';
 import { trend, type Reading } from '../../geometry/trend';
 import { isOverlay, OUTSIDE, regionAt, walk, type Ground } from './survey';
 
@@ -103,7 +103,8 @@ export function buildOf(sections: Section[], expected: number): number {
       return half && section.ease && (section.ease === 1) === bare ? [half / section.ease / section.usual] : [];
     });
   const [bare, clothed] = [ratios(true), ratios(false)];
-  const fromClothes = clothed.length > 5 ? Math.min(mix(expected, median(clothed), 0.5), expected * 1.15) : expected;
+  const fromClothes =
+    clothed.length > 5 ? Math.min(mix(expected, quantile(clothed, 0.2), 0.5), expected * 1.15) : expected;
   return clamp(bare.length ? mix(fromClothes, median(bare), Math.min(1, bare.length / 20)) : fromClothes, 0.75, 1.7);
 }
 
@@ -117,7 +118,7 @@ export function shapeLimb(sections: Section[], build: number, outwardSign: numbe
     const weight = ease === 1 ? 3 : 0.4;
     if (half && half < 1.6 * expected) {
       shifts.push({ key, value: ((outer ?? 0) - half) / usual, weight });
-      thicknesses.push({ key, value: ease === 1 ? half / usual : Math.min(build, (0.95 * half) / usual), weight });
+      thicknesses.push({ key, value: ease === 1 ? half / usual : Math.min(build, (0.88 * half) / usual), weight });
       coverings.push({ key, value: half / usual, weight: 1 });
       continue;
     }

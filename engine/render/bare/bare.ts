@@ -1,6 +1,7 @@
 import { Region } from '../../body/body';
 import type { Arm } from '../../fit/figure/arms';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
+import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES, type Pair } from '../../geometry/point';
 import { paint, type Canvas } from '../canvas';
 import type { Stage } from '../stage';
@@ -43,7 +44,16 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
   const top = outfit.upper ?? outfit.outer;
   if (top) {
     const chin = { x: body.face.x + body.face.width / 2, y: body.face.y + body.face.height };
-    draw(trunkForm(figure, light, chin, top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04), Owner.trunk);
+    draw(
+      trunkForm(
+        figure,
+        light,
+        chin,
+        top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04,
+        layersOf(outfit).flatMap(({ panels }) => panels),
+      ),
+      Owner.trunk,
+    );
   }
   paintUnderlays(canvas, stage, undressed);
 

@@ -101,7 +101,7 @@ function colourIn(
       const u = (box.x + x * cell) / stature;
       const v = (box.y + y * cell) / stature;
       const [flush, mottle] = [noise(34 * u, 20 * v), noise(130 * u, 90 * v + 9)];
-      const brightened = field.data[at] + 0.014 * flush + 0.006 * mottle;
+      const brightened = field.data[at] + 0.018 * flush + 0.008 * mottle;
       const gloss = sheen.field.data[at] * (1 + 0.3 * flush + 0.15 * mottle);
       for (let c = 0; c < 3; c++) {
         pixels[4 * at + c] =
@@ -131,16 +131,17 @@ export function newSkin(stage: Stage, undressed: Undressed, form: Form, owner: n
       const coarse = coarseRow + Math.floor((x - box.x) / cell);
       if (field.data[coarse] < -cell - 1 || !share.field.data[coarse] || !need.field.data[coarse]) continue;
       const real = skin.owners.data[index] === owner;
-      if (!real && body.regions.data[index] !== Region.hair && !isErased(undressed, x, y)) continue;
-      const shape =
-        clamp(0.75 * valueAt(depth, x + 0.5, y + 0.5) + 0.5, 0, 1) * Math.min(1, body.person.data[index] / 200);
-      const alpha =
-        shape *
-        valueAt(share, x + 0.5, y + 0.5) *
-        smoothstep(0.02, real ? 0.36 : 0.25, valueAt(need, x + 0.5, y + 0.5));
+      const region = body.regions.data[index];
+      if (!real && region !== Region.hair && region !== Region.background && !isErased(undressed, x, y)) continue;
+      const shape = clamp(0.75 * valueAt(depth, x + 0.5, y + 0.5) + 0.5, 0, 1);
+      const needed = valueAt(need, x + 0.5, y + 0.5);
+      // Beside real skin, the real outline stands.
+      const wanted =
+        region === Region.background ? smoothstep(0.4, 0.9, needed) : smoothstep(0.02, real ? 0.36 : 0.25, needed);
+      const alpha = shape * valueAt(share, x + 0.5, y + 0.5) * wanted;
       matte.field.data[at] = alpha;
       if (alpha) front.field.data[at] = alpha * clamp(0.6 * valueAt(surveyed.front, x + 0.5, y + 0.5) + 0.5, 0, 1);
     }
   }
-  return { matte, front, colours: colourIn(stage, surveyed, need), grain: 1.1 * light.grain, surface: Surface.drawn };
+  return { matte, front, colours: colourIn(stage, surveyed, need), grain: 0.7 + light.grain, surface: Surface.drawn };
 }

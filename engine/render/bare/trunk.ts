@@ -5,6 +5,7 @@ import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import { profile, steps } from '../../geometry/curve';
 import { bothSides, middle, SIDES, type Point } from '../../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../../geometry/scalar';
+import { coverAt, type Sewn } from '../cloth/sew';
 import type { Light } from '../light';
 import { lightSkin, newTouch, type Form } from './form';
 
@@ -35,6 +36,7 @@ export function trunkForm(
   light: Light,
   chin: Point,
   lowest: number,
+  clothes: Sewn[],
 ): Form {
   const { centre: origin, right } = rowAt(trunk, Level.shoulder);
   /** In shares of stature, across and down from between the shoulder joints. */
@@ -59,7 +61,7 @@ export function trunkForm(
   // The roots of the arms, into which new arms melt.
   const roots = bothSides((side) => locator(arms[side].limb.filter(({ level }) => level < ArmLevel.armpit)));
   const touch = newTouch();
-  const last = { x: 0, y: 0, belowTop: 0, inNeck: 0 };
+  const last = { pixelX: 0, pixelY: 0, x: 0, y: 0, belowTop: 0, inNeck: 0 };
   /** From -1 at the left side to 1 at the right. */
   const across = (sides: typeof sideAt): number =>
     clamp((2 * (last.x - sides.left(last.y))) / (sides.right(last.y) - sides.left(last.y)) - 1, -1, 1);
@@ -73,6 +75,8 @@ export function trunkForm(
     blend: 0.008,
     at(pixelX, pixelY) {
       const { x, y } = local({ x: pixelX, y: pixelY });
+      last.pixelX = pixelX;
+      last.pixelY = pixelY;
       last.x = x;
       last.y = y;
       last.belowTop = 0.93 * (y - topAt(x));
@@ -85,6 +89,9 @@ export function trunkForm(
     },
     light() {
       const { x, y, belowTop, inNeck } = last;
+      // Cloth that rests on the shoulder must not leave a sliver of skin above it.
+      const atOutline = touch.depth < 0.008 * stature && inNeck < -0.006;
+      touch.share = atOutline ? 1 - coverAt(clothes, last.pixelX, last.pixelY + 0.012 * stature) : 1;
       const onNeck = smoothstep(-0.01, 0.004, inNeck) * smoothstep(notch.y, neckBase.y, y);
       const slopeX = mix(across(sideAt) * mix(0.42, 0.95, smoothstep(0.02, 0.1, y)), 0.9 * across(neckAt), onNeck);
       const slopeY = -0.62 * smoothstep(0.022, -0.004, belowTop) * (1 - onNeck);

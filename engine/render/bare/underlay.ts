@@ -10,8 +10,8 @@ import { mix, smoothstep } from '../../geometry/scalar';
 import { newPicture, type Box, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
 import { paint, Surface, writable, type Canvas } from '../canvas';
-import type { SewnGarment } from '../cloth/sew';
-import { colourAt, medianColour, pixelsWhere, shadeOf, type Colour } from '../light';
+import { coverAt } from '../cloth/sew';
+import { colourAt, shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
 import { blankPatch, boxAround, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
@@ -26,7 +26,7 @@ interface Underlay {
   /** Clothes that stay on, and that it continues. */
   continues: Region[];
   /** Its colour when there are none. */
-  plain: () => Colour;
+  plain: Colour;
   /** Below the crotch it follows each leg. */
   legged?: boolean;
 }
@@ -43,23 +43,18 @@ const NEIGHBOURS = [
   [0, 0],
 ];
 
-function liningOf({ clothing: { cutout } }: SewnGarment): Colour {
-  const picks = pixelsWhere(cutout.width * cutout.height, (index) => cutout.data[4 * index + 3] > 200);
-  return medianColour(picks.filter((_, at) => at % 16 === 0).map((index) => colourAt(cutout, index)));
-}
-
 function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
   const { lower, upper, outer } = outfit;
   const underlays: Underlay[] = [];
   const covering = lower ?? (replaced.includes(Region.trousers) ? upper : undefined);
   if (covering) {
-    const to = Math.min(covering.hem, Level.crotch + 0.02) - 0.02;
+    const to = Math.min(covering.hem - 0.025, Level.crotch + 0.01);
     underlays.push({
       from: Math.max(covering.from + 0.03, WAISTBAND),
       to,
       width: 0.85,
       continues: [],
-      plain: () => liningOf(covering),
+      plain: covering.colour,
     });
   } else if (upper ?? outer) {
     const legged = hemOf(body, figure, [Region.skirt]) === undefined;
@@ -69,16 +64,16 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
       to,
       width: 1,
       continues: [Region.trousers, Region.skirt],
-      plain: () => BASE_BOTTOM,
+      plain: BASE_BOTTOM,
       legged,
     });
   }
   if (upper) {
     const to = Math.min(upper.hem - 0.035, Level.hip);
-    underlays.push({ from: Level.bust - 0.012, to, width: 0.8, continues: [], plain: () => liningOf(upper) });
+    underlays.push({ from: Level.bust - 0.012, to, width: 0.8, continues: [], plain: upper.colour });
   } else if (outer) {
     const to = Math.max(hemOf(body, figure, [Region.top]) ?? 0, WAISTBAND + 0.03);
-    underlays.push({ from: Level.shoulder + 0.012, to, width: 0.8, continues: [Region.top], plain: () => BASE_TOP });
+    underlays.push({ from: Level.shoulder + 0.012, to, width: 0.8, continues: [Region.top], plain: BASE_TOP });
   }
   return underlays;
 }
@@ -117,7 +112,7 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }
     panels.filter(({ role }) => role === 'front' || role === 'leg'),
   );
   const isCovered = (x: number, y: number): boolean =>
-    covers.some(({ coverage }) => NEIGHBOURS.every(([along, down]) => valueAt(coverage, x + along, y + down) > 0.98));
+    NEIGHBOURS.every(([along, down]) => coverAt(covers, x + along, y + down) > 0.98);
   return mapPatch(trunk, (shade, _, x, y) => {
     if (!(shade || legged) || !isErased(undressed, x, y) || isCovered(x, y)) return 0;
     if (shade) return shade;
@@ -173,7 +168,7 @@ function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, under
   const box = boxAround(seen, underlay.continues.length ? 0.04 * figure.stature : 2 * CELL, photo);
   const continued = underlay.continues.length ? continuation(stage, undressed, box, underlay.continues) : undefined;
   const colours = continued ?? newPicture(box);
-  const plain = underlay.plain();
+  const { plain } = underlay;
   const pixels = writable(colours);
   const inside = soften(
     mapPatch(shades, (shade) => Number(shade > 0)),

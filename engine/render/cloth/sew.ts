@@ -7,19 +7,24 @@ import { toMask } from '../../picture/convert';
 import { newField, type Mask } from '../../picture/raster';
 import { fitWithin } from '../../picture/resize';
 import type { Sitter } from '../../sitter';
-import type { Patch } from '../patch';
+import { colourAt, medianColour, pixelsWhere, type Colour } from '../light';
+import { valueAt, type Patch } from '../patch';
 import { coverageOf, fabricOf, type Piece } from './fabric';
 import { shadePanel, type LitStitch } from './shading';
 
 /** A panel that is ready to draw. */
 export interface Sewn extends Piece, Pick<Panel, 'role' | 'side'> {
-  /** Where it lies; on a sleeve, this fades out towards the seam, which casts no shadow. */
+  /** Where it lies. */
   coverage: Patch;
+  /** What of it casts a shadow: a sleeve casts none at its seam. */
+  caster: Patch;
   rows: LitStitch[][];
 }
 
 export interface SewnGarment extends Omit<Fitted, 'panels'> {
   panels: Sewn[];
+  /** Its usual colour. */
+  colour: Colour;
 }
 
 const STENCIL_SIDE = 420;
@@ -50,15 +55,19 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
   const panels = fitted.panels.map((panel): Sewn => {
     const rows = shadePanel(sitter, fitted, panel);
     const piece = { fabric, rows, stencil: stencilFor(fitted.clothing, panel) };
-    const casting = rows.map((row) =>
-      row.map(({ from, to, level }) => ({
-        from,
-        to,
-        shade: panel.role === 'sleeve' ? smoothstep(0.015, 0.07, level) : 1,
-      })),
-    );
-    const coverage = coverageOf({ ...piece, rows: casting }, SHADOW_ROOM * sitter.figure.stature, sitter.body.regions);
-    return { ...piece, role: panel.role, side: panel.side, coverage };
+    const cover = (weightAt: (level: number) => number): Patch => {
+      const weighted = rows.map((row) => row.map(({ from, to, level }) => ({ from, to, shade: weightAt(level) })));
+      return coverageOf({ ...piece, rows: weighted }, SHADOW_ROOM * sitter.figure.stature, sitter.body.regions);
+    };
+    const coverage = cover(() => 1);
+    const caster = panel.role === 'sleeve' ? cover((level) => smoothstep(0.015, 0.07, level)) : coverage;
+    return { ...piece, role: panel.role, side: panel.side, coverage, caster };
   });
-  return { ...fitted, panels };
+  const { texture } = fabric;
+  const picks = pixelsWhere(texture.width * texture.height, (index) => texture.data[4 * index + 3] > 250, 1000);
+  return { ...fitted, panels, colour: medianColour(picks.map((index) => colourAt(texture, index))) };
 }
+
+/** How much of a point the panels cover, from 0 to 1. */
+export const coverAt = (panels: Sewn[], x: number, y: number): number =>
+  panels.reduce((most, { coverage }) => Math.max(most, valueAt(coverage, x, y)), 0);

@@ -1,7 +1,7 @@
 import { Level } from '../../fit/figure/proportions';
 import type { Fitted } from '../../fit/fit';
 import type { Panel, Stitch } from '../../fit/panel';
-import { direction, type Point } from '../../geometry/point';
+import { direction, OUTWARD, type Point } from '../../geometry/point';
 import { clamp, smoothstep } from '../../geometry/scalar';
 import type { Sitter } from '../../sitter';
 import { shadeOf } from '../light';
@@ -66,11 +66,17 @@ export function shadePanel({ figure, light, folds: borrowed }: Sitter, fitted: F
       const turned = 0.94 * free * clamp(across, -1, 1);
       const round = shadeOf(light, turned * rightward.x, turned * rightward.y, 0.15 + 0.13 * wanted);
       const folds = clamp(
-        0.42 * slope.y - (0.3 * light.side + 0.16 * (Math.sign(light.side) || 1)) * slope.x + (22 * height) / stature,
+        0.62 * slope.y - (0.35 * light.side + 0.3 * (Math.sign(light.side) || 1)) * slope.x + (30 * height) / stature,
         -0.22,
         0.1,
       );
-      const shade = round * (1.04 + folds + (real ? (0.5 + 0.5 * wanted) * valueAt(real.shade, to.x, to.y) : 0));
+      // Little light gets between the legs, or between arm and chest.
+      const inner =
+        panel.side && (role === 'sleeve' ? level > 0.04 : level > Level.crotch + 0.02)
+          ? smoothstep(0.45, 1.05, -OUTWARD[panel.side] * across)
+          : 0;
+      const shade =
+        (round - 0.13 * inner) * (1.04 + folds + (real ? (0.5 + 0.5 * wanted) * valueAt(real.shade, to.x, to.y) : 0));
       const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.3) };
       return { from, to: moved, across, level, shade };
     });

@@ -1,0 +1,29 @@
+import { layersOf } from '../../fit/outfit';
+import { smoothstep } from '../../geometry/scalar';
+import { paint, Surface, type Canvas } from '../canvas';
+import { eachChannel } from '../light';
+import { boxAround, cornersOf, mapPatch, patchOf, soften } from '../patch';
+import type { Stage } from '../stage';
+import { isErased, type Undressed } from '../undress';
+import { coverAt } from './sew';
+
+const CELL = 3;
+/** Gaps narrower than about twice this share of stature are closed. */
+const GAP = 0.006;
+
+/** Fills pinholes between a garment's panels, as at the armpit and the crotch, with its own colour in deep shade. */
+export function paintCreases(canvas: Canvas, { outfit, figure, photo }: Stage, undressed: Undressed): void {
+  for (const { panels, colour } of layersOf(outfit)) {
+    const box = boxAround(
+      panels.flatMap(({ coverage }) => cornersOf(coverage.box)),
+      0,
+      photo,
+    );
+    const cover = patchOf(box, (x, y) => coverAt(panels, x + CELL / 2, y + CELL / 2), CELL);
+    const matte = mapPatch(soften(cover, GAP * figure.stature), (near, _, x, y) =>
+      near > 0.997 || !isErased(undressed, x + 1, y + 1) ? 0 : smoothstep(0.68, 0.76, near),
+    );
+    const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.6 * colour[c]), 255) };
+    paint(canvas, { matte, colours, grain: 0, surface: Surface.drawn });
+  }
+}
