@@ -24,7 +24,7 @@ export function BodyPhotoCard({ children }: { children: ReactNode }): ReactEleme
         onPress={() => navigation.navigate('BodyPhoto')}
       >
         {photo ? (
-          <Picture source={photo.thumbnailUrl} label={t('bodyPhoto.title')} style={styles.photo} />
+          <Picture outlined source={photo.thumbnailUrl} label={t('bodyPhoto.title')} style={styles.photo} />
         ) : (
           <PoseScene style={styles.photo} />
         )}

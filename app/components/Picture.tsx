@@ -13,10 +13,12 @@ interface Props {
   /** Leave out where the words beside it say the same. */
   label?: string;
   fit?: ImageContentFit;
+  /** Gives an edge to a picture whose ground is as white as the page. */
+  outlined?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Picture({ source, standIn, label, fit = 'cover', style }: Props): ReactElement {
+export function Picture({ source, standIn, label, fit = 'cover', outlined, style }: Props): ReactElement {
   const styles = useStyles();
   const onServer = source?.startsWith('/');
   const local = useLocalPicture(onServer ? source : null);
@@ -26,7 +28,7 @@ export function Picture({ source, standIn, label, fit = 'cover', style }: Props)
   const missing = uri ? uri === brokenUri : !source || local.failed;
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, outlined && styles.outline, style]}>
       {missing && <Icon name="hanger" size={28} color="secondary" />}
       {!missing && uri && (
         <Image
@@ -49,5 +51,6 @@ export function Picture({ source, standIn, label, fit = 'cover', style }: Props)
 
 const useStyles = makeStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.fill },
+  outline: { borderWidth: 1, borderColor: colors.fill },
   backdrop: { backgroundColor: colors.backdrop },
 }));

@@ -33,7 +33,7 @@ export function RecentTryOns(): ReactElement | null {
             label={outfitName(garments, t)}
             onPress={() => navigation.navigate('Result', { tryOnId: id })}
           >
-            <Picture source={thumbnailUrl} style={styles.picture} />
+            <Picture outlined source={thumbnailUrl} style={styles.picture} />
           </Tappable>
         ))}
       </ScrollView>

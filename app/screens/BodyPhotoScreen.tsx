@@ -30,7 +30,7 @@ export function BodyPhotoScreen({ navigation }: ScreenProps<'BodyPhoto'>): React
     return (
       <Page title={title}>
         <View style={styles.stage}>
-          <Picture source={picked.uri} label={title} style={styles.photo} />
+          <Picture outlined source={picked.uri} label={title} style={styles.photo} />
           <Progress title={t('bodyPhoto.checking')} />
         </View>
       </Page>
@@ -48,6 +48,7 @@ export function BodyPhotoScreen({ navigation }: ScreenProps<'BodyPhoto'>): React
       <Page title={title} footer={footer}>
         <View style={styles.stage}>
           <Picture
+            outlined
             source={photo.imageUrl}
             standIn={photo.thumbnailUrl}
             label={title}

@@ -56,9 +56,6 @@ export function FinderScreen(): ReactElement {
     <>
       <OfflineNotice />
       <ErrorNotice error={find.error} />
-      <Text variant="secondary" centered>
-        {t('finder.cropHint')}
-      </Text>
       <Button
         icon="magnify"
         label={t('finder.search')}

@@ -22,7 +22,7 @@ function Summary({ search }: { search: Search }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.summary}>
-      <Picture source={search.thumbnailUrl} fit="contain" style={styles.query} />
+      <Picture outlined source={search.thumbnailUrl} fit="contain" style={styles.query} />
       <View style={styles.words}>
         {search.hits.length > 0 && <Text variant="strong">{t('finder.results', { count: search.hits.length })}</Text>}
         <View style={styles.attributes}>

@@ -1,12 +1,14 @@
 import type { Area } from '@tryon/contract';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import type { Size } from '../../types/pictures';
 import { DirectionFrame } from '../DirectionFrame';
 import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { CROP_MARGIN, CropBox } from './CropBox';
 
 interface Props {
@@ -24,37 +26,45 @@ function fitInto(room: Size, picture: Size): Size {
 }
 
 export function Cropper({ uri, area, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [room, setRoom] = useState<Size>();
   const [picture, setPicture] = useState<Size | 'unreadable'>();
   const size = room && typeof picture === 'object' ? fitInto(room, picture) : undefined;
 
   return (
-    // A picture's left is its left in every language.
-    <DirectionFrame rightToLeft={false} style={styles.stage}>
-      <View
-        testID="crop-room"
-        style={[StyleSheet.absoluteFill, styles.room]}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      >
-        {picture === 'unreadable' ? (
-          <Icon name="image-outline" size={64} color="secondary" />
-        ) : (
-          <View style={styles.margin}>
-            <Image
-              testID="crop-picture"
-              source={{ uri }}
-              cachePolicy="memory"
-              accessibilityLabel=""
-              style={size ?? styles.unmeasured}
-              onLoad={({ source }) => setPicture((known) => known ?? source)}
-              onError={() => setPicture('unreadable')}
-            />
-            {size && <CropBox size={size} area={area} onChange={onChange} />}
-          </View>
-        )}
-      </View>
-    </DirectionFrame>
+    <>
+      {/* A picture's left is its left in every language. */}
+      <DirectionFrame rightToLeft={false} style={styles.stage}>
+        <View
+          testID="crop-room"
+          style={[StyleSheet.absoluteFill, styles.room]}
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+        >
+          {picture === 'unreadable' ? (
+            <Icon name="image-outline" size={64} color="secondary" />
+          ) : (
+            <View style={styles.margin}>
+              <Image
+                testID="crop-picture"
+                source={{ uri }}
+                cachePolicy="memory"
+                accessibilityLabel=""
+                style={size ?? styles.unmeasured}
+                onLoad={({ source }) => setPicture((known) => known ?? source)}
+                onError={() => setPicture('unreadable')}
+              />
+              {size && <CropBox size={size} area={area} onChange={onChange} />}
+            </View>
+          )}
+        </View>
+      </DirectionFrame>
+      {picture !== 'unreadable' && (
+        <Text variant="secondary" centered style={styles.hint}>
+          {t('finder.cropHint')}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -67,6 +77,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   room: { alignItems: 'center', justifyContent: 'center' },
+  hint: { marginTop: space.md, marginHorizontal: space.gutter },
   margin: { padding: CROP_MARGIN },
   unmeasured: { width: 200, height: 200, opacity: 0 },
 }));

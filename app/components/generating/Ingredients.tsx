@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/theme';
-import { makeStyles } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 
@@ -14,14 +13,14 @@ interface Props {
 /** The shopper's photo, and what is being put on it. */
 export function Ingredients({ photo, garments }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Picture source={photo} label={t('bodyPhoto.title')} style={[styles.side, styles.picture]} />
+      <Picture outlined source={photo} label={t('bodyPhoto.title')} style={[styles.side, styles.picture]} />
       <Icon name="plus" color="secondary" />
       <View style={[styles.side, styles.garments]}>
         {garments.map(({ source, label }) => (
           <Picture
+            outlined
             key={source}
             source={source}
             label={label}
@@ -34,11 +33,11 @@ export function Ingredients({ photo, garments }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   side: { flex: 1, maxWidth: 170, aspectRatio: 3 / 4 },
-  picture: { borderRadius: radius.card, borderWidth: 1, borderColor: colors.fill },
+  picture: { borderRadius: radius.card },
   garments: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center', gap: space.xs },
   single: { width: '100%', height: '100%' },
   several: { width: '48%', height: '48%' },
-}));
+});

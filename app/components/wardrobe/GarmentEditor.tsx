@@ -104,6 +104,7 @@ export function GarmentEditor({ garment }: { garment: Garment }): ReactElement {
     >
       <OfflineNotice />
       <Picture
+        outlined
         source={garment.imageUrl}
         standIn={garment.thumbnailUrl}
         label={garmentName(garment, t)}
