@@ -4,9 +4,10 @@ import { asSeparates } from './fit/worn';
 import { packing } from './picture/pack';
 import type { Picture } from './picture/raster';
 import { viewOf } from './render/view';
-import { mapSkin, type SkinMap } from './render/bare/skinMap';
+import { headMatte, mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
 import { readLight, type Light } from './render/light';
+import type { Patch } from './render/patch';
 import { unmixClothes, type Spill } from './render/spill';
 
 /** All that a try-on needs to know of a body photo, whatever the garment. It is worked out once, at upload. */
@@ -16,6 +17,8 @@ export interface Sitter {
   light: Light;
   skin: SkinMap;
   spill: Spill;
+  /** Matte of the head and hair. */
+  head?: Patch;
   folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
@@ -32,6 +35,7 @@ export async function studySitter(photo: Picture, seen: Body): Promise<Sitter> {
     light: readLight(frame, body),
     skin,
     spill,
+    head: headMatte(body.hair, skin, figure.stature),
     folds: {
       upper: borrowFolds(frame, body, Region.top, figure.stature),
       lower: borrowFolds(frame, body, Region.trousers, figure.stature),

@@ -34,7 +34,7 @@ export interface Fitting extends Wearing {
 }
 
 const isFront: Panel['holds'] = (part) => part === Part.front;
-const SKETCH_SIDE = 240;
+const SKETCH_SIDE = 200;
 const SHORTEST_SKIRT = Level.crotch + 0.045;
 /** A top that ends above this is meant to show the waist. */
 const CROPPED = 0.25;
@@ -93,11 +93,16 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
   const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
 
+  const hood: Panel = {
+    role: 'back',
+    holds: (part) => part === Part.hood,
+    rows: rows.filter(([{ level }]) => level < Level.armpit),
+  };
   return {
     clothing,
     scale,
     panels: [
-      { role: 'back', holds: (part) => part === Part.hood, rows: rows.filter(([{ level }]) => level < Level.armpit) },
+      ...(sketch.data.includes(Part.hood) ? [hood] : []),
       ...(trousers?.panels ?? []),
       { role: 'front', holds: frontOf(bodice, flanks), rows },
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),

@@ -34,7 +34,7 @@ export function flanksOf(parts: Sketch, holds: Panel['holds'], top: number): Fla
     at: bothSides((side) => {
       const cornerness = (row: (typeof rows)[number]): number => OUTWARD[side] * row[side] + 0.8 * row.y;
       const corner = rows.reduce((best, row) => (cornerness(row) > cornerness(best) ? row : best));
-      const flank = rows.filter(({ y }) => y <= corner.y);
+      const flank = rows.filter((row, at) => row === corner || (row.y < corner.y && at % 3 === 0));
       // Fitting what departs from the straight line keeps a flare from shrinking at its ends.
       const line = profile([flank[0], corner].map((row) => [row.y, row[side]]));
       const readings = flank.map((row) => ({ key: row.y, value: row[side] - line(row.y), weight: 1 }));
@@ -46,12 +46,13 @@ export function flanksOf(parts: Sketch, holds: Panel['holds'], top: number): Fla
 
 /** The outline of a panel's largest piece. */
 export function outlineOf({ width, height, data, step }: Sketch, holds: Panel['holds']): Curve {
-  const inside = Array.from(data, (part, at) =>
-    Number(
-      part !== NO_CLOTH && holds(part as Part, ((at % width) + 0.5) * step, (Math.floor(at / width) + 0.5) * step),
-    ),
-  );
-  const { coordinates } = contours().size([width, height]).contour(inside, 0.5);
+  const inside = new Array<number>(data.length).fill(0);
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at++) {
+      if (data[at] !== NO_CLOTH && holds(data[at] as Part, (x + 0.5) * step, (y + 0.5) * step)) inside[at] = 1;
+    }
+  }
+  const { coordinates } = contours().smooth(false).size([width, height]).contour(inside, 0.5);
   const [longest = []] = coordinates.map(([ring]) => ring).sort((a, b) => b.length - a.length);
   return longest.map(([x, y]) => ({ x: x * step, y: y * step }));
 }

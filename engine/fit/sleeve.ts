@@ -100,7 +100,12 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
   const edgeAt = (level: number, sign: number): Point => {
     const station = stationAt(limb, level);
     const snug = station.radius * 1.04 + 0.7 * ease * stature;
-    const spare = clamp(ownRadius(level) - snug, 0, 0.022 * stature) * smoothstep(-0.02, 0.11, level);
+    const spare =
+      clamp(
+        ownRadius(level) - snug,
+        0,
+        stature * mix(0.022, 0.012, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level)),
+      ) * smoothstep(-0.02, 0.11, level);
     // Spare cloth hangs below the arm.
     return add(station, station.outward, sign * (snug + spare) + 0.7 * spare * station.outward.y);
   };
@@ -130,7 +135,8 @@ export function fitSleeve({ figure, ease }: Wearing, cut: SleeveCut): { panel: P
       const round = wrap(2 * inward - 1);
       const onArm = between(...to, (round + 1) / 2);
       const sewn =
-        smoothstep(0.13, 0, pastSeam(source.x, source.y)) * smoothstep(0.12, 0, innerShare(share) * (1 - fan));
+        smoothstep(0.13, 0, pastSeam(source.x, source.y)) *
+        smoothstep(Math.min(0.12 / (1 - fan), 0.6), 0, innerShare(share));
       const level = mix(outerLevel(share), innerLevel(share), clamp(inward, 0, 1));
       return {
         from: source,

@@ -14,19 +14,27 @@ function mileage(curve: Curve): number[] {
 
 export const lengthOf = (curve: Curve): number => mileage(curve)[curve.length - 1];
 
-/** Which segment of a rising list holds the key, and how far along; past an end, the share runs on. */
-function segmentOf(keys: number[], key: number): [index: number, share: number] {
+/** Which segment of a rising list holds the key; past an end, the last one. */
+function segmentOf(keys: number[], key: number): number {
   let index = 0;
-  while (index < keys.length - 2 && keys[index + 1] <= key) index++;
-  return [index, (key - keys[index]) / (keys[index + 1] - keys[index] || 1)];
+  for (let last = keys.length - 2; index < last;) {
+    const middle = (index + last + 1) >> 1;
+    if (keys[middle] <= key) index = middle;
+    else last = middle - 1;
+  }
+  return index;
 }
+
+const shareOf = (keys: number[], index: number, key: number): number =>
+  (key - keys[index]) / (keys[index + 1] - keys[index] || 1);
 
 /** A line through (key, value) knots that stays level past its ends. */
 export function profile(knots: [key: number, value: number][]): (key: number) => number {
   const keys = knots.map(([key]) => key);
   return (key) => {
-    const [index, share] = segmentOf(keys, key);
-    return mix(knots[index][1], knots[Math.min(index + 1, knots.length - 1)][1], clamp(share || 0, 0, 1));
+    if (knots.length < 2) return knots[0][1];
+    const index = segmentOf(keys, key);
+    return mix(knots[index][1], knots[index + 1][1], clamp(shareOf(keys, index, key), 0, 1));
   };
 }
 
@@ -34,8 +42,8 @@ export function profile(knots: [key: number, value: number][]): (key: number) =>
 export function pathThrough(curve: Curve, keys = mileage(curve)): (key: number) => Point {
   return (key) => {
     if (curve.length < 2) return curve[0];
-    const [index, share] = segmentOf(keys, key);
-    return between(curve[index], curve[index + 1], share);
+    const index = segmentOf(keys, key);
+    return between(curve[index], curve[index + 1], shareOf(keys, index, key));
   };
 }
 

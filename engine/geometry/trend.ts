@@ -18,10 +18,12 @@ const FALLBACK_WEIGHT = 0.04;
 /** A smooth function through noisy readings, which outliers barely move. */
 export function trend(readings: Reading[], { reach, fallback, tolerance }: TrendOptions): (key: number) => number {
   const through = (trusted: Reading[], span: number) => (key: number) => {
-    let [sum, total] = [fallback * FALLBACK_WEIGHT, FALLBACK_WEIGHT];
+    let sum = fallback * FALLBACK_WEIGHT;
+    let total = FALLBACK_WEIGHT;
     for (const reading of trusted) {
       // The heavy tail carries the nearest readings across a gap.
-      const weight = reading.weight / (1 + ((reading.key - key) / span) ** 2 / 2) ** 3;
+      const falloff = 1 + ((reading.key - key) / span) ** 2 / 2;
+      const weight = reading.weight / (falloff * falloff * falloff);
       sum += reading.value * weight;
       total += weight;
     }

@@ -1,28 +1,33 @@
+import type { Point } from '../geometry/point';
 import { boundsOf } from '../picture/convert';
-import { newMask, type Box, type Mask, type Picture } from '../picture/raster';
+import { newMask, type Box, type Picture } from '../picture/raster';
 import { crop, wholeOf } from '../picture/resize';
 import { paint } from './canvas';
-import { mapPatch, patchOf, soften } from './patch';
+import { boxAround, mapPatch, patchOf, soften } from './patch';
 
-function differences(before: Picture, after: Picture, tolerance: number): Mask {
-  const changed = newMask(after);
-  for (let index = 0, at = 0; index < changed.data.length; index++, at += 4) {
-    const change =
-      Math.abs(after.data[at] - before.data[at]) +
-      Math.abs(after.data[at + 1] - before.data[at + 1]) +
-      Math.abs(after.data[at + 2] - before.data[at + 2]);
-    if (change > tolerance) changed.data[index] = 255;
+const NOTICEABLE = 36;
+
+const changeAt = ({ data: before }: Picture, { data: after }: Picture, index: number): number =>
+  Math.abs(after[4 * index] - before[4 * index]) +
+  Math.abs(after[4 * index + 1] - before[4 * index + 1]) +
+  Math.abs(after[4 * index + 2] - before[4 * index + 2]);
+
+/** The box around what a viewer would see has changed, to within half a per cent. */
+export function changedBox(before: Picture, after: Picture): Box {
+  const step = Math.ceil(after.height / 200);
+  const changed: Point[] = [];
+  for (let y = 0; y < after.height; y += step) {
+    for (let x = 0; x < after.width; x += step)
+      if (changeAt(before, after, y * after.width + x) > NOTICEABLE) changed.push({ x, y });
   }
-  return changed;
+  return changed.length ? boxAround(changed, step, after) : wholeOf(after);
 }
-
-/** The box around what a viewer would see has changed. */
-export const changedBox = (before: Picture, after: Picture): Box =>
-  boundsOf(differences(before, after, 36)) ?? wholeOf(after);
 
 /** Carries what changed between two small pictures over to a large one, whose other pixels stay as they are. */
 export function enlargeChanges(before: Picture, after: Picture, large: Picture): void {
-  const changed = differences(before, after, 0);
+  const changed = newMask(after);
+  for (let index = 0; index < changed.data.length; index++)
+    if (changeAt(before, after, index)) changed.data[index] = 255;
   const box = boundsOf(changed);
   if (!box) return;
   const near = soften(

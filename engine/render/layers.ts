@@ -1,13 +1,14 @@
 import { Region } from '../body/body';
 import { ArmLevel } from '../fit/figure/proportions';
+import { isOverTrunk } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { SIDES, type Pair, type Side } from '../geometry/point';
 import { clamp, smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
-import { frontStretch } from './bare/bare';
+
 import type { NewSkin } from './bare/skin';
-import { ARM_OWNER, LEVEL_STEPS, Owner } from './bare/skinMap';
+import { ARM_OWNER, LEVEL_STEPS } from './bare/skinMap';
 import { castShadow, paint, restore, Surface, type Canvas } from './canvas';
 import { drawPiece, type Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
@@ -74,9 +75,9 @@ export class Layers {
     const { body, figure, sleeved, light } = this.stage;
     const order = SIDES.toSorted((a, b) => body.pose.wrist[b].z - body.pose.wrist[a].z);
     for (const side of order) {
-      const { behind, far } = figure.arms[side];
+      const { behind, far, limb } = figure.arms[side];
       this.bringForward(
-        this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.025)),
+        this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.006)),
         STANDOFF.arm,
         Surface.newCloth,
       );
@@ -85,12 +86,13 @@ export class Layers {
         this.shade(arm.front, STANDOFF.arm, Surface.newCloth);
         paint(this.canvas, { ...arm, matte: arm.front });
       }
-      const [first, last] = frontStretch(figure.arms[side]);
+      // A far arm comes round in front only if its forearm crosses the body.
+      if (behind || (far && !isOverTrunk(figure.trunk, limb[limb.length - 1]))) continue;
       for (const sleeve of this.sleevesOn(side)) {
-        if (!behind && !far) this.shade(sleeve.caster, STANDOFF.sleeve, Surface.real);
+        if (!far) this.shade(sleeve.caster, STANDOFF.sleeve, Surface.real);
         drawPiece(this.canvas, light, {
           ...sleeve,
-          rows: sleeve.rows.filter(([{ level }]) => level > first && level < last),
+          rows: sleeve.rows.filter(([{ level }]) => !far || level > ArmLevel.elbow + 0.02),
         });
       }
     }
@@ -102,21 +104,8 @@ export class Layers {
 
   /** Bags, the head and the hair lie over all clothes. */
   drawBelongings(): void {
-    const { body, skin } = this.stage;
-    this.bringForward(this.kept([Region.bag, Region.scarf]), STANDOFF.belonging);
-    const worn = tableOf((region) => Number(region === Region.hat || region === Region.glasses));
-    const head = body.hair.data.slice();
-    for (let index = 0; index < head.length; index++) {
-      if (skin.owners.data[index] === Owner.head || (worn[body.regions.data[index]] && !this.undressed.off.data[index]))
-        head[index] = 255;
-    }
-    this.bringForward(
-      this.matte(
-        { ...body.hair, data: head },
-        tableOf((cover) => cover / 255),
-      ),
-      STANDOFF.belonging,
-    );
+    this.bringForward(this.kept([Region.bag, Region.scarf, Region.hat, Region.glasses]), STANDOFF.belonging);
+    this.bringForward(this.stage.head, STANDOFF.belonging);
   }
 
   /** Only the outermost sleeve is drawn, unless the one inside it is longer. */

@@ -54,8 +54,8 @@ function canvasOn(frame: Picture, { person }: Body): Canvas {
   const columns = Int32Array.from({ length: frame.width }, (_, x) => x / zoom);
   for (let y = 0, index = 0; y < frame.height; y++) {
     const row = Math.min(Math.floor(y / zoom), person.height - 1) * person.width;
-    for (let x = 0; x < frame.width; x++)
-      surface.data[index++] = person.data[row + columns[x]] > 127 ? Surface.real : Surface.far;
+    for (let x = 0; x < frame.width; x++, index++)
+      if (person.data[row + columns[x]] > 127) surface.data[index] = Surface.real;
   }
   return { picture: frame, zoom, surface };
 }

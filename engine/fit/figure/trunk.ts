@@ -153,3 +153,9 @@ export function levelOf(trunk: Trunk, point: Point): number {
   const [above, under] = [below(trunk[index - 1]), below(trunk[index])];
   return trunk[index - 1].level + (STEP * above) / (above - under);
 }
+
+export function isOverTrunk(trunk: Trunk, point: Point): boolean {
+  const { centre, right, reach } = rowAt(trunk, levelOf(trunk, point));
+  const offset = dot(subtract(point, centre), right);
+  return offset > -reach.left && offset < reach.right;
+}

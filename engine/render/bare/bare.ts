@@ -1,6 +1,5 @@
 import { Region } from '../../body/body';
-import type { Arm } from '../../fit/figure/arms';
-import { ArmLevel, Level } from '../../fit/figure/proportions';
+import { Level } from '../../fit/figure/proportions';
 import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES, type Pair } from '../../geometry/point';
 import { paint, type Canvas } from '../canvas';
@@ -18,17 +17,12 @@ const OVERLAP = 0.045;
 /** A top that ends above this shows the waist. */
 const MIDRIFF = 0.3;
 
-/** The ArmLevels between which an arm lies in front of the trunk. */
-export const frontStretch = ({ far, behind }: Arm): [number, number] => [
-  far ? ArmLevel.elbow + 0.02 : -1,
-  behind ? ArmLevel.elbow - 0.02 : 1,
-];
-
 /** Draws the body where the old clothes hid it and the new ones will not. Gives the arms, to be drawn again in front. */
 export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed): Pair<NewSkin | undefined> {
   const { body, figure, light, outfit, replaced, sleeved, hemmed } = stage;
-  const draw = (form: Form, owner: number): NewSkin | undefined => {
-    const skin = newSkin(stage, undressed, form, owner);
+  const panels = layersOf(outfit).flatMap((garment) => garment.panels);
+  const draw = (form: Form, owner: number, clothes = panels): NewSkin | undefined => {
+    const skin = newSkin(stage, undressed, form, owner, clothes);
     if (!skin) return undefined;
     paint(canvas, skin);
     // Real arms are brought to the front again later, and must come with their blend into the new skin.
@@ -44,23 +38,17 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
   const top = outfit.upper ?? outfit.outer;
   if (top) {
     const chin = { x: body.face.x + body.face.width / 2, y: body.face.y + body.face.height };
-    draw(
-      trunkForm(
-        figure,
-        light,
-        chin,
-        top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04,
-        layersOf(outfit).flatMap(({ panels }) => panels),
-      ),
-      Owner.trunk,
-    );
+    draw(trunkForm(figure, light, chin, top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04, panels), Owner.trunk);
   }
   paintUnderlays(canvas, stage, undressed);
 
   return bothSides((side) => {
     if (!top) return undefined;
-    const [, last] = frontStretch(figure.arms[side]);
     const from = top.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
-    return draw(armForm(figure, side, light, from, [sleeved[side] - 0.012, last]), ARM_OWNER[side]);
+    return draw(
+      armForm(figure, side, light, from, figure.arms[side].behind ? Infinity : sleeved[side] - 0.012),
+      ARM_OWNER[side],
+      panels.filter((panel) => panel.role === 'sleeve' && panel.side === side),
+    );
   });
 }

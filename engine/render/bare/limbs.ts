@@ -76,14 +76,8 @@ function limbForm(limb: Limb, from: number, marks: Mark[], light: Light, blend: 
 export const legForm = ({ legs }: Figure, side: Side, light: Light, from: number): Form =>
   limbForm(legs[side], from, LEG_MARKS, light, 0.016);
 
-/** An arm from a level down. Between the levels `inFront` it lies over the clothes on the trunk. */
-export function armForm(
-  { arms, stature }: Figure,
-  side: Side,
-  light: Light,
-  from: number,
-  inFront: [number, number],
-): Form {
+/** An arm from a level down. From the level `inFront` on, it lies over the clothes on the trunk. */
+export function armForm({ arms, stature }: Figure, side: Side, light: Light, from: number, inFront: number): Form {
   const emerges = arms[side].far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
   return limbForm(arms[side].limb, from, ARM_MARKS, light, 0.008, (touch, level, position, radius) => {
     // At the shoulder, the arm's inner side melts into the chest; from the armpit down it comes clear of it.
@@ -91,6 +85,6 @@ export function armForm(
     const melting = smoothstep(0, 0.028 * stature, touch.depth);
     if (level < ArmLevel.elbow) touch.share *= mix(1, mix(melting, 1, clear), clamp(-3 * position + 0.6, 0, 1));
     const crease = (position + mix(-1, 1.15, smoothstep(emerges - 0.09, emerges, level))) * radius;
-    touch.front = Math.min(crease, stature * Math.min(level - inFront[0], inFront[1] - level));
+    touch.front = Math.min(crease, stature * Math.max(level - inFront, -0.1));
   });
 }

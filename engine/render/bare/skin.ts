@@ -1,10 +1,12 @@
 import { Region } from '../../body/body';
+import type { Point } from '../../geometry/point';
 import { clamp, mix, smoothstep } from '../../geometry/scalar';
-import { newPicture, type Picture } from '../../picture/raster';
+import { newPicture, type Box, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
 import { seededNoise, Surface, writable, type Wash } from '../canvas';
+import { coverAt, type Sewn } from '../cloth/sew';
 import { brightness, colourAt, eachChannel, type Colour } from '../light';
-import { blankPatch, boxAround, mapPatch, soften, valueAt, type Patch } from '../patch';
+import { blankPatch, boxAround, mapPatch, overlapOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 import type { Form } from './form';
@@ -33,10 +35,28 @@ function lighting(tone: Colour): (shade: number, channel: number) => number {
   return (shade, channel) => 1 + (shade - 1) * depths[channel];
 }
 
-function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form, owner: number): Survey {
+/** The box around the part of a form that was painted out and that new clothes leave in view, with room to blend. */
+function boxInView({ photo, figure }: Stage, undressed: Undressed, form: Form, clothes: Sewn[]): Box | undefined {
+  const whole = boxAround(form.outline, form.margin, photo);
+  const step = Math.ceil(0.003 * figure.stature);
+  const inView: Point[] = [];
+  for (let y = whole.y; y < whole.y + whole.height; y += step) {
+    for (let x = whole.x; x < whole.x + whole.width; x += step) {
+      if (!isErased(undressed, x, y) || coverAt(clothes, x, y) > 0.97) continue;
+      const touch = form.at(x, y);
+      if (touch.depth < 0) continue;
+      form.light(touch);
+      if (touch.share > 0.5) inView.push({ x, y });
+      // One point in view stands for its neighbours.
+      x += 2 * step;
+    }
+  }
+  return inView.length ? overlapOf(whole, boxAround(inView, 3.5 * form.blend * figure.stature, photo)) : undefined;
+}
+
+function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form, owner: number, box: Box): Survey {
   const { off } = undressed;
-  const box = boxAround(form.outline, form.margin, photo);
-  const cell = clamp(Math.round(figure.stature / 650), 1, 3);
+  const cell = clamp(Math.round(figure.stature / 500), 1, 4);
   const [depth, share, front, shade, sheen, hidden, shown] = Array.from({ length: 7 }, () => blankPatch(box, cell));
   for (let row = 0, at = 0; row < depth.field.height; row++) {
     for (let column = 0; column < depth.field.width; column++, at++) {
@@ -112,18 +132,25 @@ function colourIn(
   return colours;
 }
 
-/** Draws a part of the body where old clothes hid it. `owner` is that of the real skin that it joins. */
-export function newSkin(stage: Stage, undressed: Undressed, form: Form, owner: number): NewSkin | undefined {
+/** Draws a part of the body where old clothes hid it. `owner` is that of the real skin that it joins, and `clothes` lie over it. */
+export function newSkin(
+  stage: Stage,
+  undressed: Undressed,
+  form: Form,
+  owner: number,
+  clothes: Sewn[],
+): NewSkin | undefined {
   const { body, photo, figure, skin, light } = stage;
-  const surveyed = survey(stage, undressed, form, owner);
+  const box = boxInView(stage, undressed, form, clothes);
+  if (!box) return undefined;
+  const surveyed = survey(stage, undressed, form, owner, box);
   const { depth, share, hidden, shown } = surveyed;
-  if (!hidden.field.data.some((value, at) => value && share.field.data[at])) return undefined;
 
   // It fades over the real skin's last stretch, which lay in the old clothes' shadow.
   const [nearHidden, nearShown] = [hidden, shown].map((patch) => soften(patch, form.blend * figure.stature));
   const need = mapPatch(nearHidden, (value, at) => (value > 1e-4 ? value / (value + nearShown.field.data[at]) : 0));
 
-  const { box, cell, field } = depth;
+  const { cell, field } = depth;
   const [matte, front] = [blankPatch(box), blankPatch(box)];
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
     const coarseRow = Math.floor((y - box.y) / cell) * field.width;

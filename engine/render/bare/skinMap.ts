@@ -10,6 +10,8 @@ import { components } from '../../picture/components';
 import { select } from '../../picture/convert';
 import { newMask, type Mask, type Picture } from '../../picture/raster';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from '../light';
+import { matteOf, tableOf } from '../matte';
+import { soften, type Patch } from '../patch';
 
 export const Owner = { none: 0, head: 1, trunk: 2, leftArm: 3, rightArm: 4, legs: 5 } as const;
 export const ARM_OWNER = { left: Owner.leftArm, right: Owner.rightArm } as const;
@@ -124,4 +126,14 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
     }
   }
   return { owners, levels, tone: toneOf(photo, owners) };
+}
+
+export function headMatte(hair: Mask, { owners }: SkinMap, stature: number): Patch | undefined {
+  const data = hair.data.map((cover, index) => (owners.data[index] === Owner.head ? 255 : cover));
+  const matte = matteOf(
+    { ...hair, data },
+    tableOf((cover) => cover / 255),
+    0.022 * stature,
+  );
+  return matte && soften(matte, 0.8);
 }

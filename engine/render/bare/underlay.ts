@@ -7,11 +7,12 @@ import { hemOf } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
 import { between, bothSides, SIDES, type Point } from '../../geometry/point';
 import { mix, smoothstep } from '../../geometry/scalar';
-import { newPicture, type Box, type Picture } from '../../picture/raster';
+import type { Box } from '../../picture/raster';
+import { crop } from '../../picture/resize';
 import { samplePicture } from '../../picture/sample';
 import { paint, Surface, writable, type Canvas } from '../canvas';
 import { coverAt } from '../cloth/sew';
-import { colourAt, shadeOf, type Colour } from '../light';
+import { colourAt, eachChannel, shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
 import { blankPatch, boxAround, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
@@ -123,13 +124,15 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }
   });
 }
 
-/** The colours of kept clothes carried on over a box: the mirror image of what is below, over their spread colour. */
+type Cloth = (x: number, y: number) => Colour;
+
+/** Kept clothes carried on over a box: the mirror image of what is below, fading into their spread colour. */
 function continuation(
   { body, photo, figure }: Stage,
   undressed: Undressed,
   box: Box,
   regions: Region[],
-): Picture | undefined {
+): Cloth | undefined {
   // The last stretch lay in the shadow of what came off.
   const shadow = Math.round(0.006 * figure.stature);
   const isKept = (x: number, y: number): boolean =>
@@ -140,47 +143,44 @@ function continuation(
     isKept(x, y) ? colourAt(photo, y * photo.width + x) : undefined,
   );
   if (!smooth) return undefined;
-  const [colours, colour] = [newPicture(box), new Float32Array(4)];
-  for (let x = 0; x < box.width; x++) {
-    let top = -Infinity;
-    for (let y = box.height - 1; y >= 0; y--) {
-      if (isKept(box.x + x, box.y + y)) top = y;
-      const mirrorY = box.y + 2 * top - y;
-      const weave = top >= 0 && isKept(box.x + x, mirrorY) ? 0.75 * smoothstep(0.06 * figure.stature, 0, top - y) : 0;
-      samplePicture(smooth, (x * smooth.width) / box.width - 0.5, (y * smooth.height) / box.height - 0.5, colour);
-      for (let c = 0; c < 3; c++) {
-        colours.data[4 * (y * box.width + x) + c] = weave
-          ? mix(colour[c], photo.data[4 * (mirrorY * photo.width + box.x + x) + c], weave)
-          : colour[c];
-      }
-    }
-  }
-  return colours;
+  const [spreadColour, reach] = [new Float32Array(4), Math.round(0.05 * figure.stature)];
+  return (x, y) => {
+    samplePicture(
+      smooth,
+      ((x - box.x) * smooth.width) / box.width - 0.5,
+      ((y - box.y) * smooth.height) / box.height - 0.5,
+      spreadColour,
+    );
+    let gap = 0;
+    while (gap < reach && !isKept(x, y + gap)) gap++;
+    const weave = isKept(x, y + 2 * gap) ? 0.75 * smoothstep(reach, 0, gap) : 0;
+    const mirrored = colourAt(photo, (weave ? y + 2 * gap : y) * photo.width + x);
+    return eachChannel((c) => mix(spreadColour[c], mirrored[c], weave));
+  };
 }
 
 function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, underlay: Underlay): void {
   const { photo, figure, light } = stage;
+  const { continues, plain } = underlay;
   const shades = shapeOf(stage, undressed, underlay);
   const seen: Point[] = [];
   mapPatch(shades, (shade, _, x, y) => shade && seen.push({ x, y }));
   if (!seen.length) return;
 
-  const box = boxAround(seen, underlay.continues.length ? 0.04 * figure.stature : 2 * CELL, photo);
-  const continued = underlay.continues.length ? continuation(stage, undressed, box, underlay.continues) : undefined;
-  const colours = continued ?? newPicture(box);
-  const { plain } = underlay;
+  const continued = continues.length
+    ? continuation(stage, undressed, boxAround(seen, 0.04 * figure.stature, photo), continues)
+    : undefined;
+  const box = boxAround(seen, 3 * CELL, photo);
+  const colours = crop(photo, box);
   const pixels = writable(colours);
-  const inside = soften(
-    mapPatch(shades, (shade) => Number(shade > 0)),
-    CELL,
-  );
-  const lit = soften(shades, CELL);
+  const [inside, lit] = [mapPatch(shades, (shade) => Number(shade > 0)), shades].map((patch) => soften(patch, CELL));
   const matte = patchOf(box, (x, y, at) => {
     const share = valueAt(inside, x + 0.5, y + 0.5);
-    if (!share) return 0;
+    if (share < 0.05) return 0;
     const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
+    const colour = continued?.(x, y);
     for (let c = 0; c < 3; c++)
-      pixels[4 * at + c] = continued ? pixels[4 * at + c] * mix(1, shade, 0.4) : plain[c] * light.white[c] * shade;
+      pixels[4 * at + c] = colour ? colour[c] * mix(1, shade, 0.4) : plain[c] * light.white[c] * shade;
     return isErased(undressed, x, y) ? smoothstep(0.1, 0.45, share) : 0;
   });
   paint(canvas, { matte, colours, grain: light.grain, surface: Surface.drawn });

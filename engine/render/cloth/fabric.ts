@@ -42,8 +42,13 @@ export async function fabricOf(cutout: Picture, wantedScale: number): Promise<Fa
 function stencilOf({ fabric, stencil }: Piece): (u: number, v: number) => number {
   if (!stencil) return () => 1;
   const [scaleX, scaleY] = [stencil.width / fabric.texture.width, stencil.height / fabric.texture.height];
-  const steepness = Math.max(1.3, 1 / scaleX) / 255;
-  return (u, v) => Math.min(1, (sample(stencil, u * scaleX - 0.5, v * scaleY - 0.5) - 127.5) * steepness + 0.5);
+  const steepness = Math.max(3, 2.2 / scaleX) / 255;
+  const { width, data } = stencil;
+  return (u, v) => {
+    const nearest = data[((v * scaleY) | 0) * width + ((u * scaleX) | 0)];
+    if (nearest === 0 || nearest === 255) return nearest / 255;
+    return Math.min(1, (sample(stencil, u * scaleX - 0.5, v * scaleY - 0.5) - 127.5) * steepness + 0.5);
+  };
 }
 
 /** Where a piece lies, coarsely, times its stitches' shades. */
@@ -95,7 +100,9 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
 
   rasterise(mesh, picture, (x, y, u, v, shade) => {
     const inside = Math.min(u, v, width - u, height - v);
-    if (inside <= 0) return;
+    const share = inside > 0 ? shown(u, v) * Math.min(1, inside) : 0;
+    const index = y * picture.width + x;
+    if (share <= 0 || (behind && surface.data[index] !== Surface.far)) return;
     const atX = Math.min(Math.max(u - 0.5, 0), width - 1.001);
     const atY = Math.min(Math.max(v - 0.5, 0), height - 1.001);
     const upper = 4 * ((atY | 0) * width + (atX | 0));
@@ -110,9 +117,6 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
       (data[upper + 3] * ofFirst + data[upper + 7] * ofRight + data[lower + 3] * ofBelow + data[lower + 7] * ofLast) /
       255;
     if (opacity === 0) return;
-    const share = shown(u, v) * Math.min(1, inside);
-    const index = y * picture.width + x;
-    if (share <= 0 || (behind && surface.data[index] !== Surface.far)) return;
 
     const alpha = opacity * share;
     const lift = alpha * (light.black + SHEEN * (shade - 1) + 0.7 * light.grain * grainAt(x, y));

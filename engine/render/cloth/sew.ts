@@ -27,11 +27,11 @@ export interface SewnGarment extends Omit<Fitted, 'panels'> {
   colour: Colour;
 }
 
-const STENCIL_SIDE = 420;
+const STENCIL_SIDE = 340;
 /** Room round a coverage for its shadow, as a share of stature. */
 export const SHADOW_ROOM = 0.035;
 
-function stencilFor({ parts }: Clothing, { holds, role }: Panel): Mask {
+function stencilFor({ parts }: Clothing, { holds }: Panel): Mask {
   const field = newField(fitWithin(parts, STENCIL_SIDE));
   const [stepX, stepY] = [parts.width / field.width, parts.height / field.height];
   for (let row = 0, index = 0; row < field.height; row++) {
@@ -41,12 +41,7 @@ function stencilFor({ parts }: Clothing, { holds, role }: Panel): Mask {
       field.data[index] = Number(holds(parts.data[y * parts.width + x] as Part, x, y));
     }
   }
-  const smooth = blur(field, 1.2);
-  // A sleeve laps over its seam, so no crack opens there.
-  const lap = role === 'sleeve' ? 3 : 1;
-  for (let index = 0; index < smooth.data.length; index++)
-    smooth.data[index] = (lap * smooth.data[index] - 0.5) * 2.4 + 0.5;
-  return toMask(smooth);
+  return toMask(blur(field, 1.15));
 }
 
 /** `sharpness` is the texture pixels wanted to a body pixel. */
