@@ -1,7 +1,10 @@
 import type { Category } from '@tryon/contract';
+import type { Pose } from '../body/body';
 import { poseWithin } from '../body/pose';
+import { between, SIDES } from '../geometry/point';
 import type { Models } from '../models/models';
-import { type Mask, newMask, type Picture } from '../picture/raster';
+import { type Field, type Mask, newMask, type Picture } from '../picture/raster';
+import { sample } from '../picture/sample';
 import { type Garment, Part } from './garment';
 import { glanceAt } from './glance';
 import { CATEGORY_OF, isClothing } from './kinds';
@@ -23,13 +26,26 @@ export interface GarmentAnalysis {
 
 const SURE_OF_NONE = 0.7;
 /** In pixels. */
-const LEAST_AREA = 400;
+const LEAST_AREA = 2000;
 
-function partsOf({ look, matte, worn }: Subject, withBodice: boolean): Mask {
+/** Whether the cloth covers either upper arm anywhere. */
+const coversArms = ({ shoulder, elbow }: Pose, matte: Field): boolean =>
+  SIDES.some((side) =>
+    [0.12, 0.3, 0.6].some((share) => {
+      const { x, y } = between(shoulder[side], elbow[side], share);
+      return sample(matte, x, y) > 0.5;
+    }),
+  );
+
+function partsOf({ look, matte, worn, wearer }: Subject, withBodice: boolean): Mask {
   const sketch = sketchOf(look, matte, withBodice);
   // A wearer has hidden the inside already.
-  if (worn) sketch.data = sketch.data.map((part) => (part === Part.inside ? Part.front : part));
-  return enlargeParts(sketch, matte);
+  const unreal: number[] = worn ? [Part.inside] : [];
+  if (wearer && !coversArms(wearer, matte)) unreal.push(Part.leftSleeve, Part.rightSleeve);
+  return enlargeParts(
+    { ...sketch, data: sketch.data.map((part) => (unreal.includes(part) ? Part.front : part)) },
+    matte,
+  );
 }
 
 function measure(subject: Subject, category: Category): Garment {

@@ -1,5 +1,7 @@
+import { mix, smoothstep } from '../geometry/scalar';
 import type { Models } from '../models/models';
-import { components } from '../picture/components';
+import { blur } from '../picture/blur';
+import { type Component, components } from '../picture/components';
 import { channel, toMask, where } from '../picture/convert';
 import { type Field, type Picture } from '../picture/raster';
 import { resizeField, wholeOf } from '../picture/resize';
@@ -8,18 +10,32 @@ import { plainGround, rimColour, unlikeGround } from './ground';
 import { type Look, spread } from './look';
 import { crispMatte, sharpenOutline } from './matte';
 
-/** On a plain ground, a colour that no shadow explains multiplies the odds of cloth by this. */
+/** How many times a telling colour changes the odds of cloth. */
 const COLOUR_EVIDENCE = 15;
 
+/** A chance whose odds are multiplied by new evidence. */
+export const weighed = (chance: number, evidence: number): number =>
+  (chance * evidence) / (chance * evidence + 1 - chance);
+
+/** On a plain ground, a pixel's colour speaks for or against cloth, unless the cloth has the ground's colour too. */
 function withColourEvidence(cloth: Field, { view, worn }: Look): Field {
-  const ground = worn < 0.5 && plainGround(view);
+  const ground = plainGround(view);
   if (!ground) return cloth;
-  const unlike = resizeField(unlikeGround(view, ground, 0.5, [5, 14]), cloth).data;
-  const raised = (chance: number, cell: number): number => {
-    const odds = chance * (1 + COLOUR_EVIDENCE * unlike[cell] ** 4);
-    return odds / (odds + 1 - chance);
-  };
-  return { ...cloth, data: cloth.data.map(raised) };
+  const [coloured, different] = [0.5, 0.97].map(
+    (darkest) => resizeField(unlikeGround(view, ground, darkest, [5, 14]), cloth).data,
+  );
+  const sure = different.filter((_, cell) => cloth.data[cell] > 0.9);
+  const against = sure.filter((share) => share < 0.5).length < 0.03 * sure.length ? 1 / COLOUR_EVIDENCE : 1;
+  // A wearer's skin is no more like the ground than their clothes are.
+  const inFavour = worn < 0.5 ? COLOUR_EVIDENCE : 0;
+  const evidence = (cell: number): number => mix(against, 1, different[cell]) + inFavour * coloured[cell] ** 4;
+  return { ...cloth, data: cloth.data.map((chance, cell) => weighed(chance, evidence(cell))) };
+}
+
+/** Between two garments the chances fall off slowly, and the edge network would follow the pattern there. */
+function decided(cloth: Field): Field {
+  const around = blur(cloth, 1).data;
+  return { ...cloth, data: cloth.data.map((chance, cell) => smoothstep(0.25, 0.75, (chance + around[cell]) / 2)) };
 }
 
 /** Closes holes that lie wholly in the front, where the head took a print for ground. Gaps under sleeves stay. */
@@ -43,8 +59,13 @@ function withoutHoles(cloth: Field, { layers: { front }, odds }: Look): Field {
 /** The head's chance of cloth, without other things that the picture shows. */
 function withoutStrays(cloth: Field, reach: number): Field {
   const faint = where(toMask(cloth), (value) => value > 50);
-  const main = mainPieces(faint, reach);
-  for (let i = 0; i < main.data.length; i++) if (faint.data[i] && !main.data[i]) cloth.data[i] = 0;
+  const pieces = components(faint).filter(({ value }) => value);
+  const isSure = ({ pixels }: Component): boolean =>
+    pixels.reduce((sum, cell) => sum + cloth.data[cell], 0) > 0.7 * pixels.length;
+  const main = mainPieces(faint, reach).data;
+  for (const piece of pieces.slice(1)) {
+    if (!main[piece.pixels[0]] || !isSure(piece)) for (const cell of piece.pixels) cloth.data[cell] = 0;
+  }
   return cloth;
 }
 
@@ -71,7 +92,8 @@ export async function matteOf(
   const own = picture === opaque ? null : ownMatte(picture, look);
   if (own) return own;
   const box = wholeOf(picture);
-  const cloth = withoutHoles(withoutStrays(withColourEvidence(coarse, look), reachOf(look)), look);
+  const chances = withColourEvidence(coarse, look);
+  const cloth = withoutHoles(withoutStrays(look.worn > 0.5 ? decided(chances) : chances, reachOf(look)), look);
   const outline = await sharpenOutline(models, opaque, (size) => spread(cloth, look.square, box, size));
   return crispMatte(outline);
 }

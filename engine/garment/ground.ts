@@ -25,7 +25,7 @@ const gap = ({ data }: Picture, pixel: number, [red, green, blue]: Colour, shade
 /** The colour of a studio's even ground. Null for a floor, a bed or a street. */
 export function plainGround(picture: Picture): Colour | null {
   const [rim, colour] = [rimOf(picture), rimColour(picture)];
-  return rim.filter((pixel) => gap(picture, pixel, colour) < 8).length > 0.85 * rim.length ? colour : null;
+  return rim.filter((pixel) => gap(picture, pixel, colour) < 8).length > 0.7 * rim.length ? colour : null;
 }
 
 /** From 0 where a pixel could be the ground, in a shadow down to `darkest` of its light, to 1 where it cannot. */

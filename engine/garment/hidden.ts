@@ -1,4 +1,5 @@
 import { Region } from '../body/body';
+import { profile } from '../geometry/curve';
 import { blur, boxBlur } from '../picture/blur';
 import { boundsOf, invert, select, toField, toMask } from '../picture/convert';
 import { dilate, distanceTo, nearest } from '../picture/distance';
@@ -26,34 +27,55 @@ const HELD: number[] = [Region.skin, Region.belt, ...DRAPED];
 /** The widest arm or bag that is bridged, as a share of the garment's width. */
 const WIDEST = 0.4;
 
-/** Marks each run of held things that has the garment at both ends. */
-function bridge(regions: Mask, hidden: Mask, first: number, step: number, count: number, longest: number): void {
+/** Marks each run of held things that has the garment at both ends, unless it only skims the garment's edge. */
+function bridge(regions: Mask, hidden: Mask, line: number, downward: boolean, longest: number): void {
+  const { width, height, data } = regions;
+  const [first, step, count] = downward ? [line, width, height] : [line * width, 1, width];
+  const aside = Math.ceil(0.1 * longest) * (downward ? 1 : width);
   let start = -1;
   for (let n = 0; n < count; n++) {
-    const region = regions.data[first + n * step];
-    if (region === OWN && start >= 0 && n - start <= longest) {
-      for (let k = start; k < n; k++) hidden.data[first + k * step] = 255;
-    }
-    if (region === OWN) start = n + 1;
-    else if (!HELD.includes(region)) start = -1;
+    const i = first + n * step;
+    if (data[i] === OWN && data[i - aside] === OWN && data[i + aside] === OWN) {
+      if (start >= 0 && n - start <= longest) for (let k = start; k < n; k++) hidden.data[first + k * step] = 255;
+      start = n + 1;
+    } else if (data[i] !== OWN && !HELD.includes(data[i])) start = -1;
   }
 }
 
-/**
- * Where the garment goes on behind hair, hands and bags, from 0 to 1, with the garment itself.
- * Skin between two sides of it counts only below `neckline`, a row.
- */
-function wholeShape(regions: Mask, garmentWidth: number, neckline: number): Field {
+/** For each column, the row of a string pulled taut over the garment's top and its mirror image. */
+function skylineOf(own: Mask, { x: left, width }: Box): (x: number) => number {
+  const topAt = (x: number): number => {
+    let y = 0;
+    while (y < own.height && !own.data[y * own.width + x]) y++;
+    return y;
+  };
+  const string: [number, number][] = [];
+  for (let x = left; x < left + width; x++) {
+    const y = Math.min(topAt(x), topAt(2 * left + width - 1 - x));
+    while (string.length > 1) {
+      const [[x0, y0], [x1, y1]] = string.slice(-2);
+      if ((y1 - y0) * (x - x0) < (y - y0) * (x1 - x0)) break;
+      string.pop();
+    }
+    string.push([x, y]);
+  }
+  return profile(string);
+}
+
+/** The garment with where it goes on behind hair, hands and bags, from 0 to 1. */
+function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind']): Field {
   const { width, height, data } = regions;
   const whole = select(regions, [OWN]);
-  const undraped = newMask(regions);
-  for (let i = 0; i < data.length; i++) undraped.data[i] = DRAPED.includes(data[i]) ? 0 : 255;
-  const { index } = nearest(undraped);
-  for (let i = 0; i < data.length; i++) if (data[index[i]] === OWN) whole.data[i] = 255;
-  for (let x = 0; x < width; x++) bridge(regions, whole, x, width, height, WIDEST * garmentWidth);
-  for (let y = Math.ceil(neckline); y < height; y++)
-    bridge(regions, whole, y * width, 1, width, 0.6 * WIDEST * garmentWidth);
-  return blur(toField(whole), 0.012 * garmentWidth);
+  const skyline = skylineOf(whole, bounds);
+  const { index } = nearest(invert(select(regions, DRAPED)));
+  for (let i = 0; i < data.length; i++) {
+    if (data[i] !== OWN && data[index[i]] === OWN && i / width > skyline(i % width)) whole.data[i] = 255;
+  }
+  for (let x = 0; x < width; x++) bridge(regions, whole, x, true, WIDEST * bounds.width);
+  // Skin between two sides is a hand only low on a top. Elsewhere it is a neck, or a leg in a slit.
+  const handsFrom = kind === 'top' || kind === 'outerwear' ? Math.ceil(bounds.y + 0.6 * bounds.height) : height;
+  for (let y = handsFrom; y < height; y++) bridge(regions, whole, y, false, 0.6 * WIDEST * bounds.width);
+  return blur(toField(whole), 0.012 * bounds.width);
 }
 
 /** The regions over the picture at a small size, with the garment's real outline. */
@@ -80,15 +102,13 @@ export function restoreHidden(picture: Picture, shown: Field, around: Surroundin
   const own = select(map, [OWN]);
   const bounds = boundsOf(own);
   if (!bounds) return { cutout: cutOut(picture, shown), matte: shown };
-  const jacket = around.kind === 'top' || around.kind === 'outerwear';
-  const whole = wholeShape(map, bounds.width, jacket ? bounds.y + 0.6 * bounds.height : map.height);
+  const whole = wholeShape(map, bounds, around.kind);
   const gained = newMask(map);
   for (let i = 0; i < gained.data.length; i++)
     if (whole.data[i] > 0.5 && !own.data[i] && HELD.includes(map.data[i])) gained.data[i] = 255;
   // Slivers along the outline are only the blur's rounding. Round a real gap, hair tips and shadows are replaced too.
   const gaps = dilate(toMask(boxBlur(toField(gained), 2)), 0.035 * bounds.width);
-  const deepest = distanceTo(invert(gaps)).data.reduce((most, depth) => Math.max(most, depth), 0);
-  if (!deepest) return { cutout: cutOut(picture, shown), matte: shown };
+  if (!boundsOf(gaps)) return { cutout: cutOut(picture, shown), matte: shown };
 
   const replaced = resizeField(blur(toField(gaps), 1.2), shown).data;
   const outline = crispMatte(resizeField({ ...whole, data: whole.data.map((share) => 14 * share - 7) }, shown)).data;

@@ -1,13 +1,13 @@
 import { Tensor } from 'onnxruntime-node';
-import { clamp, smoothstep } from '../geometry/scalar';
+import { smoothstep } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { imageTensor } from '../models/onnx';
 import { components } from '../picture/components';
 import { type Field, newField, newMask, type Picture, type Size } from '../picture/raster';
 import { resize, resizeField } from '../picture/resize';
 
-/** The edge network works on a garment of about this size: the head's outline then strays by the pixels it was trained on. */
-const [SMALLEST, LARGEST] = [560, 840];
+/** On a larger garment, the head's outline would stray by more pixels than the edge network was trained on. */
+const LARGEST = 840;
 const STRIDE = 8;
 
 const SURE = 8;
@@ -46,7 +46,7 @@ export async function sharpenOutline(
   coarseAt: (size: Size) => Field,
 ): Promise<Field> {
   const long = Math.max(picture.width, picture.height);
-  const zoom = clamp(long, SMALLEST, LARGEST) / long;
+  const zoom = Math.min(1, LARGEST / long);
   const strides = (length: number): number => Math.max(2, Math.round((length * zoom) / STRIDE)) * STRIDE;
   const size = { width: strides(picture.width), height: strides(picture.height) };
   const [view, network] = await Promise.all([resize(picture, size), models.head('garment-edges')]);

@@ -1,14 +1,14 @@
 import { type Category, Refusal } from '@tryon/contract';
 import type { Pose } from '../body/body';
+import type { Point } from '../geometry/point';
 import type { Models } from '../models/models';
-import type { Field, Picture } from '../picture/raster';
-import { crop } from '../picture/resize';
+import type { Box, Field, Picture } from '../picture/raster';
+import { crop, resize, scaleSize } from '../picture/resize';
 import { cutOut } from './bleed';
 import { clearLenses, matteOf } from './cutout';
 import { clothBox, type Glance, withMargin } from './glance';
 import { jointOdds, type Kind, likeliestKind } from './kinds';
-import { CLOSE, type Look, lookAt } from './look';
-import type { Box } from '../picture/raster';
+import { CLOSE, type Look, lookAt, moveMarks } from './look';
 
 /** A garment taken out of its picture, but not yet measured. All is in the cutout's pixels. */
 export interface Subject {
@@ -30,6 +30,8 @@ export interface CloseUp {
 }
 
 const MARGIN = 0.06;
+/** A smaller garment is enlarged to this, so that its outline has no steps when it is drawn on a body. */
+const LEAST_SIDE = 560;
 
 export function noGarment(): never {
   throw new Refusal(
@@ -42,23 +44,29 @@ export function noGarment(): never {
 function spills(cloth: Box, box: Box, picture: Picture): boolean {
   const near = 0.01 * Math.max(box.width, box.height);
   return (
-    (cloth.x < near && box.x > near) ||
-    (cloth.y < near && box.y > near) ||
-    (cloth.x + cloth.width > box.width - near && box.x + box.width < picture.width - near) ||
-    (cloth.y + cloth.height > box.height - near && box.y + box.height < picture.height - near)
+    (cloth.x < box.x + near && box.x > near) ||
+    (cloth.y < box.y + near && box.y > near) ||
+    (cloth.x + cloth.width > box.x + box.width - near && box.x + box.width < picture.width - near) ||
+    (cloth.y + cloth.height > box.y + box.height - near && box.y + box.height < picture.height - near)
   );
 }
 
 /** Looks closely round a box, and once more with a wider margin if a hem or a strap turns out to lie beyond it. */
 export async function closeUp(models: Models, glance: Glance, around: Box, margin = MARGIN): Promise<CloseUp> {
   const box = withMargin(around, margin, glance.picture);
-  const opaque = crop(glance.opaque, box);
-  const look = await lookAt(models, opaque, CLOSE);
+  const look = await lookAt(models, glance.opaque, CLOSE, box);
   const cloth = clothBox(look);
   if (cloth && margin === MARGIN && look.worn < 0.5 && spills(cloth, box, glance.picture)) {
-    return closeUp(models, glance, { ...cloth, x: box.x + cloth.x, y: box.y + cloth.y }, 0.16);
+    return closeUp(models, glance, cloth, 0.16);
   }
-  return { box, opaque, look, picture: glance.picture === glance.opaque ? opaque : crop(glance.picture, box) };
+  const zoom = Math.max(1, LEAST_SIDE / Math.max(box.width, box.height));
+  const part = async (whole: Picture): Promise<Picture> =>
+    zoom > 1 ? resize(whole, scaleSize(box, zoom), box) : crop(whole, box);
+  const opaque = await part(glance.opaque);
+  const picture = glance.picture === glance.opaque ? opaque : await part(glance.picture);
+  const move = ({ x, y }: Point): Point => ({ x: (x - box.x) * zoom, y: (y - box.y) * zoom });
+  const square = { ...move(look.square), width: look.square.width * zoom, height: look.square.height * zoom };
+  return { box, picture, opaque, look: { ...look, square, marks: moveMarks(look.marks, move) } };
 }
 
 /** A garment that nobody wears: a packshot, or one on a hanger or a bed. */
@@ -68,13 +76,5 @@ export async function pickUp(models: Models, glance: Glance, category?: Category
   const kind = likeliestKind(jointOdds(glance.odds, look.odds), category);
   const cutout = cutOut(picture, matte);
   if (kind === 'glasses' && picture === opaque) clearLenses(cutout, opaque);
-  return {
-    kind,
-    cutout,
-    matte,
-    look,
-    wearer: null,
-    worn: false,
-    alternatives: [],
-  };
+  return { kind, cutout, matte, look, wearer: null, worn: false, alternatives: [] };
 }

@@ -1,11 +1,13 @@
 import type { Category } from '@tryon/contract';
 import { Region } from '../body/body';
-import { type Chances, CLOTHES, likeliestRegions, REGION_COUNT } from '../body/chances';
+import { type Chances, likeliestRegions, REGION_COUNT } from '../body/chances';
 import { findPose, poseWithin } from '../body/pose';
 import type { Models } from '../models/models';
+import { toMask } from '../picture/convert';
+import { dilate, erode } from '../picture/distance';
 import type { Field } from '../picture/raster';
 import { cutOut } from './bleed';
-import { matteOf } from './cutout';
+import { matteOf, weighed } from './cutout';
 import type { Clothing } from './garment';
 import { clothOf, type Glance, onPlainGround } from './glance';
 import { restoreHidden } from './hidden';
@@ -24,20 +26,28 @@ const RIVALS: Record<Clothing['kind'], number[]> = {
   skirt: [Region.top, Region.outerwear],
 };
 
+/** Half the widest zip, in the head's cells. */
+const ZIP = 4;
+
 function chanceOf({ width, height, data }: Chances, regions: readonly number[]): Field {
   const inCell = (cell: number): number => regions.reduce((sum, region) => sum + data[cell * REGION_COUNT + region], 0);
   return { width, height, data: Float32Array.from({ length: width * height }, (_, cell) => inCell(cell)) };
 }
 
-/** Our head knows which garment the picture is about, and the parser knows better what is no cloth at all. */
+/**
+ * Our head knows which garment the picture is about. The parser knows better what is another garment or no cloth at
+ * all, but it may take a printed face for skin, so it cannot overrule the head on that.
+ */
 function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field {
   const cloth = clothOf(look);
-  const clothes = chanceOf(chances, [
-    ...CLOTHES.filter((region) => !RIVALS[kind].includes(region)),
-    Region.belt,
-    Region.scarf,
-  ]).data;
-  return { ...cloth, data: cloth.data.map((chance, cell) => chance * Math.min(1, 0.3 + 1.2 * clothes[cell])) };
+  const rivals = chanceOf(chances, RIVALS[kind]).data;
+  const bare = chanceOf(chances, [Region.background, Region.skin, Region.hair]).data;
+  const joint = cloth.data.map((chance, cell) => weighed(chance, 2 * (1.01 - rivals[cell]) * (1.03 - bare[cell])));
+  // A zip or a placket in another colour looks like the garment underneath, but is too narrow for that.
+  const closed = erode(dilate(toMask({ ...cloth, data: joint }), ZIP), ZIP).data;
+  const central = (cell: number): boolean => Math.abs((cell % cloth.width) / cloth.width - 0.5) < 0.1;
+  const zip = (cell: number): number => (closed[cell] && central(cell) ? Math.min(1 - bare[cell], 0.95) : 0);
+  return { ...cloth, data: joint.map((chance, cell) => Math.max(chance, zip(cell))) };
 }
 
 /** A garment that someone wears: the main one, or the one of the given category. */
@@ -47,9 +57,8 @@ export async function takeOff(models: Models, glance: Glance, category?: Categor
   const other = category === main ? undefined : outfit.find((item) => item.category === category);
   const { box, picture, opaque, look } = await closeUp(models, glance, other?.box ?? glance.box ?? noGarment());
   const kind = other?.kind ?? likeliestKind(jointOdds(glance.odds, look.odds), category ?? main);
-  const alternatives = [...new Set([main, ...outfit.map((item) => item.category)])].filter(
-    (found) => found !== CATEGORY_OF[kind] && (other || found !== main),
-  );
+  const others = new Set([...(other ? [main] : []), ...outfit.map((item) => item.category)]);
+  const alternatives = [...others].filter((found) => found !== CATEGORY_OF[kind]);
 
   const chances = await parseLook(models, look);
   const cloth = other
@@ -69,5 +78,5 @@ export async function takeOff(models: Models, glance: Glance, category?: Categor
   // On a plain ground it looks like the packshots from which the head learnt parts and landmarks.
   const seen = await onPlainGround(cutout);
   const [alone, pose] = await Promise.all([lookAt(models, seen, CLOSE), findPose(models, glance.opaque)]);
-  return { ...taken, cutout, matte, look: alone, wearer: pose && poseWithin(pose, box, box) };
+  return { ...taken, cutout, matte, look: alone, wearer: pose && poseWithin(pose, box, picture) };
 }

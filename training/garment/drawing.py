@@ -2,13 +2,14 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field, replace
+from typing import TypeAlias
 
 import numpy as np
 
 from garment.views import FRONT, Marks, Random
 
-Curve = np.ndarray
-Spot = np.ndarray | tuple[float, float]
+Curve: TypeAlias = np.ndarray
+Spot: TypeAlias = np.ndarray | tuple[float, float]
 FLIP = np.array([-1.0, 1.0])
 
 

@@ -77,7 +77,7 @@ def main(cache: Path, epochs: int) -> None:
     torch.manual_seed(0)
     random = np.random.default_rng(0)
     views = [view for folder in cache.iterdir() for view in load_views(folder) if view.labels is not None]
-    head = load_head(cache).to(memory_format=torch.channels_last)  # type: ignore[call-overload]
+    head = load_head(cache).to(memory_format=torch.channels_last)
     optimiser = torch.optim.AdamW(head.parameters(), weight_decay=0.05, fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimiser, 4e-3, epochs * len(views) // BATCH, pct_start=0.1)
     for epoch in range(epochs):

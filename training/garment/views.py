@@ -3,6 +3,7 @@
 import pickle
 from dataclasses import dataclass, field
 from pathlib import Path
+from typing import TypeAlias
 
 import cv2
 import numpy as np
@@ -23,8 +24,8 @@ GROUND, FRONT, SLEEVE, INSIDE, HOOD = range(5)
 ANY_PART = 5
 UNKNOWN = 255
 
-Marks = dict[str, list[np.ndarray]]
-Random = np.random.Generator
+Marks: TypeAlias = dict[str, list[np.ndarray]]
+Random: TypeAlias = np.random.Generator
 
 
 @dataclass
