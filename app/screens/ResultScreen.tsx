@@ -36,6 +36,7 @@ function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
   return (
     <ResultLayout
       header={<PageHeader title={t('comparison.title')} actions={actions} />}
+      showing={sides.pictures.map(({ path }) => path).join()}
       fullScreen={fullScreen}
       stage={(room) => (
         <Comparison

@@ -11,6 +11,7 @@ test('large text and long names stay inside a small screen', async ({ page, resu
   await page.addStyleTag({ content: '[dir=auto]:not([aria-hidden]) { zoom: 1.6 }' });
   await result.choose(`Another ${name}, Fast`);
   await expect(result.stage.getByTestId('comparison-label-0')).toContainText('Another');
+  await expect(result.stage).toBeInViewport({ ratio: 1 });
 
   const boxesOf = (locator) => locator.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
   const [first, second] = await boxesOf(result.stage.getByTestId(/comparison-label/));

@@ -22,7 +22,7 @@ test('a mouse drags from anywhere without a React render, and clicks to jump', a
 
   await test.step('a label fades as the divider nears it', async () => {
     const label = await result.stage.getByText('After').locator('..').boundingBox();
-    await page.mouse.move(label.x - 14, label.y + 200);
+    await page.mouse.move(label.x + 4, label.y + 200);
     await expect.poll(opacities).toEqual([1, near(0.5, 0.1)]);
     await moveTo(0.1, 0.5);
     await expect.poll(opacities).toEqual([0, 1]);

@@ -23,7 +23,7 @@ export function SideLabel({ rig: { layout }, scene, side, text }: Props): ReactE
   return (
     <Animated.View
       testID={`comparison-label-${side}`}
-      style={[styles.pill, { maxWidth: labelRoom(layout) }, place]}
+      style={[styles.pill, { maxWidth: labelRoom(layout, side) }, place]}
       onLayout={({ nativeEvent: { layout: box } }) => size.set({ width: box.width, height: box.height })}
     >
       <Text variant="label" color="onScrim" numberOfLines={1} maxFontSizeMultiplier={1.5}>

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkColors, pageWidth, space } from '../../constants/theme';
@@ -9,12 +9,14 @@ import type { Size } from '../comparison/logic/shapes';
 const MARGIN = space.md;
 /** The mode picker stays in view under the picture, as a place to scroll from. */
 const PICKER_ROOM = 92;
-const PANEL_WIDTH = 340;
+const PANEL_WIDTH = 360;
 const LEAST_SPLIT_WIDTH = 560;
 
 interface Props {
   header: ReactNode;
   stage: (room: Size) => ReactNode;
+  /** When this changes, a picture that is mostly scrolled away comes back into view. */
+  showing: string;
   fullScreen: boolean;
   children: ReactNode;
 }
@@ -30,7 +32,7 @@ function roomOf(page: Size, split: boolean): Size {
  * The picture over the details, or beside them on a wide screen, or alone. The picture keeps its place in the tree
  * throughout, so turning the phone or going full screen loses neither the zoom nor the decoded pictures.
  */
-export function ResultLayout({ header, stage, fullScreen, children }: Props): ReactElement {
+export function ResultLayout({ header, stage, showing, fullScreen, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [page, setPage] = useState<Size>();
@@ -38,11 +40,22 @@ export function ResultLayout({ header, stage, fullScreen, children }: Props): Re
   const room = useMemo(() => page && (fullScreen ? page : roomOf(page, split)), [page, fullScreen, split]);
   const clearance = { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
 
+  const scroller = useRef<ScrollView>(null);
+  const scrolledAway = useRef(false);
+  useEffect(() => {
+    if (scrolledAway.current) scroller.current?.scrollTo({ y: 0 });
+  }, [showing]);
+
   return (
     <View style={[styles.page, fullScreen && styles.dark, clearance]}>
       {fullScreen ? <StatusBar hidden /> : header}
       <ScrollView
+        ref={scroller}
         testID="result-page"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          scrolledAway.current = contentOffset.y > layoutMeasurement.height / 3;
+        }}
         scrollEnabled={!split && !fullScreen}
         contentContainerStyle={split && !fullScreen && [styles.split, { height: page.height }]}
         onLayout={({ nativeEvent: { layout } }) => {
@@ -65,9 +78,9 @@ export function ResultLayout({ header, stage, fullScreen, children }: Props): Re
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   dark: { backgroundColor: darkColors.page },
-  split: { flexDirection: 'row', justifyContent: 'center' },
+  split: { flexDirection: 'row' },
   stage: { alignItems: 'center' },
-  besidePanel: { paddingStart: MARGIN },
+  besidePanel: { flex: 1, paddingStart: MARGIN },
   panel: { flexGrow: 0 },
   details: { gap: space.md, paddingHorizontal: MARGIN, paddingBottom: space.gutter },
   below: { width: '100%', maxWidth: pageWidth.reading, alignSelf: 'center', paddingTop: MARGIN },

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { garmentCamera, homeCamera, isZoomed, MAX_ZOOM, moved, pictureRect } from './camera';
-import { placeLabel } from './labels';
+import { labelRoom, placeLabel } from './labels';
 import { layOut, MODES } from './layout';
+import { restOf } from './rail';
 import { sceneOf } from './scene';
 
 const share = (min = 0, max = 1) => fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
@@ -93,7 +94,7 @@ test.each([false, true])('a label fades as the divider nears it (right to left: 
     return [0, 1].map((side) => placeLabel(layout, scene, side, { width: 66, height: 28 }));
   };
   expect(labelsAt(0.5).map(({ x }) => x)).toEqual(rtl ? [224, 10] : [10, 224]);
-  const opacities = [0.2, 0.3, 0.5, 0.7, 0.8].map((position) => labelsAt(position).map(({ opacity }) => opacity));
+  const opacities = [0.15, 0.24, 0.5, 0.76, 0.85].map((position) => labelsAt(position).map(({ opacity }) => opacity));
   const half = expect.closeTo(0.5);
   expect(opacities).toEqual([
     [0, 1],
@@ -102,4 +103,13 @@ test.each([false, true])('a label fades as the divider nears it (right to left: 
     [1, half],
     [1, 0],
   ]);
+});
+
+test('the longest labels show in full where the divider rests', () => {
+  const layout = phone({ garment: { x: 0.3, y: 0.3, width: 0.5, height: 0.4 } });
+  const camera = homeCamera(layout);
+  const scene = sceneOf(layout, { camera, position: restOf(layout, camera), held: 0 });
+  for (const side of [0, 1]) {
+    expect(placeLabel(layout, scene, side, { width: labelRoom(layout, side), height: 28 }).opacity).toBeCloseTo(1);
+  }
 });

@@ -1,18 +1,25 @@
+import { homeCamera } from './camera';
 import { hasDivider, hasHandle, type Layout } from './layout';
+import { restOf } from './rail';
 import type { Scene } from './scene';
 import { clamp, lengthOf, type Point, type Size } from './shapes';
 
 const LABEL_INSET = 10;
-/** A label starts to fade when the divider comes this near. */
-const LABEL_FADE = 28;
+/** A label starts to fade when the divider comes this near, and is gone when that has moved `FADE_LENGTH` further. */
+const FADE_START = 12;
+const FADE_LENGTH = 32;
+const LEAST_ROOM = 0.38;
 
-/** The widest that a label may be, and still show in full with the handle in the middle. */
-export function labelRoom({ mode, axis, fitted }: Layout): number {
-  if (axis === 'x' && hasHandle(mode)) return fitted.width / 2 - LABEL_INSET - LABEL_FADE / 2;
-  return (mode === 'topBottom' ? fitted.width / 2 : fitted.width) - 2 * LABEL_INSET;
+/** The widest that a label may be, and still show in full where the handle rests. */
+export function labelRoom(layout: Layout, side: 0 | 1): number {
+  const { mode, axis, fitted } = layout;
+  if (!hasHandle(mode)) return fitted.width - 2 * LABEL_INSET;
+  const rest = axis === 'x' ? restOf(layout, homeCamera(layout)) : 0.5;
+  const room = (side === 0 ? rest : 1 - rest) * fitted.width - LABEL_INSET - FADE_START;
+  return Math.max(room, LEAST_ROOM * fitted.width);
 }
 
-/** A label sits in a corner of its side, and is gone by the time the divider touches it. */
+/** A label sits in a corner of its side. */
 export function placeLabel(layout: Layout, scene: Scene, side: 0 | 1, label: Size): Point & { opacity: number } {
   'worklet';
   const { axis, mode, reversed } = layout;
@@ -27,5 +34,5 @@ export function placeLabel(layout: Layout, scene: Scene, side: 0 | 1, label: Siz
   if (mode === 'sideBySide') return { x, y, opacity: 1 };
   if (!hasDivider(mode)) return { x, y, opacity: clamp(share * 2, 0, 1) };
   const clearance = share * lengthOf(window, axis) - LABEL_INSET - lengthOf(label, axis);
-  return { x, y, opacity: clamp(clearance / LABEL_FADE, 0, 1) };
+  return { x, y, opacity: clamp(1 + (clearance - FADE_START) / FADE_LENGTH, 0, 1) };
 }

@@ -1,12 +1,14 @@
 import { TARGET } from '../../../constants/theme';
 import { pictureRect, type Camera } from './camera';
-import type { Layout } from './layout';
+import { hasDivider, type Layout } from './layout';
 import { centreOf, clamp, lengthOf, overlap, type Point, type Rect } from './shapes';
 
 export const HANDLE_SIZE = TARGET;
 const TRACK_INSET = 34;
-/** The fade track runs above the buttons in the stage's bottom corners. */
-const TRACK_RISE = 82;
+/** Below the middle, where the handle would cover the print on a chest. */
+const HANDLE_DEPTH = 0.7;
+/** The handle passes above the buttons in the stage's bottom corner. */
+const BUTTON_CLEARANCE = 82;
 
 /**
  * The line that the handle runs along. A position on it is a share from 0 to 1 in reading direction.
@@ -31,8 +33,8 @@ export function railOf(layout: Layout, camera: Camera): Rail {
   const inset = fading ? Math.min(TRACK_INSET, window.width / 4) : 0;
   const low = window[layout.axis] + inset;
   const high = window[layout.axis] + lengthOf(window, layout.axis) - inset;
-  const middle = centreOf(window)[layout.axis === 'x' ? 'y' : 'x'];
-  const across = fading ? Math.max(middle, window.y + window.height - TRACK_RISE) : middle;
+  const depth = Math.min(fading ? 1 : HANDLE_DEPTH, 1 - BUTTON_CLEARANCE / window.height);
+  const across = layout.axis === 'y' ? centreOf(window).x : window.y + Math.max(0.5, depth) * window.height;
   return layout.reversed ? { from: high, to: low, across } : { from: low, to: high, across };
 }
 
@@ -71,6 +73,12 @@ export function garmentPositions(layout: Layout, camera: Camera): { edge: number
   const at = (share: number): number =>
     positionAt(rail, picture[axis] + (garment[axis] + share * lengthOf(garment, axis)) * lengthOf(picture, axis));
   return { edge: Math.min(at(0), at(1)), middle: at(0.5) };
+}
+
+/** Where the handle shows the change best, for this camera. */
+export function restOf(layout: Layout, camera: Camera): number {
+  'worklet';
+  return hasDivider(layout.mode) ? clamp(garmentPositions(layout, camera).middle, 0.1, 0.9) : 0.5;
 }
 
 /** Whether a move arrives at an end or passes the middle, which the shopper feels as a tick. */

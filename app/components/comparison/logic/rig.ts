@@ -1,7 +1,7 @@
 import { Easing, withDelay, withSequence, withTiming, type SharedValue } from 'react-native-reanimated';
 import { garmentCamera, homeCamera, isZoomed, moved, shifted, type Camera } from './camera';
 import { hasDivider, type Layout } from './layout';
-import { garmentPositions } from './rail';
+import { garmentPositions, restOf } from './rail';
 import { centreOf, clamp, type Point } from './shapes';
 import type { Touches } from './touches';
 
@@ -40,12 +40,6 @@ export function hold(rig: Rig, held: boolean): void {
   'worklet';
   if (rig.layout.mode !== 'hold') return;
   rig.held.set(held ? withDelay(HESITATION_MS, withTiming(1, BLINK)) : withTiming(0, BLINK));
-}
-
-/** Where the handle shows the change best, for this camera. */
-function restOf(layout: Layout, camera: Camera): number {
-  'worklet';
-  return hasDivider(layout.mode) ? clamp(garmentPositions(layout, camera).middle, 0.1, 0.9) : 0.5;
 }
 
 export function allBefore({ mode }: Layout): number {
