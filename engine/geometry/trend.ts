@@ -1,3 +1,5 @@
+import { median } from './scalar';
+
 export interface Reading {
   key: number;
   value: number;
@@ -17,22 +19,22 @@ const FALLBACK_WEIGHT = 0.04;
 
 /** A smooth function through noisy readings, which outliers barely move. */
 export function trend(readings: Reading[], { reach, fallback, tolerance }: TrendOptions): (key: number) => number {
-  const through = (trusted: Reading[], span: number) => (key: number) => {
+  const trusted = readings.map((reading) => {
+    const usual = median(
+      readings.filter(({ key }) => Math.abs(key - reading.key) < 2 * reach).map(({ value }) => value),
+    );
+    return { ...reading, weight: reading.weight / (1 + ((reading.value - usual) / tolerance) ** 2) };
+  });
+  return (key) => {
     let sum = fallback * FALLBACK_WEIGHT;
     let total = FALLBACK_WEIGHT;
     for (const reading of trusted) {
       // The heavy tail carries the nearest readings across a gap.
-      const falloff = 1 + ((reading.key - key) / span) ** 2 / 2;
+      const falloff = 1 + ((reading.key - key) / reach) ** 2 / 2;
       const weight = reading.weight / (falloff * falloff * falloff);
       sum += reading.value * weight;
       total += weight;
     }
     return sum / total;
   };
-  const rough = through(readings, reach * 2);
-  const trusted = readings.map((reading) => ({
-    ...reading,
-    weight: reading.weight / (1 + ((reading.value - rough(reading.key)) / tolerance) ** 2),
-  }));
-  return through(trusted, reach);
 }

@@ -22,7 +22,7 @@ import { isErased, type Undressed } from '../undress';
 interface Underlay {
   from: number;
   to: number;
-  /** The share of the trunk's width that it takes. */
+  /** The share of the body's width that it takes. */
   width: number;
   /** Clothes that stay on, and that it continues. */
   continues: Region[];
@@ -49,13 +49,15 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
   const underlays: Underlay[] = [];
   const covering = lower ?? (replaced.includes(Region.trousers) ? upper : undefined);
   if (covering) {
-    const to = Math.min(covering.hem - 0.025, Level.crotch + 0.01);
+    const legged = covering.clothing.legs !== null;
+    const to = Math.min(covering.hem - 0.035, legged ? Level.ankle : Level.crotch + 0.01);
     underlays.push({
       from: Math.max(covering.from + 0.03, WAISTBAND),
       to,
       width: 0.85,
       continues: [],
       plain: covering.colour,
+      legged,
     });
   } else if (upper ?? outer) {
     const legged = hemOf(body, figure, [Region.skirt]) === undefined;
@@ -80,7 +82,7 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
 }
 
 /** The light on an underlay's round shape; 0 outside it, and where it will not be seen. */
-function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }: Underlay): Patch {
+function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, continues }: Underlay): Patch {
   const { photo, figure, light, outfit } = stage;
   const rowsDownTo = (last: number): (Point & { across: number })[][] =>
     steps(20, (down) => {
@@ -93,13 +95,10 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }
     });
   const trunk = blankPatch(boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo), CELL);
   const { box, field } = trunk;
-  const mesh = meshOf(rowsDownTo(legged ? Level.crotch + 0.045 : to), ({ x, y, across }) => [
-    (x - box.x) / CELL,
-    (y - box.y) / CELL,
-    0,
-    0,
-    across,
-  ]);
+  const mesh = meshOf(
+    rowsDownTo(legged ? Math.min(to, Level.crotch + (continues.length ? 0.045 : 0.01)) : to),
+    ({ x, y, across }) => [(x - box.x) / CELL, (y - box.y) / CELL, 0, 0, across],
+  );
   rasterise(
     mesh,
     field,
@@ -107,7 +106,7 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged }
   );
 
   const onLeg = bothSides((side) =>
-    locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * station.radius }))),
+    locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * width * station.radius }))),
   );
   const covers = layersOf(outfit).flatMap(({ panels }) =>
     panels.filter(({ role }) => role === 'front' || role === 'leg'),
