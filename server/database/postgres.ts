@@ -2,7 +2,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Database } from './database';
+import { asRefusal } from '../failures';
+import type { Database, Db } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;
@@ -21,7 +22,24 @@ export function connectPostgres(connectionString: string, log: Logger): Database
   // A broken connection emits an error that would end the process. The pool replaces it.
   const reportLoss = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   pool.on('error', reportLoss).on('connect', (client) => client.on('error', reportLoss));
-  return { db: drizzle(pool), queueOptions: { ...connection, max: 4 }, close: () => pool.end() };
+  const db = Object.assign(drizzle(pool), { transaction: transactionOn(pool) });
+  return { db, queueOptions: { ...connection, max: 4 }, close: () => pool.end() };
+}
+
+/** Drizzle's own never gives back a connection whose BEGIN failed, so a few outages would use up the pool. */
+function transactionOn(pool: pg.Pool): Db['transaction'] {
+  return async (work, config) => {
+    const client = await pool.connect();
+    let broken = false;
+    try {
+      return await (drizzle(client) as Db).transaction(work, config);
+    } catch (error) {
+      broken = asRefusal(error).code === 'unavailable';
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  };
 }
 
 /** Several processes may start at once; the lock lets one of them migrate. */

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { workerEntry } from '../paths';
-import { enginesOf } from '../test/command';
+import { enginesOf } from '../test/launch';
 import { picture } from '../test/orders';
 import { EnginePool, withTimeout } from './pool';
 

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { Client } from './client';
-import { launch, processTree, STAND_IN_COMMAND, urlOf } from './launch';
+import { launch, STAND_IN_COMMAND, urlOf } from './launch';
 import { scratchInstallation } from './scratch';
 
 /** Real processes of the `tryon` command, with the stand-in engine, on an installation that lasts for this test. */
@@ -21,7 +21,7 @@ export async function installation() {
 
   return {
     ...scratch,
-    run: (args) => start(args).ended,
+    run: (args, variables) => start(args, variables).ended,
     async serve({ args = [], variables = {}, wrapper = [] } = {}) {
       const command = start(['serve', ...args], variables, wrapper);
       const url = await urlOf(command);
@@ -38,9 +38,6 @@ export async function installation() {
     },
   };
 }
-
-export const enginesOf = (parent) =>
-  processTree(parent).flatMap(({ pid, command }) => (command.includes('stand-in-worker') ? [pid] : []));
 
 export const statusOf =
   (client, { id }) =>

@@ -72,3 +72,6 @@ export function processTree(root: number): ProcessFacts[] {
   ];
   return all.filter(({ pid }) => pid === root).flatMap(withChildren);
 }
+
+export const enginesOf = (parent: number): number[] =>
+  processTree(parent).flatMap(({ pid, command }) => (command.includes('stand-in-worker') ? [pid] : []));

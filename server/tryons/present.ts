@@ -36,11 +36,9 @@ export async function presentTryOns(db: Db, userId: string, rows: TryOnRow[]): P
   const ids = rows.map((row) => row.id);
   const photoIds = rows.map((row) => row.bodyPhotoId);
   const garmentIds = rows.flatMap((row) => row.garmentIds);
-  const [photos, garments, marked] = await Promise.all([
-    db.select().from(bodyPhotos).where(inArray(bodyPhotos.id, photoIds)),
-    findGarments(db, userId, garmentIds),
-    favoriteIds(db, userId, 'tryon', ids),
-  ]);
+  const photos = await db.select().from(bodyPhotos).where(inArray(bodyPhotos.id, photoIds));
+  const garments = await findGarments(db, userId, garmentIds);
+  const marked = await favoriteIds(db, userId, 'tryon', ids);
   return rows.map((row) => {
     const photo = found([photos.find(({ id }) => id === row.bodyPhotoId)], 'body photo');
     return presentTryOn(row, photo, garments.splice(0, row.garmentIds.length), marked.has(row.id));
