@@ -34,6 +34,8 @@ async function photograph(page, shopper) {
     const { body: garment } = await shopper.upload('/garments', await drawGarment(kind), { name, inWardrobe: true });
     if (kind !== 'jeans') tryOns.push(await shopper.tryOn(garment));
   }
+  const failed = tryOns.find(({ errorCode }) => errorCode);
+  if (failed) throw new Error(`${failed.garments[0].name} failed with ${failed.errorCode}\n${server.output()}`);
   await page.addInitScript((token) => localStorage.setItem('session', token), shopper.token);
 
   await page.goto(`/app/result/${tryOns.at(-1).id}`);
