@@ -6,7 +6,7 @@ export interface LocalPicture {
   /** Undefined while it loads, and after a failure. */
   uri: string | undefined;
   failed: boolean;
-  retry: () => void;
+  retry: () => Promise<void>;
 }
 
 /** A private picture as a URI that any image view can show, also offline once it has been seen. */
@@ -17,8 +17,8 @@ export function useLocalPicture(path: string | null | undefined): LocalPicture {
     if (path) markUsed(path);
   }, [path]);
 
-  const retry = useCallback(() => {
-    if (path) void reloadPicture(path);
+  const retry = useCallback(async () => {
+    if (path) await reloadPicture(path);
   }, [path]);
 
   return { uri, failed, retry };

@@ -6,7 +6,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { BackHandler } from 'react-native';
-import { AFTER, BEFORE, openResult, pass } from '../test/comparison/stage';
+import { AFTER, BEFORE, openResult, pass, pixels, sweptIn, visitResult } from '../test/comparison/stage';
 import { server } from '../test/fakeServer';
 import { aGarment } from '../test/fixtures';
 import { press, see } from '../test/renderApp';
@@ -72,6 +72,16 @@ test('an outfit is saved whole, and Shop asks which piece', async () => {
   fireEvent.press(screen.getAllByLabelText('Jeans').at(-1));
   await pass(1000);
   expect(openBrowserAsync).toHaveBeenCalledWith('https://shop.example/jeans');
+});
+
+test('a broken file shows the photo and offers Retry, which downloads it again', async () => {
+  await visitResult({}, ['not a picture']);
+  await see("Couldn't load the picture.");
+  await pass(100);
+  expect(pixels()(250, 100)).toEqual(BEFORE);
+  await press('Retry');
+  await sweptIn();
+  expect([pixels()(50, 100), pixels()(250, 100)]).toEqual([BEFORE, AFTER]);
 });
 
 test('the back button leaves full screen, not the page', async () => {

@@ -40,4 +40,8 @@ test('the keyboard works it, and a screen reader hears its value', async ({ page
   await result.see((shot) => shot.order()).toEqual(['before']);
   await page.keyboard.up('Space');
   await result.see((shot) => shot.order()).toEqual(['after']);
+
+  const original = page.getByRole('switch', { name: 'Before' });
+  await original.dispatchEvent('click');
+  await expect(original).toBeChecked();
 });

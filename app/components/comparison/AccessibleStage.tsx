@@ -50,11 +50,11 @@ export function AccessibleStage({ comparison, labels, children }: Props): ReactE
     };
   }
 
-  // A screen reader cannot hold, so for it each double tap changes the side.
+  // A screen reader cannot hold, so for it this is a switch.
   const toggle = (): ViewProps => ({
-    role: 'button',
-    'aria-label': `${t('comparison.mode.hold')}: ${labels[value === 100 ? 0 : 1]}`,
-    'aria-live': 'polite',
+    role: 'switch',
+    'aria-label': labels[0],
+    'aria-checked': value === 100,
     accessibilityActions: [{ name: 'activate' }],
     onAccessibilityAction: () => hold(rig, value !== 100),
   });

@@ -36,7 +36,7 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
     () => layOut({ mode, picture, garment, room, rtl, fill: fullScreen }),
     [mode, picture, garment, room, rtl, fullScreen],
   );
-  const { uris, labels, status, retry, reportBroken } = useSidePictures(sides);
+  const { uris, labels, status, retry, reportBroken, repairs } = useSidePictures(sides);
   const [ready, setReady] = useState(false);
   const onShown = useCallback(() => setReady(true), []);
   const comparison = useComparison(layout, ready);
@@ -49,7 +49,14 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
           {/* Every touch lands on this one view, whichever renderer is under the finger. */}
           <View style={styles.touchable} pointerEvents="box-only" collapsable={false}>
             <DirectionFrame rightToLeft={false} style={StyleSheet.absoluteFill}>
-              <Pictures uris={uris} scene={scene} stage={layout.stage} onShown={onShown} onError={reportBroken} />
+              <Pictures
+                key={repairs}
+                uris={uris}
+                scene={scene}
+                stage={layout.stage}
+                onShown={onShown}
+                onError={reportBroken}
+              />
               {ready && <SideLabel rig={rig} scene={scene} side={0} text={labels[0]} />}
               {ready && <SideLabel rig={rig} scene={scene} side={1} text={labels[1]} />}
               {ready && hasHandle(mode) && <Handle rig={rig} scene={scene} />}

@@ -96,5 +96,5 @@ test('a screen reader adjusts the slider and the fade, and flips the held pictur
   await press('Press and hold to compare');
   await act('activate');
   expect(pixels()(20, 20)).toEqual(BEFORE);
-  expect(stage()).toHaveAccessibleName('Press and hold to compare: Before');
+  expect(screen.getByRole('switch', { name: 'Before' })).toBeChecked();
 });

@@ -58,6 +58,8 @@ export function useDesktopInput(ref: RefObject<View | null>, { rig, zoomed }: Co
     stage.addEventListener('wheel', (event) => onWheel(rig, stage, event), { signal, passive: false });
     stage.addEventListener('keydown', (event) => onKeyDown(rig, event), { signal });
     stage.addEventListener('keyup', (event) => HOLD_KEYS.includes(event.key) && release(), { signal });
+    // A screen reader's click is the only one that counts no presses.
+    stage.addEventListener('click', ({ detail }) => detail === 0 && hold(rig, rig.held.get() < 0.5), { signal });
     stage.addEventListener('blur', release, { signal });
     // The gesture library takes any button for a finger, and a context menu would keep that finger down for good.
     stage.addEventListener('pointerdown', (event) => event.button !== 0 && event.stopPropagation(), {

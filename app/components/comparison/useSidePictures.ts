@@ -15,6 +15,8 @@ export interface SidePictures {
   retry: () => void;
   /** For the renderer, when a file turns out to be no picture. */
   reportBroken: () => void;
+  /** Counts broken files downloaded again. A phone's file keeps its URI, so only this says to decode it anew. */
+  repairs: number;
 }
 
 type Loaded = Pick<SidePictures, 'uris' | 'labels'>;
@@ -36,12 +38,16 @@ export function useSidePictures([before, after]: Pair<Side>): SidePictures {
   const reportBroken = useCallback(() => setBrokenPaths(paths), [paths]);
   const broken = brokenPaths === paths;
 
-  function retry(): void {
+  const [repairs, setRepairs] = useState(0);
+
+  async function retry(): Promise<void> {
+    await Promise.all([first, second].filter(({ failed }) => broken || failed).map((picture) => picture.retry()));
+    if (!broken) return;
     setBrokenPaths(undefined);
-    if (broken) setShown(null);
-    for (const picture of [first, second]) if (broken || picture.failed) picture.retry();
+    setRepairs(repairs + 1);
   }
 
-  const failed = broken || first.failed || second.failed;
-  return { ...(shown ?? wanted), status: failed ? 'failed' : complete ? 'loaded' : 'loading', retry, reportBroken };
+  const failed = (broken && complete) || first.failed || second.failed;
+  const status = failed ? 'failed' : complete ? 'loaded' : 'loading';
+  return { ...(shown ?? wanted), status, retry, reportBroken, repairs };
 }

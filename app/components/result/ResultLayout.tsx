@@ -45,6 +45,10 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
   useEffect(() => {
     if (scrolledAway.current) scroller.current?.scrollTo({ y: 0 });
   }, [showing]);
+  // These layouts cannot be scrolled back.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [split, fullScreen]);
 
   return (
     <View style={[styles.page, fullScreen && styles.dark, clearance]}>

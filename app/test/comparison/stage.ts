@@ -31,13 +31,16 @@ export const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(mi
 
 afterEach(() => jest.useRealTimers());
 
-/** Opens a result from History. From then on, time moves only through `pass`. */
-export async function openResult(changes = {}) {
+/** Opens a result from History. From then on, time moves only through `pass`. `spoilt` downloads come first. */
+export async function visitResult(changes = {}, spoilt = []) {
   const tryOn = aTryOn({ bodyPhotoId: server.user.bodyPhoto.id, ...changes });
   server.tryOns.push(tryOn);
   server.faults.set('GET /pictures/:id', () => {
-    const isBefore = server.requests.at(-1).url.pathname === tryOn.beforeUrl;
-    return new Response(plainPng(isBefore ? 'red' : 'blue'), { headers: { 'content-type': 'image/png' } });
+    const { pathname } = server.requests.at(-1).url;
+    const [isBefore, isResult] = [pathname === tryOn.beforeUrl, pathname === tryOn.resultUrl];
+    return new Response(isBefore ? plainPng('red') : (isResult && spoilt.pop()) || plainPng('blue'), {
+      headers: { 'content-type': 'image/png' },
+    });
   });
   await renderApp();
   await press('History');
@@ -45,10 +48,14 @@ export async function openResult(changes = {}) {
   await settled();
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   fireEvent(screen.getByTestId('result-page'), 'layout', { nativeEvent: { layout: { width: 324, height: 700 } } });
+}
+
+export async function sweptIn() {
   await waitFor(() => screen.getByTestId('comparison-handle'));
   await pass(2000);
-  return tryOn;
 }
+
+export const openResult = (changes) => visitResult(changes).then(sweptIn);
 
 /** Sends touches as the phone does, to the gesture's own worklets. `system` hears who gets them. */
 export function fingers() {

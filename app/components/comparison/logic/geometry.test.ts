@@ -106,7 +106,7 @@ test.each([false, true])('a label fades as the divider nears it (right to left: 
 });
 
 test('the longest labels show in full where the divider rests', () => {
-  const layout = phone({ garment: { x: 0.3, y: 0.3, width: 0.5, height: 0.4 } });
+  const layout = phone({ garment: { x: 0.28, y: 0.3, width: 0.5, height: 0.4 } });
   const camera = homeCamera(layout);
   const scene = sceneOf(layout, { camera, position: restOf(layout, camera), held: 0 });
   for (const side of [0, 1]) {

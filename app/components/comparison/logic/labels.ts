@@ -8,6 +8,7 @@ const LABEL_INSET = 10;
 /** A label starts to fade when the divider comes this near, and is gone when that has moved `FADE_LENGTH` further. */
 const FADE_START = 12;
 const FADE_LENGTH = 32;
+/** A share of the width, so that a garment at the very edge leaves its label readable. */
 const LEAST_ROOM = 0.38;
 
 /** The widest that a label may be, and still show in full where the handle rests. */
