@@ -1,5 +1,14 @@
 import { profile, steps } from '../geometry/curve';
-import { add, across as quarterTurn, bothSides, OUTWARD, type Pair, type Point, type Side } from '../geometry/point';
+import {
+  add,
+  across as quarterTurn,
+  bothSides,
+  OTHER,
+  OUTWARD,
+  type Pair,
+  type Point,
+  type Side,
+} from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { trend } from '../geometry/trend';
 import type { Figure } from './figure/figure';
@@ -45,7 +54,7 @@ export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, level
     const readings = heights.map((y) => {
       const row = rowAt(trunk, levelAt(y));
       const body = Math.max(row.reach[side], beneath(row, side)) + ease * stature;
-      const lean = ((row.reach[side] - row.reach[side === 'left' ? 'right' : 'left']) / 2) * 0.7;
+      const lean = ((row.reach[side] - row.reach[OTHER[side]]) / 2) * 0.7;
       const spare = Math.max(0, halfAt(y) * widthScale + lean - body);
       return {
         key: y,

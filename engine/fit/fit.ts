@@ -13,6 +13,7 @@ import type { Panel } from './panel';
 import { flanksOf } from './outline';
 import { statureFor } from './sizing';
 import { fitSleeve } from './sleeve';
+import { sleevePatterns } from './sleevePattern';
 
 /** A garment laid on the body. */
 export interface Fitted {
@@ -85,9 +86,10 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const hang = { flanks, top: armpitY, levelAt, scale, turn: wearer ? turnOf(wearer) : 0 };
   const drape = pinUp(drapeOn(fitting, hang), bodice, pins);
   const rows = meshOver(drape, cutout.width, 0, legs ? mix(armpitY, bottom, 0.8) : cutout.height, perPixel);
+  const patterns = sleevePatterns(sketch, bodice);
   const sleeves = bothSides((side) => {
-    const sleeve = bodice.sleeves[side];
-    return sleeve && fitSleeve(fitting, { sketch, bodice, sleeve, side, scale, drape });
+    const pattern = patterns[side];
+    return pattern && fitSleeve(fitting, { pattern, bodice, side, scale, drape });
   });
   const waistY = mix(armpitY, bottom, 0.6);
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));

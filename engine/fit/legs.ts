@@ -1,8 +1,20 @@
 import { Part, type Legs } from '../garment/garment';
 import type { Sketch } from '../garment/sketch';
 import { profile } from '../geometry/curve';
-import { across, add, between, bothSides, distance, dot, middle, OUTWARD, SIDES, subtract } from '../geometry/point';
-import type { Pair, Point, Side } from '../geometry/point';
+import {
+  across,
+  add,
+  between,
+  bothSides,
+  distance,
+  dot,
+  middle,
+  OTHER,
+  OUTWARD,
+  SIDES,
+  subtract,
+} from '../geometry/point';
+import type { Pair, Point } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Wearing } from './drape';
 import { stationAt } from './figure/limb';
@@ -28,8 +40,6 @@ const CROTCH_LEVEL = Level.crotch + 0.015;
 const FULL_LENGTH_FROM = 0.69;
 const FULL_LENGTH = Level.ankle + 0.012;
 const MARGIN = 0.15;
-
-const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
@@ -62,7 +72,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
 
   const panels = SIDES.map((side): Panel => {
     const { at, bottom } = flanks[side];
-    const inseamAt = flanksOf(sketch, holds[side], crotchY)?.at[otherSide(side)] ?? seamAt;
+    const inseamAt = flanksOf(sketch, holds[side], crotchY)?.at[OTHER[side]] ?? seamAt;
     const levelAt = profile([
       [-1, waistLevel - (waistY + 1) * perPixel],
       [waistY, waistLevel],
@@ -89,7 +99,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
         smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
       );
       // Legs that touch press each other flat instead of overlapping.
-      const apart = dot(subtract(station, stationAt(figure.legs[otherSide(side)], level)), station.outward) / 2;
+      const apart = dot(subtract(station, stationAt(figure.legs[OTHER[side]], level)), station.outward) / 2;
       const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
       const inner = between(fly, add(station, station.outward, -pressed), parted);
 

@@ -26,7 +26,7 @@ const LAYER = {
   jumpsuit: 'upper',
   outerwear: 'outer',
 } as const;
-const EASE = { lower: 0.0015, upper: 0.004, outer: 0.01 };
+const EASE = { lower: 0.0015, upper: 0.004, outer: 0.008 };
 const WAISTBAND = { trousers: 0.268, skirt: 0.245 };
 
 /** Keeps an outer layer clear of the new clothes under it. */

@@ -2,6 +2,7 @@ import { Region, type Body } from '../body/body';
 import { steps } from '../geometry/curve';
 import { across, add, between, dot, OUTWARD, scale, subtract, type Side } from '../geometry/point';
 import { median, mix } from '../geometry/scalar';
+import { components } from '../picture/components';
 import type { Figure } from './figure/figure';
 import { stationAt } from './figure/limb';
 import { ArmLevel, Level } from './figure/proportions';
@@ -50,7 +51,14 @@ export function asSeparates(body: Body, figure: Figure): Body {
     );
     return onSleeve ? Region.top : Region.skirt;
   });
-  return { ...body, regions: { ...body.regions, data } };
+  const regions = { ...body.regions, data };
+  // What the arms cut off from the skirt is the rim of a sleeve.
+  for (const { pixels } of components(regions)
+    .filter(({ value }) => value === Region.skirt)
+    .slice(1)) {
+    if (pixels.length < 0.003 * figure.stature ** 2) for (const pixel of pixels) data[pixel] = Region.top;
+  }
+  return { ...body, regions };
 }
 
 /** How far the regions reach from the body's middle along a row; 0 where they are not on it. */

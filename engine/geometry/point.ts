@@ -12,6 +12,8 @@ export const SIDES: readonly Side[] = ['left', 'right'];
 /** The sign of x when moving away from the body's middle. */
 export const OUTWARD: Pair<number> = { left: -1, right: 1 };
 
+export const OTHER: Pair<Side> = { left: 'right', right: 'left' };
+
 export const bothSides = <Value>(make: (side: Side) => Value): Pair<Value> => ({
   left: make('left'),
   right: make('right'),

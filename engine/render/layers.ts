@@ -1,8 +1,8 @@
 import { Region } from '../body/body';
 import { ArmLevel } from '../fit/figure/proportions';
-import { isOverTrunk } from '../fit/figure/trunk';
+import { isOverTrunk, rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
-import { LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
+import { hemOf, LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { SIDES, type Pair, type Side } from '../geometry/point';
 import { clamp, smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
@@ -13,7 +13,7 @@ import { castShadow, paint, restore, Surface, type Canvas } from './canvas';
 import { drawPiece, type Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
 import { matteOf, smoothed, tableOf } from './matte';
-import type { Patch } from './patch';
+import { boxAround, cornersOf, overlapOf, patchOf, valueAt, type Patch } from './patch';
 import type { Stage } from './stage';
 import type { Undressed } from './undress';
 
@@ -61,7 +61,7 @@ export class Layers {
       // Halves of one garment must not shade each other along their seam.
       for (const { coverage } of panels) this.shade(coverage, STANDOFF.cloth, Surface.real);
       for (const panel of panels) drawPiece(this.canvas, light, panel);
-      if (garment === outfit.lower) this.bringForward(this.kept(UPPER_WEAR), STANDOFF.cloth);
+      if (garment === outfit.lower && !outfit.upper) this.untuck(panels);
     }
   }
 
@@ -106,6 +106,28 @@ export class Layers {
   drawBelongings(): void {
     this.bringForward(this.kept([Region.bag, Region.scarf, Region.hat, Region.glasses]), STANDOFF.belonging);
     this.bringForward(this.stage.head, STANDOFF.belonging);
+  }
+
+  /** Lays an old top back over new bottoms, and the scene over any of them that sticks out beside it. */
+  private untuck(bottoms: Sewn[]): void {
+    const { body, figure, photo } = this.stage;
+    const hem = rowAt(figure.trunk, (hemOf(body, figure, UPPER_WEAR) ?? 0) - 0.008).centre.y;
+    const around = boxAround(
+      bottoms.flatMap(({ coverage }) => cornersOf(coverage.box)),
+      0,
+      photo,
+    );
+    const above = overlapOf(around, { ...around, height: Math.round(hem - around.y) });
+    const isScene = (x: number, y: number): boolean =>
+      body.regions.data[y * photo.width + x] === Region.background &&
+      (valueAt(this.undressed.distance, x, y) || Infinity) > 0.008 * figure.stature;
+    if (above)
+      restore(
+        this.canvas,
+        this.undressed.real,
+        patchOf(above, (x, y) => Number(isScene(x, y))),
+      );
+    this.bringForward(this.kept(UPPER_WEAR), STANDOFF.cloth);
   }
 
   /** Only the outermost sleeve is drawn, unless the one inside it is longer. */

@@ -123,7 +123,10 @@ export function shapeLimb(sections: Section[], build: number, outwardSign: numbe
       continue;
     }
     const shift = outer === undefined ? (inner ?? NaN) + expected : outer - expected;
-    if (Math.abs(shift) < 1.2 * usual) shifts.push({ key, value: shift / usual, weight: weight / 2 });
+    // Loose cloth stands off the limb, so its edge may push the limb in but can hardly draw it out.
+    const drawnOut = ease === 1 ? 0 : Math.max(0, (outer === undefined ? -shift : shift) - 0.2 * usual);
+    const value = (shift - Math.sign(shift) * drawnOut) / usual;
+    if (Math.abs(value) < 1.2) shifts.push({ key, value, weight: weight / 2 });
     coverings.push({ key, value: build * ease, weight: 0.3 });
   }
   const shiftAt = trend(shifts, { reach: 0.018, fallback: 0, tolerance: 0.3 });

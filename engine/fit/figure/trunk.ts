@@ -19,7 +19,7 @@ import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
 import { trend, type Reading } from '../../geometry/trend';
 import { isOnHand, type Arm } from './arms';
 import { stationAt, type Limb } from './limb';
-import { Level, trunkHalfWidth } from './proportions';
+import { ArmLevel, Level, trunkHalfWidth } from './proportions';
 import { isOverlay, regionAt, walk } from './survey';
 
 /** A line across the body. Below the hips it spans both legs. */
@@ -125,7 +125,12 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       const level = clamp(row.level, Level.armpit, Level.crotch);
       const { limit } = surveys[side][clamp(Math.round((level - Level.armpit) / STEP), 0, surveyed.length - 1)];
       const width = widthAt[side](level);
-      return row.reach[side] * mix(width, Math.min(width, limit), 0.6);
+      const reach = row.reach[side] * mix(width, Math.min(width, limit), 0.6);
+      // However boxy the old top, the chest ends inside the arm that hangs from it.
+      const root = stationAt(arms[side].limb, ArmLevel.armpit);
+      const toArm = OUTWARD[side] * dot(subtract(root, row.centre), row.right) - 0.45 * root.radius;
+      const widest = Math.max(toArm, 0.6 * row.reach[side]) + 0.35 * stature * Math.max(0, row.level - Level.bust);
+      return arms[side].far ? reach : Math.min(reach, widest);
     }),
   }));
 }

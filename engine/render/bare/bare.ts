@@ -36,9 +36,9 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
       draw(legForm(figure, side, light, from), Owner.legs);
   }
   const top = outfit.upper ?? outfit.outer;
-  if (top) {
+  if (top ?? outfit.lower) {
     const chin = { x: body.face.x + body.face.width / 2, y: body.face.y + body.face.height };
-    draw(trunkForm(figure, light, chin, top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04, panels), Owner.trunk);
+    draw(trunkForm(figure, light, chin, !top || top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04, panels), Owner.trunk);
   }
   paintUnderlays(canvas, stage, undressed);
 
