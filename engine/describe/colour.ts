@@ -50,15 +50,15 @@ function nameOf([red, green, blue]: Swatch): Colour {
   const chroma = value - Math.min(red, green, blue);
   const hue = ((Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI + 360) % 360;
   const saturation = chroma / (value || 1);
-  if (chroma < 0.07 || (saturation < 0.16 && chroma < 0.1))
-    return value < 0.27 ? 'black' : value < 0.76 ? 'grey' : 'white';
+  if (chroma < 0.055 || (saturation < 0.16 && chroma < 0.08))
+    return value < 0.3 ? 'black' : value < 0.76 ? 'grey' : 'white';
   if (hue < 14 || hue >= 340) return value > 0.68 && saturation < 0.62 ? 'pink' : 'red';
   if (hue < 68 && value < 0.58) return hue < 46 ? 'brown' : 'green';
-  if (hue < 68 && saturation < 0.4) return 'beige';
-  if (hue < 40) return value < 0.76 ? 'brown' : 'orange';
-  if (hue < 68) return 'yellow';
+  if (hue < 54 && saturation < 0.4) return 'beige';
+  if (hue < 40) return value < 0.8 ? 'brown' : 'orange';
+  if (hue < 72) return 'yellow';
   if (hue < 182) return 'green';
-  if (hue < 252) return 'blue';
+  if (hue < 246) return 'blue';
   return hue < 305 || value < 0.62 ? 'purple' : 'pink';
 }
 

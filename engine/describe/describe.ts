@@ -2,7 +2,7 @@ import { Attributes } from '@tryon/contract';
 import { Tensor } from 'onnxruntime-node';
 import type { Description } from '../engine';
 import { boxOver, onPlainGround, withMargin } from '../garment/glance';
-import { CATEGORY_OF, jointOdds, likeliestKind } from '../garment/kinds';
+import { CATEGORY_OF, jointOdds, KINDS, likeliestKind } from '../garment/kinds';
 import { GLANCE, lookAt, type Look } from '../garment/look';
 import type { Models } from '../models/models';
 import { PATCH } from '../models/onnx';
@@ -15,8 +15,9 @@ import { colourSignature, mainColour, type Swatch } from './colour';
 
 const READ_SIDE = 1024;
 const CLOSE_MARGIN = 0.08;
-/** What colour adds to the likeness of two garments, where cut and cloth count 1. */
+// What the same colours and the same kind add to the likeness of two garments, where cut and cloth count 1.
 const COLOUR_WEIGHT = 0.2;
+const KIND_WEIGHT = 0.1;
 
 interface View extends Look {
   /** How surely each pixel of the look's square is the main garment, with the surest at 1. */
@@ -76,10 +77,12 @@ export async function describe(models: Models, upload: Uint8Array): Promise<Desc
   );
   const swatches = swatchesOf(close);
   const colours = withLength(colourSignature(swatches), Math.sqrt(COLOUR_WEIGHT));
+  const odds = jointOdds(whole.odds, close.odds);
+  const kinds = KINDS.map((kind) => Math.sqrt(KIND_WEIGHT * odds[kind]));
   return {
-    embedding: withLength(Float32Array.of(...cut, ...colours), 1),
+    embedding: withLength(Float32Array.of(...cut, ...colours, ...kinds), 1),
     attributes: {
-      category: CATEGORY_OF[likeliestKind(jointOdds(whole.odds, close.odds))],
+      category: CATEGORY_OF[likeliestKind(odds)],
       colour: mainColour(swatches),
       pattern: likeliest(Attributes.shape.pattern.options, close.outputs.pattern),
       style: likeliest(Attributes.shape.style.options, close.outputs.style),

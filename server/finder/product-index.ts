@@ -1,5 +1,6 @@
 import { gt } from 'drizzle-orm';
-import { MIN_LIKENESS } from '../../engine/describe/likeness';
+import { likenessFloor } from '../../engine/describe/likeness';
+import type { Description } from '../../engine/engine';
 import { stores } from '../catalogue/schema';
 import type { Db } from '../database/database';
 import { closestOn, loadShelf, type Match, type Shelf } from './shelf';
@@ -22,18 +23,23 @@ export class ProductIndex {
 
   constructor(private readonly db: Db) {}
 
-  async closest(query: Float32Array): Promise<Match[]> {
+  async closest({ embedding, attributes }: Description): Promise<Match[]> {
     const byStore: Match[][] = [];
-    for (const shelf of await this.refresh()) byStore.push(await closestOn(shelf, query, MIN_LIKENESS, MAX_HITS));
+    for (const { shelf, sample } of await this.refresh()) {
+      const floor = likenessFloor(attributes.category, sample ? 'drawings' : 'photos');
+      byStore.push(await closestOn(shelf, embedding, floor, MAX_HITS));
+    }
     return mixStores(byStore);
   }
 
   /** Loads the stores that were imported since the last call. Samples count only while there is no real store. */
-  async refresh(): Promise<Shelf[]> {
+  async refresh(): Promise<{ shelf: Shelf; sample: boolean }[]> {
     const imported = await this.db.select().from(stores).where(gt(stores.edition, 0));
     const real = imported.filter(({ sample }) => !sample);
-    const shelves: Shelf[] = [];
-    for (const { name, edition } of real.length > 0 ? real : imported) shelves.push(await this.shelfOf(name, edition));
+    const shelves = [];
+    for (const { name, edition, sample } of real.length > 0 ? real : imported) {
+      shelves.push({ shelf: await this.shelfOf(name, edition), sample });
+    }
     return shelves;
   }
 

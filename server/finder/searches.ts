@@ -35,9 +35,10 @@ export async function search(
   userId: string,
   upload: Uint8Array,
 ): Promise<Search> {
-  const { embedding, attributes, thumbnail } = await context.engine.describe(upload);
+  const description = await context.engine.describe(upload);
+  const { attributes, thumbnail } = description;
   await offerSamples(context);
-  const matches = await index.closest(embedding);
+  const matches = await index.closest(description);
   const [row] = await storePicture(context, userId, { picture: { bytes: thumbnail, type: 'image/jpeg' } }, (picture) =>
     withUserLocked(context.db, userId, async (tx) =>
       tx

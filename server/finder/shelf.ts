@@ -21,6 +21,12 @@ export interface Match {
 
 const ENTRIES_A_TURN = 2000;
 
+export function entryOf({ id, product, embedding }: Omit<Entry, 'length'>): Entry {
+  let squares = 0;
+  for (let i = 0; i < embedding.length; i++) squares += embedding[i] * embedding[i];
+  return { id, product, embedding, length: Math.sqrt(squares) };
+}
+
 export async function loadShelf(db: Db, store: string): Promise<Shelf> {
   const select = (afterId: string): Promise<Omit<Entry, 'length'>[]> =>
     db
@@ -31,9 +37,7 @@ export async function loadShelf(db: Db, store: string): Promise<Shelf> {
       .orderBy(looks.id)
       .limit(BATCH_ROWS);
   const shelf: Shelf = [];
-  for await (const row of inBatches(select)) {
-    shelf.push({ ...row, length: Math.sqrt(row.embedding.reduce((sum, value) => sum + value * value, 0)) });
-  }
+  for await (const row of inBatches(select)) shelf.push(entryOf(row));
   return shelf;
 }
 

@@ -71,7 +71,7 @@ def main(dataset: Path, co_parsing: Path, models_dir: Path, cache: Path) -> None
     cv2.setNumThreads(1)
     backbone, street = Backbone(models_dir, threads=1), Street(CoParsing(co_parsing))
     photos = list_photos(dataset)
-    materials = Materials(photos)
+    materials = Materials(photos, street.data)
     labelled = load_labels()
     makers = {
         **{photo.path.stem: partial(photo_views, photo) for photo in photos if photo.path.stem in labelled},

@@ -40,7 +40,8 @@ def classifier(name: str, summaries: np.ndarray, garments: np.ndarray) -> tuple[
     values = np.array([labels.get(garment, {}).get(name, "") for garment in garments])
     known = values != ""
     answers = [ATTRIBUTES[name].index(value) for value in values[known]]
-    model = LogisticRegression(C=0.004, class_weight="balanced", max_iter=300)
+    # Rare patterns are plain to see, so they get an equal say. A style in doubt is better called casual.
+    model = LogisticRegression(C=0.004, class_weight="balanced" if name == "pattern" else None, max_iter=300)
     right = cross_val_score(model, summaries[known], answers, groups=garments[known], cv=GroupKFold(5)).mean()
     print(f"{name}: {right:.0%} right on garments left out")
     model.fit(summaries[known], answers)
@@ -58,9 +59,9 @@ def main(cache: Path) -> None:
     mean, spread = summaries.mean(0), np.sqrt(summaries.var(0).reshape(-1, TOKEN).mean(1)).repeat(TOKEN)
     standard = (summaries - mean) / spread
 
-    def install(layer: nn.Linear, slopes: np.ndarray, offsets: np.ndarray | float) -> None:
-        layer.weight.copy_(torch.from_numpy(slopes / spread))
-        layer.bias.copy_(torch.from_numpy(offsets - slopes @ (mean / spread)))
+    def install(layer: nn.Module, slopes: np.ndarray, offsets: np.ndarray | float) -> None:
+        values = {"weight": slopes / spread, "bias": offsets - slopes @ (mean / spread)}
+        layer.load_state_dict({name: torch.from_numpy(value) for name, value in values.items()})
 
     install(head.embed, whitening(standard, garments), 0)
     for name, layer in head.attributes.items():

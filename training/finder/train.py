@@ -6,7 +6,6 @@ Usage: python -m finder.train FINDER_CACHE_DIR GARMENT_CACHE_DIR
 import sys
 from pathlib import Path
 
-import cv2
 import numpy as np
 import torch
 from torch.nn import functional
@@ -19,12 +18,15 @@ EPOCHS = 8
 BATCH = 32
 
 
+def patch_shares(mask: np.ndarray) -> np.ndarray:
+    return mask.reshape(GLANCE // PATCH, PATCH, -1, PATCH).mean((1, 3))
+
+
 def main(cache: Path, garment_cache: Path) -> None:
     torch.manual_seed(0)
     folders = [*cache.glob("*/"), *(garment_cache / name for name in ("drawn", "accessories", "worn", "street"))]
-    side = (GLANCE // PATCH, GLANCE // PATCH)
     examples = [
-        (view.features, view.token, cv2.resize(np.float32(view.labels != GROUND), side, interpolation=cv2.INTER_AREA))
+        (view.features, view.token, patch_shares(view.labels != GROUND))
         for folder in folders
         for view in load_views(folder)
         if view.labels is not None and len(view.image) == GLANCE
