@@ -53,7 +53,7 @@ function nameOf([red, green, blue]: Swatch): Colour {
   if (chroma < 0.055 || (saturation < 0.16 && chroma < 0.08))
     return value < 0.3 ? 'black' : value < 0.76 ? 'grey' : 'white';
   if (hue < 14 || hue >= 340) return value > 0.68 && saturation < 0.62 ? 'pink' : 'red';
-  if (hue < 68 && value < 0.58) return hue < 46 ? 'brown' : 'green';
+  if (hue < 72 && value < 0.58) return hue < 46 ? 'brown' : 'green';
   if (hue < 54 && saturation < 0.4) return 'beige';
   if (hue < 40) return value < 0.8 ? 'brown' : 'orange';
   if (hue < 72) return 'yellow';
