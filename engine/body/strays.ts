@@ -1,6 +1,7 @@
 import { distance, middle, type Point, SIDES } from '../geometry/point';
 import { type Component, components } from '../picture/components';
 import { where } from '../picture/convert';
+import { distanceTo } from '../picture/distance';
 import type { Mask } from '../picture/raster';
 import { type Pose, Region } from './body';
 import { type Chances, CLOTHES, likeliestRegions, moveChance, REGION_COUNT, strongest } from './chances';
@@ -68,6 +69,10 @@ function isMisplaced(patch: Component, counts: Int32Array, pose: Pose): boolean 
   }
 }
 
+function clear(chances: Chances, cell: number): void {
+  for (let region = 1; region < REGION_COUNT; region++) moveChance(chances, cell, region, Region.background);
+}
+
 /** Bystanders and furniture: whatever is not joined to the person, unless it is small and close, like a far foot. */
 function dropLoose(chances: Chances, pose: Pose): void {
   const [, ...loose] = components(where(likeliestRegions(chances), (region) => region > 0)).filter(
@@ -80,10 +85,16 @@ function dropLoose(chances: Chances, pose: Pose): void {
   for (const piece of loose) {
     const reach = 0.1 * bodyUnit(pose);
     if (joints.some((joint) => gapTo(piece, joint) < reach || distance(centreOf(piece), joint) < 2 * reach)) continue;
-    for (const cell of piece.pixels) {
-      for (let region = 1; region < REGION_COUNT; region++) moveChance(chances, cell, region, Region.background);
-    }
+    for (const cell of piece.pixels) clear(chances, cell);
   }
+}
+
+/** Bystanders who touch the person: whatever lies beyond `reach` of the pose's silhouette, but a bag. Both are in cells. */
+export function dropBeyond(chances: Chances, silhouette: Mask, reach: number): void {
+  const regions = likeliestRegions(chances).data;
+  distanceTo(silhouette).data.forEach((gap, cell) => {
+    if (gap > reach && regions[cell] !== Region.bag) clear(chances, cell);
+  });
 }
 
 /** Gives misplaced patches, such as a face printed on a shirt, to what surrounds them. The pose is in cells. */
