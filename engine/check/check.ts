@@ -4,7 +4,7 @@ import { Level } from '../fit/figure/proportions';
 import { edgeOf, rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { steps } from '../geometry/curve';
-import { across, between, distance, dot, subtract } from '../geometry/point';
+import { across, add, between, distance, dot, subtract } from '../geometry/point';
 import { mix } from '../geometry/scalar';
 import type { Picture } from '../picture/raster';
 import { labelAt } from '../picture/sample';
@@ -13,8 +13,8 @@ import type { Stage } from '../render/stage';
 
 /** The mean change that a face may suffer, in levels. */
 const FACE_TOLERANCE = 2;
-/** The share of the chest or hips that a garment must cover. An open jacket covers far less than a top. */
-const LEAST_COVER = { outerwear: 0.2, other: 0.55 };
+/** The share of the chest, the hips or a limb that a garment must cover. An open jacket covers far less than a top. */
+const LEAST_COVER = { outerwear: 0.2, other: 0.55, limb: 0.7 };
 
 const MOST_STRETCH = 3;
 const MOST_TORN = 0.2;
@@ -37,6 +37,9 @@ export function checkFace({ face, regions }: Body, before: Picture, after: Pictu
   if (changes.reduce((sum, change) => sum + change) / changes.length > FACE_TOLERANCE) reject('it changed the face');
 }
 
+const isInside = ({ regions }: Body, x: number, y: number): boolean =>
+  x > 2 && y > 2 && x < regions.width - 2 && y < regions.height - 2;
+
 function coverOf({ figure, body }: Stage, { clothing, panels, from, hem }: SewnGarment): number {
   const [top, bottom] = clothing.bodice
     ? [Level.bust, Math.min(hem - 0.02, Level.waist)]
@@ -46,9 +49,24 @@ function coverOf({ figure, body }: Stage, { clothing, panels, from, hem }: SewnG
     return steps(7, (along) => between(edgeOf(row, 'left'), edgeOf(row, 'right'), mix(0.15, 0.85, along)));
   })
     .flat()
-    .filter(({ x, y }) => x > 0 && x < body.regions.width && y < body.regions.height - 2);
+    .filter(({ x, y }) => isInside(body, x, y));
   const covered = points.filter(({ x, y }) => coverAt(panels, x, y) > 0.5);
   return points.length ? covered.length / points.length : 1;
+}
+
+/** The share of the worst covered limb, down to its cuff, that lies under its sleeve or trouser leg. */
+function limbCoverOf({ figure, body }: Stage, { panels, cuffs, hem }: SewnGarment): number {
+  const shares = panels.flatMap((panel) => {
+    if (!panel.side) return [];
+    const [limb, end] =
+      panel.role === 'sleeve' ? [figure.arms[panel.side].limb, cuffs[panel.side] ?? 0] : [figure.legs[panel.side], hem];
+    const stations = limb.slice(8).filter(({ x, y, level }) => level < end - 0.03 && isInside(body, x, y));
+    const points = stations.flatMap((station) =>
+      [-0.5, 0, 0.5].map((share) => add(station, station.outward, share * station.radius)),
+    );
+    return points.length ? points.filter(({ x, y }) => coverAt(panels, x, y) > 0.5).length / points.length : [];
+  });
+  return Math.min(1, ...shares);
 }
 
 /** The share of a garment's front that is turned inside out, or stretched far more one way than the other. */
@@ -79,6 +97,7 @@ export function checkFit(stage: Stage): void {
   for (const garment of layersOf(stage.outfit)) {
     const least = garment.clothing.kind === 'outerwear' ? LEAST_COVER.outerwear : LEAST_COVER.other;
     if (coverOf(stage, garment) < least) reject('the garment does not cover the body');
+    if (limbCoverOf(stage, garment) < LEAST_COVER.limb) reject('a sleeve or a leg came apart');
     if (tornShare(garment) > MOST_TORN) reject('the garment lost its shape');
   }
 }

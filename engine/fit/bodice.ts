@@ -23,29 +23,6 @@ import { rowAt } from './figure/trunk';
 import type { Flanks } from './outline';
 import type { Panel } from './panel';
 
-/** An armhole is at most this deep, as a share of the width across the shoulders. */
-const DEEPEST_ARMHOLE = 0.52;
-
-/** A sleeve shorter than this share of that width only caps the shoulder. */
-const CAP_SLEEVE = 0.17;
-
-/**
- * A sleeve that lies against the side seems to join it far down, so its armpit is moved back up the join.
- * Cap sleeves become part of the front.
- */
-export function regularised(bodice: Bodice): Bodice {
-  const tips = bothSides((side) => bodice.sleeves[side]?.cuff.outer ?? bodice.shoulder[side]);
-  const reach = SIDES.reduce((sum, side) => sum + distance(bodice.shoulder[side], tips[side]) / 2, 0);
-  if (reach < CAP_SLEEVE * span(bodice.shoulder))
-    return { ...bodice, shoulder: tips, sleeves: { left: null, right: null } };
-  const armpit = bothSides((side) => {
-    const [top, seen] = [bodice.shoulder[side], bodice.armpit[side]];
-    const share = (DEEPEST_ARMHOLE * span(bodice.shoulder)) / distance(top, seen);
-    return bodice.sleeves[side] && share < 1 ? between(top, seen, share) : seen;
-  });
-  return { ...bodice, armpit };
-}
-
 /** How far a point lies past the armhole's seam towards the sleeve, in lengths of that seam. */
 export function seamGauge({ shoulder, armpit }: Bodice, side: Side): (x: number, y: number) => number {
   const top = shoulder[side];
@@ -64,6 +41,13 @@ export function frontOf(bodice: Bodice, flanks: Flanks): Panel['holds'] {
     if (y < bodice.armpit[side].y) return pastSeam[side](x, y) < 0.03;
     return part === Part.front || OUTWARD[side] * (x - flanks.at[side](y)) < 0;
   };
+}
+
+/** A hood is worn down, so only its lowest part shows, rounded, behind the neck. */
+export function hoodOf({ shoulder, neck }: Bodice): Panel['holds'] {
+  const [centre, width] = [middle(neck ?? shoulder), span(shoulder)];
+  return (part, x, y) =>
+    part === Part.hood && ((x - centre.x) / 0.36) ** 2 + (Math.min(0, y - centre.y) / 0.13) ** 2 < width ** 2;
 }
 
 /** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */

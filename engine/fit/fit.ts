@@ -3,15 +3,16 @@ import { Part, type Bodice, type Clothing } from '../garment/garment';
 import { shrinkParts, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
-import { offShoulderPins, frontOf, pinUp, regularised, shoulderPins } from './bodice';
+import { offShoulderPins, frontOf, hoodOf, pinUp, shoulderPins } from './bodice';
 import { drapeOn, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
 import { levelOf } from './figure/trunk';
+import { regularised } from './landmarks';
 import { fitLegs } from './legs';
 import type { Panel } from './panel';
 import { flanksOf } from './outline';
-import { statureFor } from './sizing';
+import { passesElbow, statureFor } from './sizing';
 import { fitSleeve } from './sleeve';
 import { sleevePatterns } from './sleevePattern';
 
@@ -86,10 +87,11 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const hang = { flanks, top: armpitY, levelAt, scale, turn: wearer ? turnOf(wearer) : 0 };
   const drape = pinUp(drapeOn(fitting, hang), bodice, pins);
   const rows = meshOver(drape, cutout.width, 0, legs ? mix(armpitY, bottom, 0.8) : cutout.height, perPixel);
+  const long = wearer !== null && SIDES.some((side) => passesElbow(bodice.sleeves[side], wearer, side));
   const patterns = sleevePatterns(sketch, bodice);
   const sleeves = bothSides((side) => {
     const pattern = patterns[side];
-    return pattern && fitSleeve(fitting, { pattern, bodice, side, scale, drape });
+    return pattern && fitSleeve(fitting, { pattern, bodice, side, scale, drape, long });
   });
   const waistY = mix(armpitY, bottom, 0.6);
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
@@ -97,7 +99,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
 
   const hood: Panel = {
     role: 'back',
-    holds: (part) => part === Part.hood,
+    holds: hoodOf(bodice),
     rows: rows.filter(([{ level }]) => level < Level.armpit),
   };
   return {
@@ -139,6 +141,6 @@ function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitte
 export function fit(fitting: Fitting, clothing: Clothing): Fitted {
   const sketch = shrinkParts(clothing.parts, clothing.cutout, SKETCH_SIDE);
   return clothing.bodice
-    ? fitBodice(fitting, clothing, sketch, regularised(clothing.bodice))
+    ? fitBodice(fitting, clothing, sketch, regularised(clothing.bodice, sketch))
     : fitBottoms(fitting, clothing, sketch);
 }

@@ -17,7 +17,7 @@ import {
 import type { Pair, Point } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Wearing } from './drape';
-import { stationAt } from './figure/limb';
+import { stationAt, type Limb, type Station } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
 import { meshSteps, wrapRound, type Panel } from './panel';
@@ -40,6 +40,14 @@ const CROTCH_LEVEL = Level.crotch + 0.015;
 const FULL_LENGTH_FROM = 0.69;
 const FULL_LENGTH = Level.ankle + 0.012;
 const MARGIN = 0.15;
+
+/** Cloth runs nearly straight from hip to knee to ankle, rather than follow each curve of the leg. */
+function straightened(leg: Limb, level: number): Station {
+  const station = stationAt(leg, level);
+  const [from, to] = level < Level.knee ? [Level.hip, Level.knee] : [Level.knee, Level.ankle];
+  const onLine = between(stationAt(leg, from), stationAt(leg, to), (level - from) / (to - from));
+  return { ...station, ...between(station, onLine, 0.7), radius: station.radius + 0.25 * distance(station, onLine) };
+}
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
@@ -82,13 +90,13 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
     const rows = meshSteps(end - levelAt(top), (down) => {
       const y = mix(top, bottom, down);
       const level = levelAt(y);
-      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.04, level);
+      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065, level);
       const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];
 
       const row = rowAt(trunk, Math.min(level, Level.crotch + 0.04));
       const hip = add(edgeOf(row, side), row.right, OUTWARD[side] * ease * stature);
       const fly = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + 0.25 * figure.turn);
-      const station = stationAt(figure.legs[side], level);
+      const station = straightened(figure.legs[side], level);
       const snug = station.radius * 1.06 + ease * stature;
       const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;
       // The larger of the two, rounded off so that the leg does not kink where they cross.
@@ -99,7 +107,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
         smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
       );
       // Legs that touch press each other flat instead of overlapping.
-      const apart = dot(subtract(station, stationAt(figure.legs[OTHER[side]], level)), station.outward) / 2;
+      const apart = dot(subtract(station, straightened(figure.legs[OTHER[side]], level)), station.outward) / 2;
       const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
       const inner = between(fly, add(station, station.outward, -pressed), parted);
 

@@ -1,6 +1,7 @@
-import type { Bodice, Clothing } from '../garment/garment';
+import type { Pose } from '../body/body';
+import type { Bodice, Clothing, Sleeve } from '../garment/garment';
 import { lengthOf } from '../geometry/curve';
-import { middle, SIDES, span } from '../geometry/point';
+import { distance, middle, SIDES, span, type Side } from '../geometry/point';
 import { bell } from '../geometry/scalar';
 import { statureOf } from './figure/proportions';
 
@@ -36,4 +37,10 @@ export function statureFor(clothing: Clothing, bottom: number): number {
   if (wearer) rulers.push([statureOf(wearer), bodice ? 4 : 1]);
   const total = rulers.reduce((sum, [, weight]) => sum + weight, 0);
   return Math.exp(rulers.reduce((sum, [stature, weight]) => sum + Math.log(stature) * weight, 0) / total);
+}
+
+/** Whether a worn sleeve ends nearer the wrist than the elbow. A bent arm makes it look shorter than it is. */
+export function passesElbow(sleeve: Sleeve | null, { elbow, wrist }: Pose, side: Side): boolean {
+  const cuff = sleeve?.spine.at(-1);
+  return cuff !== undefined && distance(cuff, wrist[side]) < 0.6 * distance(cuff, elbow[side]);
 }

@@ -20,6 +20,8 @@ export interface SleeveCut {
   scale: number;
   /** The bodice on the body, to which the sleeve is sewn. */
   drape: Drape;
+  /** It is known to reach the wrist, whatever it measures. */
+  long: boolean;
 }
 
 /** The way round the shoulder from the seam to the arm's first station, as a share of stature. */
@@ -37,13 +39,13 @@ interface OnArm {
   rungAt: (share: number) => Rung;
 }
 
-function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, drape }: SleeveCut): OnArm {
+function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, drape, long }: SleeveCut): OnArm {
   const { stature } = figure;
   const { limb, cap } = figure.arms[side];
   const start = bodice.neck ? -CAP_LENGTH : CAP_END;
-  const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.24) / 2;
+  const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.215) / 2;
   const natural = start + (pattern.length * scale) / stature + droppedShoulder;
-  const end = natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, start + 0.02);
+  const end = long || natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, start + 0.02);
   const [seamTop, seamBottom] = [drape(bodice.shoulder[side]).to, drape(bodice.armpit[side]).to];
   const innerStart = clamp(
     limb[nearestIndex(limb, seamBottom)].level,

@@ -1,4 +1,6 @@
+import { locator } from '../../fit/figure/locate';
 import { layersOf } from '../../fit/outfit';
+import { bothSides, SIDES } from '../../geometry/point';
 import { smoothstep } from '../../geometry/scalar';
 import { paint, Surface, type Canvas } from '../canvas';
 import { eachChannel } from '../light';
@@ -11,9 +13,15 @@ const CELL = 3;
 /** Gaps narrower than about twice this share of stature are closed. */
 const GAP = 0.006;
 
-/** Fills pinholes between a garment's panels, as at the armpit and the crotch, with its own colour in deep shade. */
+/** Fills holes in sleeves, and pinholes between panels at the armpit and the crotch, with its own colour in deep shade. */
 export function paintCreases(canvas: Canvas, { outfit, figure, photo }: Stage, undressed: Undressed): void {
-  for (const { panels, colour } of layersOf(outfit)) {
+  const onArm = bothSides((side) => locator(figure.arms[side].limb));
+  for (const { panels, colour, cuffs } of layersOf(outfit)) {
+    const inSleeve = (x: number, y: number): boolean =>
+      SIDES.some((side) => {
+        const { depth, level } = onArm[side](x, y);
+        return depth > 0.004 * figure.stature && level > 0.02 && level < (cuffs[side] ?? 0) - 0.035;
+      });
     const box = boxAround(
       panels.flatMap(({ coverage }) => cornersOf(coverage.box)),
       0,
@@ -21,7 +29,7 @@ export function paintCreases(canvas: Canvas, { outfit, figure, photo }: Stage, u
     );
     const cover = patchOf(box, (x, y) => coverAt(panels, x + CELL / 2, y + CELL / 2), CELL);
     const matte = mapPatch(soften(cover, GAP * figure.stature), (near, _, x, y) =>
-      near > 0.997 || !isErased(undressed, x + 1, y + 1) ? 0 : smoothstep(0.68, 0.76, near),
+      near > 0.997 || !isErased(undressed, x + 1, y + 1) ? 0 : inSleeve(x, y) ? 1 : smoothstep(0.68, 0.76, near),
     );
     const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.6 * colour[c]), 255) };
     paint(canvas, { matte, colours, grain: 0, surface: Surface.drawn });
