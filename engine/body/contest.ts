@@ -7,6 +7,9 @@ export const RIVALS = 3;
 const LEAST_CHANCE = 0.004;
 /** Cloth shows between fingers and strands of hair, where the parser is too coarse to give it any chance. */
 const NEARBY_CLOTH = { cells: 7, chance: 0.01 };
+/** So does a strip of skin between a top and what is worn below it. */
+const MIDRIFF_CHANCE = 0.02;
+const BOTTOMS = (1 << Region.trousers) | (1 << Region.skirt);
 
 /** The parser's belief at the picture's size. */
 export interface Contest {
@@ -49,6 +52,7 @@ function candidatesOf(chances: Chances): { data: Float32Array; bits: Uint16Array
   for (let cell = 0, first = 0; cell < coarse.length; cell++, first += REGION_COUNT) {
     if (coarse[cell] !== Region.background) {
       for (const cloth of CLOTHES) if (nearby[cell] & (1 << cloth)) data[first + cloth] += NEARBY_CLOTH.chance;
+      if (nearby[cell] & (1 << Region.top) && nearby[cell] & BOTTOMS) data[first + Region.skin] += MIDRIFF_CHANCE;
     }
     for (let region = 0; region < REGION_COUNT; region++)
       if (data[first + region] > LEAST_CHANCE) bits[cell] |= 1 << region;

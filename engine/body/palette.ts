@@ -48,11 +48,11 @@ function resemblanceInShade(data: Uint8Array, pixel: number, swatch: number): nu
   );
 }
 
-/** Sure pixels of each region. Hair and skin beside cloth are tinted by it, so theirs come from further off. */
+/** Sure pixels of each region. Beside another's cloth they may be tinted or misjudged, so they come from further off. */
 function swatchesOf(sure: Mask, nearCloth: (pixel: number) => boolean): Int32Array[] {
   const members = Array.from({ length: REGION_COUNT + 1 }, (): number[] => []);
-  for (let pixel = 0; pixel < sure.data.length; pixel += 11) members[sure.data[pixel]].push(pixel);
-  for (const region of [Region.hair, Region.skin]) {
+  for (let pixel = 0; pixel < sure.data.length; pixel += 29) members[sure.data[pixel]].push(pixel);
+  for (const region of [Region.hair, Region.skin, ...CLOTHES]) {
     const clean = members[region].filter((pixel) => !nearCloth(pixel));
     if (clean.length > SWATCHES) members[region] = clean;
   }
@@ -68,9 +68,10 @@ function swatchesOf(sure: Mask, nearCloth: (pixel: number) => boolean): Int32Arr
 export type Palette = (pixel: number, region: number) => number;
 
 export function paletteOf({ width, data }: Picture, sure: Mask, tintReach: number): Palette {
-  const around = spiral(24, tintReach);
+  const around = spiral(20, tintReach);
+  const steps = Array.from({ length: around.length / 2 }, (_, k) => around[2 * k + 1] * width + around[2 * k]);
   const nearCloth = (pixel: number): boolean =>
-    around.some((x, k) => k % 2 === 0 && CLOTHES.includes(sure.data[pixel + around[k + 1] * width + x]));
+    steps.some((step) => sure.data[pixel + step] !== sure.data[pixel] && CLOTHES.includes(sure.data[pixel + step]));
   const swatches = swatchesOf(sure, nearCloth);
   const known = new Float32Array(REGION_COUNT << 15);
   const measure = (pixel: number, region: number): number => {

@@ -128,12 +128,16 @@ function elect(
   return { ...before, data: elected };
 }
 
-/** Islands that colour alone made are look-alikes, unless they are cloth seen through hair or fingers. */
+/** Islands that colour alone made are look-alikes, unless they are cloth seen through hair or fingers, or a midriff. */
 function sinkIslands(regions: Mask, parsed: Mask): void {
   for (const island of components(regions).reverse()) {
     const { value, pixels } = island;
-    if (pixels.length >= SPECK && pixels.some((pixel) => parsed.data[pixel] === value)) continue;
-    const around = strongest(contacts(regions, island));
+    const least = CLOTHES.includes(value) || value === Region.background ? SPECK : 4 * SPECK;
+    if (pixels.length >= least && pixels.some((pixel) => parsed.data[pixel] === value)) continue;
+    const touching = contacts(regions, island);
+    const around = strongest(touching);
+    const atWaist = touching[Region.top] > 0 && touching[Region.trousers] + touching[Region.skirt] > 0;
+    if (value === Region.skin && atWaist && pixels.length >= 20 * SPECK) continue;
     if (pixels.length >= SPECK && CLOTHES.includes(value) && (around === Region.skin || around === Region.hair))
       continue;
     for (const pixel of pixels) regions.data[pixel] = around;

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { blur, boxBlur, guidedFilter } from './blur';
+import { components } from './components';
+import { boundsOf } from './convert';
+import { dilate, distanceToBorder, erode, nearest, STEPS_PER_PIXEL } from './distance';
+import { fillField, fillPicture } from './fill';
+import { packing } from './pack';
+import { newField, newMask, newPicture } from './raster';
+import { sample } from './sample';
+
+const masks = fc
+  .record({ width: fc.integer({ min: 1, max: 14 }), height: fc.integer({ min: 1, max: 14 }) })
+  .chain((size) => {
+    const length = size.width * size.height;
+    const values = fc.array(fc.constantFrom(0, 0, 0, 0, 255), { minLength: length, maxLength: length });
+    return values.map((data) => ({ ...size, data: Uint8Array.from(data) }));
+  });
+const forMasks = (check) => fc.assert(fc.property(masks, check), { seed: 1, numRuns: 60 });
+const gap = (width, a, b) => Math.hypot((a % width) - (b % width), Math.floor(a / width) - Math.floor(b / width));
+const leastGap = ({ width, data }, pixel, wanted) =>
+  Math.min(...Array.from(data, (value, other) => (wanted(value) ? gap(width, pixel, other) : Infinity)));
+
+function drawn(make, width, height, valueAt) {
+  const raster = make({ width, height });
+  raster.data.forEach((_, pixel) => (raster.data[pixel] = valueAt(pixel % width, Math.floor(pixel / width))));
+  return raster;
+}
+
+test('the nearest set pixel is the one that a full search finds', () =>
+  forMasks((mask) => {
+    const { distance, index } = nearest(mask);
+    distance.data.forEach((found, pixel) => {
+      expect(found).toBeCloseTo(
+        leastGap(mask, pixel, (value) => value > 0),
+        4,
+      );
+      if (found < Infinity) expect(gap(mask.width, pixel, index[pixel])).toBeCloseTo(found, 4);
+    });
+  }));
+
+test('the rough distance to a border is within a pixel of the true one', () =>
+  forMasks((mask) => {
+    distanceToBorder(mask).data.forEach((steps, pixel) => {
+      const exact = leastGap(mask, pixel, (value) => value !== mask.data[pixel]);
+      expect(Math.abs(steps / STEPS_PER_PIXEL - Math.min(exact, 85))).toBeLessThanOrEqual(1);
+    });
+  }));
+
+test('components share out every pixel once, largest first', () =>
+  forMasks((mask) => {
+    const found = components(mask);
+    expect(found.flatMap(({ pixels }) => [...pixels]).sort((a, b) => a - b)).toEqual([...mask.data.keys()]);
+    expect(found.every(({ value, pixels }) => pixels.every((pixel) => mask.data[pixel] === value))).toBe(true);
+    expect(found[0].pixels.length).toBeGreaterThanOrEqual(found.at(-1).pixels.length);
+  }));
+
+test('a square grows and shrinks by the radius', () => {
+  const square = drawn(newMask, 30, 30, (x, y) => (x >= 10 && x < 20 && y >= 10 && y < 20 ? 255 : 0));
+  expect(boundsOf(dilate(square, 3))).toEqual({ x: 7, y: 7, width: 16, height: 16 });
+  expect(boundsOf(erode(square, 3))).toEqual({ x: 13, y: 13, width: 4, height: 4 });
+});
+
+test('a blur keeps the total and has the spread that was asked for', () => {
+  const { data } = blur(
+    drawn(newField, 81, 1, (x) => Number(x === 40)),
+    5,
+  );
+  expect(data.reduce((sum, value) => sum + value)).toBeCloseTo(1, 4);
+  expect(Math.sqrt(data.reduce((sum, value, x) => sum + value * (x - 40) ** 2, 0))).toBeCloseTo(5, 0);
+});
+
+test('a guided filter puts back the edge that its guide has', () => {
+  const step = drawn(newField, 40, 5, (x) => Number(x >= 20));
+  const soft = boxBlur(step, 2);
+  const rise = (field) => sample(field, 20, 2) - sample(field, 19, 2);
+  expect(rise(guidedFilter(soft, step, 8, 0.01))).toBeGreaterThan(3 * rise(soft));
+});
+
+test('a fill keeps what is known and takes nothing from the hole', () => {
+  const known = drawn(newMask, 33, 21, (x) => (x < 8 || x > 24 ? 255 : 0));
+  const field = fillField(
+    drawn(newField, 33, 21, (x) => (x < 8 ? 1 : x > 24 ? 3 : 100)),
+    known,
+  );
+  expect([sample(field, 7, 10), sample(field, 25, 10)]).toEqual([1, 3]);
+  expect(sample(field, 16, 10)).toBeGreaterThan(1.3);
+  expect(sample(field, 16, 10)).toBeLessThan(2.7);
+
+  const picture = newPicture(known);
+  known.data.forEach((seen, pixel) => picture.data.set(seen ? [10, 20, 30, 255] : [255, 0, 255, 255], 4 * pixel));
+  expect([...fillPicture(picture, known).data.subarray(4 * 16, 4 * 17)]).toEqual([10, 20, 30, 255]);
+});
+
+test('a packed value comes back the same', () =>
+  forMasks((mask) => {
+    const value = { mask, plain: newMask({ width: 50, height: 9 }), points: [{ x: 0.5 }, null], field: newField(mask) };
+    const { pack, unpack } = packing('one');
+    expect(unpack(pack(value))).toEqual(value);
+  }));
+
+test('bytes of another version, or cut short, unpack to null', () => {
+  const bytes = packing('one').pack({ mask: newMask({ width: 1000, height: 1000 }) });
+  expect(bytes.length).toBeLessThan(200);
+  expect(packing('two').unpack(bytes)).toBeNull();
+  expect(packing('one').unpack(bytes.subarray(0, 30))).toBeNull();
+});
