@@ -1,3 +1,4 @@
+import { read } from './pictures';
 import { expect, near, test } from './result';
 
 test('the keyboard works it, and a screen reader hears its value', async ({ page, result }) => {
@@ -11,6 +12,9 @@ test('the keyboard works it, and a screen reader hears its value', async ({ page
   await page.getByRole('button', { name: 'Share' }).focus();
   await press('Tab');
   await expect(slider).toBeFocused();
+  const { x, y } = await result.at(0, 0.5);
+  const beside = await read(await page.screenshot({ clip: { x: x - 2, y, width: 2, height: 1 } }));
+  expect(Math.min(...beside.colour(0, 0), ...beside.colour(1, 0)), 'the focus ring').toBeLessThan(100);
   await expect(slider).toHaveAttribute('aria-valuetext', 'Before 35%, After 65%');
 
   await press('ArrowRight', 'ArrowRight', 'ArrowUp', 'ArrowLeft');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { radius } from '../../constants/theme';
 import { STEP, stepBy } from './logic/keys';
 import { hasHandle } from './logic/layout';
 import { hold } from './logic/rig';
@@ -79,5 +80,5 @@ export function AccessibleStage({ comparison, labels, children }: Props): ReactE
   );
 }
 
-// The frame clips its edges, so the focus ring is drawn inside.
-const styles = StyleSheet.create({ stage: { flex: 1, outlineOffset: -3 } });
+// The radius shapes the focus ring.
+const styles = StyleSheet.create({ stage: { flex: 1, borderRadius: radius.card } });

@@ -43,11 +43,11 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
   const { rig, scene, gesture, zoomed } = comparison;
 
   return (
-    <View style={[layout.stage, !fullScreen && styles.card]}>
+    <View style={layout.stage}>
       <AccessibleStage comparison={comparison} labels={labels}>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           {/* Every touch lands on this one view, whichever renderer is under the finger. */}
-          <View style={styles.touchable} pointerEvents="box-only" collapsable={false}>
+          <View style={[styles.touchable, !fullScreen && styles.card]} pointerEvents="box-only" collapsable={false}>
             <DirectionFrame rightToLeft={false} style={StyleSheet.absoluteFill}>
               <Pictures
                 key={repairs}
@@ -71,6 +71,6 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.fill },
+  card: { borderRadius: radius.card, backgroundColor: colors.fill },
   touchable: { flex: 1, overflow: 'hidden' },
 }));
