@@ -11,6 +11,8 @@ const TOLERANCE = 11;
 const DEEPEST_SHADE = 0.3;
 const IN_SHADE = 0.3;
 const COMMON = 0.12;
+/** A colour that fits no region better than this leaves the choice to the parser. */
+const FOREIGN = 0.0004;
 
 /** Offsets in a sunflower's spiral, denser near the middle, as x and y in turn. */
 export function spiral(count: number, radius: number): Int32Array {
@@ -90,4 +92,4 @@ export function paletteOf({ width, data }: Picture, sure: Mask, tintReach: numbe
 }
 
 /** Whether a colour occurs in a region says more than how often: white stripes are no less a shirt's for a white wall. */
-export const evidence = (fit: number): number => fit / (fit + COMMON);
+export const evidence = (fit: number): number => (fit + FOREIGN) / (fit + COMMON);

@@ -5,6 +5,7 @@ import type { Box, Picture } from '../picture/raster';
 import { resize, wholeOf } from '../picture/resize';
 import { type Body, type Pose, Region } from './body';
 import { type Chances, regionChances } from './chances';
+import { doubtDress } from './dress';
 import { matteOf } from './matte';
 import { poseWithin } from './pose';
 import { snapToEdges } from './snap';
@@ -30,8 +31,13 @@ export async function parsePerson(
   pose: Pose | null,
   box = wholeOf(picture),
 ): Promise<Parse> {
-  voteOnGarments(chances, await resize(picture, chances, box));
-  if (pose) absorbStrays(chances, poseWithin(pose, box, chances));
+  const small = await resize(picture, chances, box);
+  voteOnGarments(chances, small);
+  if (pose) {
+    const poseInCells = poseWithin(pose, box, chances);
+    doubtDress(chances, small, poseInCells);
+    absorbStrays(chances, poseInCells);
+  }
   const regions = snapToEdges(picture, chances, box);
   const cell = box.height / chances.height;
   const hair = matteOf(picture, select(regions, [Region.hair]), { inward: 2.5 * cell, outward: 4 * cell });

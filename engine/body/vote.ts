@@ -1,6 +1,7 @@
 import type { Picture } from '../picture/raster';
 import { Region } from './body';
 import { type Chances, CLOTHES, likeliestRegions, moveChance, REGION_COUNT, strongest } from './chances';
+import { cellsWhere, coloursOf, overlap } from './colours';
 
 // The parser judges patch by patch, so one garment may come out as part top, part coat and part dress.
 
@@ -10,7 +11,6 @@ interface Ballot {
   picture: Picture;
 }
 
-const LEVELS = 8;
 const SAME_CLOTH = 0.62;
 
 function mass({ data }: Chances, region: number): number {
@@ -19,26 +19,18 @@ function mass({ data }: Chances, region: number): number {
   return total;
 }
 
-/** The overlap of the colours of two sets of regions, from 0 to 1. */
-function likeness({ chances, picture: { data } }: Ballot, first: number[], second: number[]): number {
+function likeness({ chances, picture }: Ballot, first: number[], second: number[]): number {
   const regions = likeliestRegions(chances).data;
-  const [a, b] = [first, second].map((set) => {
-    const counts = new Float32Array(LEVELS ** 3);
-    const level = (value: number): number => Math.min(Math.max(Math.round(value), 0), LEVELS - 1);
-    let total = 0;
-    for (let cell = 0; cell < regions.length; cell++) {
-      if (!set.includes(regions[cell])) continue;
-      const [red, green, blue] = [data[4 * cell], data[4 * cell + 1], data[4 * cell + 2]];
-      const light = level(Math.sqrt((red + green + blue) / 765) * LEVELS - 1);
-      counts[(light * LEVELS + level(3 + (red - green) / 28)) * LEVELS + level(3 + (green - blue) / 28)]++;
-      total++;
-    }
-    return counts.map((count) => count / (total || 1));
-  });
-  return a.reduce((sum, share, bin) => sum + Math.sqrt(share * b[bin]), 0) ** 2;
+  const [a, b] = [first, second].map((set) =>
+    coloursOf(
+      picture,
+      cellsWhere(regions, (region) => set.includes(region)),
+    ),
+  );
+  return overlap(a, b);
 }
 
-function merge(chances: Chances, from: number, to: number): void {
+export function merge(chances: Chances, from: number, to: number): void {
   for (let cell = 0; cell < chances.width * chances.height; cell++) moveChance(chances, cell, from, to);
 }
 
