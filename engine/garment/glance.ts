@@ -4,6 +4,7 @@ import { boundsOf, channel, luma, toMask, where } from '../picture/convert';
 import { isOpaque } from '../picture/encode';
 import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
 import { clipBox, flatten, fromSharp, growBox, toSharp, wholeOf } from '../picture/resize';
+import { isClothing, likeliestKind } from './kinds';
 import { GLANCE, type Look, lookAt } from './look';
 
 /** Where the main garment of a picture is, and roughly what. */
@@ -18,7 +19,7 @@ export interface Glance extends Look {
   box: Box | null;
 }
 
-const SURE_OF_TURN = 0.75;
+const SURE_OF_TURN = 0.85;
 /** A garment that takes less of the picture's long side than this gets a second glance. */
 const SMALL = 0.5;
 
@@ -83,11 +84,16 @@ async function glanceAsItLies(models: Models, picture: Picture): Promise<Glance>
   return second.box ? second : first;
 }
 
-/** One small pass of the backbone, and another only for a garment that is small or lies sideways. */
+/** One small pass of the backbone, and more only for a garment that is small or lies sideways. */
 export async function glanceAt(models: Models, picture: Picture): Promise<Glance> {
-  const glance = await glanceAsItLies(models, picture);
-  const turns = glance.turns.findIndex((chance) => chance > SURE_OF_TURN);
-  if (turns <= 0) return glance;
-  const turned = await glanceAsItLies(models, await fromSharp(toSharp(picture).rotate(90 * turns)));
-  return turned.turns[0] > SURE_OF_TURN ? turned : glance;
+  const first = await glanceAsItLies(models, picture);
+  // Which way a garment lies is harder to see than that it is upright, so each guess is tried.
+  const guesses = [1, 2, 3]
+    .filter((turns) => first.turns[turns] > 0.15)
+    .sort((a, b) => first.turns[b] - first.turns[a]);
+  for (const turns of first.turns[0] < 0.6 ? guesses.slice(0, 2) : []) {
+    const turned = await glanceAsItLies(models, await fromSharp(toSharp(picture).rotate(90 * turns)));
+    if (turned.turns[0] > SURE_OF_TURN && isClothing(likeliestKind(turned.odds))) return turned;
+  }
+  return first;
 }

@@ -7,7 +7,7 @@ import { select } from '../picture/convert';
 import type { Box } from '../picture/raster';
 import { resize } from '../picture/resize';
 import { boxOver, type Glance, mainPieces } from './glance';
-import { CATEGORY_OF, type Kind } from './kinds';
+import { CATEGORY_OF, type Kind, type Odds, oddsFrom } from './kinds';
 import type { Look } from './look';
 import { areaOf } from './sketch';
 
@@ -18,6 +18,8 @@ export interface Item {
   region: Region;
   /** In the picture's pixels. */
   box: Box;
+  /** Of the person's area. */
+  share: number;
 }
 
 /** Each kind's region, and the least share of the person at which it is worth offering. */
@@ -56,4 +58,12 @@ export async function outfitOf(models: Models, glance: Glance): Promise<Item[]> 
       : [{ kind, category: CATEGORY_OF[kind], region, box, share }];
   });
   return items.sort((a, b) => b.share - a.share);
+}
+
+/** Weighs the odds between a top, a jacket and a dress by how much of each the parser saw. */
+export function withOutfit(odds: Odds, outfit: Item[]): Odds {
+  const upper: Kind[] = ['top', 'outerwear', 'dress'];
+  const shareOf = (kind: Kind): number => 0.08 + (outfit.find((item) => item.kind === kind)?.share ?? 0);
+  const most = Math.max(...upper.map(shareOf));
+  return oddsFrom((kind) => odds[kind] * (upper.includes(kind) ? Math.sqrt(shareOf(kind) / most) : 1));
 }

@@ -9,6 +9,7 @@ import { clearLenses, matteOf } from './cutout';
 import { clothBox, type Glance, withMargin } from './glance';
 import { jointOdds, type Kind, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt, moveMarks } from './look';
+import { withShape } from './shape';
 
 /** A garment taken out of its picture, but not yet measured. All is in the cutout's pixels. */
 export interface Subject {
@@ -73,7 +74,7 @@ export async function closeUp(models: Models, glance: Glance, around: Box, margi
 export async function pickUp(models: Models, glance: Glance, category?: Category): Promise<Subject> {
   const { picture, opaque, look } = await closeUp(models, glance, glance.box ?? noGarment());
   const matte = await matteOf(models, picture, opaque, look);
-  const kind = likeliestKind(jointOdds(glance.odds, look.odds), category);
+  const kind = likeliestKind(withShape(jointOdds(glance.odds, look.odds), look), category);
   const cutout = cutOut(picture, matte);
   if (kind === 'glasses' && picture === opaque) clearLenses(cutout, opaque);
   return { kind, cutout, matte, look, wearer: null, worn: false, alternatives: [] };

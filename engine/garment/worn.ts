@@ -13,7 +13,7 @@ import { clothOf, type Glance, onPlainGround } from './glance';
 import { restoreHidden } from './hidden';
 import { CATEGORY_OF, isClothing, jointOdds, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt } from './look';
-import { outfitOf, parseLook } from './outfit';
+import { outfitOf, parseLook, withOutfit } from './outfit';
 import { closeUp, noGarment, type Subject } from './subject';
 
 /** The regions that the parser hardly ever takes each kind for. */
@@ -53,7 +53,7 @@ function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field 
 /** A garment that someone wears: the main one, or the one of the given category. */
 export async function takeOff(models: Models, glance: Glance, category?: Category): Promise<Subject> {
   const outfit = await outfitOf(models, glance);
-  const main = CATEGORY_OF[likeliestKind(glance.odds)];
+  const main = CATEGORY_OF[likeliestKind(withOutfit(glance.odds, outfit))];
   const other = category === main ? undefined : outfit.find((item) => item.category === category);
   const { box, picture, opaque, look } = await closeUp(models, glance, other?.box ?? glance.box ?? noGarment());
   const kind = other?.kind ?? likeliestKind(jointOdds(glance.odds, look.odds), category ?? main);

@@ -72,9 +72,16 @@ def coarsened(random: Random, alpha: np.ndarray) -> np.ndarray:
     columns, rows = np.meshgrid(*[np.arange(side, dtype=np.float32)] * 2)
     x, y = (place + noise(random, side, int(random.integers(2, 7))) * stray for place in (columns, rows))
     soft = blur(cv2.remap(alpha, x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE), random.uniform(1.5, 6))
-    soft = soft.clip(0.004, 0.996)
-    logits = np.log(soft / (1 - soft)) * random.uniform(0.6, 1.5) + noise(random, side, 4) * 0.6
+    soft = soft.clip(0.01, 0.99)
+    logits = np.log(soft / (1 - soft)) * random.uniform(0.7, 2.2) + noise(random, side, 4) * 0.7
     return 1 / (1 + np.exp(-logits))
+
+
+def outline_of(alpha: np.ndarray) -> np.ndarray:
+    """The rows and columns of the outline. Straps and narrow gaps are rare and hard, so theirs come several times."""
+    edge = np.abs(alpha - 0.5) < 0.45
+    thin = edge & (np.abs(blur(alpha, 4) - 0.5) > 0.25)
+    return np.concatenate([np.argwhere(edge), *[np.argwhere(thin)] * 5])
 
 
 def patch_of(random: Random, painting: Painting, outline: np.ndarray) -> np.ndarray:
@@ -95,7 +102,7 @@ def main(dataset: Path, co_parsing: Path, steps: int) -> None:
     random, materials = np.random.default_rng(0), Materials(list_photos(dataset), CoParsing(co_parsing))
     drawings = (draw_accessory(random) if index % 6 == 0 else draw_clothing(random) for index in range(PAINTINGS))
     paintings = [paint(drawing, random, materials, 560, 0.92) for drawing in drawings]
-    outlines = [np.argwhere(np.abs(painting.alpha - 0.5) < 0.45) for painting in paintings]
+    outlines = [outline_of(painting.alpha) for painting in paintings]
     net = EdgeNet()
     optimiser = torch.optim.AdamW(net.parameters(), fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimiser, 8e-3, steps, pct_start=0.1)

@@ -19,8 +19,6 @@ from garment.views import KINDS, View, load_views
 
 TOKEN = 384
 SUMMARY = 3 * TOKEN
-# Drawings are plentiful, and less like what shoppers send than photos are.
-SET_WEIGHTS = {"drawn": 0.4}
 
 
 class Reader(nn.Module):
@@ -49,9 +47,9 @@ def summarise(reader: Reader, view: View) -> np.ndarray:
     return reader.summary(features, torch.from_numpy(view.token)[None], parts)[0].numpy()
 
 
-def fit(layer: nn.Linear, summaries: np.ndarray, answers: list[int], weights: np.ndarray) -> None:
+def fit(layer: nn.Linear, summaries: np.ndarray, answers: np.ndarray, freedom: float) -> None:
     mean, spread = summaries.mean(0), summaries.std(0)
-    model = LogisticRegression(C=0.01, max_iter=300).fit((summaries - mean) / spread, answers, weights)
+    model = LogisticRegression(C=freedom, max_iter=150).fit((summaries - mean) / spread, answers)
     slopes, offsets = model.coef_ / spread, model.intercept_ - model.coef_ @ (mean / spread)
     layer.weight.zero_()[-len(slopes) :] = torch.from_numpy(slopes)
     layer.bias.zero_()[-len(slopes) :] = torch.from_numpy(offsets)
@@ -60,14 +58,17 @@ def fit(layer: nn.Linear, summaries: np.ndarray, answers: list[int], weights: np
 @torch.no_grad()
 def main(cache: Path) -> None:
     reader = Reader(load_head(cache)).eval()
-    weighted = [(view, SET_WEIGHTS.get(folder.name, 1)) for folder in cache.iterdir() for view in load_views(folder)]
-    views, weights = [view for view, _ in weighted], np.array([weight for _, weight in weighted])
-    summaries = np.stack([summarise(reader, view) for view in views])
-    fit(reader.kind, summaries, [KINDS.index(view.kind) for view in views], weights)
-    fit(reader.turns, summaries, [view.turns for view in views], weights)
-    fit(reader.worn, summaries, [view.worn for view in views], weights)
-    features, image = inputs_of(views[:1])
-    inputs = {"features": features, "image": image, "token": torch.from_numpy(views[0].token)[None]}
+    rows = []
+    for view in (view for folder in cache.iterdir() for view in load_views(folder)):
+        rows.append(
+            (summarise(reader, view), KINDS.index(view.kind) if view.kind in KINDS else -1, view.turns, view.worn)
+        )
+    summaries, kinds, turns, worn = map(np.array, zip(*rows, strict=True))
+    fit(reader.kind, summaries[kinds >= 0], kinds[kinds >= 0], 0.002)
+    fit(reader.turns, summaries, turns, 0.01)
+    fit(reader.worn, summaries, worn, 0.005)
+    features, image = inputs_of([view])
+    inputs = {"features": features, "image": image, "token": torch.from_numpy(view.token)[None]}
     export_head(reader, "garment", inputs, ["parts", "marks", "kind", "turns", "worn"])
 
 

@@ -5,7 +5,9 @@ from dataclasses import dataclass
 from pathlib import Path
 
 KIND_OF_LABEL = {
-    **dict.fromkeys(("T-Shirt", "Longsleeve", "Shirt", "Polo", "Blouse", "Top", "Undershirt", "Hoodie"), "top"),
+    **dict.fromkeys(("T-Shirt", "Longsleeve", "Shirt", "Polo", "Blouse", "Top", "Undershirt"), "top"),
+    # Zipped ones are outerwear and the others tops, so these teach the outline but not the kind.
+    "Hoodie": "hoodie",
     **dict.fromkeys(("Outwear", "Blazer"), "outerwear"),
     **dict.fromkeys(("Pants", "Shorts"), "trousers"),
     "Dress": "dress",
