@@ -1,16 +1,26 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { and, between, eq, type SQL } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { looks } from './schema';
 
-/** The embedded database holds the event loop for a whole query, so long lists are read in short ones. */
-export const BATCH_ROWS = 200;
+const ROWS_A_BATCH = 150;
+const ID_PREFIXES = 2 ** 32;
 
-/** `select` answers up to BATCH_ROWS rows whose ids follow the given one, in order. */
-export async function* inBatches<Row extends { id: string }>(
-  select: (afterId: string) => Promise<Row[]>,
+/**
+ * A store's looks, in short queries, since the embedded database holds the event loop for a whole one. Ids are hashes,
+ * so equal ranges hold about equal shares. With a LIMIT instead, a planner without statistics sorts all rows each time.
+ */
+export async function* looksInBatches<Row>(
+  db: Db,
+  store: string,
+  select: (batch: SQL | undefined) => Promise<Row[]>,
 ): AsyncGenerator<Row> {
-  let rows = await select('00000000-0000-0000-0000-000000000000');
-  while (rows.length > 0) {
-    yield* rows;
+  const ofStore = eq(looks.store, store);
+  const batches = Math.ceil((await db.$count(looks, ofStore)) / ROWS_A_BATCH);
+  const startOf = (batch: number): number => Math.floor((batch * ID_PREFIXES) / batches);
+  const idAt = (prefix: number, rest: string): string => prefix.toString(16).padStart(8, '0').padEnd(32, rest);
+  for (let batch = 0; batch < batches; batch++) {
     await yieldToOthers();
-    rows = await select(rows.at(-1)!.id);
+    yield* await select(and(ofStore, between(looks.id, idAt(startOf(batch), '0'), idAt(startOf(batch + 1) - 1, 'f'))));
   }
 }

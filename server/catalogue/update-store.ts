@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, gt, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import pMap from 'p-map';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
 import { hits } from '../finder/schema';
-import { BATCH_ROWS, inBatches } from './batches';
+import { looksInBatches } from './batches';
 import type { Skipped } from './feed/feed';
 import { groupBy } from './feed/group-by';
 import type { Look } from './feed/products';
@@ -43,14 +43,8 @@ function idOf(store: string, key: string): string {
 
 async function storedLooks(db: Db, store: string): Promise<Map<string, LookRow>> {
   const rows = new Map<string, LookRow>();
-  const select = (afterId: string): Promise<LookRow[]> =>
-    db
-      .select()
-      .from(looks)
-      .where(and(eq(looks.store, store), gt(looks.id, afterId)))
-      .orderBy(looks.id)
-      .limit(BATCH_ROWS);
-  for await (const row of inBatches(select)) rows.set(row.id, row);
+  for await (const row of looksInBatches(db, store, (batch) => db.select().from(looks).where(batch)))
+    rows.set(row.id, row);
   return rows;
 }
 
