@@ -41,12 +41,12 @@ const STOP_GRACE_MS = 10_000;
 export async function untilStopped(): Promise<void> {
   // npm passes a signal on that its process group got too, so a second one means nothing.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), npmEnded()]);
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), npxEnded()]);
   setTimeout(() => process.exit(), STOP_GRACE_MS).unref();
 }
 
-/** A signal to `npm start` or `npx` alone ends only the shell that npm put between, and would leave this process behind. */
-async function npmEnded(): Promise<void> {
-  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) return new Promise(() => {});
+/** A signal to `npx` alone ends only the shell that npm put between, and would leave this process behind. */
+async function npxEnded(): Promise<void> {
+  if (process.env.npm_lifecycle_event !== 'npx') return new Promise(() => {});
   for (const parent = process.ppid; process.ppid === parent;) await sleep(250, undefined, { ref: false });
 }

@@ -7,12 +7,15 @@ import type { WorkerEntry } from '../paths';
 import { EngineProcess } from './process';
 import type { Call } from './protocol';
 
+// libvips would otherwise keep, in this process, the uploads whose headers it has read.
+sharp.cache(false);
+
 const READ_TIMEOUT_MS = 90_000;
 const RESTART_DELAY_MS = 1000;
 const HUGE_PIXELS = 30_000_000;
 const MAX_HELD_UPLOAD_BYTES = 256 * 1024 * 1024;
 /** WebAssembly memory never shrinks, so a process that a big picture has swollen is replaced. */
-const MAX_RESIDENT_BYTES = 700 * 1024 * 1024;
+const MAX_RESIDENT_BYTES = 680 * 1024 * 1024;
 
 export interface StoppableEngine extends Engine {
   /** Aborting stops the work, and rejects with the signal's reason. */

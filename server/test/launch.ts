@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { packagePath } from '../paths';
 
-export const REAL_COMMAND = [process.execPath, 'bin/tryon.js'];
+export const REAL_COMMAND = [packagePath('bin/tryon.js')];
 export const STAND_IN_COMMAND = [process.execPath, '--import', 'tsx', 'server/test/cli.ts'];
 
 export interface Launched {

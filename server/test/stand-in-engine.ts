@@ -3,8 +3,6 @@ import { Refusal, resultSize } from '@tryon/contract';
 import sharp from 'sharp';
 import { ordersIn } from './orders';
 
-export { picture } from './orders';
-
 async function read(bytes) {
   const { refuse } = ordersIn(bytes);
   if (refuse) throw new Refusal(refuse, 'Refused as ordered.');
