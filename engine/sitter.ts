@@ -1,5 +1,6 @@
 import { Region, type Body } from './body/body';
 import { measureFigure, type Figure } from './fit/figure/figure';
+import { withArmsFound } from './fit/figure/repose';
 import { asSeparates } from './fit/worn';
 import { packing } from './picture/pack';
 import type { Picture } from './picture/raster';
@@ -24,7 +25,8 @@ export interface Sitter {
 
 export const sitterPacking = packing<Sitter>('sitter 1');
 
-export async function studySitter(photo: Picture, seen: Body): Promise<Sitter> {
+export async function studySitter(photo: Picture, parsed: Body): Promise<Sitter> {
+  const seen = withArmsFound(parsed);
   const frame = await viewOf(photo, seen.frame, seen.regions);
   const figure = measureFigure(seen);
   const skin = mapSkin(frame, seen, figure);

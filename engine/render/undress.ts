@@ -2,8 +2,9 @@ import { Region } from '../body/body';
 import { locator } from '../fit/figure/locate';
 import { Level } from '../fit/figure/proportions';
 import { rowAt } from '../fit/figure/trunk';
+import { layersOf } from '../fit/outfit';
 import { LOWER_WEAR } from '../fit/worn';
-import { bothSides } from '../geometry/point';
+import { bothSides, SIDES } from '../geometry/point';
 import { smoothstep } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import { distanceTo } from '../picture/distance';
@@ -11,6 +12,7 @@ import { newMask, type Mask, type Picture } from '../picture/raster';
 import { clipBox, crop, growBox, wholeOf } from '../picture/resize';
 import { LEVEL_STEPS, Owner } from './bare/skinMap';
 import { paint, Surface, type Canvas } from './canvas';
+import { coverAt } from './cloth/sew';
 import { cleanEdges } from './edges';
 import { blankPatch, type Patch } from './patch';
 import type { Stage } from './stage';
@@ -74,7 +76,7 @@ function whatComesOff(stage: Stage): Mask {
 
 /** Adds the skin, the feet and the waistband that new things cover, and that must not peep out beside them. */
 function withCovered(off: Mask, stage: Stage): Mask {
-  const { body, skin, sleeved, hemmed, outfit, replaced } = stage;
+  const { body, figure, skin, sleeved, hemmed, outfit, replaced } = stage;
   const coveredTo = new Uint8ClampedArray(Object.keys(Owner).length);
   coveredTo[Owner.leftArm] = (sleeved.left - SLANT) * LEVEL_STEPS;
   coveredTo[Owner.rightArm] = (sleeved.right - SLANT) * LEVEL_STEPS;
@@ -85,12 +87,21 @@ function withCovered(off: Mask, stage: Stage): Mask {
   const waistbandTo = outfit.upper ? pixelAtLevel(stage, outfit.upper.hem - 1.5 * SLANT) : 0;
   const [regions, owners, levels] = [body.regions.data, skin.owners.data, skin.levels.data];
   const feetFrom = replaced.includes(Region.shoes) ? (Level.ankle - 0.002) * LEVEL_STEPS : Infinity;
+  const { width } = off;
+  const rim = Math.round(0.009 * figure.stature);
+  const panels = layersOf(outfit).flatMap((garment) => garment.panels);
+  const [left, right] = SIDES.map((side) => figure.shoulders.lines[side][2].x);
+  const isAboveShoulderCloth = (index: number): boolean =>
+    regions[index - rim * width] === Region.background &&
+    (index % width < left || index % width > right) &&
+    coverAt(panels, index % width, index / width + rim) > 0.5;
   const gone = off.data.slice();
   for (let index = 0; index < gone.length; index++) {
     if (regions[index] === Region.background) continue;
     const bare = levels[index] >= coveredFrom && levels[index] < coveredTo[owners[index]];
     const foot = levels[index] >= feetFrom;
-    if (bare || foot || (index < waistbandTo && isLower[regions[index]])) gone[index] = 255;
+    const aboveCloth = owners[index] === Owner.trunk && isAboveShoulderCloth(index);
+    if (bare || foot || aboveCloth || (index < waistbandTo && isLower[regions[index]])) gone[index] = 255;
   }
   return { ...off, data: gone };
 }

@@ -85,6 +85,9 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
   const onHead = headTest(body);
   const [chest, hips] = [rowAt(figure.trunk, Level.armpit), rowAt(figure.trunk, Level.hip)];
   const depths = new Float32Array(owners.data.length);
+  const isHand = (pixel: number): boolean => levels.data[pixel] > (ArmLevel.wrist + 0.02) * LEVEL_STEPS;
+  const handsFound = new Set<number>();
+  const shared: { pixels: Int32Array; onFace: number }[] = [];
 
   for (const { value, pixels } of components(select(body.regions, [Region.skin]))) {
     if (!value) continue;
@@ -106,9 +109,16 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       if (depths[pixel] > (place.level > ArmLevel.wrist ? -0.035 : -0.012)) near++;
     }
     // Skin that is mostly arm is all arm, however roughly the pose traced it. Elsewhere an arm keeps to its outline.
-    if (!onFace && near > 0.7 * pixels.length) continue;
+    if (onFace || near <= 0.7 * pixels.length) shared.push({ pixels, onFace });
+    else for (const pixel of pixels) if (isHand(pixel)) handsFound.add(owners.data[pixel]);
+  }
+
+  for (const { pixels, onFace } of shared) {
     for (const pixel of pixels) {
-      if (owners.data[pixel] === Owner.head || depths[pixel] > -0.004) continue;
+      // A hand that was found on its own is not also the neck beside it.
+      const taken =
+        onFace > 0 && levels.data[pixel] > ArmLevel.elbow * LEVEL_STEPS && handsFound.has(owners.data[pixel]);
+      if (owners.data[pixel] === Owner.head || (depths[pixel] > -0.004 && !taken)) continue;
       const x = (pixel % width) + 0.5;
       const y = Math.floor(pixel / width) + 0.5;
       if (below(hips.centre, hips.right, x, y) > 0) {
@@ -120,7 +130,9 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       }
       // In one piece with the face, skin below the chest or out beside it can only be a raised arm.
       const raised =
-        onFace > 0 && (below(chest.centre, chest.right, x, y) > 0 || Math.abs(x - chest.centre.x) > 0.07 * stature);
+        onFace > 0 &&
+        !taken &&
+        (below(chest.centre, chest.right, x, y) > 0 || Math.abs(x - chest.centre.x) > 0.07 * stature);
       if (!(raised && depths[pixel] > -0.025 && levels.data[pixel] > ArmLevel.armpit * LEVEL_STEPS))
         owners.data[pixel] = Owner.trunk;
     }
