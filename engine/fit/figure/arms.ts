@@ -18,7 +18,7 @@ import { clamp, mix } from '../../geometry/scalar';
 import { buildOf, EASE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { ArmLevel, armRadius } from './proportions';
 import type { Shoulders } from './shoulders';
-import { OUTSIDE, regionAt, walk } from './survey';
+import { OUTSIDE, regionAt } from './survey';
 
 export interface Arm {
   limb: Limb;
@@ -72,20 +72,6 @@ function findWrist(body: Body, side: Side, stature: number): Point {
   return add(cuts[first][cuts[first].length >> 1], heading, -0.006 * stature);
 }
 
-/** The pose can leave a hidden joint out in the scene. This draws it in until it is on the person. */
-function ontoPerson(body: Body, joint: Point, stature: number): Point {
-  const trunk = { x: middle(body.pose.hip).x, y: joint.y };
-  const heading = direction(joint, trunk);
-  const { distance: gap, at } = walk(
-    body,
-    joint,
-    heading,
-    distance(joint, trunk),
-    (ground) => ground === Region.background,
-  );
-  return at === undefined || gap < 0.02 * stature ? joint : add(joint, heading, gap + 0.015 * stature);
-}
-
 function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
   const root = limb[0];
   const out = scale(across(up), -OUTWARD[side]);
@@ -114,10 +100,7 @@ export function findArms(
       // The shoulder's ball hangs from the outline above it.
       const root = add(shoulders.lines[side].at(-1) ?? pose.shoulder[side], up, -1.04 * armRadius(0) * stature * build);
       const plan = {
-        joints: [
-          root,
-          ...[pose.elbow[side], findWrist(body, side, stature)].map((joint) => ontoPerson(body, joint, stature)),
-        ],
+        joints: [root, pose.elbow[side], findWrist(body, side, stature)],
         levels: [ArmLevel.shoulder, ArmLevel.elbow, ArmLevel.wrist],
         usualRadius: (level: number) => armRadius(level) * stature,
         outwardSign: OUTWARD[side],

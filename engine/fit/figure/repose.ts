@@ -35,6 +35,8 @@ function distanceToCurve(curve: Curve, point: Point): number {
   );
 }
 
+const isInScene = (body: Body, point: Point): boolean => regionAt(body, point) === Region.background;
+
 const armThrough = (shoulder: Point, elbow: Point, wrist: Point, stature: number): Curve => [
   shoulder,
   elbow,
@@ -43,10 +45,17 @@ const armThrough = (shoulder: Point, elbow: Point, wrist: Point, stature: number
 
 /** Sample points of each patch of skin that can only be an arm or a hand. */
 function armPatches({ regions, pose, face }: Body, stature: number): Point[][] {
-  const [top, bottom] = [face.y + face.height, middle(pose.hip).y];
+  const [top, bottom] = [face.y + face.height, middle(pose.hip).y + 0.13 * stature];
   const spine = [middle(pose.shoulder), middle(pose.hip)];
   return components(select(regions, [Region.skin])).flatMap(({ value, pixels, box }) => {
-    if (!value || pixels.length < SMALLEST_PATCH * stature ** 2 || box.y < top || box.y > bottom) return [];
+    if (
+      !value ||
+      pixels.length < SMALLEST_PATCH * stature ** 2 ||
+      box.y < top ||
+      box.y + box.height > bottom ||
+      box.y > bottom - 0.09 * stature
+    )
+      return [];
     const points = steps(20, (share) => pixels[Math.floor(share * (pixels.length - 1))]).map((pixel) => ({
       x: pixel % regions.width,
       y: Math.floor(pixel / regions.width),
@@ -70,10 +79,10 @@ function bestArm(body: Body, side: Side, skin: Point[], stature: number): [elbow
     const arm = armThrough(shoulder[side], toElbow, toWrist, stature);
     const missed =
       skin.reduce((sum, point) => sum + Math.min(1, (distanceToCurve(arm, point) / (1.5 * NEAR * stature)) ** 2), 0) /
-      skin.length;
+      (skin.length || 1);
     const path = pathThrough([shoulder[side], toElbow, toWrist], [0, 0.5, 1]);
-    const inScene = steps(10, path).filter((point) => regionAt(body, point) === Region.background).length / 10;
-    return missed + inScene + (1.2 * distance(toElbow, elbow[side]) + 0.6 * distance(toWrist, wrist[side])) / stature;
+    const inScene = steps(11, path).filter((point) => isInScene(body, point)).length / 8;
+    return missed + inScene + (distance(toElbow, elbow[side]) + 0.5 * distance(toWrist, wrist[side])) / stature;
   };
   let best: [Point, Point] = [elbow[side], wrist[side]];
   let least = costOf(...best) - 0.15;
@@ -86,7 +95,7 @@ function bestArm(body: Body, side: Side, skin: Point[], stature: number): [elbow
   return best;
 }
 
-/** The pose sometimes loses an arm. Where bare skin lies on neither arm, the nearer one is bent to run through it. */
+/** The pose sometimes loses an arm. One that strays into the scene, or misses bare skin, is bent to fit the person. */
 export function withArmsFound(body: Body): Body {
   const stature = statureOf(body.pose);
   const pose = structuredClone(body.pose);
@@ -101,8 +110,10 @@ export function withArmsFound(body: Body): Body {
     const own = patches.filter(
       (patch) => missOf(OTHER[side], patch) > 0.5 && (missOf(side, patch) <= 0.5 || isNearer(patch)),
     );
-    if (!own.some((patch) => missOf(side, patch) > 0.5)) continue;
+    const astray = isInScene(body, pose.elbow[side]) || isInScene(body, pose.wrist[side]);
+    if (!astray && !own.some((patch) => missOf(side, patch) > 0.5)) continue;
     const [elbow, wrist] = bestArm(body, side, own.flat(), stature);
+    if (elbow === body.pose.elbow[side] && wrist === body.pose.wrist[side]) continue;
     const knuckles = add(wrist, direction(elbow, wrist), 0.04 * stature);
     const move = (joint: Joint, { x, y }: Point): void => void Object.assign(joint, { x, y });
     move(pose.elbow[side], elbow);
