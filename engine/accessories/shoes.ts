@@ -12,7 +12,7 @@ import type { Placement, Sticker } from '../render/placement';
 import { lengthOf, outlineOf, runInColumn, stick, unclear } from './shape';
 
 /** In statures. A foot that points at the camera looks far shorter than it is. */
-const FOOT = { length: 0.16, width: 0.062, leastAcross: 0.092, behindAnkle: 0.036, reach: 0.13 };
+const FOOT = { length: 0.15, width: 0.062, leastAcross: 0.092, behindAnkle: 0.036, reach: 0.13, steepest: 0.026 };
 
 interface Foot {
   ankle: Point;
@@ -61,7 +61,9 @@ function fromSide(cutout: Picture, outline: Mask, box: Box, foot: Foot, side: Si
     const alongSole = (forward - 0.18) / 0.64;
     return {
       x: foot.ankle.x + heading * (forward * length - FOOT.behindAnkle * stature),
-      y: mix(heelGround, foot.ground + 0.003 * stature, alongSole) + (y - mix(heel.end, toe.end, alongSole)) * rise,
+      y:
+        mix(heelGround, Math.min(foot.ground, heelGround + FOOT.steepest * stature), alongSole) +
+        (y - mix(heel.end, toe.end, alongSole)) * rise,
     };
   });
 }

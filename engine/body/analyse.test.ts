@@ -8,7 +8,8 @@ import { labelAt } from '../picture/sample';
 import { drawFigure } from '../samples/figure';
 import { analyseBody } from './analyse';
 import { Region } from './body';
-import { REGION_COUNT } from './chances';
+import { likeliestRegions, REGION_COUNT } from './chances';
+import { doubtDress } from './dress';
 import { matteOf } from './matte';
 import { paintOut } from './scene';
 import { snapToEdges } from './snap';
@@ -72,6 +73,20 @@ test('shaded cloth between fingers is cloth, though the parser saw only a hand',
     chances.data[cell * REGION_COUNT + (cell % 80 < 30 ? Region.top : Region.skin)] = 1;
   const regions = snapToEdges(picture, chances, { x: 0, y: 0, width: 160, height: 80 });
   expect([labelAt(regions, 68, 40), labelAt(regions, 68, 30)]).toEqual([Region.top, Region.skin]);
+});
+
+test.each([
+  ['one cloth stays a dress', [200, 30, 30], [Region.dress, Region.dress]],
+  ['two cloths are a top and a skirt', [30, 60, 200], [Region.top, Region.skirt]],
+])('what the parser calls a dress: %s', (_, lower, expected) => {
+  const picture = painted(20, 80, (x, y) => (y < 30 ? [200, 30, 30] : lower));
+  const data = Float32Array.from({ length: 20 * 80 * REGION_COUNT }, (_, i) =>
+    Number(i % REGION_COUNT === Region.dress),
+  );
+  const chances = { width: 20, height: 80, data };
+  const level = (y) => ({ left: { x: 2, y }, right: { x: 18, y } });
+  doubtDress(chances, picture, { shoulder: level(0), hip: level(40) });
+  expect([28, 32].map((y) => labelAt(likeliestRegions(chances), 10, y))).toEqual(expected);
 });
 
 test('a matte gives a mixed pixel its share', () => {

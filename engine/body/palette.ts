@@ -11,8 +11,8 @@ const TOLERANCE = 11;
 const DEEPEST_SHADE = 0.3;
 const IN_SHADE = 0.3;
 const COMMON = 0.12;
-/** A colour that fits no region better than this leaves the choice to the parser. */
-const FOREIGN = 0.0004;
+/** The fit granted to a colour that a region lacks. Skin has few colours, so an odd one beside cloth is a collar or cuff. */
+const FOREIGN = { usually: 0.0004, asTrim: 0.003, asSkin: 0.00005 };
 
 /** Offsets in a sunflower's spiral, denser near the middle, as x and y in turn. */
 export function spiral(count: number, radius: number): Int32Array {
@@ -91,5 +91,11 @@ export function paletteOf({ width, data }: Picture, sure: Mask, tintReach: numbe
   };
 }
 
-/** Whether a colour occurs in a region says more than how often: white stripes are no less a shirt's for a white wall. */
-export const evidence = (fit: number): number => (fit + FOREIGN) / (fit + COMMON);
+/**
+ * What a colour's fit says for a region, where the parser saw `parsed`. Whether a colour occurs in a region says more
+ * than how often: white stripes are no less a shirt's for a white wall.
+ */
+export function evidence(fit: number, region: number, parsed: number): number {
+  if (parsed !== Region.skin) return (fit + FOREIGN.usually) / (fit + COMMON);
+  return (fit + (CLOTHES.includes(region) ? FOREIGN.asTrim : FOREIGN.asSkin)) / (fit + COMMON);
+}

@@ -33,12 +33,15 @@ function stillOpen({ pixels, rivals, chances }: Contest, palette: Palette, sure:
   const open: number[] = [];
   pixels.forEach((pixel, index) => {
     const first = RIVALS * index;
-    const own = evidence(palette(pixel, rivals[first]));
+    const own = evidence(palette(pixel, rivals[first]), rivals[first], rivals[first]);
     let lead = Infinity;
     for (let k = first + 1; k < first + RIVALS && chances[k] > 0; k++) {
       const odds = chances[first] / chances[k];
       // The power of 0.75, at a fraction of the cost.
-      lead = Math.min(lead, (Math.sqrt(odds * Math.sqrt(odds)) * own) / evidence(palette(pixel, rivals[k])));
+      lead = Math.min(
+        lead,
+        (Math.sqrt(odds * Math.sqrt(odds)) * own) / evidence(palette(pixel, rivals[k]), rivals[k], rivals[first]),
+      );
     }
     if (lead < 1) sure.data[pixel] = UNSURE;
     if (lead < CLEAR_LEAD || sure.data[pixel] === UNSURE) open.push(index);
@@ -76,7 +79,7 @@ function scoreRivals(
     for (let k = RIVALS * index; k < RIVALS * (index + 1); k++) {
       const region = rivals[k];
       const fit = (sums[region] + PALETTE_WEIGHT * palette(pixel, region)) / (counts[region] + PALETTE_WEIGHT);
-      scores[k] = TRUST * Math.log(chances[k]) + Math.log(evidence(fit));
+      scores[k] = TRUST * Math.log(chances[k]) + Math.log(evidence(fit, region, rivals[RIVALS * index]));
     }
   }
   return scores;

@@ -22,7 +22,7 @@ export function contacts({ width, data }: Mask, { value, pixels }: Component): I
   return counts;
 }
 
-export function clothShare(counts: Int32Array): number {
+function clothShare(counts: Int32Array): number {
   const all = counts.reduce((sum, count) => sum + count, 0);
   return CLOTHES.reduce((sum, region) => sum + counts[region], 0) / (all || 1);
 }

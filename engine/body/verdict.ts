@@ -85,11 +85,12 @@ export async function checkPhoto(models: Models, upload: Uint8Array): Promise<Ph
   const decoded = await decodeUpload(upload);
   const { width, height } = decoded;
   const photo = isOpaque(decoded) ? decoded : await flatten(decoded);
-  const sighting = await sight(models, photo);
+  // The pose keeps one core busy, so the other encodes meanwhile.
+  const [sighting, stored] = await Promise.all([sight(models, photo), withThumbnail(photo, 'image/jpeg')]);
   const fault = await findFault(models, sighting);
   // A larger copy of a group photo would be refused too, so the shopper is not sent to look for one.
   const reason = Math.min(width, height) < MIN_PHOTO_SIDE && fault !== 'multiple_people' ? 'too_small' : fault;
   if (reason) return { status: 'rejected', reason, width, height };
-  const [stored, body] = await Promise.all([withThumbnail(photo, 'image/jpeg'), analyseBody(models, photo, sighting)]);
+  const body = await analyseBody(models, photo, sighting);
   return { status: 'ready', analysis: sitterPacking.pack(await studySitter(photo, body)), ...stored };
 }

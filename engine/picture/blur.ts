@@ -55,26 +55,3 @@ export function blur(field: Field, sigma: number): Field {
   }
   return radii.length > 0 ? boxPasses(field, radii) : { ...field, data: field.data.slice() };
 }
-
-export function product(a: Field, b: Field): Field {
-  const result = newField(a);
-  for (let i = 0; i < result.data.length; i++) result.data[i] = a.data[i] * b.data[i];
-  return result;
-}
-
-/** Smooths a field but keeps the guide's edges (He, Sun and Tang). Contrast under `softness` counts as no edge. */
-export function guidedFilter(field: Field, guide: Field, radius: number, softness: number): Field {
-  const meanGuide = boxBlur(guide, radius).data;
-  const meanSquare = boxBlur(product(guide, guide), radius).data;
-  const slope = boxBlur(product(guide, field), radius);
-  const offset = boxBlur(field, radius);
-  for (let i = 0; i < meanGuide.length; i++) {
-    const variance = meanSquare[i] - meanGuide[i] ** 2 + softness ** 2;
-    slope.data[i] = (slope.data[i] - meanGuide[i] * offset.data[i]) / variance;
-    offset.data[i] -= slope.data[i] * meanGuide[i];
-  }
-  const meanSlope = boxBlur(slope, radius).data;
-  const result = boxBlur(offset, radius);
-  for (let i = 0; i < meanSlope.length; i++) result.data[i] += meanSlope[i] * guide.data[i];
-  return result;
-}
