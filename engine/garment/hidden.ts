@@ -67,9 +67,10 @@ function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind']): Field {
   const { width, height, data } = regions;
   const whole = select(regions, [OWN]);
   const skyline = skylineOf(whole, bounds);
-  const { index } = nearest(invert(select(regions, DRAPED)));
+  const { index, distance } = nearest(invert(select(regions, DRAPED)));
   for (let i = 0; i < data.length; i++) {
-    if (data[i] !== OWN && data[index[i]] === OWN && i / width > skyline(i % width)) whole.data[i] = 255;
+    const beside = data[index[i]] === OWN && distance.data[i] < 0.3 * WIDEST * bounds.width;
+    if (data[i] !== OWN && beside && i / width > skyline(i % width)) whole.data[i] = 255;
   }
   for (let x = 0; x < width; x++) bridge(regions, whole, x, true, WIDEST * bounds.width);
   // Skin between two sides is a hand only low on a top. Elsewhere it is a neck, or a leg in a slit.

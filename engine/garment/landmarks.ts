@@ -104,7 +104,9 @@ function sleeveOf(sketch: Sketch, marks: Marks, side: Side, shoulder: Point, arm
 function bodiceOf(sketch: Sketch, marks: Marks, front: Front): Bodice {
   const outline = pointsOf(sketch, (part) => part !== NO_CLOTH && part !== Part.hood && part !== Part.inside, true);
   const chest = span(front.sidesAt(mix(front.top, front.bottom, 0.35)));
-  const shoulders = checked(marks.shoulder, front, () => front.sidesAt(front.top + 0.12 * chest));
+  const nearTop = (): Pair<Point> => front.sidesAt(front.top + 0.12 * chest);
+  const marked = checked(marks.shoulder, front, nearTop);
+  const shoulders = middle(marked).y < front.top + 0.6 * span(marked) ? marked : nearTop();
   const shoulder = bothSides((side) => snap(shoulders[side], outline));
   const below = (): Pair<Point> =>
     front.sidesAt(Math.min(middle(shoulder).y + 0.45 * chest, mix(front.top, front.bottom, 0.6)));

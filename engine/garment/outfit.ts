@@ -67,3 +67,10 @@ export function withOutfit(odds: Odds, outfit: Item[]): Odds {
   const most = Math.max(...upper.map(shareOf));
   return oddsFrom((kind) => odds[kind] * (upper.includes(kind) ? Math.sqrt(shareOf(kind) / most) : 1));
 }
+
+/** The upper garment of a model shown at full length in separates, where the framing does not say what is for sale. */
+export function upperOfSeparates(outfit: Item[]): Item | undefined {
+  const large = outfit.filter(({ share }) => share > 0.2);
+  const upper = large.find(({ kind, share }) => (kind === 'top' || kind === 'outerwear') && share > 0.3);
+  return large.some(({ category }) => category === 'bottoms') ? upper : undefined;
+}

@@ -13,7 +13,7 @@ import { clothOf, type Glance, onPlainGround } from './glance';
 import { restoreHidden } from './hidden';
 import { CATEGORY_OF, isClothing, jointOdds, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt } from './look';
-import { outfitOf, parseLook, withOutfit } from './outfit';
+import { outfitOf, parseLook, upperOfSeparates, withOutfit } from './outfit';
 import { closeUp, noGarment, type Subject } from './subject';
 
 /** The regions that the parser hardly ever takes each kind for. */
@@ -41,7 +41,7 @@ function chanceOf({ width, height, data }: Chances, regions: readonly number[]):
 function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field {
   const cloth = clothOf(look);
   const rivals = chanceOf(chances, RIVALS[kind]).data;
-  const bare = chanceOf(chances, [Region.background, Region.skin, Region.hair]).data;
+  const bare = chanceOf(chances, [Region.background, Region.skin, Region.hair, Region.bag]).data;
   const joint = cloth.data.map((chance, cell) => weighed(chance, 2 * (1.01 - rivals[cell]) * (1.03 - bare[cell])));
   // A zip or a placket in another colour looks like the garment underneath, but is too narrow for that.
   const closed = erode(dilate(toMask({ ...cloth, data: joint }), ZIP), ZIP).data;
@@ -53,9 +53,12 @@ function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field 
 /** A garment that someone wears: the main one, or the one of the given category. */
 export async function takeOff(models: Models, glance: Glance, category?: Category): Promise<Subject> {
   const outfit = await outfitOf(models, glance);
-  const main = CATEGORY_OF[likeliestKind(withOutfit(glance.odds, outfit))];
+  const upper = upperOfSeparates(outfit);
+  const guessed = CATEGORY_OF[likeliestKind(withOutfit(glance.odds, outfit))];
+  const main = upper && guessed === 'bottoms' ? upper.category : guessed;
   const other = category === main ? undefined : outfit.find((item) => item.category === category);
-  const { box, picture, opaque, look } = await closeUp(models, glance, other?.box ?? glance.box ?? noGarment());
+  const around = other?.box ?? (upper?.category === main ? upper.box : glance.box);
+  const { box, picture, opaque, look } = await closeUp(models, glance, around ?? noGarment());
   const kind = other?.kind ?? likeliestKind(jointOdds(glance.odds, look.odds), category ?? main);
   const others = new Set([...(other ? [main] : []), ...outfit.map((item) => item.category)]);
   const alternatives = [...others].filter((found) => found !== CATEGORY_OF[kind]);
