@@ -103,7 +103,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
     rows: rows.filter(([{ level }]) => level < Level.armpit),
   };
   return {
-    clothing,
+    clothing: { ...clothing, bodice },
     scale,
     panels: [
       ...(sketch.data.includes(Part.hood) ? [hood] : []),

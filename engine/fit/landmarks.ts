@@ -1,6 +1,18 @@
 import type { Bodice } from '../garment/garment';
-import { NO_CLOTH, type Sketch } from '../garment/sketch';
-import { between, bothSides, distance, OTHER, OUTWARD, SIDES, span, subtract, type Point } from '../geometry/point';
+import { NO_CLOTH, pointsOf, type Sketch } from '../garment/sketch';
+import {
+  between,
+  bothSides,
+  distance,
+  middle,
+  OTHER,
+  OUTWARD,
+  SIDES,
+  span,
+  subtract,
+  type Pair,
+  type Point,
+} from '../geometry/point';
 import { clamp } from '../geometry/scalar';
 
 /** An armhole is at most this deep, as a share of the width across the shoulders. */
@@ -25,7 +37,7 @@ function offCollar(bodice: Bodice, sketch: Sketch): Bodice {
   const shoulder = bothSides((side) => {
     const inset = OUTWARD[side] * (armpit[side].x - bodice.shoulder[side].x);
     const rise = bodice.shoulder[OTHER[side]].y - bodice.shoulder[side].y;
-    const strayed = inset > MOST_INSET * chest || (inset > 0 && rise > 2 * MOST_TILT * chest);
+    const strayed = inset > MOST_INSET * chest || (inset > 0 && inset + rise > 2 * MOST_TILT * chest && rise > 0);
     return strayed ? topAt(sketch, armpit[side].x + 0.05 * OUTWARD[side] * chest) : bodice.shoulder[side];
   });
   const rises = bothSides((side) => subtract(neck[side], shoulder[side]));
@@ -36,6 +48,35 @@ function offCollar(bodice: Bodice, sketch: Sketch): Bodice {
       : neck[side];
   });
   return { ...bodice, shoulder, neck: levelled };
+}
+
+/** The outline's corners, the points that lie farthest out and, by the weight `upward`, highest. */
+function cornersOf(sketch: Sketch, upward: number): Pair<Point> {
+  const rim = pointsOf(sketch, (part) => part !== NO_CLOTH, true);
+  return bothSides((side) => {
+    const reach = ({ x, y }: Point): number => OUTWARD[side] * x - upward * y;
+    return rim.reduce((best, point) => (reach(point) > reach(best) ? point : best));
+  });
+}
+
+/** Armholes read too shallow run down to where a halter's outline stops widening, or else to the usual depth. */
+function withRoomForArms(bodice: Bodice, sketch: Sketch): Bodice {
+  const { neck, shoulder, armpit, sleeves } = bodice;
+  const shallow = middle(armpit).y - middle(shoulder).y < 0.22 * span(armpit);
+  if (!neck || sleeves.left || sleeves.right || !shallow) return bodice;
+  const corners = cornersOf(sketch, 0.3);
+  const usual = bothSides((side) => ({ x: armpit[side].x, y: shoulder[side].y + 0.42 * span(armpit) }));
+  return { ...bodice, armpit: span(corners) > 1.3 * span(armpit) ? corners : usual };
+}
+
+/** Sleeves joined by a level top edge, with no shoulder between, are worn off the shoulder. */
+function offShoulder(bodice: Bodice, sketch: Sketch): Bodice {
+  const { neck, shoulder, sleeves } = bodice;
+  if (!neck || !sleeves.left || !sleeves.right) return bodice;
+  const level =
+    SIDES.every((side) => shoulder[side].y - neck[side].y < 0.04 * span(shoulder)) &&
+    span(neck) > 0.75 * span(shoulder);
+  return level ? { ...bodice, neck: null, shoulder: cornersOf(sketch, 1.5) } : bodice;
 }
 
 /** Cap sleeves become part of the front. */
@@ -59,4 +100,7 @@ function withTrueArmpits(bodice: Bodice): Bodice {
 
 /** A bodice's landmarks as a tailor would have them. */
 export const regularised = (bodice: Bodice, sketch: Sketch): Bodice =>
-  withTrueArmpits(withoutCaps(offCollar(bodice, sketch)));
+  [offCollar, withRoomForArms, offShoulder, withoutCaps, withTrueArmpits].reduce(
+    (mended, mend) => mend(mended, sketch),
+    bodice,
+  );

@@ -81,14 +81,16 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
   const panels = SIDES.map((side): Panel => {
     const { at, bottom } = flanks[side];
     const inseamAt = flanksOf(sketch, holds[side], crotchY)?.at[OTHER[side]] ?? seamAt;
+    const hemY = Math.max(bottom, crotchY + 1);
     const levelAt = profile([
       [-1, waistLevel - (waistY + 1) * perPixel],
       [waistY, waistLevel],
       [crotchY, CROTCH_LEVEL],
-      [Math.max(bottom, crotchY + 1), end],
+      [hemY, end],
+      [2 * hemY, end + hemY * perPixel],
     ]);
     const rows = meshSteps(end - levelAt(top), (down) => {
-      const y = mix(top, bottom, down);
+      const y = mix(top, sketch.height * sketch.step, down);
       const level = levelAt(y);
       const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065, level);
       const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];

@@ -29,11 +29,15 @@ export function flanksOf(parts: Sketch, holds: Panel['holds'], top: number): Fla
   }
   if (!rows.length) return undefined;
   const widest = Math.max(...rows.map(({ left, right }) => right - left));
+  // A tie or a tassel hangs below the hem without lengthening the garment.
+  const hem = rows.findLast(({ left, right }) => right - left > 0.22 * widest) ?? rows[0];
   return {
-    bottom: rows[rows.length - 1].y + step / 2,
+    bottom: hem.y + step / 2,
     at: bothSides((side) => {
       const cornerness = (row: (typeof rows)[number]): number => OUTWARD[side] * row[side] + 0.8 * row.y;
-      const corner = rows.reduce((best, row) => (cornerness(row) > cornerness(best) ? row : best));
+      const corner = rows
+        .filter(({ y }) => y <= hem.y)
+        .reduce((best, row) => (cornerness(row) > cornerness(best) ? row : best));
       const flank = rows.filter((row, at) => row === corner || (row.y < corner.y && at % 3 === 0));
       // Fitting what departs from the straight line keeps a flare from shrinking at its ends.
       const line = profile([flank[0], corner].map((row) => [row.y, row[side]]));

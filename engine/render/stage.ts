@@ -1,10 +1,10 @@
 import type { Region } from '../body/body';
-import type { Outfit } from '../fit/outfit';
+import { layersOf, type Outfit } from '../fit/outfit';
 import type { Pair } from '../geometry/point';
 import { fillPicture } from '../picture/fill';
 import { newMask, newPicture, type Box, type Picture } from '../picture/raster';
 import type { Sitter } from '../sitter';
-import type { SewnGarment } from './cloth/sew';
+import type { Sewn, SewnGarment } from './cloth/sew';
 
 /** All that is known before drawing starts. */
 export interface Stage extends Sitter {
@@ -19,6 +19,10 @@ export interface Stage extends Sitter {
   /** The Level down to which new clothes cover the legs. */
   hemmed: number;
 }
+
+/** The panels of the garments that rest on the shoulders. */
+export const onShoulders = (outfit: Stage['outfit']): Sewn[] =>
+  layersOf(outfit).flatMap(({ clothing, panels }) => (clothing.bodice?.neck ? panels : []));
 
 /** Colours over a box, one to each `cell` of its pixels: those that `colourOf` gives, spread over the rest. */
 export function spread(

@@ -2,7 +2,7 @@ import { Region } from '../body/body';
 import { locator } from '../fit/figure/locate';
 import { Level } from '../fit/figure/proportions';
 import { rowAt } from '../fit/figure/trunk';
-import { layersOf } from '../fit/outfit';
+
 import { LOWER_WEAR } from '../fit/worn';
 import { bothSides, SIDES } from '../geometry/point';
 import { smoothstep } from '../geometry/scalar';
@@ -12,10 +12,10 @@ import { newMask, type Mask, type Picture } from '../picture/raster';
 import { clipBox, crop, growBox, wholeOf } from '../picture/resize';
 import { LEVEL_STEPS, Owner } from './bare/skinMap';
 import { paint, Surface, type Canvas } from './canvas';
-import { coverAt } from './cloth/sew';
+import { coverUnder } from './cloth/sew';
 import { cleanEdges } from './edges';
 import { blankPatch, type Patch } from './patch';
-import type { Stage } from './stage';
+import { onShoulders, type Stage } from './stage';
 
 export interface Undressed {
   /** 255 on the old clothes that come off. */
@@ -89,12 +89,12 @@ function withCovered(off: Mask, stage: Stage): Mask {
   const feetFrom = replaced.includes(Region.shoes) ? (Level.ankle - 0.002) * LEVEL_STEPS : Infinity;
   const { width } = off;
   const rim = Math.round(0.009 * figure.stature);
-  const panels = layersOf(outfit).flatMap((garment) => garment.panels);
+  const panels = onShoulders(outfit);
   const [left, right] = SIDES.map((side) => figure.shoulders.lines[side][2].x);
   const isAboveShoulderCloth = (index: number): boolean =>
     regions[index - rim * width] === Region.background &&
     (index % width < left || index % width > right) &&
-    coverAt(panels, index % width, index / width + rim) > 0.5;
+    coverUnder(panels, index % width, index / width, index % width < left ? -1 : 1, rim) > 0.5;
   const gone = off.data.slice();
   for (let index = 0; index < gone.length; index++) {
     if (regions[index] === Region.background) continue;

@@ -3,7 +3,7 @@ import { Level } from '../../fit/figure/proportions';
 import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES, type Pair } from '../../geometry/point';
 import { paint, type Canvas } from '../canvas';
-import type { Stage } from '../stage';
+import { onShoulders, type Stage } from '../stage';
 import type { Undressed } from '../undress';
 import type { Form } from './form';
 import { armForm, legForm } from './limbs';
@@ -38,7 +38,10 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
   const top = outfit.upper ?? outfit.outer;
   if (top ?? outfit.lower) {
     const chin = { x: body.face.x + body.face.width / 2, y: body.face.y + body.face.height };
-    draw(trunkForm(figure, light, chin, !top || top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04, panels), Owner.trunk);
+    draw(
+      trunkForm(figure, light, chin, !top || top.hem < MIDRIFF ? MIDRIFF : Level.bust + 0.04, onShoulders(outfit)),
+      Owner.trunk,
+    );
   }
   paintUnderlays(canvas, stage, undressed);
 

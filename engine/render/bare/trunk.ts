@@ -5,7 +5,7 @@ import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import { profile, steps } from '../../geometry/curve';
 import { bothSides, middle, SIDES, type Point } from '../../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../../geometry/scalar';
-import { coverAt, type Sewn } from '../cloth/sew';
+import { coverUnder, type Sewn } from '../cloth/sew';
 import type { Light } from '../light';
 import { lightSkin, newTouch, type Form } from './form';
 
@@ -91,7 +91,7 @@ export function trunkForm(
       const { x, y, belowTop, inNeck } = last;
       // Cloth that rests on the shoulder must not leave a sliver of skin above it.
       const atOutline = touch.depth < 0.008 * stature && inNeck < -0.006;
-      touch.share = atOutline ? 1 - coverAt(clothes, last.pixelX, last.pixelY + 0.012 * stature) : 1;
+      touch.share = atOutline ? 1 - coverUnder(clothes, last.pixelX, last.pixelY, Math.sign(x), 0.012 * stature) : 1;
       const onNeck = smoothstep(-0.01, 0.004, inNeck) * smoothstep(notch.y, neckBase.y, y);
       const slopeX = mix(across(sideAt) * mix(0.42, 0.95, smoothstep(0.02, 0.1, y)), 0.9 * across(neckAt), onNeck);
       const slopeY = -0.62 * smoothstep(0.022, -0.004, belowTop) * (1 - onNeck);

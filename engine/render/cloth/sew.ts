@@ -66,3 +66,7 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
 /** How much of a point the panels cover, from 0 to 1. */
 export const coverAt = (panels: Sewn[], x: number, y: number): number =>
   panels.reduce((most, { coverage }) => Math.max(most, valueAt(coverage, x, y)), 0);
+
+/** The cover just under a point on the shoulder and in from it, so not inside a neckline. `outward` is -1 or 1. */
+export const coverUnder = (panels: Sewn[], x: number, y: number, outward: number, step: number): number =>
+  Math.min(coverAt(panels, x, y + step), coverAt(panels, x - outward * step, y + 0.6 * step));
