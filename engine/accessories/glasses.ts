@@ -56,21 +56,31 @@ function findLenses({ width, data }: Field): Pair<Lens> {
   };
   const first = deepest(inside);
   const second = deepest(inside.filter(({ x }) => Math.abs(x - first.x) > 1.9 * first.radius));
-  return first.x < second.x ? { left: first, right: second } : { left: second, right: first };
+  // A side piece behind a lens makes it seem taller, so both are levelled by their lower rims.
+  const radius = Math.min(first.radius, second.radius);
+  const [left, right] = [first, second]
+    .sort((a, b) => a.x - b.x)
+    .map(({ x, y }) => {
+      const below = inside.filter((place) => Math.abs(place.x - x) < radius && place.y > y);
+      return { x, y: below.reduce((lowest, place) => Math.max(lowest, place.y), y) - 1.1 * radius, radius };
+    });
+  return { left, right };
 }
 
 /** The front alone, without side pieces, and with the ground behind clear lenses taken out. */
 function frontOf(picture: Picture, depth: Field, lenses: Pair<Lens>): Picture {
   const { width, height } = picture;
-  const radius = Math.min(lenses.left.radius, lenses.right.radius);
+  const { radius } = lenses.left;
   const cores = { width, height, data: Uint8Array.from(depth.data, (deep) => (deep > 0.55 * radius ? 255 : 0)) };
   const near = dilate(cores, 0.85 * radius).data;
   const light = luma(picture);
   const clear = smoothstep(0.45, 0.65, sample(light, lenses.left.x, lenses.left.y));
+  const up = across(direction(lenses.left, lenses.right));
   const data = picture.data.slice();
   for (let pixel = 0; pixel < near.length; pixel++) {
     const point = { x: pixel % width, y: Math.floor(pixel / width) };
-    const kept = near[pixel] || distance(point, middle(lenses)) < 0.22 * span(lenses);
+    const onFront = near[pixel] || distance(point, middle(lenses)) < 0.22 * span(lenses);
+    const kept = onFront && dot(subtract(point, lenses.left), up) < 1.3 * radius;
     data[4 * pixel + 3] *= kept ? 1 - 0.92 * clear * smoothstep(0.06 * radius, 0.12 * radius, depth.data[pixel]) : 0;
   }
   return { width, height, data };
@@ -80,12 +90,11 @@ export async function placeGlasses({ pose }: Body, cutout: Picture): Promise<Pla
   const picture = await resize(cutout, fitWithin(cutout, WORKING_SIDE));
   const depth = depthOf(outlineOf(picture));
   const lenses = findLenses(depth);
-  if (Math.min(lenses.left.radius, lenses.right.radius) < 0.12 * span(lenses) || span(lenses) < 0.25 * picture.width)
-    throw unclear('glasses');
+  if (lenses.left.radius < 0.12 * span(lenses) || span(lenses) < 0.25 * picture.width) throw unclear('glasses');
   const [along, right] = [lenses, pose.eye].map((pair) => direction(pair.left, pair.right));
   const eyeSpan = span(pose.eye);
   const zoom = (LENS.apart * eyeSpan) / span(lenses);
-  const radius = (lenses.left.radius + lenses.right.radius) / 2;
+  const { radius } = lenses.left;
   // A slanted view narrows the lenses one way only, so their height has its own scale.
   const rise = clamp(radius * zoom, LENS.leastRadius * eyeSpan, LENS.mostRadius * eyeSpan) / radius;
   const bridge = add(middle(pose.eye), across(right), -LENS.below * eyeSpan);
