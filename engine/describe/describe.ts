@@ -15,6 +15,8 @@ import { colourSignature, mainColour, type Swatch } from './colour';
 
 const READ_SIDE = 1024;
 const CLOSE_MARGIN = 0.08;
+/** A garment that spans this share of the picture would look much the same in a second view. */
+const FILLS_PICTURE = 0.8;
 // What the same colours and the same kind add to the likeness of two garments, where cut and cloth count 1.
 const COLOUR_WEIGHT = 0.2;
 const KIND_WEIGHT = 0.1;
@@ -62,13 +64,14 @@ function withLength(vector: Float32Array, length: number): Float32Array {
 const likeliest = <Value>(values: Value[], chances: Float32Array): Value =>
   values[chances.indexOf(Math.max(...chances))];
 
-/** Looks at the whole picture to find the main garment, then at the garment alone. */
+/** Looks at the whole picture to find the main garment, then closer if need be. */
 export async function describe(models: Models, upload: Uint8Array): Promise<Description> {
   const picture = await decodeUpload(upload, READ_SIDE);
   const opaque = await onPlainGround(picture);
   const whole = await viewOf(models, opaque);
   const box = boxOver(toMask(whole.cloth), whole.square);
-  const close = box ? await viewOf(models, opaque, withMargin(box, CLOSE_MARGIN, opaque)) : whole;
+  const isLoose = box && Math.max(box.width, box.height) < FILLS_PICTURE * whole.square.width;
+  const close = isLoose ? await viewOf(models, opaque, withMargin(box, CLOSE_MARGIN, opaque)) : whole;
 
   const [far, near] = [whole, close].map(({ outputs }) => withLength(outputs.embedding, 1));
   const cut = withLength(
