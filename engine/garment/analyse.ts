@@ -69,6 +69,7 @@ export async function analyseGarment(models: Models, upload: Picture, category?:
   const glance = await glanceAt(models, upload);
   if (!category && glance.odds.other > SURE_OF_NONE) noGarment();
   const subject = await (glance.worn > 0.5 ? takeOff : pickUp)(models, glance, category);
+  if (!category && subject.kind === 'other') noGarment();
   if (subject.matte.data.reduce((sum, share) => sum + share, 0) < LEAST_AREA) noGarment();
   const garment = measure(subject, category ?? CATEGORY_OF[subject.kind]);
   return { garment, alternatives: subject.alternatives, picture: glance.picture };
