@@ -25,7 +25,7 @@ export interface Panel {
 }
 
 /** Fine enough to carry a fold. */
-const MESH_STEP = 0.0046;
+const MESH_STEP = 0.0052;
 
 /** Makes a mesh's rows or columns over a distance on the body, given as a share of stature. */
 export const meshSteps = <Value>(distance: number, make: (share: number) => Value): Value[] =>

@@ -3,6 +3,7 @@ import { locator } from '../fit/figure/locate';
 import { Level } from '../fit/figure/proportions';
 import { rowAt } from '../fit/figure/trunk';
 
+import { layersOf } from '../fit/outfit';
 import { LOWER_WEAR } from '../fit/worn';
 import { bothSides, SIDES } from '../geometry/point';
 import { smoothstep } from '../geometry/scalar';
@@ -12,7 +13,7 @@ import { newMask, type Mask, type Picture } from '../picture/raster';
 import { clipBox, crop, growBox, wholeOf } from '../picture/resize';
 import { LEVEL_STEPS, Owner } from './bare/skinMap';
 import { paint, Surface, type Canvas } from './canvas';
-import { coverUnder } from './cloth/sew';
+import { coverUnder, isBuried } from './cloth/sew';
 import { cleanEdges } from './edges';
 import { blankPatch, type Patch } from './patch';
 import { onShoulders, type Stage } from './stage';
@@ -97,7 +98,7 @@ function withCovered(off: Mask, stage: Stage): Mask {
     coverUnder(panels, index % width, index / width, index % width < left ? -1 : 1, rim) > 0.5;
   const gone = off.data.slice();
   for (let index = 0; index < gone.length; index++) {
-    if (regions[index] === Region.background) continue;
+    if (regions[index] === Region.background || gone[index]) continue;
     const bare = levels[index] >= coveredFrom && levels[index] < coveredTo[owners[index]];
     const foot = levels[index] >= feetFrom;
     const aboveCloth = owners[index] === Owner.trunk && isAboveShoulderCloth(index);
@@ -119,11 +120,14 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
 
   // Sharpening and compression leave a ghost of the outline a few pixels out.
   const [halo, underHair] = [2.5 + 0.003 * figure.stature, 0.008 * figure.stature];
+  const farthest = Math.max(2 * halo, underHair);
+  const garments = layersOf(stage.outfit);
   const matte = blankPatch(box);
   const [erased, away] = [matte.field.data, distance.field.data];
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
     for (let index = y * width + box.x, end = index + box.width; index < end; index++, at++) {
-      if (away[at] === 0) erased[at] = 1;
+      if (away[at] > farthest) continue;
+      if (away[at] === 0) erased[at] = isBuried(garments, index - y * width, y) ? 0 : 1;
       else if (regions[index] === Region.background) erased[at] = smoothstep(2 * halo, halo, away[at]);
       else if (regions[index] === Region.hair && away[at] < underHair) erased[at] = 1;
       else if (away[at] < 1.2) erased[at] = 0.35;

@@ -38,7 +38,7 @@ function lighting(tone: Colour): (shade: number, channel: number) => number {
 /** The box around the part of a form that was painted out and that new clothes leave in view, with room to blend. */
 function boxInView({ photo, figure }: Stage, undressed: Undressed, form: Form, clothes: Sewn[]): Box | undefined {
   const whole = boxAround(form.outline, form.margin, photo);
-  const step = Math.ceil(0.003 * figure.stature);
+  const step = Math.ceil(0.004 * figure.stature);
   const inView: Point[] = [];
   for (let y = whole.y; y < whole.y + whole.height; y += step) {
     for (let x = whole.x; x < whole.x + whole.width; x += step) {

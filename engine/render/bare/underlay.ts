@@ -11,10 +11,10 @@ import type { Box } from '../../picture/raster';
 import { crop } from '../../picture/resize';
 import { samplePicture } from '../../picture/sample';
 import { paint, Surface, writable, type Canvas } from '../canvas';
-import { coverAt } from '../cloth/sew';
+import { isBuried } from '../cloth/sew';
 import { colourAt, eachChannel, shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
-import { blankPatch, boxAround, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
+import { blankPatch, boxAround, mapPatch, overlapOf, patchOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 
@@ -36,13 +36,6 @@ const BASE_TOP: Colour = [226, 224, 220];
 const BASE_BOTTOM: Colour = [44, 46, 54];
 const WAISTBAND = 0.262;
 const CELL = 3;
-const NEIGHBOURS = [
-  [-5, -5],
-  [5, -5],
-  [-5, 5],
-  [5, 5],
-  [0, 0],
-];
 
 function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
   const { lower, upper, outer } = outfit;
@@ -93,7 +86,8 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, 
         return { x, y: y + 0.008 * figure.stature * (1 - across * across), across };
       });
     });
-  const trunk = blankPatch(boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo), CELL);
+  const around = boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo);
+  const trunk = blankPatch(overlapOf(around, undressed.distance.box) ?? around, CELL);
   const { box, field } = trunk;
   const mesh = meshOf(
     rowsDownTo(legged ? Math.min(to, Level.crotch + (continues.length ? 0.045 : 0.01)) : to),
@@ -108,13 +102,9 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, 
   const onLeg = bothSides((side) =>
     locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * width * station.radius }))),
   );
-  const covers = layersOf(outfit).flatMap(({ panels }) =>
-    panels.filter(({ role }) => role === 'front' || role === 'leg'),
-  );
-  const isCovered = (x: number, y: number): boolean =>
-    NEIGHBOURS.every(([along, down]) => coverAt(covers, x + along, y + down) > 0.98);
+  const garments = layersOf(outfit);
   return mapPatch(trunk, (shade, _, x, y) => {
-    if (!(shade || legged) || !isErased(undressed, x, y) || isCovered(x, y)) return 0;
+    if (!(shade || legged) || !isErased(undressed, x, y) || isBuried(garments, x, y)) return 0;
     if (shade) return shade;
     const place = SIDES.map((side) => onLeg[side](x, y)).find(
       ({ depth, level }) => depth > 0 && level > Level.hip + 0.01 && level < to,
@@ -175,7 +165,7 @@ function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, under
   const [inside, lit] = [mapPatch(shades, (shade) => Number(shade > 0)), shades].map((patch) => soften(patch, CELL));
   const matte = patchOf(box, (x, y, at) => {
     const share = valueAt(inside, x + 0.5, y + 0.5);
-    if (share < 0.05) return 0;
+    if (share < 0.1) return 0;
     const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
     const colour = continued?.(x, y);
     for (let c = 0; c < 3; c++)

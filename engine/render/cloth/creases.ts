@@ -4,31 +4,20 @@ import { bothSides, SIDES } from '../../geometry/point';
 import { smoothstep } from '../../geometry/scalar';
 import { paint, Surface, type Canvas } from '../canvas';
 import { eachChannel } from '../light';
-import { boxAround, cornersOf, mapPatch, patchOf, soften } from '../patch';
+import { mapPatch } from '../patch';
 import type { Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
-import { coverAt } from './sew';
-
-const CELL = 3;
-/** Gaps narrower than about twice this share of stature are closed. */
-const GAP = 0.006;
 
 /** Fills holes in sleeves, and pinholes between panels at the armpit and the crotch, with its own colour in deep shade. */
-export function paintCreases(canvas: Canvas, { outfit, figure, photo }: Stage, undressed: Undressed): void {
+export function paintCreases(canvas: Canvas, { outfit, figure }: Stage, undressed: Undressed): void {
   const onArm = bothSides((side) => locator(figure.arms[side].limb));
-  for (const { panels, colour, cuffs } of layersOf(outfit)) {
+  for (const { spread, colour, cuffs } of layersOf(outfit)) {
     const inSleeve = (x: number, y: number): boolean =>
       SIDES.some((side) => {
         const { depth, level } = onArm[side](x, y);
         return depth > 0.004 * figure.stature && level > 0.02 && level < (cuffs[side] ?? 0) - 0.035;
       });
-    const box = boxAround(
-      panels.flatMap(({ coverage }) => cornersOf(coverage.box)),
-      0,
-      photo,
-    );
-    const cover = patchOf(box, (x, y) => coverAt(panels, x + CELL / 2, y + CELL / 2), CELL);
-    const matte = mapPatch(soften(cover, GAP * figure.stature), (near, _, x, y) =>
+    const matte = mapPatch(spread, (near, _, x, y) =>
       near > 0.997 || !isErased(undressed, x + 1, y + 1) ? 0 : inSleeve(x, y) ? 1 : smoothstep(0.68, 0.76, near),
     );
     const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.6 * colour[c]), 255) };

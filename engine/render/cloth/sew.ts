@@ -8,7 +8,7 @@ import { newField, type Mask } from '../../picture/raster';
 import { fitWithin } from '../../picture/resize';
 import type { Sitter } from '../../sitter';
 import { colourAt, medianColour, pixelsWhere, type Colour } from '../light';
-import { valueAt, type Patch } from '../patch';
+import { boxAround, cornersOf, patchOf, soften, valueAt, type Patch } from '../patch';
 import { coverageOf, fabricOf, type Piece } from './fabric';
 import { shadePanel, type LitStitch } from './shading';
 
@@ -25,20 +25,31 @@ export interface SewnGarment extends Omit<Fitted, 'panels'> {
   panels: Sewn[];
   /** Its usual colour. */
   colour: Colour;
+  /** How much of each point's surroundings it covers, coarsely. */
+  spread: Patch;
 }
 
-const STENCIL_SIDE = 340;
+const STENCIL_SIDE = 300;
+const CELL = 4;
+/** As a share of stature. */
+const SURROUNDINGS = 0.005;
 /** Room round a coverage for its shadow, as a share of stature. */
 export const SHADOW_ROOM = 0.035;
 
-function stencilFor({ parts }: Clothing, { holds }: Panel): Mask {
+function stencilFor({ parts }: Clothing, { holds, rows }: Panel): Mask {
+  const { x: from, width } = boxAround(
+    rows.flatMap((row) => [row[0].from, row[row.length - 1].from]),
+    0.02 * parts.width,
+    parts,
+  );
+  const to = from + width;
   const field = newField(fitWithin(parts, STENCIL_SIDE));
   const [stepX, stepY] = [parts.width / field.width, parts.height / field.height];
   for (let row = 0, index = 0; row < field.height; row++) {
     const y = Math.floor((row + 0.5) * stepY);
     for (let column = 0; column < field.width; column++, index++) {
       const x = Math.floor((column + 0.5) * stepX);
-      field.data[index] = Number(holds(parts.data[y * parts.width + x] as Part, x, y));
+      if (x >= from && x <= to && holds(parts.data[y * parts.width + x] as Part, x, y)) field.data[index] = 1;
     }
   }
   return toMask(blur(field, 1.15));
@@ -60,12 +71,33 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
   });
   const { texture } = fabric;
   const picks = pixelsWhere(texture.width * texture.height, (index) => texture.data[4 * index + 3] > 250, 1000);
-  return { ...fitted, panels, colour: medianColour(picks.map((index) => colourAt(texture, index))) };
+  const box = boxAround(
+    panels.flatMap(({ coverage }) => cornersOf(coverage.box)),
+    0,
+    sitter.body.regions,
+  );
+  const spread = soften(
+    patchOf(box, (x, y) => coverAt(panels, x + CELL / 2, y + CELL / 2), CELL),
+    SURROUNDINGS * sitter.figure.stature,
+  );
+  return { ...fitted, panels, spread, colour: medianColour(picks.map((index) => colourAt(texture, index))) };
 }
 
 /** How much of a point the panels cover, from 0 to 1. */
 export const coverAt = (panels: Sewn[], x: number, y: number): number =>
-  panels.reduce((most, { coverage }) => Math.max(most, valueAt(coverage, x, y)), 0);
+  panels.reduce((most, { coverage }) => (most < 1 ? Math.max(most, valueAt(coverage, x, y)) : most), 0);
+
+/** Whether a pixel lies deep under a garment, so that nothing need be drawn there first. */
+export function isBuried(garments: SewnGarment[], x: number, y: number): boolean {
+  for (const {
+    spread: { box, field },
+  } of garments) {
+    const inside = x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
+    if (inside && field.data[(((y - box.y) / CELL) | 0) * field.width + (((x - box.x) / CELL) | 0)] > 0.997)
+      return true;
+  }
+  return false;
+}
 
 /** The cover just under a point on the shoulder and in from it, so not inside a neckline. `outward` is -1 or 1. */
 export const coverUnder = (panels: Sewn[], x: number, y: number, outward: number, step: number): number =>
