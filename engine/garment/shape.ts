@@ -4,8 +4,8 @@ import { clothBox } from './glance';
 import { type Kind, type Odds, oddsFrom } from './kinds';
 import type { Look, MarkName } from './look';
 
-/** From shoulder to hem, in chest widths: where a top gives way to a dress. */
-const DRESS_LENGTH = 2.2;
+/** From shoulder to hem, in chest widths: where a top gives way to a dress. A close call goes to the top. */
+const DRESS_LENGTH = 2.45;
 
 /** Weighs odds by the shape that a close look found. By its cloth alone, a flowered blouse passes for a dress. */
 export function withShape(odds: Odds, look: Look): Odds {
