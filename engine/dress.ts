@@ -43,13 +43,14 @@ export async function dress(photo: Picture, sitter: Sitter, garments: Garment[],
     throw new Refusal('outfit_conflict', 'Two of the garments go on the same part of the body.');
   const items = garments.map(wearable);
   const size = resultSize(photo, quality);
-  const [picture, small] = await Promise.all([
-    viewOf(photo, wholeOf(photo), size),
-    viewOf(photo, body.frame, body.regions),
-  ]);
+  const picture = await viewOf(photo, wholeOf(photo), size);
   const frameBox = clipBox(scaleBox(body.frame, size.width / photo.width), size);
   const before = await viewOf(picture, frameBox, quality === 'fast' ? fitWithin(frameBox, FAST_SIDE) : frameBox);
 
+  const small =
+    before.width === body.regions.width && before.height === body.regions.height
+      ? before
+      : await viewOf(photo, body.frame, body.regions);
   const outfit = fitOutfit(body, figure, items.filter(isClothing));
   const placements = await Promise.all(
     items.flatMap((item) => (isClothing(item) ? [] : placeAccessory(body, figure, item))),

@@ -55,9 +55,11 @@ function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: Span): void {
     const upper = Math.floor(row) * width;
     const lower = Math.ceil(row) * width;
     const down = row - Math.floor(row);
-    for (let x = 0; x < width; x++) line[x] = data[upper + x] + (data[lower + x] - data[upper + x]) * down;
+    line.set(data.subarray(upper, upper + width));
+    if (down) for (let x = 0; x < width; x++) line[x] += (data[lower + x] - line[x]) * down;
     for (let first = 0; first < width; first++) {
-      if (line[first] < FAINT) continue;
+      while (first < width && line[first] < FAINT) first++;
+      if (first === width) break;
       let last = first;
       while (line[last + 1] >= FAINT || line[last + 2] >= FAINT) last++;
       const from = Math.max(area.x, Math.ceil((first - 1 - origin) / step));

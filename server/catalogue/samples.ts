@@ -79,11 +79,15 @@ export function offerSamples(context: Context): Promise<void> {
   return work;
 }
 
-const START_UP_MS = 10_000;
+const LULL_MS = 10_000;
 
-/** Has the samples ready before anyone searches, without competing with start-up. Answers the way to call that off. */
+/** Has the samples ready before anyone searches, in the first lull, so as not to slow start-up or a try-on. Answers the way to call that off. */
 export function offerSamplesSoon(context: Context): () => void {
-  // After a failure the first search tries again, and reports it.
-  const timer = setTimeout(() => offerSamples(context).catch(() => {}), START_UP_MS);
-  return () => clearTimeout(timer);
+  const timer = setInterval(() => {
+    if (context.engine.idleFor() < LULL_MS) return;
+    clearInterval(timer);
+    // After a failure the first search tries again, and reports it.
+    offerSamples(context).catch(() => {});
+  }, 1000);
+  return () => clearInterval(timer);
 }

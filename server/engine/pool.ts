@@ -20,6 +20,8 @@ const MAX_RESIDENT_BYTES = 680 * 1024 * 1024;
 export interface StoppableEngine extends Engine {
   /** Aborting stops the work, and rejects with the signal's reason. */
   dress(request: DressRequest, signal?: AbortSignal): Promise<DressResult>;
+  /** The milliseconds since a call last began, or since start-up. */
+  idleFor(): number;
 }
 
 /** The engine, in child processes that are kept loaded and are replaced when they end. */
@@ -31,6 +33,7 @@ export class EnginePool implements StoppableEngine {
   private readonly hugePictures = new PQueue({ concurrency: 1 });
   private heldUploadBytes = 0;
   private closed = false;
+  private lastCallAt = performance.now();
 
   constructor(
     private readonly entry: WorkerEntry,
@@ -49,6 +52,8 @@ export class EnginePool implements StoppableEngine {
     this.closed = true;
     this.processes.forEach((process) => process.kill());
   }
+
+  idleFor = (): number => performance.now() - this.lastCallAt;
 
   checkPhoto: Engine['checkPhoto'] = (upload) => this.read('checkPhoto', upload);
   readGarment: Engine['readGarment'] = (upload, category) => this.read('readGarment', upload, category);
@@ -69,6 +74,7 @@ export class EnginePool implements StoppableEngine {
 
   private async run<Result>(call: Call, signal: AbortSignal): Promise<Result> {
     signal.throwIfAborted();
+    this.lastCallAt = performance.now();
     const process = this.idle.pop() ?? (await this.nextFree(signal));
     try {
       return (await process.call(call, signal)) as Result;

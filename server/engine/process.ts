@@ -6,9 +6,6 @@ import type { Answer, Call } from './protocol';
 /** Left alone, glibc keeps about 150 MB of freed pictures in each process. */
 const MALLOC_TUNING = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: String(2 ** 20) };
 
-/** Saves about 25 MB. The engine's work is in typed arrays, which lie outside it. */
-const SMALL_NURSERY = '--max-semi-space-size=4';
-
 /** One child process that runs one engine call at a time. Killing it is the only way to stop a call. */
 export class EngineProcess {
   readonly loaded: Promise<unknown>;
@@ -20,7 +17,7 @@ export class EngineProcess {
 
   constructor({ filename, execArgv }: WorkerEntry, args: string[]) {
     this.child = fork(filename, args, {
-      execArgv: [...execArgv, SMALL_NURSERY],
+      execArgv,
       env: { ...MALLOC_TUNING, ...process.env },
       serialization: 'advanced',
     });
