@@ -53,6 +53,8 @@ export async function buildServer() {
       format: 'esm',
       platform: 'node',
       target: 'node20',
+      // Node 20 gives each spread object a shape of its own, which keeps throwing away the engine's optimised loops.
+      supported: { 'object-rest-spread': false },
       external: Object.keys(readJson('package.json').dependencies),
       plugins: [useCopiedOnnxRuntime],
     }).catch(() => process.exit(1));
