@@ -17,7 +17,7 @@ const FACE_TOLERANCE = 2;
 const LEAST_COVER = { outerwear: 0.2, other: 0.55, limb: 0.7 };
 
 const MOST_STRETCH = 3;
-const MOST_TORN = 0.2;
+const MOST_TORN = 0.08;
 
 const reject = (cause: string): never => {
   throw new Refusal('result_rejected', `The result was not good enough to show: ${cause}.`);
