@@ -1,7 +1,7 @@
 import { Region, type Body } from './body/body';
 import { measureFigure, type Figure } from './fit/figure/figure';
 import { withArmsFound } from './fit/figure/repose';
-import { asSeparates } from './fit/worn';
+import { asSeparates, withLevelWaist } from './fit/worn';
 import { packing } from './picture/pack';
 import type { Picture } from './picture/raster';
 import { viewOf } from './render/view';
@@ -30,7 +30,7 @@ export async function studySitter(photo: Picture, parsed: Body): Promise<Sitter>
   const frame = await viewOf(photo, seen.frame, seen.regions);
   const figure = measureFigure(seen);
   const skin = mapSkin(frame, seen, figure);
-  const { body, spill } = unmixClothes(frame, asSeparates(seen, figure), skin, figure.stature);
+  const { body, spill } = unmixClothes(frame, withLevelWaist(asSeparates(seen, figure), figure), skin, figure.stature);
   return {
     body,
     figure,

@@ -3,6 +3,7 @@ import { Region, type Body } from '../body/body';
 import { Level } from '../fit/figure/proportions';
 import { edgeOf, rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
+import { Part } from '../garment/garment';
 import { steps } from '../geometry/curve';
 import { across, add, between, distance, dot, subtract } from '../geometry/point';
 import { mix } from '../geometry/scalar';
@@ -70,14 +71,14 @@ function limbCoverOf({ figure, body }: Stage, { panels, cuffs, hem }: SewnGarmen
 }
 
 /** The share of a garment's front that is turned inside out, or stretched far more one way than the other. */
-function tornShare({ clothing: { cutout }, panels }: SewnGarment): number {
+function tornShare({ clothing: { cutout, parts }, panels }: SewnGarment): number {
   let [torn, all] = [0, 0];
   for (const { rows } of panels.filter(({ role }) => role === 'front')) {
     rows.slice(1).forEach((row, above) =>
       row.slice(1).forEach((stitch, before) => {
         const { x, y } = stitch.from;
-        if (Math.abs(stitch.across) > 0.85 || !cutout.data[4 * (Math.floor(y) * cutout.width + Math.floor(x)) + 3])
-          return;
+        const pixel = Math.floor(y) * cutout.width + Math.floor(x);
+        if (Math.abs(stitch.across) > 0.85 || !cutout.data[4 * pixel + 3] || parts.data[pixel] !== Part.front) return;
         const [left, up] = [row[before], rows[above][before + 1]];
         const [along, down] = [subtract(stitch.to, left.to), subtract(stitch.to, up.to)];
         const [wide, tall] = [

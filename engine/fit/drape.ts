@@ -1,7 +1,7 @@
 import { profile, steps } from '../geometry/curve';
 import {
-  add,
   across as quarterTurn,
+  add,
   bothSides,
   OTHER,
   OUTWARD,
@@ -13,7 +13,7 @@ import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { trend } from '../geometry/trend';
 import type { Figure } from './figure/figure';
 import { Level } from './figure/proportions';
-import { rowAt, type Row } from './figure/trunk';
+import { isOverTrunk, levelOf, rowAt, type Row } from './figure/trunk';
 import { meshSteps, wrapRound, type Stitch } from './panel';
 import type { Flanks } from './outline';
 
@@ -93,6 +93,32 @@ export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, level
     lines.set(y, line);
     return line(x);
   };
+}
+
+/** A hem further below a pocket than this is a coat's, whose own pocket the hand then seems to be in. */
+const MOST_HITCH = 0.085;
+
+/** A hand in a trouser pocket pushes the hem up on its side. Gives the drape, and the highest Level of the hem. */
+export function hitchUp(
+  drape: Drape,
+  { trunk, arms, stature }: Figure,
+  hem: number,
+  waistline: number,
+): [Drape, number] {
+  const lifts = bothSides((side) => {
+    const { pocket } = arms[side];
+    const lift =
+      pocket && isOverTrunk(trunk, pocket) ? hem - Math.max(levelOf(trunk, pocket) - 0.018, waistline + 0.015) : 0;
+    return lift > 0 && lift < MOST_HITCH ? lift : 0;
+  });
+  if (!lifts.left && !lifts.right) return [drape, hem];
+  const hitched: Drape = (point) => {
+    const stitch = drape(point);
+    const lift = mix(lifts.left, lifts.right, smoothstep(-0.9, 0.9, stitch.across));
+    const share = clamp((stitch.level - Level.bust) / (hem - Level.bust), 0, 1) ** 1.4;
+    return { ...stitch, to: { x: stitch.to.x, y: stitch.to.y - lift * share * stature } };
+  };
+  return [hitched, hem - Math.max(lifts.left, lifts.right)];
 }
 
 /** A mesh over the cutout from `top` to `bottom`; `perPixel` is the share of stature that one of its pixels spans. */

@@ -4,7 +4,7 @@ import { shrinkParts, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
 import { offShoulderPins, frontOf, hoodOf, pinUp, shoulderPins } from './bodice';
-import { drapeOn, meshOver, type Wearing } from './drape';
+import { drapeOn, hitchUp, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
 import { levelOf } from './figure/trunk';
@@ -40,6 +40,8 @@ const SKETCH_SIDE = 200;
 const SHORTEST_SKIRT = Level.crotch + 0.045;
 /** A top that ends above this is meant to show the waist. */
 const CROPPED = 0.25;
+/** Cloth takes the long way over the chest, so it reaches this share of its flat length. */
+const OVER_CHEST = 0.93;
 
 const shapeless = (): never => {
   throw new Refusal(
@@ -72,7 +74,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const mean = (values: number[]): number => values.reduce((sum, value) => sum + value) / values.length;
   const topY = pins.length ? mean(pins.map(({ from }) => from.y)) : middle(bodice.shoulder).y;
   const topLevel = pins.length ? mean(pins.map(({ to }) => levelOf(figure.trunk, to))) : Level.armpit - 0.015;
-  const naturalAt = (y: number): number => topLevel + (y - topY) * perPixel;
+  const naturalAt = (y: number): number => topLevel + (y - topY) * perPixel * (wearer ? 1 : OVER_CHEST);
 
   // A jumpsuit's bodice ends at its crotch, where the legs take over.
   const bottom = legs ? legs.crotch.y : flanks.bottom;
@@ -84,8 +86,10 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const upper = above && bodice.neck ? lineThrough([topY, topLevel], [armpitY, armpitLevel]) : lower;
   const levelAt = (y: number): number => (y < armpitY ? upper(y) : lower(y));
 
-  const hang = { flanks, top: armpitY, levelAt, scale, turn: wearer ? turnOf(wearer) : 0 };
-  const drape = pinUp(drapeOn(fitting, hang), bodice, pins);
+  const hang = { flanks, top: armpitY, levelAt, scale: scale * OVER_CHEST, turn: wearer ? turnOf(wearer) : 0 };
+  const pinned = pinUp(drapeOn(fitting, hang), bodice, pins);
+  const separate = clothing.kind === 'top' || clothing.kind === 'outerwear';
+  const [drape, highestHem] = separate ? hitchUp(pinned, figure, hem, waistline) : [pinned, hem];
   const rows = meshOver(drape, cutout.width, 0, legs ? mix(armpitY, bottom, 0.8) : cutout.height, perPixel);
   const long = wearer !== null && SIDES.some((side) => passesElbow(bodice.sleeves[side], wearer, side));
   const patterns = sleevePatterns(sketch, bodice);
@@ -112,7 +116,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),
     ],
     from: topLevel,
-    hem: trousers?.end ?? hem,
+    hem: trousers?.end ?? highestHem,
     cuffs: bothSides((side) => sleeves[side]?.end ?? null),
   };
 }

@@ -17,6 +17,7 @@ import {
 import type { Pair, Point } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Wearing } from './drape';
+import { seatedness } from './figure/figure';
 import { stationAt, type Limb, type Station } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
@@ -78,6 +79,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
   const natural = CROTCH_LEVEL + inseam * perPixel;
   const end = natural > FULL_LENGTH_FROM ? FULL_LENGTH : Math.max(natural, CROTCH_LEVEL + 0.025);
 
+  const seated = seatedness(figure);
   const panels = SIDES.map((side): Panel => {
     const { at, bottom } = flanks[side];
     const inseamAt = flanksOf(sketch, holds[side], crotchY)?.at[OTHER[side]] ?? seamAt;
@@ -95,7 +97,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
       const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065, level);
       const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];
 
-      const row = rowAt(trunk, Math.min(level, Level.crotch + 0.04));
+      const row = rowAt(trunk, Math.min(level, mix(Level.crotch + 0.04, Level.hip + 0.015, seated)));
       const hip = add(edgeOf(row, side), row.right, OUTWARD[side] * ease * stature);
       const fly = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + 0.25 * figure.turn);
       const station = straightened(figure.legs[side], level);

@@ -32,6 +32,9 @@ const FULL_LENGTH = ArmLevel.wrist + 0.008;
 /** The mesh runs past the smoothed edges, by this share of the sleeve's width, to take in ruffles. */
 const MARGIN = 0.22;
 
+/** The ArmLevel at which an arm is widest. */
+const WIDEST = 0.03;
+
 /** Where a sleeve lies on an arm. Shares run from 0 at the seam to 1 at the cuff. */
 interface OnArm {
   /** The ArmLevels at which a rung meets the outer and the inner edge. */
@@ -41,7 +44,7 @@ interface OnArm {
 
 function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, drape, long }: SleeveCut): OnArm {
   const { stature } = figure;
-  const { limb, cap } = figure.arms[side];
+  const { limb, cap, behind, pocket } = figure.arms[side];
   const start = bodice.neck ? -CAP_LENGTH : CAP_END;
   const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.215) / 2;
   const natural = start + (pattern.length * scale) / stature + droppedShoulder;
@@ -65,9 +68,18 @@ function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, dra
   );
   const edgeAt = (level: number, sign: number): Point => {
     const station = stationAt(limb, level);
-    const snug = station.radius * 1.04 + 0.7 * ease * stature;
+    // A short sleeve hangs straight from the shoulder's muscle, and stands clear of the arm at its hem.
+    const hanging = sign > 0 && end < ArmLevel.elbow ? smoothstep(WIDEST, WIDEST + 0.04, level) : 0;
+    const radius = mix(
+      station.radius,
+      Math.max(station.radius, stationAt(limb, WIDEST).radius) + 0.002 * stature,
+      hanging,
+    );
+    const snug = radius * 1.04 + 0.7 * ease * stature;
     const roomiest = stature * mix(0.022, 0.012, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level));
-    const spare = clamp(ownRadius(level) - snug, 0, roomiest) * smoothstep(-0.02, 0.11, level);
+    // A cuff is pushed in with the hand that goes into a pocket.
+    const pushedIn = behind || pocket ? smoothstep(ArmLevel.wrist, ArmLevel.wrist - 0.06, level) : 1;
+    const spare = clamp(ownRadius(level) - snug, 0, roomiest) * smoothstep(-0.02, 0.11, level) * pushedIn;
     // Spare cloth hangs below the arm.
     return add(station, station.outward, sign * (snug + spare) + 0.7 * spare * station.outward.y);
   };

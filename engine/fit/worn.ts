@@ -5,6 +5,7 @@ import { median, mix } from '../geometry/scalar';
 import { components } from '../picture/components';
 import type { Figure } from './figure/figure';
 import { stationAt } from './figure/limb';
+import { locator } from './figure/locate';
 import { ArmLevel, Level } from './figure/proportions';
 import { regionAt, walk } from './figure/survey';
 import { edgeOf, rowAt, type Row } from './figure/trunk';
@@ -59,6 +60,23 @@ export function asSeparates(body: Body, figure: Figure): Body {
     if (pixels.length < 0.003 * figure.stature ** 2) for (const pixel of pixels) data[pixel] = Region.top;
   }
   return { ...body, regions };
+}
+
+/** Dark cloth in the shadow of an open jacket gets taken for the trousers. Well above their waistband, it is the top's. */
+export function withLevelWaist(body: Body, figure: Figure): Body {
+  const starts = levelsOf(body, figure, LOWER_WEAR).map(([first]) => first);
+  if (starts.length < 5) return body;
+  const { centre, right } = rowAt(figure.trunk, Math.min(...starts.slice(1, 4)) - 0.022);
+  const onLeg = Object.values(figure.legs).map(locator);
+  const { width } = body.regions;
+  const data = body.regions.data.map((region, index) => {
+    if (region !== Region.trousers) return region;
+    const [x, y] = [index % width, Math.floor(index / width)];
+    const above = (y - centre.y) * right.x < (x - centre.x) * right.y;
+    // Someone seated may have a knee up there.
+    return above && onLeg.every((locate) => locate(x, y).depth < -0.02 * figure.stature) ? Region.top : region;
+  });
+  return { ...body, regions: { ...body.regions, data } };
 }
 
 /** How far the regions reach from the body's middle along a row; 0 where they are not on it. */

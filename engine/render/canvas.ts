@@ -153,10 +153,10 @@ export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, de
   sweep(canvas, shade, (y, from, to, values) => {
     for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
       if (surfaces[index] < fallsOn) continue;
-      // Bounced light keeps shadows a little warm.
-      pixels[4 * index] *= 1 - 0.94 * values[x];
-      pixels[4 * index + 1] *= 1 - values[x];
-      pixels[4 * index + 2] *= 1 - 1.02 * values[x];
+      // Light that bounces about in a shadow deepens the surface's own colour; without it, shaded skin turns grey.
+      const strongest = Math.max(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2]) + 1;
+      for (let c = 4 * index; c < 4 * index + 3; c++)
+        pixels[c] *= 1 - values[x] * Math.min(1.4, 2.1 - (1.25 * pixels[c]) / strongest);
     }
   });
 }

@@ -1,6 +1,6 @@
 import { Region } from '../body/body';
 import { ArmLevel } from '../fit/figure/proportions';
-import { isOverTrunk, rowAt } from '../fit/figure/trunk';
+import { rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { hemOf, LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { SIDES, type Pair, type Side } from '../geometry/point';
@@ -12,6 +12,7 @@ import { ARM_OWNER, LEVEL_STEPS } from './bare/skinMap';
 import { castShadow, paint, restore, Surface, type Canvas } from './canvas';
 import { drawPiece, type Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
+import { staysBehind } from './depth';
 import { matteOf, smoothed, tableOf } from './matte';
 import { boxAround, cornersOf, overlapOf, patchOf, valueAt, type Patch } from './patch';
 import type { Stage } from './stage';
@@ -46,10 +47,9 @@ export class Layers {
       drawPiece(this.canvas, light, hood, true);
     }
     for (const side of SIDES) {
-      const { behind, far } = figure.arms[side];
-      const sleeves = behind || far ? this.sleevesOn(side) : [];
+      const sleeves = staysBehind(figure, side) || figure.arms[side].far ? this.sleevesOn(side) : [];
       for (const sleeve of sleeves) drawPiece(this.canvas, light, sleeve);
-      if (behind && sleeves.length) this.bringForward(this.kept(LOWER_WEAR), STANDOFF.cloth);
+      if (staysBehind(figure, side) && sleeves.length) this.bringForward(this.kept(LOWER_WEAR), STANDOFF.cloth);
     }
   }
 
@@ -72,12 +72,12 @@ export class Layers {
 
   /** The arms that lie in front of the body, the farther one first, then bare forearms and hands over any sleeve. */
   drawArms(): void {
-    const { body, figure, sleeved, light } = this.stage;
+    const { body, figure, outfit, sleeved, emerges, light } = this.stage;
     const order = SIDES.toSorted((a, b) => body.pose.wrist[b].z - body.pose.wrist[a].z);
     for (const side of order) {
-      const { behind, far, limb } = figure.arms[side];
+      const { far } = figure.arms[side];
       this.bringForward(
-        this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.006)),
+        this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.006, emerges[side])),
         STANDOFF.arm,
         Surface.newCloth,
       );
@@ -86,18 +86,19 @@ export class Layers {
         this.shade(arm.front, STANDOFF.arm, Surface.newCloth);
         paint(this.canvas, { ...arm, matte: arm.front });
       }
-      // A far arm comes round in front only if its forearm crosses the body.
-      if (behind || (far && !isOverTrunk(figure.trunk, limb[limb.length - 1]))) continue;
+
+      const inFront = staysBehind(figure, side) ? emerges[side] : far ? ArmLevel.elbow + 0.02 : -Infinity;
       for (const sleeve of this.sleevesOn(side)) {
-        if (!far) this.shade(sleeve.caster, STANDOFF.sleeve, Surface.real);
-        drawPiece(this.canvas, light, {
-          ...sleeve,
-          rows: sleeve.rows.filter(([{ level }]) => !far || level > ArmLevel.elbow + 0.02),
-        });
+        if (inFront < 0) this.shade(sleeve.caster, STANDOFF.sleeve, Surface.real);
+        if (inFront < sleeved[side] && (!staysBehind(figure, side) || outfit.takesOff.includes(Region.trousers)))
+          drawPiece(this.canvas, light, { ...sleeve, rows: sleeve.rows.filter(([{ level }]) => level > inFront) });
       }
     }
     for (const side of Math.max(sleeved.left, sleeved.right) > 0 ? order : []) {
-      const forearm = this.realArm(side, clamp(sleeved[side] + 0.04, ArmLevel.elbow + 0.03, HAND));
+      const forearm = this.realArm(
+        side,
+        Math.max(clamp(sleeved[side] + 0.04, ArmLevel.elbow + 0.03, HAND), emerges[side]),
+      );
       if (forearm) restore(this.canvas, this.undressed.real, forearm);
     }
   }

@@ -9,6 +9,7 @@ import { Surface, type Canvas } from './canvas';
 import { paintCreases } from './cloth/creases';
 import { coverageOf, fabricOf, type Piece } from './cloth/fabric';
 import { sew, SHADOW_ROOM, type SewnGarment } from './cloth/sew';
+import { emergesAt } from './depth';
 import { Layers } from './layers';
 import type { Patch } from './patch';
 import type { Placement, Sticker } from './placement';
@@ -29,9 +30,11 @@ async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[
     garment && sew(sitting, garment, sitting.sharpness);
   const [lower, upper, outer] = await Promise.all([fitted.lower, fitted.upper, fitted.outer].map(make));
   const garments = layersOf(fitted);
+  const outfit = { lower, upper, outer, takesOff: fitted.takesOff };
   return {
     ...sitting,
-    outfit: { lower, upper, outer, takesOff: fitted.takesOff },
+    outfit,
+    emerges: bothSides((side) => emergesAt(sitting.figure, outfit, side)),
     replaced: [...fitted.takesOff, ...placements.flatMap(({ replaces }) => replaces)],
     sleeved: bothSides((side) => Math.max(-1, ...garments.map(({ cuffs }) => cuffs[side] ?? -1))),
     hemmed: Math.max(0, ...garments.filter(({ clothing }) => clothing.kind !== 'outerwear').map(({ hem }) => hem)),

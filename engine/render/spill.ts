@@ -1,7 +1,8 @@
 import { Region, type Body } from '../body/body';
 import { LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { smoothstep } from '../geometry/scalar';
-import { select } from '../picture/convert';
+import { blur } from '../picture/blur';
+import { select, toField } from '../picture/convert';
 import { nearest } from '../picture/distance';
 import type { Picture } from '../picture/raster';
 import { wholeOf } from '../picture/resize';
@@ -50,7 +51,7 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
 
   const [pixels, colours]: number[][] = [[], []];
   for (let index = 0; cloth && index < regions.length; index++) {
-    const isHair = regions[index] === Region.hair;
+    const isHair = regions[index] === Region.hair || (hair[index] > 0 && clothes.data[index] > 0);
     const reach = stature * (isHair ? SPILL_REACH.hair : skin.owners.data[index] > Owner.head ? SPILL_REACH.skin : 0);
     if (distance.data[index] >= reach) continue;
     const own = isHair ? hairHue : skinHue;
@@ -74,6 +75,13 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
     if (tint > 0.7) regions[index] = body.regions.data[closest[index]];
     pixels.push(index);
     colours.push(...eachChannel((c) => colour[c] - tint * towards[c]), 255);
+  }
+  // Thin dark scraps on the clothes are the shadows of seams and collars more often than hair.
+  const thickness = blur(toField(body.hair), 0.006 * stature).data;
+  for (let index = 0; index < hair.length; index++) {
+    if (!hair[index] || distance.data[index] > 0.008 * stature) continue;
+    hair[index] *= smoothstep(0.2, 0.5, thickness[index]);
+    if (regions[index] === Region.hair && thickness[index] < 0.3) regions[index] = body.regions.data[closest[index]];
   }
   for (const index of pixels) if (regions[index] !== Region.skin) skin.owners.data[index] = Owner.none;
   return {

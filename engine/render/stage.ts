@@ -16,6 +16,8 @@ export interface Stage extends Sitter {
   replaced: Region[];
   /** The ArmLevel down to which new sleeves cover each arm. */
   sleeved: Pair<number>;
+  /** The ArmLevel from which each arm lies over the clothes on the trunk. */
+  emerges: Pair<number>;
   /** The Level down to which new clothes cover the legs. */
   hemmed: number;
 }

@@ -15,6 +15,7 @@ import { LEVEL_STEPS, Owner } from './bare/skinMap';
 import { paint, Surface, type Canvas } from './canvas';
 import { coverUnder, isBuried } from './cloth/sew';
 import { cleanEdges } from './edges';
+import { continueHair } from './hair';
 import { blankPatch, type Patch } from './patch';
 import { onShoulders, type Stage } from './stage';
 
@@ -27,6 +28,9 @@ export interface Undressed {
   real: Picture;
 }
 
+/** How far down a limb the shadow of an old cuff or hem falls, as a share of stature. */
+export const HEM_SHADOW = { arm: 0.03, leg: 0.06 };
+
 /** Skin this close above a new cuff or hem is left, since the cuff may slant. */
 const SLANT = 0.03;
 
@@ -38,7 +42,7 @@ const pixelAtLevel = ({ figure, photo }: Stage, level: number): number =>
 function trimOldTop(off: Mask, { body: { regions }, figure }: Stage, outerHem: number): void {
   for (let y = 0; y < regions.height; y++) {
     const { centre, reach, level } = figure.trunk.find((row) => row.centre.y > y) ?? figure.trunk[0];
-    const share = level > outerHem - 0.015 ? 1.12 : level < Level.shoulder ? 0.5 : 0.7;
+    const share = level > outerHem - 0.015 ? 1.12 : level < Level.neck ? 0.4 : level < Level.shoulder ? 0.5 : 0.7;
     for (let x = 0, index = y * regions.width; x < regions.width; x++, index++) {
       const aside = x < centre.x - share * reach.left || x > centre.x + share * reach.right;
       if (aside && regions.data[index] === Region.top) off.data[index] = 255;
@@ -56,7 +60,7 @@ function trimCoatTails(off: Mask, stage: Stage): void {
   for (let index = from; index < Math.min(to, data.length); index++) {
     if (data[index] !== Region.trousers) continue;
     const [x, y] = [index % width, Math.floor(index / width)];
-    if (Math.max(onLeg.left(x, y).depth, onLeg.right(x, y).depth) < -0.01 * figure.stature) off.data[index] = 255;
+    if (Math.max(onLeg.left(x, y).depth, onLeg.right(x, y).depth) < -0.006 * figure.stature) off.data[index] = 255;
   }
 }
 
@@ -113,7 +117,8 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
   const { width, data: regions } = body.regions;
   const off = whatComesOff(stage);
   const gone = withCovered(off, stage);
-  const box = clipBox(growBox(boundsOf(gone) ?? wholeOf(gone), 0.015 * figure.stature + 4), gone);
+  const around = growBox(boundsOf(gone) ?? wholeOf(gone), 0.015 * figure.stature + 4);
+  const box = clipBox({ ...around, height: around.height + HEM_SHADOW.leg * figure.stature }, gone);
   const distance = { box, cell: 1, field: distanceTo(crop(gone, box)) };
   cleanEdges(canvas, stage, distance);
   const real = { ...canvas.picture, data: canvas.picture.data.slice() };
@@ -134,6 +139,7 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
     }
   }
   paint(canvas, { matte, colours: crop(body.scene, box), grain: 0.5 * light.grain, surface: Surface.far });
+  continueHair(canvas, stage, distance);
   return { off, distance, real };
 }
 

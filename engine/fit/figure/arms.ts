@@ -1,4 +1,4 @@
-import { Region, type Body } from '../../body/body';
+import { type Body } from '../../body/body';
 import { steps, type Curve } from '../../geometry/curve';
 import {
   across,
@@ -15,10 +15,10 @@ import {
 } from '../../geometry/point';
 import type { Pair, Point, Side } from '../../geometry/point';
 import { clamp, mix } from '../../geometry/scalar';
+import { findHand, findWrist, intoPocket, meetingHand } from './hands';
 import { buildOf, EASE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { ArmLevel, armRadius } from './proportions';
 import type { Shoulders } from './shoulders';
-import { OUTSIDE, regionAt } from './survey';
 
 export interface Arm {
   limb: Limb;
@@ -30,46 +30,16 @@ export interface Arm {
   behind: boolean;
   /** The body is turned so that the chest hides part of the upper arm. */
   far: boolean;
+  /** Where a hand that partly shows goes out of sight, into a pocket. */
+  pocket?: Point;
 }
 
-const HAND_LENGTH = 0.095;
 /** The ArmLevel at which the cap ends. */
 export const CAP_END = 0.02;
 
 export function isOnHand(point: Point, { limb, fingertips }: Arm): boolean {
   const wrist = limb[limb.length - 1];
   return distance(point, between(wrist, fingertips)) < 0.7 * distance(wrist, fingertips);
-}
-
-/** The pose's own finger points are rough, so the hand takes the nearby heading that holds the most skin. */
-function findHand(body: Body, side: Side, limb: Limb, stature: number): { fingertips: Point; seen: number } {
-  const wrist = limb[limb.length - 1];
-  const knuckles = between(body.pose.index[side], body.pose.pinky[side]);
-  const heading = direction(body.pose.wrist[side], knuckles);
-  const tries = [0, 0.3, -0.3, 0.6, -0.6].map((turn) => {
-    const fingertips = add(
-      wrist,
-      direction({ x: 0, y: 0 }, add(heading, across(heading), turn)),
-      HAND_LENGTH * stature,
-    );
-    const grounds = steps(12, (share) => regionAt(body, between(wrist, fingertips, mix(-0.15, 0.8, share))));
-    return { fingertips, seen: grounds.filter((ground) => ground === Region.skin || ground === OUTSIDE).length / 12 };
-  });
-  return tries.reduce((best, next) => (next.seen > best.seen ? next : best));
-}
-
-/** The pose puts a sleeved wrist too high or beside the hand, so it moves to where the hand's skin starts. */
-function findWrist(body: Body, side: Side, stature: number): Point {
-  const { elbow, wrist } = body.pose;
-  const heading = direction(elbow[side], wrist[side]);
-  const cuts = steps(14, (share) => {
-    const centre = add(wrist[side], heading, mix(-0.02, 0.055, share) * stature);
-    const line = steps(21, (along) => add(centre, across(heading), mix(-0.026, 0.026, along) * stature));
-    return line.filter((point) => regionAt(body, point) === Region.skin);
-  });
-  const first = cuts.findIndex(({ length }) => length >= 8);
-  if (first <= 0) return wrist[side];
-  return add(cuts[first][cuts[first].length >> 1], heading, -0.006 * stature);
 }
 
 function capOf(limb: Limb, shoulderLine: Curve, up: Point, side: Side): Curve {
@@ -113,17 +83,21 @@ export function findArms(
 
   const down = direction(middle(pose.shoulder), middle(pose.hip));
   const arms = bothSides((side) => {
-    const limb = shapeLimb(sections[side], build, OUTWARD[side]);
+    // Most of a far arm may be behind the chest, where the pose can only guess at it.
+    const limb = shapeLimb(sections[side], build, OUTWARD[side], far[side] ? 2.2 : undefined);
     const { fingertips, seen } = findHand(body, side, limb, stature);
     const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
     // A hidden hand at chest height is tucked into folded arms, which stay in front.
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
+    const behind = low && seen < 0.25;
     return {
-      limb,
+      limb: behind ? intoPocket(body, limb, stature) : meetingHand(body, limb, fingertips, stature),
       cap: capOf(limb, shoulders.lines[side], up, side),
       fingertips,
-      behind: low && seen < 0.25,
+      behind,
       far: far[side],
+      pocket:
+        low && !behind && seen < 0.7 ? between(limb[limb.length - 1], fingertips, mix(-0.15, 0.8, seen)) : undefined,
     };
   });
   return { arms, build };

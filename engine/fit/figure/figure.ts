@@ -1,8 +1,8 @@
 import { Region, type Body, type Pose } from '../../body/body';
 import { add, bothSides, middle, OUTWARD, SIDES, span, type Pair, type Point } from '../../geometry/point';
-import { clamp, mix } from '../../geometry/scalar';
+import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import { findArms, isOnHand, type Arm } from './arms';
-import { buildOf, EASE, sectionsOf, shapeLimb, type Limb } from './limb';
+import { buildOf, EASE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
 import { findShoulders, roundShoulder, type Shoulders } from './shoulders';
 import { edgeOf, measureTrunk, rowAt, spanLegs, type Trunk } from './trunk';
@@ -22,6 +22,14 @@ export interface Figure {
 /** The pose's depths exaggerate, so only part of the turn they give is believed. */
 export const turnOf = ({ shoulder }: Pose): number =>
   clamp(0.55 * Math.sin(Math.atan2(shoulder.right.z - shoulder.left.z, span(shoulder))), -0.5, 0.5);
+
+/** From 0 for someone who stands to 1 once a thigh leaves the hips sideways, so that rows below them no longer cross it. */
+export const seatedness = ({ legs }: Figure): number =>
+  smoothstep(
+    0.45,
+    0.8,
+    Math.max(...SIDES.map((side) => Math.abs(stationAt(legs[side], Level.crotch + 0.06).outward.y))),
+  );
 
 function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): Pair<Limb> {
   const hips = rowAt(trunk, Level.hip);

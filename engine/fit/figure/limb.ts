@@ -108,8 +108,8 @@ export function buildOf(sections: Section[], expected: number): number {
   return clamp(bare.length ? mix(fromClothes, median(bare), Math.min(1, bare.length / 20)) : fromClothes, 0.75, 1.7);
 }
 
-/** The limb that best explains what its sections met. */
-export function shapeLimb(sections: Section[], build: number, outwardSign: number): Limb {
+/** The limb that best explains what its sections met. An edge that would move it over `mostShift` radii is not its own. */
+export function shapeLimb(sections: Section[], build: number, outwardSign: number, mostShift = 1.2): Limb {
   const [shifts, thicknesses, coverings]: Reading[][] = [[], [], []];
   for (const section of sections) {
     const { level: key, ease, outer, inner, usual } = section;
@@ -126,7 +126,7 @@ export function shapeLimb(sections: Section[], build: number, outwardSign: numbe
     // Loose cloth stands off the limb, so its edge may push the limb in but can hardly draw it out.
     const drawnOut = ease === 1 ? 0 : Math.max(0, (outer === undefined ? -shift : shift) - 0.2 * usual);
     const value = (shift - Math.sign(shift) * drawnOut) / usual;
-    if (Math.abs(value) < 1.2) shifts.push({ key, value, weight: weight / 2 });
+    if (Math.abs(value) < mostShift) shifts.push({ key, value, weight: weight / 2 });
     coverings.push({ key, value: build * ease, weight: 0.3 });
   }
   const shiftAt = trend(shifts, { reach: 0.018, fallback: 0, tolerance: 0.3 });

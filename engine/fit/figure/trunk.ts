@@ -93,16 +93,19 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
     surveyed.map((row) => {
       const [heading, half] = [scale(row.right, OUTWARD[side]), row.reach[side]];
       const exit = walk(body, row.centre, heading, 2.6 * half, (ground) => ground !== Region.background);
-      const covered = (ground: number, point: Point): boolean =>
-        isOverlay(ground as Region) || SIDES.some((arm) => isOnArm(point, arms[arm], ground));
       const rim = add(row.centre, heading, exit.distance - 0.012 * stature);
+      // Where a far arm is bare, the cloth beside it is the trunk's own edge.
+      const againstArm = arms[side].far && regionAt(body, rim) === Region.skin && row.level < Level.hip;
+      const covered = (ground: number, point: Point): boolean =>
+        isOverlay(ground as Region) ||
+        ((!againstArm || ground === Region.skin) && SIDES.some((arm) => isOnArm(point, arms[arm], ground)));
       const hidden = walk(body, rim, scale(heading, -1), exit.distance, covered).distance;
-      const reach = exit.distance - (hidden && hidden + 0.006 * stature);
+      const reach = exit.distance - (hidden && hidden + (againstArm ? 0.012 : 0.006) * stature);
       // What is seen of a far arm's sleeve would pass for the trunk.
       const sleeve = arms[side].far && !hidden && row.level < Level.waist && regionAt(body, rim) !== Region.skin;
       const loose = sleeve || standsAway(regionAt(body, add(row.centre, heading, reach - 0.015 * stature)), row.level);
       const limit = exit.at === Region.background && exit.distance > 0.3 * half ? exit.distance / half : Infinity;
-      return { key: row.level, value: reach / half, limit, loose, seen: !hidden && limit < Infinity };
+      return { key: row.level, value: reach / half, limit, loose, seen: (!hidden || againstArm) && limit < Infinity };
     }),
   );
   const clear = SIDES.map((side) =>

@@ -49,7 +49,7 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
     if (!top) return undefined;
     const from = top.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
     return draw(
-      armForm(figure, side, light, from, figure.arms[side].behind ? Infinity : sleeved[side] - 0.012),
+      armForm(figure, side, light, from, Math.max(sleeved[side] - 0.012, stage.emerges[side])),
       ARM_OWNER[side],
       panels.filter((panel) => panel.role === 'sleeve' && panel.side === side),
     );

@@ -34,7 +34,7 @@ export const newTouch = (): Touch => ({ depth: 0, front: -1, share: 1, shade: 1,
 /** Lights skin whose normal has these slopes. `relief` is the light that small swellings and hollows add. */
 export function lightSkin(touch: Touch, light: Light, slopeX: number, slopeY: number, relief: number): void {
   const turned = slopeX * slopeX + slopeY * slopeY;
-  touch.shade = shadeOf(light, slopeX, slopeY, 0.36) - 0.13 * turned + relief;
+  touch.shade = shadeOf(light, slopeX, slopeY, 0.34) + 0.035 - 0.11 * turned + relief;
   const highlight = bell(slopeX, 0.32 * light.side, 0.4) * bell(slopeY, -0.25, 0.6);
   touch.sheen = Math.max(0, highlight * (0.07 + 1.1 * relief));
 }

@@ -85,6 +85,6 @@ export function armForm({ arms, stature }: Figure, side: Side, light: Light, fro
     const melting = smoothstep(0, 0.028 * stature, touch.depth);
     if (level < ArmLevel.elbow) touch.share *= mix(1, mix(melting, 1, clear), clamp(-3 * position + 0.6, 0, 1));
     const crease = (position + mix(-1, 1.15, smoothstep(emerges - 0.09, emerges, level))) * radius;
-    touch.front = Math.min(crease, stature * Math.max(level - inFront, -0.1));
+    touch.front = Math.min(crease, stature * clamp(level - inFront, -0.1, 1));
   });
 }

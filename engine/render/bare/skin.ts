@@ -8,7 +8,7 @@ import { coverAt, type Sewn } from '../cloth/sew';
 import { brightness, colourAt, eachChannel, type Colour } from '../light';
 import { blankPatch, boxAround, mapPatch, overlapOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
-import { isErased, type Undressed } from '../undress';
+import { HEM_SHADOW, isErased, type Undressed } from '../undress';
 import type { Form } from './form';
 import { Owner } from './skinMap';
 
@@ -27,7 +27,7 @@ interface Survey extends Record<'depth' | 'share' | 'front' | 'shade' | 'sheen',
 
 const noise = seededNoise(3);
 /** Light scatters in skin, so its shadows keep their red. */
-const SHADOW_DEPTH: Colour = [0.9, 1.17, 1.34];
+const SHADOW_DEPTH: Colour = [0.86, 1.19, 1.42];
 
 /** A channel's gain at a shade. Cameras compress bright tones, so pale skin shows less contrast. */
 function lighting(tone: Colour): (shade: number, channel: number) => number {
@@ -51,11 +51,21 @@ function boxInView({ photo, figure }: Stage, undressed: Undressed, form: Form, c
       x += 2 * step;
     }
   }
-  return inView.length ? overlapOf(whole, boxAround(inView, 3.5 * form.blend * figure.stature, photo)) : undefined;
+  return inView.length ? overlapOf(whole, boxAround(inView, 5.5 * form.blend * figure.stature, photo)) : undefined;
 }
 
 function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form, owner: number, box: Box): Survey {
   const { off } = undressed;
+  const isInOldShadow = (x: number, y: number, index: number): boolean => {
+    const away =
+      (valueAt(undressed.distance, x, y) || Infinity) /
+      (HEM_SHADOW[owner === Owner.legs ? 'leg' : 'arm'] * figure.stature);
+    return (
+      owner !== Owner.trunk &&
+      away < 1 &&
+      brightness(colourAt(photo, index)) < mix(0.8, 0.55, away) * brightness(skin.tone)
+    );
+  };
   const cell = clamp(Math.round(figure.stature / 500), 1, 4);
   const [depth, share, front, shade, sheen, hidden, shown] = Array.from({ length: 7 }, () => blankPatch(box, cell));
   for (let row = 0, at = 0; row < depth.field.height; row++) {
@@ -73,7 +83,7 @@ function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form
       if (touch.depth < 0.006 * figure.stature) continue;
       const index = Math.floor(y) * photo.width + Math.floor(x);
       if (off.data[index] || (owner === Owner.trunk && isErased(undressed, x | 0, y | 0))) hidden.field.data[at] = 1;
-      else if (skin.owners.data[index] === owner) shown.field.data[at] = 1;
+      else if (skin.owners.data[index] === owner) (isInOldShadow(x, y, index) ? hidden : shown).field.data[at] = 1;
     }
   }
   return { depth, share, front, shade, sheen, hidden, shown };

@@ -19,12 +19,11 @@ const filleted = (a: number, b: number, radius: number): number =>
 /** The light on the collarbones and chest, at a distance out from the breastbone and down from the neck's notch. */
 function chestRelief(out: number, down: number): number {
   const armpit = -0.1 * bell(out, 0.088, 0.014) * smoothstep(0.03, 0.07, down) * smoothstep(0.13, 0.09, down);
-  const chest = 0.04 * bell(out, 0.03, 0.04) * bell(down, 0.045, 0.03) + armpit;
+  const chest = 0.06 * bell(out, 0.03, 0.04) * bell(down, 0.045, 0.03) + armpit;
   if (down > 0.03)
     return chest - 0.035 * bell(out, 0, 0.011) * smoothstep(0.05, 0.09, down) * smoothstep(0.14, 0.1, down);
   const bone = down + 0.0075 * smoothstep(0.015, 0.085, out) - 0.002;
-  const collarbone =
-    0.05 * bell(bone, 0, 0.0042) - 0.085 * bell(bone, -0.009, 0.0058) - 0.04 * bell(bone, 0.009, 0.007);
+  const collarbone = 0.06 * bell(bone, 0, 0.0038) - 0.12 * bell(bone, -0.008, 0.005) - 0.06 * bell(bone, 0.008, 0.006);
   const notch = -0.1 * bell(out, 0, 0.008) * bell(down, -0.004, 0.007);
   const tendon = 0.035 * bell(out, 0.006 - 0.5 * down, 0.006) * bell(down, -0.02, 0.016);
   return chest + collarbone * smoothstep(0.004, 0.016, out) * smoothstep(0.085, 0.04, out) + notch + tendon;

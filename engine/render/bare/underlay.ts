@@ -1,4 +1,5 @@
 import { Region } from '../../body/body';
+import { seatedness } from '../../fit/figure/figure';
 import { locator } from '../../fit/figure/locate';
 import { Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
@@ -89,10 +90,14 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, 
   const around = boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo);
   const trunk = blankPatch(overlapOf(around, undressed.distance.box) ?? around, CELL);
   const { box, field } = trunk;
-  const mesh = meshOf(
-    rowsDownTo(legged ? Math.min(to, Level.crotch + (continues.length ? 0.045 : 0.01)) : to),
-    ({ x, y, across }) => [(x - box.x) / CELL, (y - box.y) / CELL, 0, 0, across],
-  );
+  const legsPart = mix(Level.crotch + (continues.length ? 0.045 : 0.01), Level.hip + 0.015, seatedness(figure));
+  const mesh = meshOf(rowsDownTo(legged ? Math.min(to, legsPart) : to), ({ x, y, across }) => [
+    (x - box.x) / CELL,
+    (y - box.y) / CELL,
+    0,
+    0,
+    across,
+  ]);
   rasterise(
     mesh,
     field,

@@ -1,5 +1,5 @@
 import type { Body, Region } from '../../body/body';
-import { clamp, quantile, smoothstep } from '../../geometry/scalar';
+import { clamp, mix, quantile, smoothstep } from '../../geometry/scalar';
 import type { Picture } from '../../picture/raster';
 import { wholeOf } from '../../picture/resize';
 import { brightness, colourAt, medianColour, pixelsWhere } from '../light';
@@ -15,7 +15,25 @@ export interface BorrowedFolds {
 
 /** Keeps the noise of nearly black cloth from reading as deep folds. */
 const FLOOR = 22;
-const STRONGEST = 0.05;
+const STRONGEST = 0.055;
+
+/** From 0 where shading has no direction to 1 where it runs one way. Folds do; blotches would pass for stains. */
+function straightnessOf(shading: Patch, reach: number): Patch {
+  const { width, data } = shading.field;
+  const slope = (index: number, step: number): number => data[index + step] - data[index - step] || 0;
+  const [xx, yy, xy] = [
+    [1, 1],
+    [width, width],
+    [1, width],
+  ].map(
+    ([a, b]) =>
+      soften(
+        mapPatch(shading, (_, index) => slope(index, a) * slope(index, b)),
+        reach,
+      ).field.data,
+  );
+  return mapPatch(shading, (_, at) => Math.sqrt((xx[at] - yy[at]) ** 2 + 4 * xy[at] ** 2) / (xx[at] + yy[at] + 1e-5));
+}
 
 /** Undefined when the garment is patterned, since its pattern would show through as a ghost. */
 export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: number): BorrowedFolds | undefined {
@@ -24,7 +42,7 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
   if (picks.length < 200) return undefined;
   const usual = medianColour(picks.map((index) => colourAt(photo, index)));
   const usualLevel = brightness(usual) + FLOOR;
-  const cell = Math.max(1, Math.round(stature / 450));
+  const cell = Math.max(1, Math.round(stature / 700));
   const box = boxAround(
     picks.map((index) => ({ x: index % width, y: index / width })),
     0.02 * stature,
@@ -63,7 +81,7 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
     const weights = soften(plain, sigma * stature).field.data;
     return mapPatch(soften(weighted, sigma * stature), (sum, index) => sum / (weights[index] + 0.02));
   };
-  const [fine, broad] = [averaged(0.002), averaged(0.03)];
+  const [fine, broad] = [averaged(0.0013), averaged(0.018)];
   const known = pixelsWhere(plain.field.data.length, (index) => plain.field.data[index] > 0.99);
   const spreadOf = (a: Patch, b: Patch): number =>
     quantile(
@@ -73,11 +91,14 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
   const [folds, weave] = [spreadOf(fine, broad), spreadOf(weighted, fine)];
   if (!(weave < 0.075)) return undefined;
 
-  const strength = clamp(STRONGEST / folds, 0, 1.4);
+  // On nearly black cloth, faint shading is mostly the sensor's and the JPEG's.
+  const legible = mix(0.35, 1, smoothstep(20, 80, brightness(usual)));
+  const strength = clamp(STRONGEST / folds, 0, 1.4 * legible);
+  const straightness = straightnessOf(averaged(0.003), 0.012 * stature).field.data;
   const trust = mapPatch(soften(plain, 0.006 * stature), (weight) => smoothstep(0.2, 0.9, weight));
   const shade = mapPatch(fine, (value, index) => {
-    const fold = strength * (value - broad.field.data[index]);
+    const fold = strength * smoothstep(0.2, 0.65, straightness[index]) * (value - broad.field.data[index]);
     return trust.field.data[index] * (fold > 0 ? 0.1 * Math.tanh(fold / 0.1) : 0.24 * Math.tanh(fold / 0.24));
   });
-  return { shade, trust };
+  return { shade, trust: mapPatch(trust, (share) => share * legible) };
 }

@@ -5,7 +5,7 @@ import { sample } from '../../picture/sample';
 import { grainAt, Surface, writable, type Canvas } from '../canvas';
 import type { Light } from '../light';
 import { meshOf, rasterise } from '../mesh';
-import { blankPatch, boxAround, type Patch } from '../patch';
+import { blankPatch, boxAround, valueAt, type Patch } from '../patch';
 
 /** A cutout brought to the size at which it is drawn. */
 export interface Fabric {
@@ -21,12 +21,14 @@ export interface Piece {
   rows: (Pin & { shade: number })[][];
   /** Which of the fabric shows, over all of it at any resolution. Its middle value is the border. */
   stencil?: Mask;
+  /** Shade to add where it lands. Real creases are finer than the mesh. */
+  folds?: Patch;
 }
 
 /** Folds in black cloth show by their sheen, so shading acts as if cloth were this much lighter. */
 const SHEEN = 34;
 /** Pale cloth bounces light into its own folds, which takes this share off their depth. */
-const BOUNCE = 0.36;
+const BOUNCE = 0.42;
 
 const MOST_ENLARGED = 1.5;
 
@@ -98,7 +100,8 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
     shade,
   ]);
 
-  rasterise(mesh, picture, (x, y, u, v, shade) => {
+  const { folds } = piece;
+  rasterise(mesh, picture, (x, y, u, v, smoothShade) => {
     const inside = Math.min(u, v, width - u, height - v);
     const share = inside > 0 ? shown(u, v) * Math.min(1, inside) : 0;
     const index = y * picture.width + x;
@@ -119,6 +122,7 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
     if (opacity === 0) return;
 
     const alpha = opacity * share;
+    const shade = folds ? smoothShade + valueAt(folds, x / zoom, y / zoom) : smoothShade;
     const lift = alpha * (light.black + SHEEN * (shade - 1) + 0.7 * light.grain * grainAt(x, y));
     for (let c = 0; c < 3; c++) {
       const colour =

@@ -9,6 +9,7 @@ import { fitWithin } from '../../picture/resize';
 import type { Sitter } from '../../sitter';
 import { colourAt, medianColour, pixelsWhere, type Colour } from '../light';
 import { boxAround, cornersOf, patchOf, soften, valueAt, type Patch } from '../patch';
+import { type BorrowedFolds } from './borrowedFolds';
 import { coverageOf, fabricOf, type Piece } from './fabric';
 import { shadePanel, type LitStitch } from './shading';
 
@@ -55,12 +56,19 @@ function stencilFor({ parts }: Clothing, { holds, rows }: Panel): Mask {
   return toMask(blur(field, 1.15));
 }
 
+/** A jacket or a skirt does not fall as a top or trousers did, and a worn garment brings folds of its own. */
+function foldsFor({ folds }: Sitter, { kind, bodice, wearer }: Clothing, { role }: Panel): BorrowedFolds | undefined {
+  if (wearer) return undefined;
+  return role === 'leg' ? folds.lower : bodice && kind !== 'outerwear' ? folds.upper : undefined;
+}
+
 /** `sharpness` is the texture pixels wanted to a body pixel. */
 export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Promise<SewnGarment> {
   const fabric = await fabricOf(fitted.clothing.cutout, fitted.scale * sharpness);
   const panels = fitted.panels.map((panel): Sewn => {
-    const rows = shadePanel(sitter, fitted, panel);
-    const piece = { fabric, rows, stencil: stencilFor(fitted.clothing, panel) };
+    const borrowed = foldsFor(sitter, fitted.clothing, panel);
+    const rows = shadePanel(sitter, fitted, panel, borrowed);
+    const piece = { fabric, rows, folds: borrowed?.shade, stencil: stencilFor(fitted.clothing, panel) };
     const cover = (weightAt: (level: number) => number): Patch => {
       const weighted = rows.map((row) => row.map(({ from, to, level }) => ({ from, to, shade: weightAt(level) })));
       return coverageOf({ ...piece, rows: weighted }, SHADOW_ROOM * sitter.figure.stature, sitter.body.regions);

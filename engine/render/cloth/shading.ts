@@ -7,6 +7,7 @@ import type { Sitter } from '../../sitter';
 import { shadeOf } from '../light';
 import { valueAt } from '../patch';
 
+import { type BorrowedFolds } from './borrowedFolds';
 import { reliefOf } from './folds';
 
 export interface LitStitch extends Stitch {
@@ -22,16 +23,16 @@ function gradient(a: Point, riseA: number, b: Point, riseB: number): Point {
 }
 
 /** Gives each stitch the light of a round body and of its folds, and lets the folds move the print and the outline. */
-export function shadePanel({ figure, light, folds: borrowed }: Sitter, fitted: Fitted, panel: Panel): LitStitch[][] {
+export function shadePanel(
+  { figure, light }: Sitter,
+  fitted: Fitted,
+  panel: Panel,
+  real?: BorrowedFolds,
+): LitStitch[][] {
   const { rows, role } = panel;
   const { stature } = figure;
   const relief = reliefOf(figure, fitted, panel);
-  const real =
-    role === 'leg'
-      ? borrowed.lower
-      : fitted.clothing.bodice && fitted.clothing.kind !== 'outerwear'
-        ? borrowed.upper
-        : undefined;
+
   // A picture of a worn garment brings its own folds and roundness.
   const wanted = fitted.clothing.wearer ? 0.35 : 1;
   const heights = rows.map((row) =>
@@ -75,8 +76,7 @@ export function shadePanel({ figure, light, folds: borrowed }: Sitter, fitted: F
         panel.side && (role === 'sleeve' ? level > 0.04 : level > Level.crotch + 0.02)
           ? smoothstep(0.45, 1.05, -OUTWARD[panel.side] * across)
           : 0;
-      const shade =
-        (round - 0.13 * inner) * (1.04 + folds + (real ? (0.5 + 0.5 * wanted) * valueAt(real.shade, to.x, to.y) : 0));
+      const shade = (round - 0.13 * inner) * (1.01 + folds);
       const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.3) };
       return { from, to: moved, across, level, shade };
     });

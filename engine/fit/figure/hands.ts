@@ -1,0 +1,88 @@
+import { Region, type Body } from '../../body/body';
+import { steps } from '../../geometry/curve';
+import {
+  across,
+  add,
+  between,
+  direction,
+  distance,
+  dot,
+  scale,
+  subtract,
+  type Point,
+  type Side,
+} from '../../geometry/point';
+import { mix, smoothstep } from '../../geometry/scalar';
+import { stationAt, type Limb } from './limb';
+import { ArmLevel } from './proportions';
+import { OUTSIDE, regionAt, walk, type Ground } from './survey';
+
+const HAND_LENGTH = 0.095;
+const POCKETED: Ground[] = [Region.skin, Region.trousers, Region.skirt];
+
+/** The pose's own finger points are rough, so the hand takes the nearby heading that holds the most skin. */
+export function findHand(body: Body, side: Side, limb: Limb, stature: number): { fingertips: Point; seen: number } {
+  const wrist = limb[limb.length - 1];
+  const knuckles = between(body.pose.index[side], body.pose.pinky[side]);
+  const heading = direction(body.pose.wrist[side], knuckles);
+  const tries = [0, 0.3, -0.3, 0.6, -0.6].map((turn) => {
+    const fingertips = add(
+      wrist,
+      direction({ x: 0, y: 0 }, add(heading, across(heading), turn)),
+      HAND_LENGTH * stature,
+    );
+    const grounds = steps(12, (share) => regionAt(body, between(wrist, fingertips, mix(-0.15, 0.8, share))));
+    return { fingertips, seen: grounds.filter((ground) => ground === Region.skin || ground === OUTSIDE).length / 12 };
+  });
+  return tries.reduce((best, next) => (next.seen > best.seen ? next : best));
+}
+
+/** The pose puts a sleeved wrist too high or beside the hand, so it moves to where the hand's skin starts. */
+export function findWrist(body: Body, side: Side, stature: number): Point {
+  const { elbow, wrist } = body.pose;
+  const heading = direction(elbow[side], wrist[side]);
+  const cuts = steps(14, (share) => {
+    const centre = add(wrist[side], heading, mix(-0.02, 0.055, share) * stature);
+    const line = steps(21, (along) => add(centre, across(heading), mix(-0.026, 0.026, along) * stature));
+    return line.filter((point) => regionAt(body, point) === Region.skin);
+  });
+  const first = cuts.findIndex(({ length }) => length >= 8);
+  if (first <= 0) return wrist[side];
+  return add(cuts[first][cuts[first].length >> 1], heading, -0.006 * stature);
+}
+
+/** A cuff hides the true wrist, so the skin starts wider than a wrist is. The forearm swells to meet it without a step. */
+export function meetingHand(body: Body, limb: Limb, fingertips: Point, stature: number): Limb {
+  const wrist = limb[limb.length - 1];
+  const onHand = add(wrist, direction(wrist, fingertips), 0.012 * stature);
+  const [outer, inner] = [1, -1].map((sign) =>
+    walk(body, onHand, scale(wrist.outward, sign), 3.5 * wrist.radius, (ground) => ground === Region.skin),
+  );
+  const half = (outer.distance + inner.distance) / 2;
+  if (regionAt(body, stationAt(limb, ArmLevel.wrist - 0.015)) === Region.skin) return limb;
+  if (outer.at === undefined || inner.at === undefined || half < 0.75 * wrist.radius) return limb;
+  const shift = dot(subtract(onHand, wrist), wrist.outward) + (outer.distance - inner.distance) / 2;
+  const swelling = Math.min(half - wrist.radius, 0.7 * wrist.radius);
+  return limb.map((station) => ({
+    ...station,
+    ...add(station, station.outward, shift * smoothstep(ArmLevel.elbow, ArmLevel.wrist, station.level)),
+    radius: station.radius + swelling * smoothstep(ArmLevel.wrist - 0.04, ArmLevel.wrist + 0.008, station.level),
+  }));
+}
+
+/** Swings a forearm whose hand is hidden to the nearest pocket or scrap of skin, so that it does not end in the air. */
+export function intoPocket(body: Body, limb: Limb, stature: number): Limb {
+  const end = stationAt(limb, ArmLevel.wrist + 0.03);
+  const places = steps(15, (down) =>
+    steps(15, (along) => add(end, { x: 2 * along - 1, y: 2 * down - 1 }, 0.04 * stature)),
+  ).flat();
+  const [nearest] = places
+    .filter((place) => POCKETED.includes(regionAt(body, place)))
+    .sort((a, b) => distance(a, end) - distance(b, end));
+  if (!nearest || distance(nearest, end) < 1) return limb;
+  const shift = subtract(add(nearest, direction(end, nearest), 0.008 * stature), end);
+  return limb.map((station) => ({
+    ...station,
+    ...add(station, shift, smoothstep(ArmLevel.elbow - 0.03, ArmLevel.wrist + 0.06, station.level)),
+  }));
+}

@@ -1,0 +1,40 @@
+import type { Figure } from '../fit/figure/figure';
+import { ArmLevel } from '../fit/figure/proportions';
+import { isOverTrunk } from '../fit/figure/trunk';
+import { layersOf } from '../fit/outfit';
+import { add, type Side } from '../geometry/point';
+import { coverAt } from './cloth/sew';
+import type { Stage } from './stage';
+
+/** Whether a hand is out of sight, or goes out of sight round the hip. */
+function endsBehind({ arms, trunk }: Pick<Figure, 'arms' | 'trunk'>, side: Side): boolean {
+  const { behind, pocket } = arms[side];
+  return behind || (pocket !== undefined && !isOverTrunk(trunk, pocket));
+}
+
+/** Whether an arm stays on the far side of the trunk all the way down. A far arm comes round only to cross the body. */
+export function staysBehind({ arms, trunk }: Figure, side: Side): boolean {
+  const { far, limb } = arms[side];
+  return endsBehind({ arms, trunk }, side) || (far && !isOverTrunk(trunk, limb[limb.length - 1]));
+}
+
+/**
+ * The ArmLevel from which an arm that stays behind is brought out over the new clothes, so that a wide skirt does not
+ * swallow its hand. It is where they cover the least of it, since the change would show as a cut anywhere else.
+ */
+export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): number {
+  if (!staysBehind(figure, side)) return -Infinity;
+  if (endsBehind(figure, side)) return Infinity;
+  const { limb } = figure.arms[side];
+  const panels = layersOf(outfit).flatMap((garment) => garment.panels.filter(({ role }) => role !== 'sleeve'));
+  const overlaps = limb
+    .filter(({ level }) => level > ArmLevel.armpit)
+    .map((station) => ({
+      level: station.level,
+      cover: [-1.1, -0.6, 0, 0.6].reduce((sum, share) => {
+        const { x, y } = add(station, station.outward, share * station.radius);
+        return sum + coverAt(panels, x, y);
+      }, 0),
+    }));
+  return overlaps.reduce((best, next) => (next.cover < best.cover - 0.1 ? next : best)).level;
+}
