@@ -23,3 +23,20 @@ test('large text and long names stay inside a small screen', async ({ page, resu
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   }
 });
+
+test('a choice brings the picture back, even before the page has heard of the scroll', async ({
+  page,
+  result,
+  shopper,
+}) => {
+  const tryOn = await result.make();
+  await shopper.tryOn(await shopper.addGarment({}, { name: 'Coat' }));
+  await result.visit(tryOn);
+  await result.drawnBySkia();
+  await page.getByRole('radio', { name: 'Coat, Fast' }).evaluate((tile) => {
+    tile.scrollIntoView();
+    tile.click();
+  });
+  await expect(result.stage.getByTestId('comparison-label-0')).toContainText('Coat');
+  await expect(result.stage).toBeInViewport({ ratio: 1 });
+});

@@ -41,9 +41,12 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
   const clearance = { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
 
   const scroller = useRef<ScrollView>(null);
-  const scrolledAway = useRef(false);
+  const picture = useRef<View>(null);
   useEffect(() => {
-    if (scrolledAway.current) scroller.current?.scrollTo({ y: 0 });
+    // Measured now, because the last scroll event may arrive after the tap.
+    picture.current?.measureInWindow((_x, y, _width, height) => {
+      if (y < -height / 4) scroller.current?.scrollTo({ y: 0 });
+    });
   }, [showing]);
   // These layouts cannot be scrolled back.
   useEffect(() => {
@@ -56,10 +59,6 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
       <ScrollView
         ref={scroller}
         testID="result-page"
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-          scrolledAway.current = contentOffset.y > layoutMeasurement.height / 3;
-        }}
         scrollEnabled={!split && !fullScreen}
         contentContainerStyle={split && !fullScreen && [styles.split, { height: page.height }]}
         onLayout={({ nativeEvent: { layout } }) => {
@@ -67,7 +66,9 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
           if (layout.height > 0) setPage({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
         }}
       >
-        <View style={[styles.stage, split && !fullScreen && styles.besidePanel]}>{room && stage(room)}</View>
+        <View ref={picture} style={[styles.stage, split && !fullScreen && styles.besidePanel]}>
+          {room && stage(room)}
+        </View>
         {page && !fullScreen && split && (
           <ScrollView style={[styles.panel, { width: panelWidthOf(page) }]} contentContainerStyle={styles.details}>
             {children}
