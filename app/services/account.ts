@@ -17,6 +17,8 @@ async function wipeDevice(): Promise<void> {
 
 useSession.subscribe(({ token }, before) => {
   if (before.token && !token) void wipeDevice();
+  // A session can come without the introduction: from a link to Sign-in, or a keychain that outlived a reinstall.
+  if (token) useSettings.setState({ onboarded: true });
 });
 
 /** Reads back what the last run left: settings, language and session. */

@@ -49,4 +49,6 @@ test('a session ended elsewhere leads to Sign-in', async ({ page, shopper }) => 
   await page.reload();
   await expect(button(page, 'Send code')).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(shopper.user.email);
+  await page.goto('/');
+  await expect(button(page, 'Send code')).toBeVisible();
 });
