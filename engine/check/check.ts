@@ -18,7 +18,7 @@ const FACE_TOLERANCE = 2;
 const LEAST_COVER = { outerwear: 0.2, other: 0.55, limb: 0.7 };
 
 const MOST_STRETCH = 3;
-const MOST_TORN = 0.08;
+const MOST_TORN = 0.04;
 
 const reject = (cause: string): never => {
   throw new Refusal('result_rejected', `The result was not good enough to show: ${cause}.`);
@@ -90,6 +90,7 @@ function tornShare({ clothing: { cutout, parts }, panels }: SewnGarment): number
       }),
     );
   }
+
   return all && torn / all;
 }
 

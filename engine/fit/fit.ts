@@ -58,7 +58,7 @@ const lineThrough =
 function hemFor({ kind }: Clothing, natural: number, waistline: number): number {
   if (kind === 'dress' || kind === 'skirt') return clamp(natural, SHORTEST_SKIRT, Level.ankle + 0.02);
   if (kind === 'jumpsuit') return natural;
-  const letDown = natural > CROPPED ? Math.min(waistline + 0.025, natural * 1.2) : Level.bust + 0.05;
+  const letDown = natural > CROPPED ? Math.min(waistline + 0.025, natural * 1.28) : Level.bust + 0.05;
   return clamp(natural, letDown, Level.ankle);
 }
 

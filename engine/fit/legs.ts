@@ -97,9 +97,14 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
       const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065, level);
       const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];
 
-      const row = rowAt(trunk, Math.min(level, mix(Level.crotch + 0.04, Level.hip + 0.015, seated)));
+      const row = rowAt(trunk, Math.min(level, mix(Level.crotch + 0.04, Level.hip, seated)));
       const hip = add(edgeOf(row, side), row.right, OUTWARD[side] * ease * stature);
-      const fly = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + 0.25 * figure.turn);
+      const belowRow = (Math.min(level, Level.crotch + 0.04) - row.level) * stature;
+      const fly = add(
+        between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + 0.25 * figure.turn),
+        across(row.right),
+        -belowRow,
+      );
       const station = straightened(figure.legs[side], level);
       const snug = station.radius * 1.06 + ease * stature;
       const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;

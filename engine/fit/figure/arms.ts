@@ -16,7 +16,7 @@ import {
 import type { Pair, Point, Side } from '../../geometry/point';
 import { clamp, mix } from '../../geometry/scalar';
 import { findHand, findWrist, intoPocket, meetingHand } from './hands';
-import { buildOf, EASE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
+import { buildOf, EASE, GIVE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { ArmLevel, armRadius } from './proportions';
 import type { Shoulders } from './shoulders';
 
@@ -83,15 +83,14 @@ export function findArms(
 
   const down = direction(middle(pose.shoulder), middle(pose.hip));
   const arms = bothSides((side) => {
-    // Most of a far arm may be behind the chest, where the pose can only guess at it.
-    const limb = shapeLimb(sections[side], build, OUTWARD[side], far[side] ? 2.2 : undefined);
+    const limb = shapeLimb(sections[side], build, OUTWARD[side], far[side] ? GIVE.farArm : GIVE.arm);
     const { fingertips, seen } = findHand(body, side, limb, stature);
     const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
     // A hidden hand at chest height is tucked into folded arms, which stay in front.
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
     const behind = low && seen < 0.25;
     return {
-      limb: behind ? intoPocket(body, limb, stature) : meetingHand(body, limb, fingertips, stature),
+      limb: !behind ? meetingHand(body, limb, fingertips, stature) : far[side] ? limb : intoPocket(body, limb, stature),
       cap: capOf(limb, shoulders.lines[side], up, side),
       fingertips,
       behind,

@@ -1,8 +1,8 @@
 import { Region, type Body, type Pose } from '../../body/body';
-import { add, bothSides, middle, OUTWARD, SIDES, span, type Pair, type Point } from '../../geometry/point';
+import { add, bothSides, direction, middle, OUTWARD, SIDES, span, type Pair, type Point } from '../../geometry/point';
 import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import { findArms, isOnHand, type Arm } from './arms';
-import { buildOf, EASE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
+import { buildOf, EASE, GIVE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
 import { findShoulders, roundShoulder, type Shoulders } from './shoulders';
 import { edgeOf, measureTrunk, rowAt, spanLegs, type Trunk } from './trunk';
@@ -28,7 +28,7 @@ export const seatedness = ({ legs }: Figure): number =>
   smoothstep(
     0.45,
     0.8,
-    Math.max(...SIDES.map((side) => Math.abs(stationAt(legs[side], Level.crotch + 0.06).outward.y))),
+    Math.max(...SIDES.map((side) => Math.abs(direction(legs[side][0], stationAt(legs[side], Level.knee)).x))),
   );
 
 function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): Pair<Limb> {
@@ -49,7 +49,7 @@ function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): P
   });
   const hipBuild = span(edges) / (2 * trunkHalfWidth(Level.hip) * stature);
   const build = Math.min(buildOf([...sections.left, ...sections.right], mix(1, hipBuild, 0.8)), 1.08 * hipBuild);
-  return bothSides((side) => shapeLimb(sections[side], build, OUTWARD[side]));
+  return bothSides((side) => shapeLimb(sections[side], build, OUTWARD[side], GIVE.leg));
 }
 
 export function measureFigure(body: Body): Figure {
@@ -57,7 +57,7 @@ export function measureFigure(body: Body): Figure {
   const shoulders = findShoulders(body, stature);
   const turn = turnOf(body.pose);
   const { arms, build } = findArms(body, shoulders, stature, turn);
-  const torso = measureTrunk(body, arms, stature, build);
+  const torso = measureTrunk(body, arms, stature, build, turn);
   const legs = findLegs(body, torso, arms, stature);
   const rounded = bothSides((side) => roundShoulder(shoulders.lines[side], arms[side].cap));
   return {

@@ -108,8 +108,23 @@ export function buildOf(sections: Section[], expected: number): number {
   return clamp(bare.length ? mix(fromClothes, median(bare), Math.min(1, bare.length / 20)) : fromClothes, 0.75, 1.7);
 }
 
-/** The limb that best explains what its sections met. An edge that would move it over `mostShift` radii is not its own. */
-export function shapeLimb(sections: Section[], build: number, outwardSign: number, mostShift = 1.2): Limb {
+/** How far a limb gives way to the edges that are seen. */
+interface Give {
+  /** An edge that would move it by more radii than this is not its own. */
+  mostShift: number;
+  /** How far along the limb an edge moves it. */
+  reach: number;
+}
+
+export const GIVE = {
+  arm: { mostShift: 1.2, reach: 0.018 },
+  // Most of it may be behind the chest, where the pose can only guess at it.
+  farArm: { mostShift: 2.2, reach: 0.026 },
+  leg: { mostShift: 1.2, reach: 0.032 },
+} satisfies Record<string, Give>;
+
+/** The limb that best explains what its sections met. */
+export function shapeLimb(sections: Section[], build: number, outwardSign: number, { mostShift, reach }: Give): Limb {
   const [shifts, thicknesses, coverings]: Reading[][] = [[], [], []];
   for (const section of sections) {
     const { level: key, ease, outer, inner, usual } = section;
@@ -129,7 +144,7 @@ export function shapeLimb(sections: Section[], build: number, outwardSign: numbe
     if (Math.abs(value) < mostShift) shifts.push({ key, value, weight: weight / 2 });
     coverings.push({ key, value: build * ease, weight: 0.3 });
   }
-  const shiftAt = trend(shifts, { reach: 0.018, fallback: 0, tolerance: 0.3 });
+  const shiftAt = trend(shifts, { reach, fallback: 0, tolerance: 0.3 });
   const thicknessAt = trend(thicknesses, { reach: 0.018, fallback: build, tolerance: 0.15 });
   const coveringAt = trend(coverings, { reach: 0.02, fallback: build, tolerance: 0.3 });
 

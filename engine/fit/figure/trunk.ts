@@ -84,7 +84,7 @@ const standsAway = (ground: number, level: number): boolean =>
   ground === Region.outerwear || ((ground === Region.skirt || ground === Region.dress) && level > 0.29);
 
 /** The trunk down to the crotch: the outline where it is in view, and the body's build carried on where it is not. */
-export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBuild: number): Trunk {
+export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBuild: number, turn: number): Trunk {
   const usual = usualTrunk(body.pose, stature);
   const surveyed = usual.filter(({ level }) => level > Level.armpit - 0.005 && level < Level.crotch + 0.005);
   const expected = mix(1, armBuild, 0.6);
@@ -130,10 +130,12 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       const width = widthAt[side](level);
       const reach = row.reach[side] * mix(width, Math.min(width, limit), 0.6);
       // However boxy the old top, the chest ends inside the arm that hangs from it.
+      // The more the body turns, the more of the far arm it hides.
+      const hiding = mix(-0.45, 1.6, smoothstep(0.1, 0.42, OUTWARD[side] * turn));
       const root = stationAt(arms[side].limb, ArmLevel.armpit);
-      const toArm = OUTWARD[side] * dot(subtract(root, row.centre), row.right) - 0.45 * root.radius;
+      const toArm = OUTWARD[side] * dot(subtract(root, row.centre), row.right) + hiding * root.radius;
       const widest = Math.max(toArm, 0.6 * row.reach[side]) + 0.35 * stature * Math.max(0, row.level - Level.bust);
-      return arms[side].far ? reach : Math.min(reach, widest);
+      return Math.min(reach, widest);
     }),
   }));
 }

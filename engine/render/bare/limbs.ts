@@ -78,7 +78,7 @@ export const legForm = ({ legs }: Figure, side: Side, light: Light, from: number
 
 /** An arm from a level down. From the level `inFront` on, it lies over the clothes on the trunk. */
 export function armForm({ arms, stature }: Figure, side: Side, light: Light, from: number, inFront: number): Form {
-  const emerges = arms[side].far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
+  const emerges = arms[side].far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.015;
   return limbForm(arms[side].limb, from, ARM_MARKS, light, 0.008, (touch, level, position, radius) => {
     // At the shoulder, the arm's inner side melts into the chest; from the armpit down it comes clear of it.
     const clear = smoothstep(0.025, ArmLevel.armpit + 0.02, level);

@@ -90,7 +90,9 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, 
   const around = boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo);
   const trunk = blankPatch(overlapOf(around, undressed.distance.box) ?? around, CELL);
   const { box, field } = trunk;
-  const legsPart = mix(Level.crotch + (continues.length ? 0.045 : 0.01), Level.hip + 0.015, seatedness(figure));
+  const legsPart = continues.length
+    ? Level.crotch + 0.045
+    : mix(Level.crotch + 0.01, Level.hip + 0.015, seatedness(figure));
   const mesh = meshOf(rowsDownTo(legged ? Math.min(to, legsPart) : to), ({ x, y, across }) => [
     (x - box.x) / CELL,
     (y - box.y) / CELL,
