@@ -6,7 +6,7 @@ import { layersOf } from '../fit/outfit';
 import { Part } from '../garment/garment';
 import { steps } from '../geometry/curve';
 import { across, add, between, distance, dot, subtract } from '../geometry/point';
-import { mix } from '../geometry/scalar';
+import { clamp, median, mix } from '../geometry/scalar';
 import type { Picture } from '../picture/raster';
 import { labelAt } from '../picture/sample';
 import { coverAt, type SewnGarment } from '../render/cloth/sew';
@@ -72,7 +72,7 @@ function limbCoverOf({ figure, body }: Stage, { panels, cuffs, hem }: SewnGarmen
 
 /** The share of a garment's front that is turned inside out, or stretched far more one way than the other. */
 function tornShare({ clothing: { cutout, parts }, panels }: SewnGarment): number {
-  let [torn, all] = [0, 0];
+  const stretches: number[] = [];
   for (const { rows } of panels.filter(({ role }) => role === 'front')) {
     rows.slice(1).forEach((row, above) =>
       row.slice(1).forEach((stitch, before) => {
@@ -85,13 +85,15 @@ function tornShare({ clothing: { cutout, parts }, panels }: SewnGarment): number
           distance(stitch.to, left.to) / (x - left.from.x),
           distance(stitch.to, up.to) / (y - up.from.y),
         ];
-        all++;
-        if (!(dot(along, across(down)) > 0 && Math.max(wide / tall, tall / wide) < MOST_STRETCH)) torn++;
+        stretches.push(dot(along, across(down)) > 0 ? wide / tall : Infinity);
       }),
     );
   }
 
-  return all && torn / all;
+  // Someone seen from the side narrows all of it alike.
+  const usual = clamp(median(stretches), 0.6, 1);
+  const torn = stretches.filter((stretch) => !(Math.max(stretch / usual, usual / stretch) < MOST_STRETCH));
+  return stretches.length && torn.length / stretches.length;
 }
 
 /** Refuses an outfit that did not land on the body, or that was torn out of shape on the way. */

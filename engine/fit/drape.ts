@@ -24,6 +24,8 @@ export interface Wearing {
   ease: number;
   /** How far from the body's middle the clothes that stay on beneath it reach. */
   beneath: (row: Row, side: Side) => number;
+  /** The Level at which full-length legs end. */
+  shoeline: number;
 }
 
 export interface Hang {

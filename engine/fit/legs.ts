@@ -39,7 +39,7 @@ const USUAL_HIPS = 0.235;
 const CROTCH_LEVEL = Level.crotch + 0.015;
 /** Legs that get this far are meant to reach the shoe. */
 const FULL_LENGTH_FROM = 0.69;
-const FULL_LENGTH = Level.ankle + 0.012;
+
 const MARGIN = 0.15;
 
 /** Cloth runs nearly straight from hip to knee to ankle, rather than follow each curve of the leg. */
@@ -51,7 +51,10 @@ function straightened(leg: Limb, level: number): Station {
 }
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
-export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
+export function fitLegs(
+  { figure, ease, shoeline }: Wearing,
+  cut: LegsCut,
+): { panels: Panel[]; end: number } | undefined {
   const { sketch, legs, waist, waistLevel, top } = cut;
   const { stature, trunk } = figure;
   const waistY = middle(waist).y;
@@ -77,7 +80,7 @@ export function fitLegs({ figure, ease }: Wearing, cut: LegsCut): { panels: Pane
   const perPixel = USUAL_HIPS / (right.at.right(hipY) - left.at.left(hipY));
   const inseam = (left.bottom + right.bottom) / 2 - crotchY;
   const natural = CROTCH_LEVEL + inseam * perPixel;
-  const end = natural > FULL_LENGTH_FROM ? FULL_LENGTH : Math.max(natural, CROTCH_LEVEL + 0.025);
+  const end = natural > FULL_LENGTH_FROM ? shoeline : Math.max(natural, CROTCH_LEVEL + 0.025);
 
   const seated = seatedness(figure);
   const panels = SIDES.map((side): Panel => {

@@ -7,7 +7,7 @@ import type { Figure } from './figure/figure';
 import { Level } from './figure/proportions';
 import { rowAt } from './figure/trunk';
 import { fit, type Fitted } from './fit';
-import { levelsOf, LOWER_WEAR, reachOf, UPPER_WEAR } from './worn';
+import { levelsOf, LOWER_WEAR, reachOf, shoelineOf, UPPER_WEAR } from './worn';
 
 /** New clothes by layer, from the body outward. A dress or a jumpsuit is an upper garment. */
 export interface Outfit<Item = Fitted> {
@@ -66,12 +66,14 @@ export function fitOutfit(body: Body, figure: Figure, clothes: Clothing[]): Outf
   const band = chosen.upper
     ? usualBand
     : Math.max(Level.waist - 0.03, Math.min(usualBand, ...oldWaist.map((level) => level - 0.008)));
-  const lower = chosen.lower && fit({ figure, ease: EASE.lower, beneath: kept, waistline: band }, chosen.lower);
+  const wearer = { figure, shoeline: shoelineOf(body, figure) };
+  const lower = chosen.lower && fit({ ...wearer, ease: EASE.lower, beneath: kept, waistline: band }, chosen.lower);
   const waistline = lower ? band : Math.min(Math.max(usualBand, ...oldWaist), Level.crotch);
   const upper =
-    chosen.upper && fit({ figure, ease: EASE.upper, beneath: clearing([lower], kept), waistline }, chosen.upper);
+    chosen.upper && fit({ ...wearer, ease: EASE.upper, beneath: clearing([lower], kept), waistline }, chosen.upper);
   const outer =
-    chosen.outer && fit({ figure, ease: EASE.outer, beneath: clearing([lower, upper], kept), waistline }, chosen.outer);
+    chosen.outer &&
+    fit({ ...wearer, ease: EASE.outer, beneath: clearing([lower, upper], kept), waistline }, chosen.outer);
   return { lower, upper, outer, takesOff };
 }
 

@@ -30,6 +30,14 @@ export function hemOf(body: Body, figure: Figure, wanted: Region[]): number | un
   return ends.length ? median(ends) : undefined;
 }
 
+/** The Level at which the shoes start to show under what is worn. */
+export function shoelineOf(body: Body, { legs, stature }: Figure): number {
+  const drops = Object.values(legs).map((leg) =>
+    walk(body, stationAt(leg, Level.ankle), { x: 0, y: 1 }, 0.035 * stature, (ground) => LOWER_WEAR.includes(ground)),
+  );
+  return Level.ankle + Math.max(0.012, Math.min(...drops.map(({ distance }) => distance)) / stature);
+}
+
 /** Relabels a dress as a top and a skirt, so that either half can be changed alone. */
 export function asSeparates(body: Body, figure: Figure): Body {
   if (!body.regions.data.includes(Region.dress)) return body;

@@ -37,6 +37,9 @@ export interface Arm {
 /** The ArmLevel at which the cap ends. */
 export const CAP_END = 0.02;
 
+/** Turned this far, the body itself hides the far hand. */
+const HIDING_TURN = 0.3;
+
 export function isOnHand(point: Point, { limb, fingertips }: Arm): boolean {
   const wrist = limb[limb.length - 1];
   return distance(point, between(wrist, fingertips)) < 0.7 * distance(wrist, fingertips);
@@ -90,7 +93,11 @@ export function findArms(
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
     const behind = low && seen < 0.25;
     return {
-      limb: !behind ? meetingHand(body, limb, fingertips, stature) : far[side] ? limb : intoPocket(body, limb, stature),
+      limb: !behind
+        ? meetingHand(body, limb, fingertips, stature)
+        : OUTWARD[side] * turn > HIDING_TURN
+          ? limb
+          : intoPocket(body, limb, stature),
       cap: capOf(limb, shoulders.lines[side], up, side),
       fingertips,
       behind,

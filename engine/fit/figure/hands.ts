@@ -74,7 +74,7 @@ export function meetingHand(body: Body, limb: Limb, fingertips: Point, stature: 
 export function intoPocket(body: Body, limb: Limb, stature: number): Limb {
   const end = stationAt(limb, ArmLevel.wrist + 0.03);
   const places = steps(15, (down) =>
-    steps(15, (along) => add(end, { x: 2 * along - 1, y: 2 * down - 1 }, 0.04 * stature)),
+    steps(29, (along) => add(end, { x: 4 * along - 2, y: 2 * down - 1 }, 0.04 * stature)),
   ).flat();
   const [nearest] = places
     .filter((place) => POCKETED.includes(regionAt(body, place)))

@@ -32,8 +32,9 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
 
   if (replaced.includes(Region.trousers) || replaced.includes(Region.shoes)) {
     const from = Math.max(hemmed - 1.5 * OVERLAP, Level.crotch);
+    const toes = replaced.includes(Region.shoes) ? undefined : body.pose.toe;
     for (const side of figure.turn > 0 ? SIDES.toReversed() : SIDES)
-      draw(legForm(figure, side, light, from), Owner.legs);
+      draw(legForm(figure, side, light, from, toes?.[side]), Owner.legs);
   }
   const top = outfit.upper ?? outfit.outer;
   if (top ?? outfit.lower) {

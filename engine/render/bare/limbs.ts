@@ -1,8 +1,8 @@
 import type { Figure } from '../../fit/figure/figure';
-import { stationAt, type Limb } from '../../fit/figure/limb';
+import { stationAt, type Limb, type Station } from '../../fit/figure/limb';
 import { locator, type Place } from '../../fit/figure/locate';
-import { ArmLevel } from '../../fit/figure/proportions';
-import type { Side } from '../../geometry/point';
+import { ArmLevel, Level } from '../../fit/figure/proportions';
+import { between, type Point, type Side } from '../../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../../geometry/scalar';
 import type { Light } from '../light';
 import { lightSkin, newTouch, type Form, type Touch } from './form';
@@ -40,9 +40,17 @@ const OVERRUN = 0.06;
 
 type Finish = (touch: Touch, level: number, position: number, radius: number) => void;
 
-function limbForm(limb: Limb, from: number, marks: Mark[], light: Light, blend: number, finish?: Finish): Form {
+interface Anatomy {
+  marks: Mark[];
+  blend: number;
+  /** Where it ends. Without one, it runs on and fades out. */
+  tip?: Station;
+  finish?: Finish;
+}
+
+function limbForm(limb: Limb, from: number, light: Light, { marks, blend, tip, finish }: Anatomy): Form {
   const end = limb[limb.length - 1].level;
-  const knots = [...limb, stationAt(limb, end + OVERRUN)];
+  const knots = [...limb, tip ?? stationAt(limb, end + OVERRUN)];
   const locate = locator(knots);
   const touch = newTouch();
   let place: Place;
@@ -67,24 +75,34 @@ function limbForm(limb: Limb, from: number, marks: Mark[], light: Light, blend: 
       }
       const inside = 0.96 / Math.max(1, Math.sqrt(offX * offX + offY * offY));
       lightSkin(touch, light, inside * offX, inside * offY, relief);
-      touch.share = level < from ? 0 : smoothstep(end + 0.75 * OVERRUN, end + 0.35 * OVERRUN, level);
+      touch.share = level < from ? 0 : tip ? 1 : smoothstep(end + 0.75 * OVERRUN, end + 0.35 * OVERRUN, level);
       finish?.(touch, level, position, radius);
     },
   };
 }
 
-export const legForm = ({ legs }: Figure, side: Side, light: Light, from: number): Form =>
-  limbForm(legs[side], from, LEG_MARKS, light, 0.016);
+/** A leg from a level down. Given the toes, it has the foot too, which long trousers may have hidden. */
+export function legForm({ legs }: Figure, side: Side, light: Light, from: number, toes?: Point): Form {
+  const ankle = stationAt(legs[side], Level.ankle);
+  const tip = toes && {
+    ...ankle,
+    ...between(ankle, toes, 0.75),
+    level: Level.ankle + OVERRUN,
+    radius: 1.15 * ankle.radius,
+  };
+  return limbForm(legs[side], from, light, { marks: LEG_MARKS, blend: 0.016, tip });
+}
 
 /** An arm from a level down. From the level `inFront` on, it lies over the clothes on the trunk. */
 export function armForm({ arms, stature }: Figure, side: Side, light: Light, from: number, inFront: number): Form {
   const emerges = arms[side].far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.015;
-  return limbForm(arms[side].limb, from, ARM_MARKS, light, 0.008, (touch, level, position, radius) => {
+  const finish: Finish = (touch, level, position, radius) => {
     // At the shoulder, the arm's inner side melts into the chest; from the armpit down it comes clear of it.
     const clear = smoothstep(0.025, ArmLevel.armpit + 0.02, level);
     const melting = smoothstep(0, 0.028 * stature, touch.depth);
     if (level < ArmLevel.elbow) touch.share *= mix(1, mix(melting, 1, clear), clamp(-3 * position + 0.6, 0, 1));
     const crease = (position + mix(-1, 1.15, smoothstep(emerges - 0.09, emerges, level))) * radius;
     touch.front = Math.min(crease, stature * clamp(level - inFront, -0.1, 1));
-  });
+  };
+  return limbForm(arms[side].limb, from, light, { marks: ARM_MARKS, blend: 0.008, finish });
 }

@@ -15,6 +15,8 @@ export interface BorrowedFolds {
 
 /** Keeps the noise of nearly black cloth from reading as deep folds. */
 const FLOOR = 22;
+/** In pixels: anything finer is noise. */
+const FINEST = 1.8;
 const STRONGEST = 0.055;
 
 /** From 0 where shading has no direction to 1 where it runs one way. Folds do; blotches would pass for stains. */
@@ -81,7 +83,7 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
     const weights = soften(plain, sigma * stature).field.data;
     return mapPatch(soften(weighted, sigma * stature), (sum, index) => sum / (weights[index] + 0.02));
   };
-  const [fine, broad] = [averaged(0.0013), averaged(0.018)];
+  const [fine, broad] = [averaged(Math.max(0.0013, FINEST / stature)), averaged(0.018)];
   const known = pixelsWhere(plain.field.data.length, (index) => plain.field.data[index] > 0.99);
   const spreadOf = (a: Patch, b: Patch): number =>
     quantile(
@@ -97,7 +99,7 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
   const straightness = straightnessOf(averaged(0.003), 0.012 * stature).field.data;
   const trust = mapPatch(soften(plain, 0.006 * stature), (weight) => smoothstep(0.2, 0.9, weight));
   const shade = mapPatch(fine, (value, index) => {
-    const fold = strength * smoothstep(0.2, 0.65, straightness[index]) * (value - broad.field.data[index]);
+    const fold = strength * smoothstep(0.3, 0.72, straightness[index]) * (value - broad.field.data[index]);
     return trust.field.data[index] * (fold > 0 ? 0.1 * Math.tanh(fold / 0.1) : 0.24 * Math.tanh(fold / 0.24));
   });
   return { shade, trust: mapPatch(trust, (share) => share * legible) };

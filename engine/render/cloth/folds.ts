@@ -24,7 +24,7 @@ function trunkRelief({ from, hem }: Fitted): Relief {
   return (across, level) => {
     const side = Math.abs(across);
     const hanging = smoothstep(start, Math.max(hem, start + 0.15), level);
-    const falls = 0.0034 * hanging * pleat(1.7 * across + 0.25 * noise(across, 7 * level), 2.6 * level + 9);
+    const falls = 0.0034 * hanging * pleat(1.7 * across + 0.1 * noise(across, 4 * level), 1.3 * level + 9);
     // Cloth is pulled from the chest down to the sides of the waist, and from the armpits up to the neck.
     const pulls =
       0.0017 *
