@@ -3,12 +3,15 @@ import type { Models } from '../models/models';
 import { blur } from '../picture/blur';
 import { type Component, components } from '../picture/components';
 import { channel, toMask, where } from '../picture/convert';
-import { type Field, type Picture } from '../picture/raster';
+import { type Field, type Picture, type Size } from '../picture/raster';
 import { resizeField, wholeOf } from '../picture/resize';
 import { clothOf, mainPieces, reachOf } from './glance';
 import { plainGround, rimColour, unlikeGround } from './ground';
+import { isClothing, type Kind } from './kinds';
 import { type Look, spread } from './look';
 import { crispMatte, sharpenOutline } from './matte';
+import type { CloseUp } from './subject';
+import { traceOutline } from './trace';
 
 /** How many times a telling colour changes the odds of cloth. */
 const COLOUR_EVIDENCE = 15;
@@ -81,12 +84,11 @@ function ownMatte(picture: Picture, look: Look): Field | null {
   return look.worn < 0.5 && shown < 0.97 * own.length && ground < 0.08 * shown ? alpha : null;
 }
 
-/** The garment's matte, at the picture's size. `opaque` is the picture on a plain ground. */
+/** The garment's matte, at the picture's size. */
 export async function matteOf(
   models: Models,
-  picture: Picture,
-  opaque: Picture,
-  look: Look,
+  { picture, opaque, look }: CloseUp,
+  kind: Kind,
   coarse = clothOf(look),
 ): Promise<Field> {
   const own = picture === opaque ? null : ownMatte(picture, look);
@@ -94,8 +96,18 @@ export async function matteOf(
   const box = wholeOf(picture);
   const chances = withColourEvidence(coarse, look);
   const cloth = withoutHoles(withoutStrays(look.worn > 0.5 ? decided(chances) : chances, reachOf(look)), look);
-  const outline = await sharpenOutline(models, opaque, (size) => spread(cloth, look.square, box, size));
-  return crispMatte(outline);
+  const coarseAt = (size: Size): Field => spread(cloth, look.square, box, size);
+  const edges = await sharpenOutline(models, opaque, coarseAt);
+  const crisp = (): Field => crispMatte(resizeField(edges, picture));
+  const studio = plainGround(opaque);
+  // In a packshot every frill can be trusted, and accessories are all fine detail.
+  if (!isClothing(kind) || (studio && look.worn < 0.5)) return crisp();
+  const traced = await traceOutline(opaque, edges, coarseAt);
+  if (!studio) return traced;
+  // The ground shows under a wearer's arm in slits too fine to trace.
+  const { data } = crisp();
+  for (let i = 0; i < data.length; i++) if (data[i] < traced.data[i]) traced.data[i] = data[i];
+  return traced;
 }
 
 /** Lets the wearer's eyes show through lenses that have the ground's colour. */

@@ -1,6 +1,7 @@
 import { Region } from '../body/body';
 import { profile } from '../geometry/curve';
 import { blur, boxBlur } from '../picture/blur';
+import { components } from '../picture/components';
 import { boundsOf, invert, select, toField, toMask } from '../picture/convert';
 import { dilate, distanceTo, nearest } from '../picture/distance';
 import { quilt } from '../picture/quilt';
@@ -10,6 +11,7 @@ import { labelAt } from '../picture/sample';
 import { cutOut } from './bleed';
 import type { Clothing } from './garment';
 import { crispMatte } from './matte';
+import { mendSides } from './sides';
 
 export interface Surroundings {
   /** The parser's regions, over `square`. */
@@ -76,6 +78,11 @@ function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind']): Field {
   // Skin between two sides is a hand only low on a top. Elsewhere it is a neck, or a leg in a slit.
   const handsFrom = kind === 'top' || kind === 'outerwear' ? Math.ceil(bounds.y + 0.6 * bounds.height) : height;
   for (let y = handsFrom; y < height; y++) bridge(regions, whole, y, false, 0.6 * WIDEST * bounds.width);
+  mendSides(whole, select(regions, HELD), bounds, kind);
+  // Skin that a top encloses may be a cut-out. On bottoms it is fingers.
+  for (const { value, pixels } of kind === 'trousers' || kind === 'skirt' ? components(whole) : []) {
+    if (!value && pixels.every((i) => HELD.includes(data[i]))) for (const i of pixels) whole.data[i] = 255;
+  }
   return blur(toField(whole), 0.012 * bounds.width);
 }
 

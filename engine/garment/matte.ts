@@ -4,7 +4,7 @@ import type { Models } from '../models/models';
 import { imageTensor } from '../models/onnx';
 import { components } from '../picture/components';
 import { type Field, newField, newMask, type Picture, type Size } from '../picture/raster';
-import { resize, resizeField } from '../picture/resize';
+import { resize } from '../picture/resize';
 
 /** On a larger garment, the head's outline would stray by more pixels than the edge network was trained on. */
 const LARGEST = 840;
@@ -37,7 +37,7 @@ function despeckle(outline: Field): Field {
 }
 
 /**
- * Moves a coarse outline onto the picture's real edges. The result has the picture's size, and is above zero on the
+ * Moves a coarse outline onto the picture's real edges. The result covers the picture, and is above zero on the
  * cloth. `coarseAt` gives the chance of cloth over the picture, at the size it is asked for.
  */
 export async function sharpenOutline(
@@ -52,7 +52,7 @@ export async function sharpenOutline(
   const [view, network] = await Promise.all([resize(picture, size), models.head('garment-edges')]);
   const coarse = new Tensor(coarseAt(size).data, [1, 1, size.height, size.width]);
   const { logits } = await network.run({ image: imageTensor(view), coarse });
-  return resizeField(despeckle({ ...size, data: logits.data as Float32Array }), picture);
+  return despeckle({ ...size, data: logits.data as Float32Array });
 }
 
 /** An edge about a pixel wide, however sure the network was, and drawn in a little so that no ground clings to it. */

@@ -72,9 +72,10 @@ export async function closeUp(models: Models, glance: Glance, around: Box, margi
 
 /** A garment that nobody wears: a packshot, or one on a hanger or a bed. */
 export async function pickUp(models: Models, glance: Glance, category?: Category): Promise<Subject> {
-  const { picture, opaque, look } = await closeUp(models, glance, glance.box ?? noGarment());
-  const matte = await matteOf(models, picture, opaque, look);
+  const close = await closeUp(models, glance, glance.box ?? noGarment());
+  const { picture, opaque, look } = close;
   const kind = likeliestKind(withShape(jointOdds(glance.odds, look.odds), look), category);
+  const matte = await matteOf(models, close, kind);
   const cutout = cutOut(picture, matte);
   if (kind === 'glasses' && picture === opaque) clearLenses(cutout, opaque);
   return { kind, cutout, matte, look, wearer: null, worn: false, alternatives: [] };

@@ -1,0 +1,80 @@
+import { Region } from '../body/body';
+import { type Chances, REGION_COUNT } from '../body/chances';
+import { components } from '../picture/components';
+import { toMask } from '../picture/convert';
+import { dilate, erode } from '../picture/distance';
+import { type Field, newField } from '../picture/raster';
+import { weighed } from './cutout';
+import type { Clothing } from './garment';
+import { clothOf } from './glance';
+import type { Look } from './look';
+
+/** The regions that the parser hardly ever takes each kind for. */
+const RIVALS: Record<Clothing['kind'], number[]> = {
+  top: [Region.trousers, Region.skirt],
+  outerwear: [Region.trousers],
+  dress: [],
+  jumpsuit: [],
+  trousers: [Region.top, Region.outerwear],
+  skirt: [Region.top, Region.outerwear],
+};
+const BODY = [Region.skin, Region.hair, Region.shoes, Region.bag];
+
+/** Half the widest zip, in the head's cells. */
+const ZIP = 4;
+
+export function chanceOf(chances: Chances, regions: readonly number[]): Field {
+  const sums = newField(chances);
+  for (const region of regions)
+    for (let cell = 0; cell < sums.data.length; cell++) sums.data[cell] += chances.data[cell * REGION_COUNT + region];
+  return sums;
+}
+
+/** The rival regions, with the top that shows in the opening of a jacket or a cardigan. */
+function rivalsOf(chances: Chances, kind: Clothing['kind']): number[] {
+  const [top, outer] = [Region.top, Region.outerwear].map((region) =>
+    chanceOf(chances, [region]).data.reduce((sum, chance) => sum + chance),
+  );
+  const layered = (kind === 'top' || kind === 'outerwear') && outer > 3 * top;
+  return layered ? [...RIVALS[kind], Region.top] : RIVALS[kind];
+}
+
+/** A printed face or photograph can pass for the wearer or the scene, but the garment encloses it, and it is too central for a hand. */
+function withoutPrints(foreign: Field, cloth: Field): Field {
+  const likely = { ...foreign, data: Uint8Array.from(foreign.data, (chance) => Number(chance > 0.3)) };
+  for (const { value, pixels, box } of components(likely)) {
+    const central = Math.abs((box.x + box.width / 2) / cloth.width - 0.5) < 0.1;
+    if (value && central && pixels.every((cell) => cloth.data[cell] > 0.3))
+      for (const cell of pixels) foreign.data[cell] *= 0.5;
+  }
+  return foreign;
+}
+
+/** A zip or a placket in another colour looks like the garment underneath, but is narrow from end to end. */
+function withZip(cloth: Field, bare: Field): Field {
+  const { width, data } = cloth;
+  const shown = toMask(cloth);
+  const closed = erode(dilate(shown, ZIP), ZIP).data;
+  // The tip of a V neck is narrow too, but the wide opening is near.
+  const open = dilate({ ...shown, data: closed.map((value) => 255 - value) }, 2 * ZIP).data;
+  for (let cell = 0; cell < data.length; cell++) {
+    const central = Math.abs((cell % width) / width - 0.5) < 0.1;
+    const belowOpening = open[cell] && !closed[cell - 2 * ZIP * width];
+    if (closed[cell] && central && !belowOpening)
+      data[cell] = Math.max(data[cell], Math.min(1 - bare.data[cell], 0.95));
+  }
+  return cloth;
+}
+
+/** Our head knows which garment the picture is about. The parser knows better what is the wearer, or another garment. */
+export function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field {
+  const cloth = clothOf(look);
+  const bare = chanceOf(chances, [Region.background, ...BODY]);
+  const foreign = withoutPrints(
+    chanceOf(chances, [Region.background, ...BODY, ...rivalsOf(chances, kind)]),
+    cloth,
+  ).data;
+  // However sure the head is, a sure parser outweighs it.
+  const joint = cloth.data.map((chance, cell) => weighed(Math.min(chance, 0.98), 3 * (1.01 - foreign[cell]) ** 2));
+  return withZip({ ...cloth, data: joint }, bare);
+}
