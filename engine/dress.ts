@@ -47,10 +47,10 @@ export async function dress(photo: Picture, sitter: Sitter, garments: Garment[],
   const frameBox = clipBox(scaleBox(body.frame, size.width / photo.width), size);
   const before = await viewOf(picture, frameBox, quality === 'fast' ? fitWithin(frameBox, FAST_SIDE) : frameBox);
 
-  const small =
-    before.width === body.regions.width && before.height === body.regions.height
-      ? before
-      : await viewOf(photo, body.frame, body.regions);
+  // Enlarging and shrinking again would soften it, and shrinking a large photo a second time is slow.
+  const small = await (size.width > photo.width
+    ? viewOf(photo, body.frame, body.regions)
+    : viewOf(before, wholeOf(before), body.regions));
   const outfit = fitOutfit(body, figure, items.filter(isClothing));
   const placements = await Promise.all(
     items.flatMap((item) => (isClothing(item) ? [] : placeAccessory(body, figure, item))),

@@ -13,12 +13,13 @@ export type * from './engine';
 export { downloadWeights } from './models/weights';
 
 async function dressStored(models: Models, request: DressRequest): Promise<DressResult> {
-  const [photo, garments] = await Promise.all([
+  // The analyses are unpacked while another core decodes the photo.
+  const [photo, stored, garments] = await Promise.all([
     decodePicture(request.photo.picture),
-    Promise.all(request.garments.map((stored) => garmentOf(models, stored))),
+    sitterPacking.unpack(request.photo.analysis),
+    Promise.all(request.garments.map((garment) => garmentOf(models, garment))),
   ]);
-  const sitter =
-    sitterPacking.unpack(request.photo.analysis) ?? (await studySitter(photo, await analyseBody(models, photo)));
+  const sitter = stored ?? studySitter(await analyseBody(models, photo));
   const { picture, changedArea } = await dress(photo, sitter, garments, request.quality);
   return { ...(await withThumbnail(picture, 'image/jpeg')), changedArea };
 }

@@ -1,10 +1,10 @@
+import type { SeenBody } from './body/analyse';
 import { Region, type Body } from './body/body';
 import { measureFigure, type Figure } from './fit/figure/figure';
 import { withArmsFound } from './fit/figure/repose';
 import { asSeparates, withLevelWaist } from './fit/worn';
 import { packing } from './picture/pack';
-import type { Picture } from './picture/raster';
-import { viewOf } from './render/view';
+
 import { headMatte, mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
 import { readLight, type Light } from './render/light';
@@ -25,9 +25,9 @@ export interface Sitter {
 
 export const sitterPacking = packing<Sitter>('sitter 1');
 
-export async function studySitter(photo: Picture, parsed: Body): Promise<Sitter> {
+export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   const seen = withArmsFound(parsed);
-  const frame = await viewOf(photo, seen.frame, seen.regions);
+
   const figure = measureFigure(seen);
   const skin = mapSkin(frame, seen, figure);
   const { body, spill } = unmixClothes(frame, withLevelWaist(asSeparates(seen, figure), figure), skin, figure.stature);

@@ -11,6 +11,11 @@ import { paintOut } from './scene';
 import { faceByPose, sight, type Sighting } from './sighting';
 import { dropBeyond } from './strays';
 
+export interface SeenBody extends Body {
+  /** The frame, at the size of the rasters. */
+  picture: Picture;
+}
+
 const RASTER_SIDE = 1024;
 /** In shoulder widths: how far hair and hems may stand out from the pose's silhouette. */
 const STRAY_REACH = 0.25;
@@ -39,7 +44,7 @@ function silhouetteIn(silhouette: Mask, { x, y, width, height }: Box, size: Size
 }
 
 /** Works out everything about the photo's main person that a try-on needs. The photo must be opaque. */
-export async function analyseBody(models: Models, photo: Picture, sighting?: Sighting): Promise<Body> {
+export async function analyseBody(models: Models, photo: Picture, sighting?: Sighting): Promise<SeenBody> {
   const { overview, figure, face } = sighting ?? (await sight(models, photo));
   if (!figure) throw new Refusal('body_part_not_visible', 'No person can be seen in the photo.');
 
@@ -69,6 +74,7 @@ export async function analyseBody(models: Models, photo: Picture, sighting?: Sig
     pose,
     face: clipBox(boxWithin(faceBox, view, picture), picture),
     ...parse,
+    picture,
     scene: paintOut(picture, parse.person, bodyUnit(pose)),
   };
 }

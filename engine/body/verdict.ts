@@ -92,5 +92,5 @@ export async function checkPhoto(models: Models, upload: Uint8Array): Promise<Ph
   const reason = Math.min(width, height) < MIN_PHOTO_SIDE && fault !== 'multiple_people' ? 'too_small' : fault;
   if (reason) return { status: 'rejected', reason, width, height };
   const body = await analyseBody(models, photo, sighting);
-  return { status: 'ready', analysis: sitterPacking.pack(await studySitter(photo, body)), ...stored };
+  return { status: 'ready', analysis: sitterPacking.pack(studySitter(body)), ...stored };
 }

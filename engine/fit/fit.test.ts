@@ -17,7 +17,7 @@ let photo, sitter, shirt;
 beforeAll(async () => {
   const models = await loadModels();
   photo = await decodeUpload(await drawFigure({ view: 'half' }));
-  sitter = await studySitter(photo, await analyseBody(models, photo));
+  sitter = studySitter(await analyseBody(models, photo));
   shirt = (await analyseGarment(models, await decodeUpload(await drawGarment('tShirt')), 'tops')).garment;
 });
 

@@ -77,13 +77,15 @@ export function withLevelWaist(body: Body, figure: Figure): Body {
   const { centre, right } = rowAt(figure.trunk, Math.min(...starts.slice(1, 4)) - 0.022);
   const onLeg = Object.values(figure.legs).map(locator);
   const { width } = body.regions;
-  const data = body.regions.data.map((region, index) => {
-    if (region !== Region.trousers) return region;
-    const [x, y] = [index % width, Math.floor(index / width)];
+  const data = body.regions.data.slice();
+  for (let index = data.indexOf(Region.trousers); index >= 0 && index < data.length; index++) {
+    if (data[index] !== Region.trousers) continue;
+    const x = index % width;
+    const y = (index - x) / width;
     const above = (y - centre.y) * right.x < (x - centre.x) * right.y;
     // Someone seated may have a knee up there.
-    return above && onLeg.every((locate) => locate(x, y).depth < -0.02 * figure.stature) ? Region.top : region;
-  });
+    if (above && onLeg.every((locate) => locate(x, y).depth < -0.02 * figure.stature)) data[index] = Region.top;
+  }
   return { ...body, regions: { ...body.regions, data } };
 }
 

@@ -48,13 +48,15 @@ export function luma(picture: Picture): Field {
 export function boundsOf({ width, height, data }: Mask): Box | null {
   let [left, right, top, bottom] = [width, -1, height, -1];
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (data[y * width + x] < 128) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
+    const row = y * width;
+    let [first, last] = [0, width - 1];
+    while (first < width && data[row + first] < 128) first++;
+    if (first === width) continue;
+    while (last > right && data[row + last] < 128) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
+    top = Math.min(top, y);
+    bottom = y;
   }
   return right < 0 ? null : { x: left, y: top, width: right - left + 1, height: bottom - top + 1 };
 }

@@ -74,26 +74,32 @@ export const erode = (mask: Mask, radius: number): Mask => invert(dilate(invert(
 /** Steps of `distanceToBorder` in a pixel. */
 export const STEPS_PER_PIXEL = 3;
 
+/** One half of a chamfer transform: each pixel learns from its neighbours that the sweep has passed. */
+function sweepBorders(data: Uint8Array, steps: Uint8Array, width: number, forward: 1 | -1): void {
+  const first = forward > 0 ? 0 : data.length - 1;
+  for (let row = first; row >= 0 && row < data.length; row += forward * width) {
+    const above = row === first ? 0 : -forward * width;
+    let value = data[row];
+    let last = 255;
+    let behind = 255;
+    let over = steps[row + above];
+    for (let left = width - 1, pixel = row; left >= 0; left--, pixel += forward) {
+      const ahead = left ? steps[pixel + above + forward] : 255;
+      const own = data[pixel];
+      if (own !== value || own !== data[pixel + above]) last = STEPS_PER_PIXEL;
+      else last = Math.min(steps[pixel], Math.min(last, over, behind + 1, ahead + 1) + STEPS_PER_PIXEL);
+      steps[pixel] = last;
+      value = own;
+      behind = over;
+      over = ahead;
+    }
+  }
+}
+
 /** For each pixel, roughly how far away the nearest other value is, up to 85 pixels. Several times quicker than `nearest`. */
 export function distanceToBorder({ width, height, data }: Mask): Mask {
   const steps = new Uint8Array(data.length).fill(255);
-  const sweep = (first: number, end: number, forward: 1 | -1): void => {
-    for (let row = first; row !== end; row += forward * width) {
-      const above = row === first ? 0 : -forward * width;
-      for (let x = 0, pixel = row; x < width; x++, pixel += forward) {
-        const before = x > 0 ? -forward : 0;
-        const after = x < width - 1 ? forward : 0;
-        if (data[pixel] !== data[pixel + before] || data[pixel] !== data[pixel + above]) {
-          steps[pixel] = STEPS_PER_PIXEL;
-          continue;
-        }
-        const straight = Math.min(steps[pixel + before], steps[pixel + above]) + STEPS_PER_PIXEL;
-        const slanting = Math.min(steps[pixel + above + before], steps[pixel + above + after]) + STEPS_PER_PIXEL + 1;
-        steps[pixel] = Math.min(steps[pixel], straight, slanting);
-      }
-    }
-  };
-  sweep(0, data.length, 1);
-  sweep(data.length - 1, -1, -1);
+  sweepBorders(data, steps, width, 1);
+  sweepBorders(data, steps, width, -1);
   return { width, height, data: steps };
 }

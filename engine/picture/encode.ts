@@ -1,6 +1,6 @@
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { EncodedPicture, WithThumbnail } from '../engine';
-import type { Picture } from './raster';
+import { type Picture, type Size } from './raster';
 import { fitWithin, toSharp } from './resize';
 
 const THUMBNAIL_SIDE = 512;
@@ -26,15 +26,15 @@ export async function encodePicture(
   return { bytes: await ENCODERS[type](image).toBuffer(), type, width: picture.width, height: picture.height };
 }
 
+const shrunk = (image: Sharp, size: Size, longSide: number): Promise<Uint8Array> =>
+  image.flatten({ background: 'white' }).resize(fitWithin(size, longSide)).jpeg({ quality: 82 }).toBuffer();
+
 /** JPEG, on white. */
 export const thumbnailOf = (picture: Picture, longSide = THUMBNAIL_SIDE): Promise<Uint8Array> =>
-  toSharp(picture)
-    .flatten({ background: 'white' })
-    .resize(fitWithin(picture, longSide))
-    .jpeg({ quality: 82 })
-    .toBuffer();
+  shrunk(toSharp(picture), picture, longSide);
 
 export async function withThumbnail(picture: Picture, type?: EncodedPicture['type']): Promise<WithThumbnail> {
-  const [encoded, thumbnail] = await Promise.all([encodePicture(picture, type), thumbnailOf(picture)]);
-  return { picture: encoded, thumbnail };
+  const encoded = await encodePicture(picture, type);
+  // A JPEG can be decoded straight to a fraction of its size, which is far quicker than shrinking its pixels.
+  return { picture: encoded, thumbnail: await shrunk(sharp(encoded.bytes), picture, THUMBNAIL_SIDE) };
 }

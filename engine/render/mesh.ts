@@ -31,24 +31,30 @@ function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, s
   const area = x1 * y2 - x2 * y1;
   if (Math.abs(area) < 1e-6) return;
 
+  // Texture place and shade change evenly over a triangle, so each pixel only adds a step to them.
+  const u1 = vertices[mid + 2] - vertices[top + 2];
+  const v1 = vertices[mid + 3] - vertices[top + 3];
+  const shade1 = vertices[mid + 4] - vertices[top + 4];
+  const u2 = vertices[bottom + 2] - vertices[top + 2];
+  const v2 = vertices[bottom + 3] - vertices[top + 3];
+  const shade2 = vertices[bottom + 4] - vertices[top + 4];
+  const uStep = (u1 * y2 - u2 * y1) / area;
+  const vStep = (v1 * y2 - v2 * y1) / area;
+  const shadeStep = (shade1 * y2 - shade2 * y1) / area;
+
   const lastRow = Math.min(size.height, Math.ceil(vertices[bottom + 1] - 0.5));
   for (let y = Math.max(0, Math.ceil(y0 - 0.5)); y < lastRow; y++) {
     const dy = y + 0.5 - y0;
-    const long = x0 + (x2 * dy) / y2;
+    const down = dy / y2;
+    const long = x0 + x2 * down;
     const short = dy < y1 ? x0 + (x1 * dy) / y1 : vertices[mid] + ((x2 - x1) * (dy - y1)) / (y2 - y1);
-    const lastColumn = Math.min(size.width, Math.ceil(Math.max(long, short) - 0.5));
-    for (let x = Math.max(0, Math.ceil(Math.min(long, short) - 0.5)); x < lastColumn; x++) {
-      const dx = x + 0.5 - x0;
-      const ofMid = (dx * y2 - x2 * dy) / area;
-      const ofBottom = (x1 * dy - dx * y1) / area;
-      const ofTop = 1 - ofMid - ofBottom;
-      visit(
-        x,
-        y,
-        vertices[top + 2] * ofTop + vertices[mid + 2] * ofMid + vertices[bottom + 2] * ofBottom,
-        vertices[top + 3] * ofTop + vertices[mid + 3] * ofMid + vertices[bottom + 3] * ofBottom,
-        vertices[top + 4] * ofTop + vertices[mid + 4] * ofMid + vertices[bottom + 4] * ofBottom,
-      );
+    const lastColumn = Math.min(size.width, Math.ceil(Math.max(long, short) - 0.5)) | 0;
+    const u = vertices[top + 2] + u2 * down;
+    const v = vertices[top + 3] + v2 * down;
+    const shade = vertices[top + 4] + shade2 * down;
+    for (let x = Math.max(0, Math.ceil(Math.min(long, short) - 0.5)) | 0; x < lastColumn; x++) {
+      const along = x + 0.5 - long;
+      visit(x, y | 0, u + uStep * along, v + vStep * along, shade + shadeStep * along);
     }
   }
 }

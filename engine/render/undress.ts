@@ -117,8 +117,9 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
   const { width, data: regions } = body.regions;
   const off = whatComesOff(stage);
   const gone = withCovered(off, stage);
+  const shadowed = stage.replaced.includes(Region.trousers) ? HEM_SHADOW.leg : 0;
   const around = growBox(boundsOf(gone) ?? wholeOf(gone), 0.015 * figure.stature + 4);
-  const box = clipBox({ ...around, height: around.height + HEM_SHADOW.leg * figure.stature }, gone);
+  const box = clipBox({ ...around, height: around.height + shadowed * figure.stature }, gone);
   const distance = { box, cell: 1, field: distanceTo(crop(gone, box)) };
   cleanEdges(canvas, stage, distance);
   const real = { ...canvas.picture, data: canvas.picture.data.slice() };

@@ -3,7 +3,7 @@ import { clamp, mix, quantile, smoothstep } from '../../geometry/scalar';
 import type { Picture } from '../../picture/raster';
 import { wholeOf } from '../../picture/resize';
 import { brightness, colourAt, medianColour, pixelsWhere } from '../light';
-import { boxAround, mapPatch, patchOf, soften, type Patch } from '../patch';
+import { boxAround, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
 
 /** The light and shade on an old garment, which say how cloth really falls on this body. */
 export interface BorrowedFolds {
@@ -21,20 +21,17 @@ const STRONGEST = 0.055;
 
 /** From 0 where shading has no direction to 1 where it runs one way. Folds do; blotches would pass for stains. */
 function straightnessOf(shading: Patch, reach: number): Patch {
-  const { width, data } = shading.field;
+  const cell = Math.max(shading.cell, Math.round(reach / 3));
+  const coarse = patchOf(shading.box, (x, y) => valueAt(shading, x, y), cell);
+  const { width, data } = coarse.field;
   const slope = (index: number, step: number): number => data[index + step] - data[index - step] || 0;
-  const [xx, yy, xy] = [
-    [1, 1],
-    [width, width],
-    [1, width],
-  ].map(
-    ([a, b]) =>
-      soften(
-        mapPatch(shading, (_, index) => slope(index, a) * slope(index, b)),
-        reach,
-      ).field.data,
-  );
-  return mapPatch(shading, (_, at) => Math.sqrt((xx[at] - yy[at]) ** 2 + 4 * xy[at] ** 2) / (xx[at] + yy[at] + 1e-5));
+  const moment = (a: number, b: number): Float32Array =>
+    soften(
+      mapPatch(coarse, (_, index) => slope(index, a) * slope(index, b)),
+      reach,
+    ).field.data;
+  const [xx, yy, xy] = [moment(1, 1), moment(width, width), moment(1, width)];
+  return mapPatch(coarse, (_, at) => Math.sqrt((xx[at] - yy[at]) ** 2 + 4 * xy[at] ** 2) / (xx[at] + yy[at] + 1e-5));
 }
 
 /** Undefined when the garment is patterned, since its pattern would show through as a ghost. */
@@ -96,10 +93,11 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
   // On nearly black cloth, faint shading is mostly the sensor's and the JPEG's.
   const legible = mix(0.35, 1, smoothstep(20, 80, brightness(usual)));
   const strength = clamp(STRONGEST / folds, 0, 1.4 * legible);
-  const straightness = straightnessOf(averaged(0.003), 0.012 * stature).field.data;
+  const straightness = straightnessOf(fine, 0.012 * stature);
   const trust = mapPatch(soften(plain, 0.006 * stature), (weight) => smoothstep(0.2, 0.9, weight));
-  const shade = mapPatch(fine, (value, index) => {
-    const fold = strength * smoothstep(0.3, 0.72, straightness[index]) * (value - broad.field.data[index]);
+  const shade = mapPatch(fine, (value, index, x, y) => {
+    if (!trust.field.data[index]) return 0;
+    const fold = strength * smoothstep(0.3, 0.72, valueAt(straightness, x, y)) * (value - broad.field.data[index]);
     return trust.field.data[index] * (fold > 0 ? 0.1 * Math.tanh(fold / 0.1) : 0.24 * Math.tanh(fold / 0.24));
   });
   return { shade, trust: mapPatch(trust, (share) => share * legible) };

@@ -18,7 +18,11 @@ export function paintCreases(canvas: Canvas, { outfit, figure }: Stage, undresse
         return depth > 0.004 * figure.stature && level > 0.02 && level < (cuffs[side] ?? 0) - 0.035;
       });
     const matte = mapPatch(spread, (near, _, x, y) =>
-      near > 0.997 || !isErased(undressed, x + 1, y + 1) ? 0 : inSleeve(x, y) ? 1 : smoothstep(0.68, 0.76, near),
+      near > 0.997 || near < 0.1 || !isErased(undressed, x + 1, y + 1)
+        ? 0
+        : inSleeve(x, y)
+          ? 1
+          : smoothstep(0.68, 0.76, near),
     );
     const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.6 * colour[c]), 255) };
     paint(canvas, { matte, colours, grain: 0, surface: Surface.drawn });

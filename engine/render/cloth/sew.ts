@@ -38,7 +38,12 @@ const SURROUNDINGS = 0.005;
 export const SHADOW_ROOM = 0.035;
 
 function stencilFor({ parts }: Clothing, { holds, rows }: Panel): Mask {
-  const { x: from, width } = boxAround(
+  const {
+    x: from,
+    y: top,
+    width,
+    height,
+  } = boxAround(
     rows.flatMap((row) => [row[0].from, row[row.length - 1].from]),
     0.02 * parts.width,
     parts,
@@ -46,11 +51,11 @@ function stencilFor({ parts }: Clothing, { holds, rows }: Panel): Mask {
   const to = from + width;
   const field = newField(fitWithin(parts, STENCIL_SIDE));
   const [stepX, stepY] = [parts.width / field.width, parts.height / field.height];
-  for (let row = 0, index = 0; row < field.height; row++) {
+  for (let row = Math.floor(top / stepY); row < Math.min((top + height) / stepY, field.height); row++) {
     const y = Math.floor((row + 0.5) * stepY);
-    for (let column = 0; column < field.width; column++, index++) {
+    for (let column = Math.floor(from / stepX); column < Math.min(to / stepX, field.width); column++) {
       const x = Math.floor((column + 0.5) * stepX);
-      if (x >= from && x <= to && holds(parts.data[y * parts.width + x] as Part, x, y)) field.data[index] = 1;
+      if (holds(parts.data[y * parts.width + x] as Part, x, y)) field.data[row * field.width + column] = 1;
     }
   }
   return toMask(blur(field, 1.15));
