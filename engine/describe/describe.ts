@@ -2,6 +2,7 @@ import { Attributes } from '@tryon/contract';
 import { Tensor } from 'onnxruntime-node';
 import type { Description } from '../engine';
 import { boxOver, onPlainGround, withMargin } from '../garment/glance';
+import { plainGround, unlikeGround } from '../garment/ground';
 import { CATEGORY_OF, jointOdds, KINDS, likeliestKind } from '../garment/kinds';
 import { GLANCE, lookAt, type Look } from '../garment/look';
 import type { Models } from '../models/models';
@@ -9,14 +10,16 @@ import { PATCH } from '../models/onnx';
 import { toMask } from '../picture/convert';
 import { decodeUpload } from '../picture/decode';
 import { thumbnailOf } from '../picture/encode';
-import type { Box, Field, Picture } from '../picture/raster';
-import { resizeField } from '../picture/resize';
+import type { Box, Field, Picture, Size } from '../picture/raster';
+import { fitWithin, resize, resizeField, wholeOf } from '../picture/resize';
 import { colourSignature, mainColour, type Swatch } from './colour';
 
 const READ_SIDE = 1024;
 const CLOSE_MARGIN = 0.08;
 /** A garment that spans this share of the picture would look much the same in a second view. */
 const FILLS_PICTURE = 0.8;
+/** Levels above a JPEG's noise, and below the folds of white cloth on white. */
+const FAINTEST_SHADING: [number, number] = [2, 6];
 // What the same colours and the same kind add to the likeness of two garments, where cut and cloth count 1.
 const COLOUR_WEIGHT = 0.2;
 const KIND_WEIGHT = 0.1;
@@ -27,7 +30,7 @@ interface View extends Look {
   outputs: Record<'embedding' | 'pattern' | 'style', Float32Array>;
 }
 
-async function viewOf(models: Models, picture: Picture, box?: Box): Promise<View> {
+async function viewOf(models: Models, picture: Picture, box: Box): Promise<View> {
   const [look, head] = await Promise.all([lookAt(models, picture, GLANCE, box), models.head('finder')]);
   const { features, token } = look.features;
   const answer = await head.run({ features, token: new Tensor(token, [1, token.length]) });
@@ -41,6 +44,17 @@ async function viewOf(models: Models, picture: Picture, box?: Box): Promise<View
     cloth: resizeField(shares, { width: GLANCE, height: GLANCE }),
     outputs: { embedding, pattern, style },
   };
+}
+
+const longSide = ({ width, height }: Size): number => Math.max(width, height);
+const isLoose = (box: Box | null, frame: Size): box is Box => !!box && longSide(box) < FILLS_PICTURE * longSide(frame);
+
+/** Leaves out a studio's empty margins, which spares most packshots a second run of the backbone. */
+async function withoutMargins(picture: Picture): Promise<Box> {
+  const small = await resize(picture, fitWithin(picture, GLANCE));
+  const ground = plainGround(small);
+  const box = ground && boxOver(toMask(unlikeGround(small, ground, 1, FAINTEST_SHADING)), wholeOf(picture));
+  return isLoose(box, picture) ? withMargin(box, CLOSE_MARGIN, picture) : wholeOf(picture);
 }
 
 /** Every other pixel, weighted so that the garment's rim, where the ground mixes in, hardly counts. */
@@ -68,10 +82,11 @@ const likeliest = <Value>(values: Value[], chances: Float32Array): Value =>
 export async function describe(models: Models, upload: Uint8Array): Promise<Description> {
   const picture = await decodeUpload(upload, READ_SIDE);
   const opaque = await onPlainGround(picture);
-  const whole = await viewOf(models, opaque);
+  const whole = await viewOf(models, opaque, await withoutMargins(opaque));
   const box = boxOver(toMask(whole.cloth), whole.square);
-  const isLoose = box && Math.max(box.width, box.height) < FILLS_PICTURE * whole.square.width;
-  const close = isLoose ? await viewOf(models, opaque, withMargin(box, CLOSE_MARGIN, opaque)) : whole;
+  const close = isLoose(box, whole.square)
+    ? await viewOf(models, opaque, withMargin(box, CLOSE_MARGIN, opaque))
+    : whole;
 
   const [far, near] = [whole, close].map(({ outputs }) => withLength(outputs.embedding, 1));
   const cut = withLength(

@@ -28,6 +28,18 @@ export function plainGround(picture: Picture): Colour | null {
   return rim.filter((pixel) => gap(picture, pixel, colour) < 8).length > 0.7 * rim.length ? colour : null;
 }
 
+/** Whether all that lies clear of the garment is one even ground, give or take a shadow. `cloth` covers the picture. */
+export function isStudio(picture: Picture, cloth: Field): boolean {
+  const ground = rimColour(picture);
+  const clear = [...cloth.data.keys()].filter((cell) => cloth.data[cell] < 0.02);
+  const even = clear.filter((cell) => {
+    const x = Math.floor((((cell % cloth.width) + 0.5) * picture.width) / cloth.width);
+    const y = Math.floor(((Math.floor(cell / cloth.width) + 0.5) * picture.height) / cloth.height);
+    return gap(picture, y * picture.width + x, ground) < 14;
+  });
+  return even.length > 0.9 * clear.length;
+}
+
 /** From 0 where a pixel could be the ground, in a shadow down to `darkest` of its light, to 1 where it cannot. */
 export function unlikeGround(
   picture: Picture,
