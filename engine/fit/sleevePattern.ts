@@ -1,6 +1,6 @@
 import { Part, type Bodice, type Sleeve } from '../garment/garment';
 import { SLEEVE_OF, type Sketch } from '../garment/sketch';
-import { lengthOf, pathThrough } from '../geometry/curve';
+import { lengthOf, nearestIndex, pathThrough } from '../geometry/curve';
 import { between, bothSides, distance, OTHER, type Pair, type Point, type Side } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
 import { seamGauge } from './bodice';
@@ -54,7 +54,9 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
       : edgeBetween(outline, armpit, cuff.inner, shoulder);
   const [length, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
   const [outerAt, innerAt] = [pathThrough(outerEdge), pathThrough(innerEdge)];
-  const fan = clamp(1 - innerLength / length, 0.1, 0.97);
+  // A bent sleeve is longer outside because of its elbow, so its rungs stop fanning once they are level with the armpit.
+  const abreast = nearestIndex(outerEdge.slice(0, outerEdge.length >> 1), armpit) / outerEdge.length + 0.12;
+  const fan = clamp(Math.min(1 - innerLength / length, length > 2.2 * seamLength ? abreast : 1), 0.1, 0.97);
   const innerShare = (share: number): number => clamp((share - fan) / (1 - fan), 0, 1);
   const cuffWidth = distance(cuff.outer, cuff.inner) / seamLength;
   return {

@@ -1,16 +1,17 @@
 import type { Category } from '@tryon/contract';
 import type { Pose } from '../body/body';
 import { poseWithin } from '../body/pose';
-import { between, SIDES } from '../geometry/point';
+import { between, SIDES, span } from '../geometry/point';
 import type { Models } from '../models/models';
 import { type Field, type Mask, newMask, type Picture } from '../picture/raster';
 import { sample } from '../picture/sample';
 import { type Garment, Part } from './garment';
 import { glanceAt } from './glance';
 import { CATEGORY_OF, isClothing } from './kinds';
-import { landmarksOf } from './landmarks';
+import { type Landmarks, landmarksOf } from './landmarks';
 import { moveMarks } from './look';
 import { smoothNeckline } from './neckline';
+import { withFullRise } from './rise';
 import { enlargeParts, shrinkParts, sketchOf } from './sketch';
 import { straighten, tiltOf } from './straighten';
 import { noGarment, pickUp, type Subject } from './subject';
@@ -37,6 +38,10 @@ const coversArms = ({ shoulder, elbow }: Pose, matte: Field): boolean =>
     }),
   );
 
+/** Without a head to go by, the pose that is found can be far too small for the garment. */
+const fitsInside = ({ shoulder }: Pose, { bodice }: Landmarks): boolean =>
+  !bodice || span(shoulder) > 0.68 * span(bodice.armpit);
+
 function partsOf({ look, matte, worn, wearer }: Subject, withBodice: boolean): Mask {
   const sketch = sketchOf(look, matte, withBodice);
   // A wearer has hidden the inside already.
@@ -54,11 +59,13 @@ function measure(subject: Subject, category: Category): Garment {
   const unturned = partsOf(subject, CATEGORY_OF[kind] !== 'bottoms');
   const { cutout, parts, move } = straighten(subject.cutout, unturned, worn ? 0 : tiltOf(matte));
   const sketch = shrinkParts(parts, cutout);
-  const landmarks = landmarksOf(kind, sketch, moveMarks(look.marks, move));
+  const landmarks = landmarksOf(kind, sketch, moveMarks(look.marks, move), worn);
   if (landmarks.bodice) smoothNeckline(cutout, parts, sketch, landmarks.bodice);
   const corner = move({ x: 0, y: 0 });
   const frame = { x: -corner.x, y: -corner.y, width: cutout.width, height: cutout.height };
-  return { kind, category, cutout, parts, ...landmarks, wearer: wearer && poseWithin(wearer, frame, cutout) };
+  const pose = wearer && fitsInside(wearer, landmarks) ? poseWithin(wearer, frame, cutout) : null;
+  const clothing = { kind, category, cutout, parts, ...landmarks, wearer: pose };
+  return worn ? withFullRise(clothing) : clothing;
 }
 
 /**

@@ -6,7 +6,7 @@ import { channel, toMask, where } from '../picture/convert';
 import { type Field, type Picture, type Size } from '../picture/raster';
 import { resizeField, wholeOf } from '../picture/resize';
 import { clothOf, mainPieces, reachOf } from './glance';
-import { plainGround, rimColour, unlikeGround } from './ground';
+import { isStudio, plainGround, rimColour, unlikeGround } from './ground';
 import { isClothing, type Kind } from './kinds';
 import { type Look, spread } from './look';
 import { crispMatte, sharpenOutline } from './matte';
@@ -99,11 +99,10 @@ export async function matteOf(
   const coarseAt = (size: Size): Field => spread(cloth, look.square, box, size);
   const edges = await sharpenOutline(models, opaque, coarseAt);
   const crisp = (): Field => crispMatte(resizeField(edges, picture));
-  const studio = plainGround(opaque);
   // In a packshot every frill can be trusted, and accessories are all fine detail.
-  if (!isClothing(kind) || (studio && look.worn < 0.5)) return crisp();
+  if (!isClothing(kind) || (look.worn < 0.5 && isStudio(opaque, coarseAt({ width: 48, height: 48 })))) return crisp();
   const traced = await traceOutline(opaque, edges, coarseAt);
-  if (!studio) return traced;
+  if (look.worn < 0.5 || !plainGround(opaque)) return traced;
   // The ground shows under a wearer's arm in slits too fine to trace.
   const { data } = crisp();
   for (let i = 0; i < data.length; i++) if (data[i] < traced.data[i]) traced.data[i] = data[i];

@@ -5,7 +5,8 @@ import { isOpaque } from '../picture/encode';
 import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
 import { clipBox, flatten, fromSharp, growBox, toSharp, wholeOf } from '../picture/resize';
 import { isClothing, likeliestKind } from './kinds';
-import { GLANCE, type Look, lookAt } from './look';
+import { CLOSE, GLANCE, type Look, lookAt } from './look';
+import { packshotBox } from './packshot';
 
 /** Where the main garment of a picture is, and roughly what. */
 export interface Glance extends Look {
@@ -17,9 +18,14 @@ export interface Glance extends Look {
   cloth: Field;
   /** Around it, in the picture's pixels. Null if nothing stands out. */
   box: Box | null;
+  /** A close look that has been taken already, and the part of the picture that it saw. */
+  closer?: { look: Look; box: Box };
 }
 
+/** Round a garment in a close look, as a share of its long side. */
+export const MARGIN = 0.06;
 const SURE_OF_TURN = 0.85;
+const SURE_OF_KIND = 0.85;
 /** A garment that takes less of the picture's long side than this gets a second glance. */
 const SMALL = 0.5;
 
@@ -71,12 +77,17 @@ export async function onPlainGround(picture: Picture): Promise<Picture> {
   return flatten(picture, paleness > 0 ? 140 : 255);
 }
 
-async function glanceAsItLies(models: Models, picture: Picture): Promise<Glance> {
-  const opaque = await onPlainGround(picture);
-  const glanceInto = async (part: Box): Promise<Glance> => {
-    const look = await lookAt(models, opaque, GLANCE, part);
-    return { ...look, picture, opaque, cloth: clothOf(look), box: clothBox(look) };
-  };
+const glanceOf = (look: Look, picture: Picture, opaque: Picture): Glance => ({
+  ...look,
+  picture,
+  opaque,
+  cloth: clothOf(look),
+  box: clothBox(look),
+});
+
+async function glanceAsItLies(models: Models, picture: Picture, opaque: Picture): Promise<Glance> {
+  const glanceInto = async (part: Box): Promise<Glance> =>
+    glanceOf(await lookAt(models, opaque, GLANCE, part), picture, opaque);
   const first = await glanceInto(wholeOf(picture));
   const { box, square, worn } = first;
   if (!box || Math.max(box.width, box.height) > (worn > 0.5 ? 0.6 : 1) * SMALL * square.width) return first;
@@ -84,16 +95,33 @@ async function glanceAsItLies(models: Models, picture: Picture): Promise<Glance>
   return second.box ? second : first;
 }
 
-/** One small pass of the backbone, and more only for a garment that is small or lies sideways. */
+/** A packshot's garment is found by its colour, so it can be looked at closely straight away. */
+async function lookAtPackshot(models: Models, opaque: Picture): Promise<Glance['closer']> {
+  const found = await packshotBox(opaque);
+  if (!found) return undefined;
+  const box = withMargin(found, MARGIN, opaque);
+  return { box, look: await lookAt(models, opaque, CLOSE, box) };
+}
+
+const needsNoSecondOpinion = ({ worn, turns, odds }: Look): boolean =>
+  worn < 0.1 &&
+  turns[0] > SURE_OF_TURN &&
+  Math.max(odds.top, odds.outerwear, odds.dress, odds.trousers, odds.skirt) > SURE_OF_KIND;
+
+/** One pass of the backbone, and more only for a garment that is doubtful, small or lies sideways. */
 export async function glanceAt(models: Models, picture: Picture): Promise<Glance> {
-  const first = await glanceAsItLies(models, picture);
+  const opaque = await onPlainGround(picture);
+  const closer = await lookAtPackshot(models, opaque);
+  if (closer && needsNoSecondOpinion(closer.look)) return { ...glanceOf(closer.look, picture, opaque), closer };
+  const first = await glanceAsItLies(models, picture, opaque);
   // Which way a garment lies is harder to see than that it is upright, so each guess is tried.
   const guesses = [1, 2, 3]
     .filter((turns) => first.turns[turns] > 0.15)
     .sort((a, b) => first.turns[b] - first.turns[a]);
   for (const turns of first.turns[0] < 0.6 ? guesses.slice(0, 2) : []) {
-    const turned = await glanceAsItLies(models, await fromSharp(toSharp(picture).rotate(90 * turns)));
+    const upright = await fromSharp(toSharp(picture).rotate(90 * turns));
+    const turned = await glanceAsItLies(models, upright, await onPlainGround(upright));
     if (turned.turns[0] > SURE_OF_TURN && isClothing(likeliestKind(turned.odds))) return turned;
   }
-  return first;
+  return { ...first, closer };
 }

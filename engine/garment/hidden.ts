@@ -104,6 +104,15 @@ function mapOf(shown: Field, { regions, square }: Surroundings): Mask {
   return map;
 }
 
+/** The picture cut out by `matte`, with patches of its `real` cloth wherever the matte has more. */
+function patchUp(picture: Picture, real: Field, matte: Field): Picture {
+  const untouched = newMask(matte);
+  for (let i = 0; i < matte.data.length; i++) untouched.data[i] = matte.data[i] && !real.data[i] ? 0 : 255;
+  const cutout = quilt(cutOut(picture, real), untouched, distanceTo(invert(toMask(real))).data, Infinity);
+  for (let i = 0; i < matte.data.length; i++) cutout.data[4 * i + 3] = matte.data[i] * 255 + 0.5;
+  return cutout;
+}
+
 /** Cuts out a worn garment, with cloth of its own pattern wherever its wearer hid it. */
 export function restoreHidden(picture: Picture, shown: Field, around: Surroundings): { cutout: Picture; matte: Field } {
   const map = mapOf(shown, around);
@@ -122,9 +131,5 @@ export function restoreHidden(picture: Picture, shown: Field, around: Surroundin
   const outline = crispMatte(resizeField({ ...whole, data: whole.data.map((share) => 14 * share - 7) }, shown)).data;
   const real = { ...shown, data: shown.data.map((share, i) => (replaced[i] > 0.5 ? 0 : share)) };
   const matte = { ...shown, data: shown.data.map((share, i) => share + (outline[i] - share) * replaced[i]) };
-  const smooth = cutOut(picture, real);
-  const untouched = toMask({ ...shown, data: replaced.map((share, i) => (share > 0.5 && outline[i] ? 0 : 1)) });
-  const cutout = quilt(smooth, untouched, distanceTo(invert(toMask(real))).data, Infinity);
-  for (let i = 0; i < matte.data.length; i++) cutout.data[4 * i + 3] = matte.data[i] * 255 + 0.5;
-  return { cutout, matte };
+  return { cutout: patchUp(picture, real, matte), matte };
 }

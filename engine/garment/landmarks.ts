@@ -1,4 +1,4 @@
-import { type Curve, nearestIndex, relax, resample } from '../geometry/curve';
+import { type Curve, nearestIndex, relax, resample, steps } from '../geometry/curve';
 import {
   between,
   bothSides,
@@ -13,7 +13,7 @@ import {
 import { median, mix } from '../geometry/scalar';
 import { type Bodice, type Clothing, type Cuff, type Legs, Part, type Sleeve } from './garment';
 import type { Mark, Marks } from './look';
-import { centreOf, NO_CLOTH, pointsOf, type Sketch, SLEEVE_OF } from './sketch';
+import { centreOf, NO_CLOTH, pointsOf, type Sketch, SLEEVE_OF, topAt } from './sketch';
 
 export type Landmarks = Pick<Clothing, 'bodice' | 'waist' | 'legs'>;
 
@@ -86,7 +86,10 @@ function sleeveOf(sketch: Sketch, marks: Marks, side: Side, shoulder: Point, arm
   const reach = distance(centres[centres.length - 1], shoulder);
   const [outer, inner] = [marks.cuffOuter[side], marks.cuffInner[side]];
   const seen = { outer: snap(outer, rim), inner: snap(inner, rim) };
-  const atEnd = Math.max(distance(seen.outer, shoulder), distance(seen.inner, shoulder)) > 0.88 * reach;
+  const [nearer, farther] = [seen.outer, seen.inner].map((corner) => distance(corner, shoulder)).sort((a, b) => a - b);
+  // On a long sleeve that is folded in, the elbow passes for a corner of the cuff.
+  const atElbow = reach > 1.5 * distance(shoulder, armpit) && nearer < 0.7 * farther;
+  const atEnd = farther > 0.88 * reach && !atElbow;
   const width = distance(seen.outer, seen.inner) / distance(shoulder, armpit);
   const credible = Math.min(outer.belief, inner.belief) > CREDIBLE && atEnd && width > 0.15 && width < 1.5;
   const cuff = credible ? seen : endOf(rim, centres[centres.length >> 1], centres[centres.length - 1], side);
@@ -101,7 +104,7 @@ function sleeveOf(sketch: Sketch, marks: Marks, side: Side, shoulder: Point, arm
   return { cuff, spine: relax(resample(spine, 9), 2) };
 }
 
-function bodiceOf(sketch: Sketch, marks: Marks, front: Front): Bodice {
+function bodiceOf(sketch: Sketch, marks: Marks, front: Front, worn: boolean): Bodice {
   const outline = pointsOf(sketch, (part) => part !== NO_CLOTH && part !== Part.hood && part !== Part.inside, true);
   const chest = span(front.sidesAt(mix(front.top, front.bottom, 0.35)));
   const nearTop = (): Pair<Point> => front.sidesAt(front.top + 0.12 * chest);
@@ -119,7 +122,8 @@ function bodiceOf(sketch: Sketch, marks: Marks, front: Front): Bodice {
   const inward = (): Pair<Point> => bothSides((side) => ({ x: mix(front.axis, shoulder[side].x, 0.45), y: front.top }));
   const necks = checked(marks.neck, front, inward);
   const strapless =
-    Math.max(marks.neck.left.belief, marks.neck.right.belief) < 0.3 && isLevelOnTop(front, shoulder, armpit);
+    (Math.max(marks.neck.left.belief, marks.neck.right.belief) < 0.3 && isLevelOnTop(front, shoulder, armpit)) ||
+    (worn && runsStraightAcross(sketch, shoulder));
   const neck = bothSides((side) => {
     const point = snap(necks[side], outline);
     // A strap can be narrower than the marks are exact.
@@ -134,13 +138,35 @@ function bodiceOf(sketch: Sketch, marks: Marks, front: Front): Bodice {
 const isLevelOnTop = (front: Front, shoulder: Pair<Point>, armpit: Pair<Point>): boolean =>
   middle(armpit).y - Math.min(front.top, middle(shoulder).y) < 0.42 * span(armpit);
 
-function legsOf(marks: Marks, front: Front, hips: Pair<Point>): Legs {
+/** On a wearer, a neckline dips and shoulders slope. A top edge that does neither lies below the shoulders. */
+function runsStraightAcross(sketch: Sketch, shoulder: Pair<Point>): boolean {
+  const heights = steps(15, (share) => topAt(sketch, mix(shoulder.left.x, shoulder.right.x, mix(0.15, 0.85, share))).y);
+  return Math.max(...heights) - Math.min(...heights) < 0.045 * span(shoulder);
+}
+
+/** The top of the gap that opens between two legs, or null if they touch all the way down. */
+function forkOf({ width, height, data, step }: Sketch, { top, bottom }: Front, hips: Pair<Point>): Point | null {
+  let fork: Point | null = null;
+  for (const share of steps(21, (place) => mix(0.35, 0.65, place))) {
+    const column = Math.floor(between(hips.left, hips.right, share).x / step);
+    let row = Math.min(Math.floor(mix(top, bottom, 0.7) / step), height - 1);
+    if (data[row * width + column] !== NO_CLOTH) continue;
+    while (row >= 0 && data[row * width + column] === NO_CLOTH) row--;
+    if (row >= 0 && (row + 1) * step < (fork?.y ?? Infinity)) fork = { x: (column + 0.5) * step, y: (row + 1) * step };
+  }
+  return fork;
+}
+
+function legsOf(sketch: Sketch, marks: Marks, front: Front, hips: Pair<Point>): Legs {
   const found = marks.crotch.left;
   const [hipY, width] = [middle(hips).y, span(hips)];
   const sound = found.belief > CREDIBLE && found.y > hipY + 0.3 * width && found.y < front.bottom;
-  const crotch = sound
+  const guess = sound
     ? { x: found.x, y: found.y }
     : { x: front.axis, y: Math.min(hipY + 0.8 * width, mix(hipY, front.bottom, 0.8)) };
+  // The crotch cannot lie in the open between the legs.
+  const fork = forkOf(sketch, front, hips);
+  const crotch = fork && fork.y > hipY && fork.y < guess.y - 0.1 * width ? fork : guess;
   const cuffs = bothSides((side) => {
     const own = front.rim.filter(({ x }) => OUTWARD[side] * (x - crotch.x) >= 0);
     const rim = own.length ? own : front.rim;
@@ -156,14 +182,14 @@ function legsOf(marks: Marks, front: Front, hips: Pair<Point>): Legs {
 }
 
 /** The landmarks that a kind needs, on the garment's outline, even where the head took it for another kind. */
-export function landmarksOf(kind: Clothing['kind'], sketch: Sketch, marks: Marks): Landmarks {
+export function landmarksOf(kind: Clothing['kind'], sketch: Sketch, marks: Marks, worn: boolean): Landmarks {
   const front = frontOf(sketch);
   if (kind !== 'trousers' && kind !== 'skirt') {
-    const bodice = bodiceOf(sketch, marks, front);
+    const bodice = bodiceOf(sketch, marks, front, worn);
     const hips = (): Pair<Point> => front.sidesAt(middle(bodice.armpit).y + 0.6 * span(bodice.armpit));
-    return { bodice, waist: null, legs: kind === 'jumpsuit' ? legsOf(marks, front, hips()) : null };
+    return { bodice, waist: null, legs: kind === 'jumpsuit' ? legsOf(sketch, marks, front, hips()) : null };
   }
   const corners = checked(marks.waist, front, () => front.sidesAt(mix(front.top, front.bottom, 0.04)));
   const waist = bothSides((side) => snap(corners[side], front.rim));
-  return { bodice: null, waist, legs: kind === 'trousers' ? legsOf(marks, front, waist) : null };
+  return { bodice: null, waist, legs: kind === 'trousers' ? legsOf(sketch, marks, front, waist) : null };
 }

@@ -1,5 +1,7 @@
 import { Region } from '../body/body';
-import { type Chances, REGION_COUNT } from '../body/chances';
+import { type Chances, CLOTHES, likeliestRegions, REGION_COUNT } from '../body/chances';
+import { binOf, coloursOf } from '../body/colours';
+import { clamp } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { toMask } from '../picture/convert';
 import { dilate, erode } from '../picture/distance';
@@ -8,6 +10,7 @@ import { weighed } from './cutout';
 import type { Clothing } from './garment';
 import { clothOf } from './glance';
 import type { Look } from './look';
+import { areaOf } from './sketch';
 
 /** The regions that the parser hardly ever takes each kind for. */
 const RIVALS: Record<Clothing['kind'], number[]> = {
@@ -30,13 +33,26 @@ export function chanceOf(chances: Chances, regions: readonly number[]): Field {
   return sums;
 }
 
-/** The rival regions, with the top that shows in the opening of a jacket or a cardigan. */
-function rivalsOf(chances: Chances, kind: Clothing['kind']): number[] {
-  const [top, outer] = [Region.top, Region.outerwear].map((region) =>
-    chanceOf(chances, [region]).data.reduce((sum, chance) => sum + chance),
-  );
-  const layered = (kind === 'top' || kind === 'outerwear') && outer > 3 * top;
-  return layered ? [...RIVALS[kind], Region.top] : RIVALS[kind];
+/** Whether the parser sees a jacket or a cardigan with another top in its opening. */
+function isLayered(chances: Chances): boolean {
+  const regions = likeliestRegions(chances);
+  const [top, outer] = [areaOf(regions, Region.top), areaOf(regions, Region.outerwear)];
+  return outer > 3 * top && top > 0.005 * outer;
+}
+
+/** How many times each cell's colour raises the odds of skin, going by the skin and the clothes that are plain to see. */
+function skinEvidence({ view }: Look, chances: Chances): (cell: number) => number {
+  const zoom = view.width / chances.width;
+  const pixelOf = (cell: number): number =>
+    zoom * (Math.floor(cell / chances.width) * view.width + (cell % chances.width));
+  const [skin, clothes] = [[Region.skin], CLOTHES].map((regions) => {
+    const { data } = chanceOf(chances, regions);
+    return coloursOf(view, [...data.keys()].filter((cell) => data[cell] > 0.9).map(pixelOf));
+  });
+  return (cell) => {
+    const bin = binOf(view, pixelOf(cell));
+    return clamp(skin[bin] / (clothes[bin] + 0.005), 1, 20);
+  };
 }
 
 /** A printed face or photograph can pass for the wearer or the scene, but the garment encloses it, and it is too central for a hand. */
@@ -70,11 +86,15 @@ function withZip(cloth: Field, bare: Field): Field {
 export function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']): Field {
   const cloth = clothOf(look);
   const bare = chanceOf(chances, [Region.background, ...BODY]);
+  const rivals =
+    (kind === 'outerwear' || kind === 'top') && isLayered(chances) ? [...RIVALS[kind], Region.top] : RIVALS[kind];
+  const likeSkin = skinEvidence(look, chances);
+  const parsed = chanceOf(chances, [Region.background, ...BODY, ...rivals]);
   const foreign = withoutPrints(
-    chanceOf(chances, [Region.background, ...BODY, ...rivalsOf(chances, kind)]),
+    { ...parsed, data: parsed.data.map((chance, cell) => weighed(Math.min(chance, 1), likeSkin(cell))) },
     cloth,
   ).data;
   // However sure the head is, a sure parser outweighs it.
-  const joint = cloth.data.map((chance, cell) => weighed(Math.min(chance, 0.98), 3 * (1.01 - foreign[cell]) ** 2));
+  const joint = cloth.data.map((chance, cell) => weighed(Math.min(chance, 0.87), 3 * (1.01 - foreign[cell]) ** 2));
   return withZip({ ...cloth, data: joint }, bare);
 }

@@ -1,4 +1,6 @@
+import { steps } from '../geometry/curve';
 import { distance, middle, SIDES, span } from '../geometry/point';
+import { median } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { select } from '../picture/convert';
 import type { Box, Mask, Picture } from '../picture/raster';
@@ -15,6 +17,8 @@ type Opening = Record<'centre' | 'lean' | 'half' | 'depth' | 'fullness' | 'taper
 /** A seam that plainly shows draws the neckline this many of the sketch's pixels from where the head put it. */
 const SEAM_PULL = 4.5;
 const LEAST_OVERLAP = 0.55;
+/** In levels of light, and as a share of the chest's width. */
+const [LABEL_CONTRAST, TALLEST_LABEL] = [45, 0.06];
 const SEAM_SAMPLES = 24;
 const STEPS: Opening = { centre: 1, lean: 1, half: 2, depth: 2, fullness: 0.4, taper: 0.12 };
 
@@ -70,6 +74,32 @@ function seamContrast(opening: Opening, top: number, step: number, cutout: Pictu
     }
   }
   return total / (2 * SEAM_SAMPLES);
+}
+
+/** The share of the middle of the opening's edge that differs from the cloth on that edge as a whole. */
+function markedShare(opening: Opening, top: number, step: number, cutout: Picture): number {
+  const colour = new Float32Array(4);
+  const lights = steps(4 * SEAM_SAMPLES, (share) => {
+    const across = 1.6 * share - 0.8;
+    const down = (1 - Math.abs(across) ** (1 / opening.taper)) ** (1 / opening.fullness);
+    const x = opening.centre + opening.lean * down + across * opening.half;
+    samplePicture(cutout, x * step, (top + down * opening.depth) * step, colour);
+    return (colour[0] + colour[1] + colour[2]) / 3;
+  });
+  const cloth = median(lights);
+  const marked = lights.map((light) => Math.abs(light - cloth) > LABEL_CONTRAST);
+  // On a patterned cloth no label can be told.
+  if (marked.some((is, at) => is && Math.abs(at / marked.length - 0.5) > 0.35)) return NaN;
+  return marked.filter(Boolean).length / marked.length;
+}
+
+/** A label's lettering outshines the seam below it and draws the neckline through itself. This deepens it to clear cloth. */
+function pastLabel(opening: Opening, marked: (opening: Opening) => number, most: number): Opening {
+  const deeper = (by: number): Opening => ({ ...opening, depth: opening.depth + by });
+  const isClear = (by: number): boolean => [0, 0.5, 1].every((more) => marked(deeper(by + more)) === 0);
+  if (isClear(0) || ![-1, -2, -3].some((by) => marked(deeper(by)) > 0.03)) return opening;
+  for (let by = 0.5; by < most; by += 0.5) if (isClear(by)) return deeper(by + 0.5);
+  return opening;
 }
 
 function climb(start: Opening, score: (opening: Opening) => number): Opening {
@@ -133,5 +163,7 @@ export function smoothNeckline(cutout: Picture, parts: Mask, sketch: Sketch, { n
     )
     .map((start) => climb(start, score))
     .reduce((best, other) => (score(other) > score(best) ? other : best));
-  if (votes(opening) > LEAST_OVERLAP * pixels.length) redraw(parts, opening, box.y, box, step);
+  if (votes(opening) <= LEAST_OVERLAP * pixels.length) return;
+  const marked = (tried: Opening): number => markedShare(tried, box.y, step, cutout);
+  redraw(parts, pastLabel(opening, marked, (TALLEST_LABEL * span(armpit)) / step), box.y, box, step);
 }

@@ -1,13 +1,14 @@
-import { between, middle, type Point } from '../geometry/point';
+import { between, middle, type Point, span } from '../geometry/point';
+import { clamp } from '../geometry/scalar';
 import { blur } from '../picture/blur';
 import { type Component, components } from '../picture/components';
 import { select, toField, where } from '../picture/convert';
 import { nearest } from '../picture/distance';
-import { type Field, type Mask, newMask, type Picture, type Size } from '../picture/raster';
+import { type Box, type Field, type Mask, newMask, type Picture, type Size } from '../picture/raster';
 import { resizeField, scaleSize, wholeOf } from '../picture/resize';
 import { sample } from '../picture/sample';
 import { Part } from './garment';
-import { type Look, spread } from './look';
+import { type Look, type Marks, spread } from './look';
 
 /** A small map of a garment's parts, on which they are tidied and measured. */
 export interface Sketch extends Mask {
@@ -20,6 +21,8 @@ export const SLEEVE_OF = { left: Part.leftSleeve, right: Part.rightSleeve } as c
 
 /** Parts are tidied at the first size, which is near the head's own, and measured at the second. */
 const [ROUGH_SIDE, SKETCH_SIDE] = [210, 336];
+/** As a share of the width across the shoulders. */
+const WIDEST_ZIP = 0.1;
 const UNDECIDED = 254;
 /** Shares of the garment's area. */
 const [LEAST_SLEEVES, SURE_SLEEVES, LEAST_HOOD, LEAST_PIECE] = [0.012, 0.07, 0.015, 0.03];
@@ -59,10 +62,20 @@ function likeliestParts(look: Look, matte: Field, withBodice: boolean): Sketch {
 
 /** The inside shows only at an opening: not in the middle of a print, and not at a hem, which is worse lost than kept. */
 function opensOut({ width, height, data }: Sketch, { pixels, box }: Component, mayBeOpen: boolean): boolean {
-  if (mayBeOpen && box.height > box.width) return true;
+  if (mayBeOpen && box.height > Math.max(box.width, 0.3 * height)) return true;
   const isOpen = (pixel: number): boolean => (data[pixel] ?? NO_CLOTH) === NO_CLOTH || data[pixel] === Part.hood;
   const touches = pixels.some((pixel) => [-2, 2, -2 * width].some((step) => isOpen(pixel + step)));
   return touches && box.y < 0.5 * height;
+}
+
+/** Below the neck, a narrow strip of another colour is a zip or a placket, not the lining. */
+function closeZip({ width, data, step }: Sketch, { shoulder, armpit }: Marks): void {
+  const widest = (WIDEST_ZIP * span(shoulder)) / step;
+  for (let i = Math.max(0, Math.round(middle(armpit).y / step)) * width, start = i; i < data.length; i++) {
+    if (data[i] === Part.inside) continue;
+    if (i - start < widest) data.fill(Part.front, start, i);
+    start = i + 1;
+  }
 }
 
 /** Drops parts that the garment does not really have, and stray patches of those that it has. */
@@ -74,6 +87,10 @@ function tidy(sketch: Sketch, { marks, odds }: Look): Sketch {
   const sleeved = sleeveShare > (cuffed ? LEAST_SLEEVES : SURE_SLEEVES);
   const hooded = areaOf(sketch, Part.hood) > LEAST_HOOD * area;
   const seen = new Set<number>();
+  if (sleeved) closeZip(sketch, marks);
+  /** Sleeves close the armholes, which leaves only the neck to see in by. */
+  const offCentre = ({ x, width }: Box): boolean =>
+    Math.abs((x + width / 2) * sketch.step - middle(marks.shoulder).x) > 0.3 * span(marks.shoulder);
   for (const piece of components(sketch)) {
     const { value, pixels, box } = piece;
     if (value === NO_CLOTH) continue;
@@ -81,7 +98,8 @@ function tidy(sketch: Sketch, { marks, odds }: Look): Sketch {
     // Above the shoulders, a small piece of front is a collar or a strap.
     const onTop = value === Part.front && box.y * sketch.step < middle(marks.shoulder).y;
     const least = value === Part.inside || onTop ? 0.001 : LEAST_PIECE;
-    const sealed = value === Part.inside && !opensOut(sketch, piece, odds.outerwear > 0.5);
+    const sealed =
+      value === Part.inside && (!opensOut(sketch, piece, odds.outerwear > 0.5) || (sleeved && offCentre(box)));
     const unreal = sealed || (isSleeve && !sleeved) || (value === Part.hood && !hooded);
     const stray = seen.has(value) && pixels.length < least * area;
     seen.add(value);
@@ -112,6 +130,14 @@ export function pointsOf(sketch: Sketch, holds: (part: number) => boolean, rim =
     }
   }
   return points;
+}
+
+/** The highest cloth at an x, in the picture's pixels. */
+export function topAt({ width, height, data, step }: Sketch, x: number): Point {
+  const column = clamp(Math.floor(x / step), 0, width - 1);
+  let row = 0;
+  while (row < height - 1 && data[row * width + column] === NO_CLOTH) row++;
+  return { x, y: row * step };
 }
 
 export const centreOf = (points: Point[]): Point =>

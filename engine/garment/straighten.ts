@@ -19,7 +19,7 @@ const BORDER = 4;
 
 /** How far clockwise a garment leans: the angle of the line that best mirrors it, if that beats upright clearly. */
 export function tiltOf(matte: Field): number {
-  const small = resizeField(matte, fitWithin(matte, 96));
+  const small = resizeField(matte, fitWithin(matte, 72));
   const cells = [...small.data.keys()].filter((cell) => small.data[cell] > 0.5);
   const points = cells.map((cell) => ({ x: cell % small.width, y: Math.floor(cell / small.width) }));
   const centre = centreOf(points);

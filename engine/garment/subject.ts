@@ -6,7 +6,7 @@ import type { Box, Field, Picture } from '../picture/raster';
 import { crop, resize, scaleSize } from '../picture/resize';
 import { cutOut } from './bleed';
 import { clearLenses, matteOf } from './cutout';
-import { clothBox, type Glance, withMargin } from './glance';
+import { clothBox, type Glance, MARGIN, withMargin } from './glance';
 import { jointOdds, type Kind, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt, moveMarks } from './look';
 import { withShape } from './shape';
@@ -30,7 +30,6 @@ export interface CloseUp {
   look: Look;
 }
 
-const MARGIN = 0.06;
 /** A smaller garment is enlarged to this, so that its outline has no steps when it is drawn on a body. */
 const LEAST_SIDE = 560;
 
@@ -52,10 +51,18 @@ function spills(cloth: Box, box: Box, picture: Picture): boolean {
   );
 }
 
+function framesAlike(a: Box, b: Box): boolean {
+  const gaps = [a.x - b.x, a.y - b.y, a.x + a.width - b.x - b.width, a.y + a.height - b.y - b.height];
+  return gaps.every((gap) => Math.abs(gap) < MARGIN * Math.max(b.width, b.height));
+}
+
 /** Looks closely round a box, and once more with a wider margin if a hem or a strap turns out to lie beyond it. */
 export async function closeUp(models: Models, glance: Glance, around: Box, margin = MARGIN): Promise<CloseUp> {
-  const box = withMargin(around, margin, glance.picture);
-  const look = await lookAt(models, glance.opaque, CLOSE, box);
+  const wanted = withMargin(around, margin, glance.picture);
+  const { box, look } =
+    glance.closer && margin === MARGIN && framesAlike(glance.closer.box, wanted)
+      ? glance.closer
+      : { box: wanted, look: await lookAt(models, glance.opaque, CLOSE, wanted) };
   const cloth = clothBox(look);
   if (cloth && margin === MARGIN && look.worn < 0.5 && spills(cloth, box, glance.picture)) {
     return closeUp(models, glance, cloth, 0.16);

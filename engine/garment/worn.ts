@@ -22,11 +22,11 @@ export async function takeOff(models: Models, glance: Glance, category?: Categor
   const around = other?.box ?? (upper?.category === main ? upper.box : glance.box);
   const close = await closeUp(models, glance, around ?? noGarment());
   const { box, picture, look } = close;
+  const chances = await parseLook(models, look);
   const kind = other?.kind ?? likeliestKind(jointOdds(glance.odds, look.odds), category ?? main);
   const others = new Set([...(other ? [main] : []), ...outfit.map((item) => item.category)]);
   const alternatives = [...others].filter((found) => found !== CATEGORY_OF[kind]);
 
-  const chances = await parseLook(models, look);
   const cloth = other
     ? chanceOf(chances, [other.region])
     : isClothing(kind)

@@ -1,0 +1,125 @@
+import { describe, expect, test } from 'vitest';
+import { regularised } from '../fit/landmarks';
+import { sleevePatterns } from '../fit/sleevePattern';
+import { bothSides, distance, OUTWARD, SIDES } from '../geometry/point';
+import { boundsOf } from '../picture/convert';
+import { decodePicture } from '../picture/decode';
+import { labelAt } from '../picture/sample';
+import { drawMask, drawSketch } from '../samples/shapes';
+import { fill, rasterise } from '../samples/svg';
+import type { Bodice, Clothing } from './garment';
+import { landmarksOf } from './landmarks';
+import type { Marks } from './look';
+import { withFullRise } from './rise';
+import { mendSides } from './sides';
+
+/** Two points at a reach to each side of the shapes' middle. */
+const pair = (reach: number, y: number) => bothSides((side) => ({ x: 100 + OUTWARD[side] * reach, y }));
+
+/** Marks that the head is sure of. It has seen none of the others. */
+const marksOf = (seen: Record<string, [reach: number, y: number]>) =>
+  new Proxy({} as Marks, {
+    get: (_, name: string) =>
+      bothSides((side) => ({ ...pair(...(seen[name] ?? [0, 0]))[side], belief: Number(name in seen) })),
+  });
+
+const bodiceOf = (points: Record<'neck' | 'shoulder' | 'armpit' | 'outer' | 'inner', [number, number]>): Bodice => ({
+  neck: pair(...points.neck),
+  shoulder: pair(...points.shoulder),
+  armpit: pair(...points.armpit),
+  sleeves: bothSides((side) => ({
+    cuff: { outer: pair(...points.outer)[side], inner: pair(...points.inner)[side] },
+    spine: [],
+  })),
+});
+
+const TORSO = 'M80 20 H120 L140 30 V180 H60 V30Z';
+const BENT = {
+  front: TORSO,
+  leftSleeve: 'M60 30 L4 105 L50 170 L58 158 L30 105 L60 68Z',
+  rightSleeve: 'M140 30 L196 105 L150 170 L142 158 L170 105 L140 68Z',
+};
+
+describe('a side hidden by a wearer', () => {
+  const mended = async (cloth: string, skin: string) => {
+    const mask = await drawMask(cloth);
+    mendSides(mask, await drawMask(skin), boundsOf(mask), 'top');
+    return mask;
+  };
+
+  test('goes on behind a hand on the hip', async () => {
+    const top = await mended('M50 10 H150 V120 H125 V145 H155 V190 H45Z', 'M125 120 H180 V145 H125Z');
+    expect(labelAt(top, 148, 132)).toBe(255);
+    expect(labelAt(top, 160, 132)).toBe(0);
+  });
+
+  test('does not grow over an arm that hangs beside it', async () => {
+    const top = await mended('M20 10 H180 V110 H145 V190 H55 V110 H20Z', 'M145 110 H175 V200 H145Z');
+    expect(labelAt(top, 150, 130)).toBe(0);
+  });
+});
+
+describe('trousers hidden down to the crotch', () => {
+  const LEGS = 'M60 4 H140 V196 H110 L104 16 H96 L90 196 H60Z';
+  const measured = async () =>
+    landmarksOf('trousers', await drawSketch({ front: LEGS }), marksOf({ waist: [40, 4], crotch: [0, 100] }), true);
+
+  test('have their crotch where the legs part', async () => {
+    expect(distance((await measured()).legs.crotch, { x: 100, y: 16 })).toBeLessThan(5);
+  });
+
+  test('are continued up to a waist, in their own cloth', async () => {
+    const cutout = await decodePicture(
+      await rasterise(fill(LEGS, '#2040c0'), { x: 0, y: 0, width: 200, height: 200 }, 200),
+    );
+    const whole = withFullRise({ kind: 'trousers', cutout, wearer: null, ...(await measured()) } as Clothing);
+    const colourAt = (x: number, y: number) => [...whole.cutout.data.subarray(4 * (200 * y + x)).slice(0, 4)];
+    expect(whole.legs.crotch.y - whole.waist.left.y).toBeGreaterThan(48);
+    for (const x of [70, 100, 130]) expect(colourAt(x, 20)).toEqual([0x20, 0x40, 0xc0, 255]);
+    expect(colourAt(100, 120)[3]).toBe(0);
+    expect(withFullRise(whole)).toBe(whole);
+  });
+});
+
+describe('landmarks', () => {
+  const long = {
+    neck: [20, 20],
+    shoulder: [40, 30],
+    armpit: [40, 68],
+    outer: [50, 170],
+    inner: [42, 158],
+  } satisfies Parameters<typeof bodiceOf>[0];
+
+  test('a worn top with a level edge is off the shoulder, and one with a neckline is not', async () => {
+    const marks = marksOf({ neck: [20, 20], shoulder: [40, 24], armpit: [40, 68] });
+    const neckOf = async (front: string) => landmarksOf('top', await drawSketch({ front }), marks, true).bodice.neck;
+    expect(await neckOf('M60 20 H140 V180 H60Z')).toBeNull();
+    expect(await neckOf('M60 24 L80 20 Q100 44 120 20 L140 24 V180 H60Z')).not.toBeNull();
+  });
+
+  test('the elbow of a folded sleeve is not taken for its cuff', async () => {
+    const marks = marksOf({ ...long, cuffOuter: [90, 97], cuffInner: [42, 158] });
+    const { sleeves } = landmarksOf('top', await drawSketch(BENT), marks, false).bodice;
+    for (const side of SIDES) expect(sleeves[side].cuff.outer.y).toBeGreaterThan(150);
+  });
+
+  test('the rungs of a bent sleeve cross it, and not the gap in its crook', async () => {
+    const { left } = sleevePatterns(await drawSketch(BENT), bodiceOf(long));
+    for (const share of [0.3, 0.4, 0.5, 0.7]) expect(distance(...left.rungAt(share))).toBeLessThan(33);
+  });
+
+  test('neck points that fell into an open collar go back above the shoulders', async () => {
+    const { neck, shoulder } = regularised(bodiceOf({ ...long, neck: [8, 45] }), await drawSketch(BENT));
+    for (const side of SIDES) expect(neck[side].y).toBeLessThan(shoulder[side].y);
+  });
+
+  test('a shoulder does not slide down a steep sleeve', async () => {
+    const { shoulder } = regularised(bodiceOf({ ...long, armpit: [62, 80] }), await drawSketch(BENT));
+    for (const side of SIDES) expect(shoulder[side].y).toBeLessThan(40);
+  });
+
+  test('bows on straps are not sleeves', async () => {
+    const bows = bodiceOf({ neck: [32, 10], shoulder: [36, 10], armpit: [38, 60], outer: [66, 36], inner: [42, 50] });
+    expect(regularised(bows, await drawSketch({ front: TORSO })).sleeves).toEqual({ left: null, right: null });
+  });
+});
