@@ -71,6 +71,13 @@ class Graph:
         return self.op("Reshape", self.op("Transpose", tokens, perm=[0, 2, 1]), shape, output=output)
 
 
+def stretching(graph: Graph, length: str) -> str:
+    """The matrix of a cubic resize of one side of the position table. Resizing the table itself is far slower."""
+    identity = graph.constant(np.eye(POSITION_GRID, dtype=np.float32))
+    size = graph.op("Concat", length, graph.ints(POSITION_GRID), axis=0)
+    return graph.op("Resize", identity, "", "", size, mode="cubic")
+
+
 def embed(graph: Graph) -> tuple[str, str]:
     """Gives the first layer's tokens, and the rows and columns of patches."""
     op = graph.op
@@ -78,7 +85,8 @@ def embed(graph: Graph) -> tuple[str, str]:
     patches = op("Conv", pixels, *graph.affine("embeddings.patch_embeddings.projection"), strides=[PATCH, PATCH])
     table = graph.weight("embeddings.position_embeddings")
     places = graph.to_grid(graph.tokens(table, 1), graph.ints(1, WIDTH, POSITION_GRID, POSITION_GRID))
-    places = op("Resize", places, "", "", op("Shape", patches), mode="cubic")
+    down, across = (stretching(graph, op("Shape", patches, start=axis, end=axis + 1)) for axis in (2, 3))
+    places = op("MatMul", down, op("MatMul", places, op("Transpose", across)))
     placed = op("Transpose", op("Reshape", op("Add", patches, places), graph.ints(1, WIDTH, -1)), perm=[0, 2, 1])
     first = op("Add", graph.weight("embeddings.cls_token"), graph.tokens(table, 0, 1))
     return op("Concat", first, placed, axis=1), op("Shape", patches, start=2)
