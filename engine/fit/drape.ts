@@ -1,14 +1,5 @@
 import { profile, steps } from '../geometry/curve';
-import {
-  across as quarterTurn,
-  add,
-  bothSides,
-  OTHER,
-  OUTWARD,
-  type Pair,
-  type Point,
-  type Side,
-} from '../geometry/point';
+import { across as quarterTurn, add, bothSides, OTHER, OUTWARD, type Point, type Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { trend } from '../geometry/trend';
 import type { Figure } from './figure/figure';
@@ -44,6 +35,22 @@ export type Drape = (point: Point) => Stitch;
 /** How much of the width that a garment has to spare stands out from the body; the rest falls into folds. */
 const FLARE = { atWaist: 0.5, atKnee: 0.75 };
 
+/** Cloth spans the body's hollows instead of sinking into each. This is the longest that it spans, as a share of stature. */
+const SPAN = 0.13;
+
+function bridged(rows: Row[], reachOf: (row: Row) => number): number[] {
+  const reaches = rows.map(reachOf);
+  const most = Math.round(SPAN / 2 / (rows[1].level - rows[0].level));
+  return reaches.map((reach, at) => {
+    let widest = reach;
+    for (let away = 1; away <= Math.min(most, rows.length); away++) {
+      const [above, below] = [Math.max(0, at - away), Math.min(rows.length - 1, at + away)];
+      widest = Math.max(widest, mix(reaches[above], reaches[below], (at - above) / (below - above)));
+    }
+    return mix(reach, widest, 0.5);
+  });
+}
+
 /** Hangs a bodice or a skirt on the trunk. Width comes from the body, and flare from the garment. */
 export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
   const { stature, trunk } = figure;
@@ -52,36 +59,37 @@ export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, level
   const widthScale = Math.min((held.reach.left + held.reach.right) / 2 / halfAt(top), 1.25 * scale);
 
   const heights = steps(40, (share) => mix(top, flanks.bottom, share));
-  const reachAt: Pair<(y: number) => number> = bothSides((side) => {
-    const readings = heights.map((y) => {
-      const row = rowAt(trunk, levelAt(y));
-      const body = Math.max(row.reach[side], beneath(row, side)) + ease * stature;
-      const lean = ((row.reach[side] - row.reach[OTHER[side]]) / 2) * 0.7;
-      const spare = Math.max(0, halfAt(y) * widthScale + lean - body);
-      return {
-        key: y,
-        value: body + mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level)) * spare,
-        weight: 10,
-      };
-    });
-    const smooth = trend(readings, {
-      reach: (0.018 * stature) / scale,
-      fallback: readings[0].value,
-      tolerance: stature,
-    });
+  const rows = heights.map((y) => rowAt(trunk, levelAt(y)));
+  const smoothed = (values: number[], reach: number): ((y: number) => number) => {
+    const readings = values.map((value, at) => ({ key: heights[at], value, weight: 10 }));
+    const smooth = trend(readings, { reach: (reach * stature) / scale, fallback: values[0], tolerance: stature });
     return profile(heights.map((y) => [y, smooth(y)]));
+  };
+  const reachAt = bothSides((side) => {
+    const body = bridged(rows, (row) => Math.max(row.reach[side], beneath(row, side)) + ease * stature);
+    const reaches = rows.map((row, at) => {
+      const lean = ((row.reach[side] - row.reach[OTHER[side]]) / 2) * 0.7;
+      const spare = Math.max(0, halfAt(heights[at]) * widthScale + lean - body[at]);
+      return body[at] + mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level)) * spare;
+    });
+    return smoothed(reaches, 0.016);
   });
+  // A zip or a row of buttons runs straight, however each side curves.
+  const centreAt = (y: number): number => (flanks.at.left(y) + flanks.at.right(y)) / 2;
+  const leanAt = (y: number): number => (reachAt.right(y) - reachAt.left(y)) / 2;
+  const [placketAt, midlineAt] = [centreAt, leanAt].map((at) => smoothed(heights.map(at), 0.09));
 
   const lines = new Map<number, (x: number) => Stitch>();
   const lineAt = (y: number): ((x: number) => Stitch) => {
     const level = levelAt(y);
     const row = rowAt(trunk, level);
     const [left, right] = [reachAt.left(y), reachAt.right(y)];
-    const [half, centre] = [halfAt(y), (flanks.at.left(y) + flanks.at.right(y)) / 2];
+    const [half, centre] = [halfAt(y), centreAt(y)];
     const wrap = wrapRound((2 * half * scale) / (left + right));
-    const sway = clamp(0.6 * (figure.turn - turn), -0.22, 0.22);
+    const straightening = (2 * (midlineAt(y) - leanAt(y))) / (left + right) - wrap((placketAt(y) - centre) / half);
+    const sway = clamp(0.6 * (figure.turn - turn), -0.22, 0.22) + clamp(straightening, -0.18, 0.18);
     // Seen from chest height, rings round the body curve down more the lower they are.
-    const sag = stature * 0.009 * smoothstep(Level.armpit, Level.crotch, level);
+    const sag = stature * 0.012 * smoothstep(Level.armpit, Level.crotch, level);
     return (x) => {
       const flat = wrap((x - centre) / half);
       const roundness = Math.max(0, 1 - flat * flat);

@@ -18,7 +18,7 @@ import type { Pair, Point } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Wearing } from './drape';
 import { seatedness } from './figure/figure';
-import { stationAt, type Limb, type Station } from './figure/limb';
+import { straightened } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
 import { meshSteps, wrapRound, type Panel } from './panel';
@@ -41,14 +41,6 @@ const CROTCH_LEVEL = Level.crotch + 0.015;
 const FULL_LENGTH_FROM = 0.69;
 
 const MARGIN = 0.15;
-
-/** Cloth runs nearly straight from hip to knee to ankle, rather than follow each curve of the leg. */
-function straightened(leg: Limb, level: number): Station {
-  const station = stationAt(leg, level);
-  const [from, to] = level < Level.knee ? [Level.hip, Level.knee] : [Level.knee, Level.ankle];
-  const onLine = between(stationAt(leg, from), stationAt(leg, to), (level - from) / (to - from));
-  return { ...station, ...between(station, onLine, 0.7), radius: station.radius + 0.25 * distance(station, onLine) };
-}
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs(
@@ -108,7 +100,7 @@ export function fitLegs(
         across(row.right),
         -belowRow,
       );
-      const station = straightened(figure.legs[side], level);
+      const [station, other] = [side, OTHER[side]].map((leg) => straightened(figure.legs[leg], level, Level.knee, 0.7));
       const snug = station.radius * 1.06 + ease * stature;
       const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;
       // The larger of the two, rounded off so that the leg does not kink where they cross.
@@ -119,7 +111,7 @@ export function fitLegs(
         smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
       );
       // Legs that touch press each other flat instead of overlapping.
-      const apart = dot(subtract(station, straightened(figure.legs[OTHER[side]], level)), station.outward) / 2;
+      const apart = dot(subtract(station, other), station.outward) / 2;
       const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
       const inner = between(fly, add(station, station.outward, -pressed), parted);
 

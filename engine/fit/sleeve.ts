@@ -6,7 +6,7 @@ import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { seamGauge } from './bodice';
 import type { Drape, Wearing } from './drape';
 import { CAP_END } from './figure/arms';
-import { stationAt } from './figure/limb';
+import { stationAt, straightened } from './figure/limb';
 import { ArmLevel } from './figure/proportions';
 import { meshSteps, wrapRound, type Panel, type Stitch } from './panel';
 import type { Rung, SleevePattern } from './sleevePattern';
@@ -47,7 +47,7 @@ function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, dra
   const { limb, cap, behind, pocket } = figure.arms[side];
   const start = bodice.neck ? -CAP_LENGTH : CAP_END;
   const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.215) / 2;
-  const natural = start + (pattern.length * scale) / stature + droppedShoulder;
+  const natural = start + (pattern.length * scale) / stature + droppedShoulder + 0.008;
   const end = long || natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, start + 0.02);
   const [seamTop, seamBottom] = [drape(bodice.shoulder[side]).to, drape(bodice.armpit[side]).to];
   const innerStart = clamp(
@@ -57,31 +57,31 @@ function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, dra
   );
   const levelsAt: OnArm['levelsAt'] = (share) => [
     mix(start, end, share),
-    mix(innerStart, Math.max(end, innerStart), pattern.innerShare(share)),
+    mix(innerStart, Math.max(end + (end < ArmLevel.elbow ? 0.01 : 0), innerStart), pattern.innerShare(share)),
   ];
 
   const ownRadius = profile(
     steps(12, (step) => {
       const share = mix(pattern.fan, 1, step);
-      return [mix(start, end, share), 0.39 * scale * distance(...pattern.rungAt(share))];
+      return [mix(start, end, share), 0.37 * scale * distance(...pattern.rungAt(share))];
     }),
   );
+  const short = smoothstep(ArmLevel.elbow, ArmLevel.elbow - 0.03, end);
   const edgeAt = (level: number, sign: number): Point => {
-    const station = stationAt(limb, level);
+    // A cuff has to meet the real arm.
+    const station = straightened(limb, level, ArmLevel.elbow, 0.75 * smoothstep(end, end - 0.06, level));
     // A short sleeve hangs straight from the shoulder's muscle, and stands clear of the arm at its hem.
-    const hanging = sign > 0 && end < ArmLevel.elbow ? smoothstep(WIDEST, WIDEST + 0.04, level) : 0;
-    const radius = mix(
-      station.radius,
-      Math.max(station.radius, stationAt(limb, WIDEST).radius) + 0.002 * stature,
-      hanging,
-    );
-    const snug = radius * 1.04 + 0.7 * ease * stature;
-    const roomiest = stature * mix(0.022, 0.012, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level));
+    const hanging = sign > 0 ? short * clamp((level - WIDEST) / 0.05, 0, 1.3) : 0;
+    const fromMuscle = Math.max(0, stationAt(limb, WIDEST).radius - station.radius);
+    const radius = station.radius + Math.min(1, hanging) * fromMuscle + hanging * 0.003 * stature;
+    const snug = radius * 1.03 + 0.6 * ease * stature;
+    const roomiest = stature * mix(0.018, 0.01, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level));
     // A cuff is pushed in with the hand that goes into a pocket.
     const pushedIn = behind || pocket ? smoothstep(ArmLevel.wrist, ArmLevel.wrist - 0.06, level) : 1;
-    const spare = clamp(ownRadius(level) - snug, 0, roomiest) * smoothstep(-0.02, 0.11, level) * pushedIn;
-    // Spare cloth hangs below the arm.
-    return add(station, station.outward, sign * (snug + spare) + 0.7 * spare * station.outward.y);
+    const spare = clamp(ownRadius(level) - snug, 0, roomiest) * clamp((level + 0.01) / 0.13, 0, 1) * pushedIn;
+    // Spare cloth hangs below a lifted arm, and the trunk pushes it outward from a hanging one.
+    const aside = 0.7 * station.outward.y + 0.45 * short * Math.abs(station.outward.x);
+    return add(station, station.outward, sign * (snug + spare) + aside * spare);
   };
   const outerAt = (level: number): Point => {
     if (level >= CAP_END) return edgeAt(level, 1);

@@ -38,6 +38,13 @@ export function profile(knots: [key: number, value: number][]): (key: number) =>
   };
 }
 
+/** The same with its corners rounded off, over about a third of the way from knot to knot. */
+export function smoothProfile(knots: [key: number, value: number][]): (key: number) => number {
+  const line = profile(knots);
+  const step = (knots[knots.length - 1][0] - knots[0][0]) / knots.length / 6;
+  return (key) => [-2, -1, 0, 1, 2].reduce((sum, offset) => sum + line(key + offset * step), 0) / 5;
+}
+
 /** A path through points at rising keys (by default their distance along it), running straight on past its ends. */
 export function pathThrough(curve: Curve, keys = mileage(curve)): (key: number) => Point {
   return (key) => {

@@ -38,3 +38,12 @@ export function trend(readings: Reading[], { reach, fallback, tolerance }: Trend
     return sum / total;
   };
 }
+
+/** A trend that only sure readings, of weight 1 or more, may bend. The others just say how it runs broadly. */
+export function outlineTrend(readings: Reading[], options: TrendOptions): (key: number) => number {
+  const broadly = trend(readings, { ...options, reach: 3 * options.reach });
+  return trend(
+    readings.map((reading) => (reading.weight >= 1 ? reading : { ...reading, value: broadly(reading.key) })),
+    options,
+  );
+}

@@ -1,8 +1,8 @@
-import { createNoise2D } from 'simplex-noise';
 import type { Point } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
 import type { Box, Mask, Picture } from '../picture/raster';
 import { clipBox } from '../picture/resize';
+import { grainAt } from './noise';
 import { mapPatch, patchOf, soften, valueAt, type Patch } from './patch';
 
 /** The frame of the photo as it is being redrawn. */
@@ -17,22 +17,6 @@ export interface Canvas {
 /** What a pixel shows decides which shadows it takes. */
 export const Surface = { far: 0, real: 1, drawn: 2, newCloth: 3 } as const;
 export type Surface = (typeof Surface)[keyof typeof Surface];
-
-/** The same every run, so that a try-on can be repeated. */
-export function seededNoise(seed: number): (x: number, y: number) => number {
-  let count = 0;
-  return createNoise2D(() => Math.abs(Math.sin(seed * 97 + ++count * 12.9898) * 43758.5453) % 1);
-}
-
-const GRAIN_SIDE = 256;
-const grainNoise = seededNoise(1);
-const GRAIN = Float32Array.from(
-  { length: GRAIN_SIDE ** 2 },
-  (_, index) => 2.2 * grainNoise(0.47 * (index % GRAIN_SIDE), 0.47 * Math.floor(index / GRAIN_SIDE)),
-);
-
-/** Noise with a spread of about 1. */
-export const grainAt = (x: number, y: number): number => GRAIN[(y & 255) * GRAIN_SIDE + (x & 255)];
 
 const zoomBox = ({ x, y, width, height }: Box, { zoom, picture }: Canvas): Box =>
   clipBox({ x: x * zoom, y: y * zoom, width: width * zoom, height: height * zoom }, picture);

@@ -1,8 +1,11 @@
 import type { Figure } from '../fit/figure/figure';
+import { locator } from '../fit/figure/locate';
+import { stationAt } from '../fit/figure/limb';
 import { ArmLevel } from '../fit/figure/proportions';
 import { isOverTrunk } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { add, type Side } from '../geometry/point';
+import { clamp, mix } from '../geometry/scalar';
 import { coverAt } from './cloth/sew';
 import type { Stage } from './stage';
 
@@ -37,4 +40,20 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
       }, 0),
     }));
   return overlaps.reduce((best, next) => (next.cover < best.cover - 0.1 ? next : best)).level;
+}
+
+/** From 0 to 1 at a point of an arm: whether it lies over the clothes on the trunk, which it leaves in a crease at the armpit. */
+export function overClothes({ figure, sleeved, emerges }: Stage, side: Side): (x: number, y: number) => number {
+  const { limb, far } = figure.arms[side];
+  const locate = locator(limb);
+  const clear = far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
+  const { outward, radius } = stationAt(limb, clear - 0.04);
+  // A short sleeve ends lower under the arm than over it.
+  const from = Math.max(emerges[side], sleeved[side] < 0 ? 0 : Math.max(sleeved[side] - 0.008, ArmLevel.armpit + 0.02));
+  return (x, y) => {
+    const { level, offX, offY } = locate(x, y);
+    const crease = mix(-1.3, 1.3, clamp((clear - level) / 0.085, 0, 1) ** 2.4);
+    const pastCrease = level > clear ? Infinity : (offX * outward.x + offY * outward.y - crease) * radius;
+    return clamp(0.5 + 0.7 * Math.min(pastCrease, (level - from) * figure.stature + 1), 0, 1);
+  };
 }

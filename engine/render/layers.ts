@@ -3,18 +3,17 @@ import { ArmLevel } from '../fit/figure/proportions';
 import { rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { hemOf, LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
-import { SIDES, type Pair, type Side } from '../geometry/point';
+import { SIDES, type Side } from '../geometry/point';
 import { clamp, smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
-
-import type { NewSkin } from './bare/skin';
+import type { BareArms } from './bare/bare';
 import { ARM_OWNER, LEVEL_STEPS } from './bare/skinMap';
 import { castShadow, paint, restore, Surface, type Canvas } from './canvas';
 import { drawPiece, type Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
-import { staysBehind } from './depth';
+import { overClothes, staysBehind } from './depth';
 import { matteOf, smoothed, tableOf } from './matte';
-import { boxAround, cornersOf, overlapOf, patchOf, valueAt, type Patch } from './patch';
+import { boxAround, cellAt, cornersOf, overlapOf, patchOf, valueAt, type Patch } from './patch';
 import type { Stage } from './stage';
 import type { Undressed } from './undress';
 
@@ -37,7 +36,7 @@ export class Layers {
     private readonly canvas: Canvas,
     private readonly stage: Stage,
     private readonly undressed: Undressed,
-    private readonly newArms: Pair<NewSkin | undefined>,
+    private readonly arms: BareArms,
   ) {}
 
   /** Hoods, and sleeves that pass behind the body. */
@@ -76,16 +75,7 @@ export class Layers {
     const order = SIDES.toSorted((a, b) => body.pose.wrist[b].z - body.pose.wrist[a].z);
     for (const side of order) {
       const { far } = figure.arms[side];
-      this.bringForward(
-        this.realArm(side, Math.max(ArmLevel.armpit - 0.02, sleeved[side] - 0.006, emerges[side])),
-        STANDOFF.arm,
-        Surface.newCloth,
-      );
-      const arm = this.newArms[side];
-      if (arm) {
-        this.shade(arm.front, STANDOFF.arm, Surface.newCloth);
-        paint(this.canvas, { ...arm, matte: arm.front });
-      }
+      this.drawBareArm(side);
 
       const inFront = staysBehind(figure, side) ? emerges[side] : far ? ArmLevel.elbow + 0.02 : -Infinity;
       for (const sleeve of this.sleevesOn(side)) {
@@ -99,7 +89,7 @@ export class Layers {
         side,
         Math.max(clamp(sleeved[side] + 0.04, ArmLevel.elbow + 0.03, HAND), emerges[side]),
       );
-      if (forearm) restore(this.canvas, this.undressed.real, forearm);
+      if (forearm) restore(this.canvas, this.arms.picture, forearm);
     }
   }
 
@@ -107,6 +97,25 @@ export class Layers {
   drawBelongings(): void {
     this.bringForward(this.kept([Region.bag, Region.scarf, Region.hat, Region.glasses]), STANDOFF.belonging);
     this.bringForward(this.stage.head, STANDOFF.belonging);
+  }
+
+  /** Brings an arm, real and new, out over the clothes on the trunk. */
+  private drawBareArm(side: Side): void {
+    const parts = [this.realArm(side, 0.02), this.arms.mattes[side]].filter((part) => part !== undefined);
+    if (!parts.length || this.stage.emerges[side] === Infinity) return;
+    const inFront = overClothes(this.stage, side);
+    const box = boxAround(
+      parts.flatMap((part) => cornersOf(part.box)),
+      0,
+      this.stage.photo,
+    );
+    const matte = patchOf(box, (x, y) => {
+      let cover = 0;
+      for (const part of parts) cover += cellAt(part, x, y);
+      return cover && Math.min(1, cover) * inFront(x + 0.5, y + 0.5);
+    });
+    this.shade(matte, STANDOFF.arm, Surface.newCloth);
+    restore(this.canvas, this.arms.picture, matte);
   }
 
   /** Lays an old top back over new bottoms, and the scene over any of them that sticks out beside it. */

@@ -55,14 +55,14 @@ export function readLight(photo: Picture, body: Body): Light {
   const all = pixelsWhere(regions.data.length, () => true, 8000);
   const colours = all.map((index) => colourAt(photo, index));
   const levels = colours.map(brightness);
-  const [dark, light, top] = [0.005, 0.8, 0.97].map((share) => quantile(levels, share));
+  const [dark, light, top] = [0.005, 0.8, 0.995].map((share) => quantile(levels, share));
 
   // Bright, nearly neutral things show the light's colour; a painted wall would pass for it, so it counts for a third.
   const neutrals = colours.filter(
     (colour, at) => levels[at] >= light && Math.min(...colour) > 0.7 * Math.max(...colour),
   );
   const tint = neutrals.length > 50 ? medianColour(neutrals) : eachChannel(() => 1);
-  const exposure = clamp(mix(top / 232, 1, 0.45), 0.62, 1);
+  const exposure = clamp(mix(top / 235, 1, 0.5), 0.62, 1);
 
   const specks = pixelsWhere(regions.data.length - 2, (index) => regions.data[index + 1] === Region.skin).map(
     (index) => {
@@ -84,5 +84,5 @@ export function readLight(photo: Picture, body: Body): Light {
  */
 export function shadeOf(light: Light, slopeX: number, slopeY: number, contrast: number): number {
   const facing = Math.sqrt(Math.max(0.02, 1 - slopeX * slopeX - slopeY * slopeY));
-  return 1 + contrast * (facing - 1 + 0.55 * light.side * slopeX - 0.3 * slopeY);
+  return 1 + contrast * (facing - 1 + 0.55 * light.side * slopeX - 0.5 * slopeY);
 }

@@ -54,6 +54,12 @@ export function valueAt({ box, cell, field }: Patch, x: number, y: number): numb
   return outside ? 0 : sample(field, (x - box.x) / cell - 0.5, (y - box.y) / cell - 0.5);
 }
 
+/** The same from the nearest cell, which is quicker. */
+export function cellAt({ box, cell, field }: Patch, x: number, y: number): number {
+  const inside = x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
+  return inside ? field.data[(((y - box.y) / cell) | 0) * field.width + (((x - box.x) / cell) | 0)] : 0;
+}
+
 export function overlapOf(a: Box, b: Box): Box | undefined {
   const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
   const [width, height] = [Math.min(a.x + a.width, b.x + b.width) - x, Math.min(a.y + a.height, b.y + b.height) - y];

@@ -89,13 +89,14 @@ export function findArms(
     const limb = shapeLimb(sections[side], build, OUTWARD[side], far[side] ? GIVE.farArm : GIVE.arm);
     const { fingertips, seen } = findHand(body, side, limb, stature);
     const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
-    // A hidden hand at chest height is tucked into folded arms, which stay in front.
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
-    const behind = low && seen < 0.25;
+    const wristOut = OUTWARD[side] * dot(subtract(pose.wrist[side], middle(pose.shoulder)), across(down));
+    // A hidden hand that has crossed the chest is tucked into folded arms, which stay in front.
+    const behind = seen < 0.25 && (low || (wristOut > 0.04 * stature && pose.wrist[side].y > pose.elbow[side].y));
     return {
       limb: !behind
         ? meetingHand(body, limb, fingertips, stature)
-        : OUTWARD[side] * turn > HIDING_TURN
+        : !low || OUTWARD[side] * turn > HIDING_TURN
           ? limb
           : intoPocket(body, limb, stature),
       cap: capOf(limb, shoulders.lines[side], up, side),

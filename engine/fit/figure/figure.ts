@@ -3,7 +3,7 @@ import { add, bothSides, direction, middle, OUTWARD, SIDES, span, type Pair, typ
 import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import { findArms, isOnHand, type Arm } from './arms';
 import { buildOf, EASE, GIVE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
-import { legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
+import { legBow, legRadius, Level, statureOf, trunkHalfWidth } from './proportions';
 import { findShoulders, roundShoulder, type Shoulders } from './shoulders';
 import { edgeOf, measureTrunk, rowAt, spanLegs, type Trunk } from './trunk';
 
@@ -41,6 +41,7 @@ function findLegs(body: Body, trunk: Trunk, arms: Pair<Arm>, stature: number): P
       joints: [root, body.pose.knee[side], body.pose.ankle[side]],
       levels: [Level.hip, Level.knee, Level.ankle],
       usualRadius: (level: number) => legRadius(level) * stature,
+      bow: (level: number) => legBow(level) * stature,
       outwardSign: OUTWARD[side],
       freeFrom: Level.crotch + 0.02,
       isHidden: (point: Point) => point.y < coatHem || SIDES.some((arm) => isOnHand(point, arms[arm])),

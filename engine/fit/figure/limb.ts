@@ -1,8 +1,8 @@
 import { Region, type Body } from '../../body/body';
 import { pathThrough, relax, steps, type Curve } from '../../geometry/curve';
-import { across, add, direction, scale, type Point } from '../../geometry/point';
+import { across, add, between, direction, distance, scale, type Point } from '../../geometry/point';
 import { clamp, median, mix, quantile } from '../../geometry/scalar';
-import { trend, type Reading } from '../../geometry/trend';
+import { outlineTrend, trend, type Reading } from '../../geometry/trend';
 import { isOverlay, OUTSIDE, regionAt, walk, type Ground } from './survey';
 
 /** A cross-section of a limb. */
@@ -24,6 +24,8 @@ export interface LimbPlan {
   levels: number[];
   /** The radius of an average limb at a level, in pixels. */
   usualRadius: (level: number) => number;
+  /** How far its middle lies outside the line between its joints, in pixels. */
+  bow?: (level: number) => number;
   /** -1 on the picture's left, 1 on its right. */
   outwardSign: number;
   /** Above this level the limb's inner side is joined to the trunk. */
@@ -68,7 +70,8 @@ export function sectionsOf(body: Body, plan: LimbPlan, eases: typeof ARM_EASE): 
   const outwards = orient(centres, plan.outwardSign);
 
   return levels.map((level, index) => {
-    const [centre, outward, usual] = [centres[index], outwards[index], plan.usualRadius(level)];
+    const [outward, usual] = [outwards[index], plan.usualRadius(level)];
+    const centre = add(centres[index], outward, plan.bow?.(level) ?? 0);
     const section = { level, centre, outward, usual };
     // The pose can miss a thin limb by its own width, so look to both sides for it, and for skin first.
     const probes = [0, 0.4, -0.4, 0.8, -0.8, 1.2, -1.2].map((share) => share * usual);
@@ -76,7 +79,7 @@ export function sectionsOf(body: Body, plan: LimbPlan, eases: typeof ARM_EASE): 
     const start =
       probes.slice(0, 3).find((offset) => groundAt(offset) === Region.skin) ??
       probes.find((offset) => eases[groundAt(offset)]);
-    if (start === undefined || plan.isHidden?.(centre)) return section;
+    if (start === undefined || plan.isHidden?.(centre) || plan.isHidden?.(add(centre, outward, start))) return section;
 
     const cover = groundAt(start);
     const edge = (sign: number): number | undefined => {
@@ -144,8 +147,8 @@ export function shapeLimb(sections: Section[], build: number, outwardSign: numbe
     if (Math.abs(value) < mostShift) shifts.push({ key, value, weight: weight / 2 });
     coverings.push({ key, value: build * ease, weight: 0.3 });
   }
-  const shiftAt = trend(shifts, { reach, fallback: 0, tolerance: 0.3 });
-  const thicknessAt = trend(thicknesses, { reach: 0.018, fallback: build, tolerance: 0.15 });
+  const shiftAt = outlineTrend(shifts, { reach, fallback: 0, tolerance: 0.3 });
+  const thicknessAt = outlineTrend(thicknesses, { reach: 0.018, fallback: build, tolerance: 0.15 });
   const coveringAt = trend(coverings, { reach: 0.02, fallback: build, tolerance: 0.3 });
 
   const centres = relax(
@@ -176,4 +179,13 @@ export function stationAt(limb: Limb, level: number): Station {
     radius: mix(from.radius, to.radius, held),
     clothedRadius: mix(from.clothedRadius, to.clothedRadius, held),
   };
+}
+
+/** Cloth runs nearly straight from joint to joint, rather than follow each curve of the limb. */
+export function straightened(limb: Limb, level: number, joint: number, share: number): Station {
+  const station = stationAt(limb, level);
+  const [from, to] = level < joint ? [limb[0].level, joint] : [joint, limb[limb.length - 1].level];
+  const onLine = between(stationAt(limb, from), stationAt(limb, to), (level - from) / (to - from));
+  const radius = station.radius + 0.35 * share * distance(station, onLine);
+  return { ...station, ...between(station, onLine, share), radius };
 }

@@ -1,5 +1,5 @@
 import type { Pose } from '../../body/body';
-import { profile } from '../../geometry/curve';
+import { profile, smoothProfile } from '../../geometry/curve';
 import { distance, middle, SIDES, span } from '../../geometry/point';
 
 /** Distances down the body from the base of the neck, as shares of an average adult's stature. */
@@ -29,30 +29,43 @@ export const trunkHalfWidth = profile([
   [Level.crotch, 0.101],
 ]);
 
-export const armRadius = profile([
+export const armRadius = smoothProfile([
   [ArmLevel.shoulder, 0.029],
-  [0.04, 0.029],
-  [0.075, 0.0265],
-  [0.11, 0.0255],
-  [0.15, 0.0215],
-  [ArmLevel.elbow, 0.0212],
-  [0.195, 0.0222],
-  [0.23, 0.0195],
-  [0.275, 0.0145],
-  [ArmLevel.wrist, 0.0135],
+  [0.035, 0.0295],
+  [0.07, 0.0262],
+  [0.105, 0.0258],
+  [0.148, 0.0208],
+  [ArmLevel.elbow, 0.021],
+  [0.192, 0.0228],
+  [0.23, 0.0192],
+  [0.275, 0.0138],
+  [ArmLevel.wrist, 0.0132],
 ]);
 
-export const legRadius = profile([
+export const legRadius = smoothProfile([
   [Level.hip, 0.05],
   [Level.crotch, 0.05],
-  [0.45, 0.044],
-  [0.52, 0.033],
-  [Level.knee, 0.03],
-  [0.585, 0.0285],
-  [0.63, 0.031],
-  [0.67, 0.0275],
-  [0.745, 0.0172],
-  [Level.ankle, 0.0175],
+  [0.45, 0.0445],
+  [0.5, 0.0365],
+  [0.53, 0.0315],
+  [Level.knee, 0.0308],
+  [0.588, 0.0275],
+  [0.635, 0.0322],
+  [0.665, 0.0295],
+  [0.705, 0.021],
+  [0.75, 0.0155],
+  [Level.ankle, 0.0178],
+]);
+
+/** A thigh bows outward, a knee in, and a calf out again. */
+export const legBow = smoothProfile([
+  [Level.crotch, 0],
+  [0.47, 0.002],
+  [Level.knee, -0.0015],
+  [0.6, 0.002],
+  [0.64, 0.003],
+  [0.7, 0.0035],
+  [Level.ankle, 0],
 ]);
 
 /** How tall the person would stand, in pixels, judged by the parts of them that are in view. */

@@ -30,7 +30,11 @@ const NECK_HALF_WIDTH = 0.031;
 /** Heights of the outline above the line through the shoulder joints. */
 const RISE = { atNeck: 0.052, atJoint: 0.024 };
 /** How far each covering stands off the shoulder. */
-const PADDING: Partial<Record<number, number>> = { [Region.outerwear]: 0.006 };
+const PADDING: Partial<Record<number, number>> = {
+  [Region.outerwear]: 0.009,
+  [Region.top]: 0.0015,
+  [Region.dress]: 0.0015,
+};
 
 /** The neck's middle and half width, from its skin where both sides show. */
 function findNeck(body: Body, stature: number, right: Point): { centre: Point; half: number } {

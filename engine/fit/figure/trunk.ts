@@ -16,7 +16,7 @@ import {
 } from '../../geometry/point';
 import type { Pair, Point, Side } from '../../geometry/point';
 import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
-import { trend, type Reading } from '../../geometry/trend';
+import { outlineTrend, type Reading } from '../../geometry/trend';
 import { isOnHand, type Arm } from './arms';
 import { stationAt, type Limb } from './limb';
 import { ArmLevel, Level, trunkHalfWidth } from './proportions';
@@ -35,6 +35,8 @@ export interface Row {
 export type Trunk = Row[];
 
 const STEP = 0.01;
+/** Turned this far, the chest hides all of the far upper arm. */
+const PROFILE_TURN = 0.42;
 const [TOP, BOTTOM] = [-0.1, 0.9];
 
 export const edgeOf = (row: Row, side: Side): Point => add(row.centre, row.right, OUTWARD[side] * row.reach[side]);
@@ -79,6 +81,18 @@ function isOnArm(point: Point, arm: Arm, ground: number): boolean {
   return limb.some((station) => distance(station, point) < slack * station.clothedRadius);
 }
 
+/** How far out along a row the inside of an arm lies, if the arm hangs beside the trunk there and not across it. */
+function insideOfArm(row: Row, { limb, fingertips }: Arm, side: Side): number {
+  const hand = steps(6, (share) => ({
+    ...limb[limb.length - 1],
+    ...between(limb[limb.length - 1], fingertips, share),
+  }));
+  const crossing = [...limb, ...hand].find((station) => dot(subtract(station, row.centre), across(row.right)) < 0);
+  if (!crossing) return Infinity;
+  const out = OUTWARD[side] * dot(subtract(crossing, row.centre), row.right);
+  return out > row.reach[side] ? out - 0.4 * crossing.radius : Infinity;
+}
+
 /** Coats and skirts stand away from the body, so their outline only says how wide it is not. */
 const standsAway = (ground: number, level: number): boolean =>
   ground === Region.outerwear || ((ground === Region.skirt || ground === Region.dress) && level > 0.29);
@@ -94,15 +108,21 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       const [heading, half] = [scale(row.right, OUTWARD[side]), row.reach[side]];
       const exit = walk(body, row.centre, heading, 2.6 * half, (ground) => ground !== Region.background);
       const rim = add(row.centre, heading, exit.distance - 0.012 * stature);
-      // Where a far arm is bare, the cloth beside it is the trunk's own edge.
-      const againstArm = arms[side].far && regionAt(body, rim) === Region.skin && row.level < Level.hip;
+      // Where a far arm is bare or out of sight, the cloth beside it is the trunk's own edge.
+      const inProfile = OUTWARD[side] * turn > PROFILE_TURN;
+      const againstArm = arms[side].far && (inProfile || regionAt(body, rim) === Region.skin) && row.level < Level.hip;
       const covered = (ground: number, point: Point): boolean =>
         isOverlay(ground as Region) ||
         ((!againstArm || ground === Region.skin) && SIDES.some((arm) => isOnArm(point, arms[arm], ground)));
-      const hidden = walk(body, rim, scale(heading, -1), exit.distance, covered).distance;
+      // On someone who faces the camera, what shows beyond a hanging arm is its sleeve, or a jacket's.
+      const arm = Math.abs(turn) < 0.3 && !arms[side].behind ? insideOfArm(row, arms[side], side) : Infinity;
+      const beyondArm = Math.max(0, exit.distance - 0.012 * stature - arm);
+      const inward = scale(heading, -1);
+      const start = beyondArm > 0.02 * stature && !againstArm ? beyondArm : 0;
+      const hidden = start + walk(body, add(rim, inward, start), inward, exit.distance, covered).distance;
       const reach = exit.distance - (hidden && hidden + (againstArm ? 0.012 : 0.006) * stature);
       // What is seen of a far arm's sleeve would pass for the trunk.
-      const sleeve = arms[side].far && !hidden && row.level < Level.waist && regionAt(body, rim) !== Region.skin;
+      const sleeve = arms[side].far && !againstArm && !hidden && row.level < Level.waist;
       const loose = sleeve || standsAway(regionAt(body, add(row.centre, heading, reach - 0.015 * stature)), row.level);
       const limit = exit.at === Region.background && exit.distance > 0.3 * half ? exit.distance / half : Infinity;
       return { key: row.level, value: reach / half, limit, loose, seen: (!hidden || againstArm) && limit < Infinity };
@@ -120,7 +140,7 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       // An arm beside the trunk marks its edge; one across it says nothing.
       return value > 0.6 * build ? [{ key, value: Math.max(value, mix(value, build, 0.6)), weight: 0.3 }] : [];
     });
-    return trend(readings, { reach: 0.02, fallback: build, tolerance: 0.15 });
+    return outlineTrend(readings, { reach: 0.022, fallback: build, tolerance: 0.15 });
   });
   return usual.map((row) => ({
     ...row,

@@ -2,12 +2,14 @@ import { Region } from '../../body/body';
 import { Level } from '../../fit/figure/proportions';
 import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES, type Pair } from '../../geometry/point';
+import type { Picture } from '../../picture/raster';
 import { paint, type Canvas } from '../canvas';
+import type { Patch } from '../patch';
 import { onShoulders, type Stage } from '../stage';
 import type { Undressed } from '../undress';
 import type { Form } from './form';
 import { armForm, legForm } from './limbs';
-import { newSkin, type NewSkin } from './skin';
+import { newSkin } from './skin';
 import { ARM_OWNER, Owner } from './skinMap';
 import { trunkForm } from './trunk';
 import { paintUnderlays } from './underlay';
@@ -17,17 +19,25 @@ const OVERLAP = 0.045;
 /** A top that ends above this shows the waist. */
 const MIDRIFF = 0.3;
 
-/** Draws the body where the old clothes hid it and the new ones will not. Gives the arms, to be drawn again in front. */
-export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed): Pair<NewSkin | undefined> {
+/** What it takes to bring the arms in front of the clothes. */
+export interface BareArms {
+  /** The photo at the canvas's size, with the new skin on it. */
+  picture: Picture;
+  /** Where each arm is new. */
+  mattes: Pair<Patch | undefined>;
+}
+
+/** Draws the body where the old clothes hid it and the new ones will not. */
+export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed): BareArms {
   const { body, figure, light, outfit, replaced, sleeved, hemmed } = stage;
   const panels = layersOf(outfit).flatMap((garment) => garment.panels);
-  const draw = (form: Form, owner: number, clothes = panels): NewSkin | undefined => {
+  const picture = { ...undressed.real, data: undressed.real.data.slice() };
+  const draw = (form: Form, owner: number, clothes = panels): Patch | undefined => {
     const skin = newSkin(stage, undressed, form, owner, clothes);
     if (!skin) return undefined;
     paint(canvas, skin);
-    // Real arms are brought to the front again later, and must come with their blend into the new skin.
-    if (owner !== Owner.trunk && owner !== Owner.legs) paint({ ...canvas, picture: undressed.real }, skin);
-    return skin;
+    if (owner !== Owner.legs) paint({ ...canvas, picture }, skin);
+    return skin.whole;
   };
 
   if (replaced.includes(Region.trousers) || replaced.includes(Region.shoes)) {
@@ -46,13 +56,11 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
   }
   paintUnderlays(canvas, stage, undressed);
 
-  return bothSides((side) => {
+  const mattes = bothSides((side) => {
     if (!top) return undefined;
     const from = top.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
-    return draw(
-      armForm(figure, side, light, from, Math.max(sleeved[side] - 0.012, stage.emerges[side])),
-      ARM_OWNER[side],
-      panels.filter((panel) => panel.role === 'sleeve' && panel.side === side),
-    );
+    const sleeves = panels.filter((panel) => panel.role === 'sleeve' && panel.side === side);
+    return draw(armForm(figure, side, light, from), ARM_OWNER[side], sleeves);
   });
+  return { picture, mattes };
 }

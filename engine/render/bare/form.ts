@@ -1,19 +1,18 @@
 import type { Point } from '../../geometry/point';
-import { bell } from '../../geometry/scalar';
+import { smoothstep } from '../../geometry/scalar';
 import { shadeOf, type Light } from '../light';
+import type { Ridge, Spot } from '../relief';
 
 /** One point of a bare part of the body. */
 export interface Touch {
   /** How far inside the part's outline it is, in pixels; negative outside. */
   depth: number;
-  /** How far inside what lies in front of the trunk's clothes it is, in pixels. */
-  front: number;
   /** From 0 to 1: how much of the part is wanted here. */
   share: number;
+  /** From 0 where it has melted into the skin beside it to 1 where it stands clear. */
+  distinct: number;
   /** 1 where it faces the camera. */
   shade: number;
-  /** From 0 to 1: how much it mirrors the light. */
-  sheen: number;
 }
 
 /** A model of a bare part of the body. It is asked about every pixel, so it refills one Touch. */
@@ -23,18 +22,20 @@ export interface Form {
   margin: number;
   /** The distance over which it fades into real skin, as a share of stature. */
   blend: number;
+  /** Its bones and muscles. */
+  ridges: Ridge[];
+  place: (spot: Spot) => Point;
   /** Gives the depth alone. */
   at(x: number, y: number): Touch;
   /** Fills in the rest, for the point last asked about. */
   light(touch: Touch): void;
 }
 
-export const newTouch = (): Touch => ({ depth: 0, front: -1, share: 1, shade: 1, sheen: 0 });
+export const newTouch = (): Touch => ({ depth: 0, share: 1, distinct: 1, shade: 1 });
 
-/** Lights skin whose normal has these slopes. `relief` is the light that small swellings and hollows add. */
-export function lightSkin(touch: Touch, light: Light, slopeX: number, slopeY: number, relief: number): void {
-  const turned = slopeX * slopeX + slopeY * slopeY;
-  touch.shade = shadeOf(light, slopeX, slopeY, 0.34) + 0.035 - 0.11 * turned + relief;
-  const highlight = bell(slopeX, 0.32 * light.side, 0.4) * bell(slopeY, -0.25, 0.6);
-  touch.sheen = Math.max(0, highlight * (0.07 + 1.1 * relief));
-}
+/** The light on skin whose normal has these slopes. */
+export const skinShade = (light: Light, slopeX: number, slopeY: number): number =>
+  shadeOf(light, slopeX, slopeY, 0.4) + 0.02 - 0.07 * slopeX * slopeX;
+
+/** From 0 to 1: how much skin at a shade mirrors the light. */
+export const sheenAt = (shade: number): number => 0.1 * smoothstep(0.96, 1.18, shade);

@@ -3,22 +3,24 @@ import type { Point } from '../../geometry/point';
 import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import { newPicture, type Box, type Picture } from '../../picture/raster';
 import { samplePicture } from '../../picture/sample';
-import { seededNoise, Surface, writable, type Wash } from '../canvas';
+import { Surface, writable, type Wash } from '../canvas';
 import { coverAt, type Sewn } from '../cloth/sew';
 import { brightness, colourAt, eachChannel, type Colour } from '../light';
+import { seededNoise } from '../noise';
 import { blankPatch, boxAround, mapPatch, overlapOf, soften, valueAt, type Patch } from '../patch';
+import { sculpt } from '../relief';
 import { spread, type Stage } from '../stage';
 import { HEM_SHADOW, isErased, type Undressed } from '../undress';
-import type { Form } from './form';
+import { sheenAt, type Form } from './form';
 import { Owner } from './skinMap';
 
 export interface NewSkin extends Wash {
-  /** The part of it that lies in front of the clothes on the trunk. */
-  front: Patch;
+  /** Its matte, had it not melted into the skin beside it. */
+  whole: Patch;
 }
 
 /** A form, sampled over its box. */
-interface Survey extends Record<'depth' | 'share' | 'front' | 'shade' | 'sheen', Patch> {
+interface Survey extends Record<'depth' | 'share' | 'distinct' | 'shade' | 'sheen', Patch> {
   /** 1 well inside the form, where old clothes hid it. */
   hidden: Patch;
   /** 1 well inside the form, where its real skin shows. */
@@ -54,7 +56,13 @@ function boxInView({ photo, figure }: Stage, undressed: Undressed, form: Form, c
   return inView.length ? overlapOf(whole, boxAround(inView, 5.5 * form.blend * figure.stature, photo)) : undefined;
 }
 
-function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form, owner: number, box: Box): Survey {
+function survey(
+  { photo, figure, skin, light }: Stage,
+  undressed: Undressed,
+  form: Form,
+  owner: number,
+  box: Box,
+): Survey {
   const { off } = undressed;
   const isInOldShadow = (x: number, y: number, index: number): boolean => {
     const away =
@@ -67,7 +75,8 @@ function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form
     );
   };
   const cell = clamp(Math.round(figure.stature / 500), 1, 4);
-  const [depth, share, front, shade, sheen, hidden, shown] = Array.from({ length: 7 }, () => blankPatch(box, cell));
+  const { shade } = sculpt({ box, cell, stature: figure.stature, light, place: form.place }, form.ridges);
+  const [depth, share, distinct, sheen, hidden, shown] = Array.from({ length: 6 }, () => blankPatch(box, cell));
   for (let row = 0, at = 0; row < depth.field.height; row++) {
     for (let column = 0; column < depth.field.width; column++, at++) {
       const x = box.x + (column + 0.5) * cell;
@@ -77,16 +86,15 @@ function survey({ photo, figure, skin }: Stage, undressed: Undressed, form: Form
       if (touch.depth < -2 * cell - 2) continue;
       form.light(touch);
       share.field.data[at] = touch.share;
-      front.field.data[at] = touch.front;
-      shade.field.data[at] = touch.shade;
-      sheen.field.data[at] = touch.sheen;
+      distinct.field.data[at] = touch.distinct;
+      sheen.field.data[at] = sheenAt((shade.field.data[at] += touch.shade));
       if (touch.depth < 0.006 * figure.stature) continue;
       const index = Math.floor(y) * photo.width + Math.floor(x);
       if (off.data[index] || (owner === Owner.trunk && isErased(undressed, x | 0, y | 0))) hidden.field.data[at] = 1;
       else if (skin.owners.data[index] === owner) (isInOldShadow(x, y, index) ? hidden : shown).field.data[at] = 1;
     }
   }
-  return { depth, share, front, shade, sheen, hidden, shown };
+  return { depth, share, distinct, shade, sheen, hidden, shown };
 }
 
 /** The form's light on the person's tone, which near real skin gives way to that skin's own colour. */
@@ -119,7 +127,7 @@ function colourIn(
   const [pixels, local] = [writable(colours), Float32Array.from([...tone, 255])];
   for (let y = 0, at = 0; y < field.height; y++) {
     for (let x = 0; x < field.width; x++, at++) {
-      if (!field.data[at]) continue;
+      if (field.data[at] < 0.25) continue;
       if (nearby)
         samplePicture(
           nearby,
@@ -161,7 +169,7 @@ export function newSkin(
   const need = mapPatch(nearHidden, (value, at) => (value > 1e-4 ? value / (value + nearShown.field.data[at]) : 0));
 
   const { cell, field } = depth;
-  const [matte, front] = [blankPatch(box), blankPatch(box)];
+  const [matte, whole] = [blankPatch(box), blankPatch(box)];
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
     const coarseRow = Math.floor((y - box.y) / cell) * field.width;
     for (let x = box.x, index = y * photo.width + x; x < box.x + box.width; x++, at++, index++) {
@@ -176,9 +184,9 @@ export function newSkin(
       const wanted =
         region === Region.background ? smoothstep(0.4, 0.9, needed) : smoothstep(0.02, real ? 0.36 : 0.25, needed);
       const alpha = shape * valueAt(share, x + 0.5, y + 0.5) * wanted;
-      matte.field.data[at] = alpha;
-      if (alpha) front.field.data[at] = alpha * clamp(0.6 * valueAt(surveyed.front, x + 0.5, y + 0.5) + 0.5, 0, 1);
+      whole.field.data[at] = alpha;
+      if (alpha) matte.field.data[at] = alpha * valueAt(surveyed.distinct, x + 0.5, y + 0.5);
     }
   }
-  return { matte, front, colours: colourIn(stage, surveyed, need), grain: 0.7 + light.grain, surface: Surface.drawn };
+  return { matte, whole, colours: colourIn(stage, surveyed, need), grain: 0.7 + light.grain, surface: Surface.drawn };
 }

@@ -3,31 +3,22 @@ import { locator } from '../../fit/figure/locate';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import { profile, steps } from '../../geometry/curve';
-import { bothSides, middle, SIDES, type Point } from '../../geometry/point';
+import { across as quarterTurn, add, bothSides, middle, SIDES, type Point } from '../../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../../geometry/scalar';
 import { coverUnder, type Sewn } from '../cloth/sew';
 import type { Light } from '../light';
-import { lightSkin, newTouch, type Form } from './form';
+import { onSide } from '../relief';
+import { CHEST } from './anatomy';
+import { newTouch, skinShade, type Form } from './form';
 
 /** Keeps the trunk's sides inside the clothes. */
 const INSET = 0.004;
+/** From the breastbone to the shoulder's tip, on an average body that faces the camera. */
+const USUAL_REACH = 0.105;
 
 /** Like the larger of two depths, but rounding the corner where they meet. */
 const filleted = (a: number, b: number, radius: number): number =>
   Math.max(a, b) + Math.max(0, radius - Math.abs(a - b)) ** 2 / (4 * radius);
-
-/** The light on the collarbones and chest, at a distance out from the breastbone and down from the neck's notch. */
-function chestRelief(out: number, down: number): number {
-  const armpit = -0.1 * bell(out, 0.088, 0.014) * smoothstep(0.03, 0.07, down) * smoothstep(0.13, 0.09, down);
-  const chest = 0.06 * bell(out, 0.03, 0.04) * bell(down, 0.045, 0.03) + armpit;
-  if (down > 0.03)
-    return chest - 0.035 * bell(out, 0, 0.011) * smoothstep(0.05, 0.09, down) * smoothstep(0.14, 0.1, down);
-  const bone = down + 0.0075 * smoothstep(0.015, 0.085, out) - 0.002;
-  const collarbone = 0.06 * bell(bone, 0, 0.0038) - 0.12 * bell(bone, -0.008, 0.005) - 0.06 * bell(bone, 0.008, 0.006);
-  const notch = -0.1 * bell(out, 0, 0.008) * bell(down, -0.004, 0.007);
-  const tendon = 0.035 * bell(out, 0.006 - 0.5 * down, 0.006) * bell(down, -0.02, 0.016);
-  return chest + collarbone * smoothstep(0.004, 0.016, out) * smoothstep(0.085, 0.04, out) + notch + tendon;
-}
 
 /** The neck, shoulders and torso, down to a level. */
 export function trunkForm(
@@ -72,6 +63,12 @@ export function trunkForm(
     ]),
     margin: 0.06 * stature,
     blend: 0.008,
+    ridges: SIDES.flatMap((side) => onSide(CHEST, side)),
+    place([out, down]) {
+      const reach = out < 0 ? notch.x - joints.left.x : joints.right.x - notch.x;
+      const onRow = add(origin, right, stature * (notch.x + (out * reach) / USUAL_REACH));
+      return add(onRow, quarterTurn(right), -stature * (notch.y + down));
+    },
     at(pixelX, pixelY) {
       const { x, y } = local({ x: pixelX, y: pixelY });
       last.pixelX = pixelX;
@@ -93,16 +90,11 @@ export function trunkForm(
       touch.share = atOutline ? 1 - coverUnder(clothes, last.pixelX, last.pixelY, Math.sign(x), 0.012 * stature) : 1;
       const onNeck = smoothstep(-0.01, 0.004, inNeck) * smoothstep(notch.y, neckBase.y, y);
       const slopeX = mix(across(sideAt) * mix(0.42, 0.95, smoothstep(0.02, 0.1, y)), 0.9 * across(neckAt), onNeck);
-      const slopeY = -0.62 * smoothstep(0.022, -0.004, belowTop) * (1 - onNeck);
+      const upward = 0.34 * smoothstep(0.11, 0.04, y) + 0.5 * smoothstep(0.014, -0.004, belowTop);
+      const slopeY = -upward * (1 - onNeck) * (1 - slopeX * slopeX);
       const jawShadow = 0.22 * smoothstep(0.026, 0, y - jaw.y + 12 * (x - jaw.x) ** 2) * smoothstep(-0.012, 0, inNeck);
       const dimple = y > 0.15 ? 0.3 * bell(x, navel.x + 0.05 * turn, 0.004) * bell(y, navel.y, 0.005) : 0;
-      lightSkin(
-        touch,
-        light,
-        slopeX,
-        slopeY,
-        chestRelief(Math.abs(x - notch.x), y - notch.y) - jawShadow - dimple - 0.03 * onNeck,
-      );
+      touch.shade = skinShade(light, slopeX, slopeY) - jawShadow - dimple - 0.05 * onNeck;
     },
   };
 }

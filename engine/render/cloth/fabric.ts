@@ -2,9 +2,10 @@ import type { Pin } from '../../geometry/spline';
 import type { Mask, Picture } from '../../picture/raster';
 import { resize, scaleSize } from '../../picture/resize';
 import { sample } from '../../picture/sample';
-import { grainAt, Surface, writable, type Canvas } from '../canvas';
+import { Surface, writable, type Canvas } from '../canvas';
 import type { Light } from '../light';
 import { meshOf, rasterise } from '../mesh';
+import { grainAt } from '../noise';
 import { blankPatch, boxAround, valueAt, type Patch } from '../patch';
 
 /** A cutout brought to the size at which it is drawn. */
@@ -28,7 +29,9 @@ export interface Piece {
 /** Folds in black cloth show by their sheen, so shading acts as if cloth were this much lighter. */
 const SHEEN = 34;
 /** Pale cloth bounces light into its own folds, which takes this share off their depth. */
-const BOUNCE = 0.42;
+const BOUNCE = 0.3;
+/** A packshot's white is as bright as a picture gets. On a person it is dimmer, which leaves room for highlights. */
+const HEADROOM = 0.05;
 
 const MOST_ENLARGED = 1.5;
 
@@ -130,7 +133,7 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
         data[upper + 4 + c] * ofRight +
         data[lower + c] * ofBelow +
         data[lower + 4 + c] * ofLast;
-      const lit = colour * (gains[c] * shade - (BOUNCE / 255) * colour * (shade - 1));
+      const lit = colour * (gains[c] * shade - (colour / 255) * (BOUNCE * (shade - 1) + (HEADROOM / 255) * colour));
       pixels[4 * index + c] = pixels[4 * index + c] * (1 - alpha) + lit * share + lift;
     }
     if (alpha > 0.5) surface.data[index] = Surface.newCloth;

@@ -1,74 +1,179 @@
 import type { Figure } from '../../fit/figure/figure';
 import { stationAt, type Limb } from '../../fit/figure/limb';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
+import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import type { Fitted } from '../../fit/fit';
 import type { Panel } from '../../fit/panel';
-import { distance } from '../../geometry/point';
-import { bell, smoothstep } from '../../geometry/scalar';
-import { seededNoise } from '../canvas';
+import { steps } from '../../geometry/curve';
+import { between, distance, dot, OTHER, OUTWARD, SIDES, subtract, type Side } from '../../geometry/point';
+import { clamp, mix, smoothstep } from '../../geometry/scalar';
+import { seededRandom } from '../noise';
+import { onSide, type Ridge, type Spot } from '../relief';
 
-/** How far cloth stands out of its smooth shape, as a share of stature, at a place on a panel. */
-export type Relief = (across: number, level: number) => number;
+// Folds are laid out for one side of the body, with `across` rising outward.
 
-const noise = seededNoise(2);
+/** Gives a value off by up to `by`, since no two folds are alike. */
+type Vary = (value: number, by: number) => number;
 
-/** Round crests between sharper creases, as cloth buckles. */
-const pleat = (along: number, across: number): number => Math.sqrt(noise(along, across) ** 2 + 0.03) - 0.45;
-
-/** 0 for a straight limb, about 1.4 for a right angle. */
-const bendOf = (limb: Limb, level: number): number =>
-  distance(stationAt(limb, level - 0.06).outward, stationAt(limb, level + 0.06).outward);
-
-function trunkRelief({ from, hem }: Fitted): Relief {
-  const start = Math.max(from, Level.bust);
-  return (across, level) => {
-    const side = Math.abs(across);
-    const hanging = smoothstep(start, Math.max(hem, start + 0.15), level);
-    const falls = 0.0034 * hanging * pleat(1.7 * across + 0.1 * noise(across, 4 * level), 1.3 * level + 9);
-    // Cloth is pulled from the chest down to the sides of the waist, and from the armpits up to the neck.
-    const pulls =
-      0.0017 *
-      bell(level, Level.waist - 0.01, 0.07) *
-      smoothstep(0.25, 0.95, side) *
-      pleat(15 * level + 2.2 * side, across + 20);
-    const underarm =
-      0.0013 *
-      bell(level, Level.armpit, 0.035) *
-      smoothstep(0.55, 1, side) *
-      pleat(16 * level - 5.5 * side, across + 30);
-    const chest = 0.004 * bell(level, Level.bust, 0.04) * Math.max(0, 1 - side ** 4);
-    return falls + pulls + underarm + chest;
-  };
+/** A fold that sags by a share of stature in the middle. */
+function fold(from: Spot, to: Spot, sag: number, width: number, rise: number): Ridge {
+  return { through: [from, [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2 + sag], to], width, rise, creased: true };
 }
 
-function sleeveRelief(limb: Limb, seed: number): Relief {
-  const bunching = 0.0011 + 0.0012 * bendOf(limb, ArmLevel.elbow);
-  return (across, level) => {
-    const crumple =
-      0.00035 + bunching * bell(level, ArmLevel.elbow, 0.04) + 0.0008 * bell(level, ArmLevel.wrist - 0.04, 0.025);
-    const rings = pleat(27 * level + 0.45 * across * noise(9 * level, seed), 0.45 * across + seed);
-    const twists = 0.0012 * pleat(0.8 * across + 7 * level, 4 * level + seed);
-    return smoothstep(0, 0.06, level) * (crumple * rings + twists);
-  };
+/** From -1 to 1 for a right angle: how far a limb bends, and to which side. */
+function bendOf(limb: Limb, level: number, stature: number): number {
+  const [before, joint, after] = [-0.06, 0, 0.06].map((offset) => stationAt(limb, level + offset));
+  return clamp(dot(subtract(between(before, after), joint), joint.outward) / (0.04 * stature), -1, 1);
 }
 
-function legRelief(limb: Limb, seed: number): Relief {
-  const bunching = 0.0008 + 0.0015 * bendOf(limb, Level.knee);
-  return (across, level) => {
-    const crumple =
-      0.0009 * bell(level, Level.crotch, 0.03) +
-      bunching * bell(level, Level.knee + 0.01, 0.04) +
-      0.0014 * bell(level, Level.ankle - 0.03, 0.035);
-    const rings = pleat(21 * level + 0.7 * across * noise(7 * level, seed), 0.5 * across + seed);
-    const falls =
-      0.0016 * smoothstep(Level.crotch, Level.knee, level) * pleat(0.8 * across + 2 * level, 3 * level + seed);
-    return crumple * rings + falls + 0.002 * bell(level, Level.knee - 0.01, 0.03) * (1 - across * across);
-  };
+/** Cloth that hangs free falls in flutes, which are deepest at the hem. */
+const flutes = (vary: Vary, top: number, hem: number, rise: number): Ridge[] =>
+  (hem - top > 0.2 ? [0.2, 0.52, 0.8] : [0.22, 0.55]).map((out) => {
+    const [start, foot] = [vary(top, 0.02), vary(out, 0.12)];
+    const width = vary(0.008, 0.002) + 0.014 * (hem - top);
+    return fold(
+      [mix(foot, 0.45, 0.45), start],
+      [mix(foot, 0.45, -0.45), 2 * hem - start],
+      0,
+      width,
+      vary(rise, 0.4 * rise),
+    );
+  });
+
+function trunkFolds({ trunk }: Figure, { clothing, from, hem, cuffs }: Fitted, side: Side, vary: Vary): Ridge[] {
+  const skirt = hem > Level.crotch + 0.04 ? flutes(vary, Level.hip - 0.02, hem, 0.24) : [];
+  if (!clothing.bodice) {
+    const pulls = steps(2, (share) =>
+      fold(
+        [1.3, from + 0.03 + 0.04 * share],
+        [vary(-0.1, 0.3), vary(Level.hip + 0.04 * share, 0.01)],
+        0.008,
+        0.005,
+        0.13,
+      ),
+    );
+    return [...skirt, ...pulls];
+  }
+  const flank = (of: Side): number =>
+    distance(edgeOf(rowAt(trunk, Level.armpit), of), edgeOf(rowAt(trunk, Level.hip), of));
+  // Cloth gathers on the side that the body leans to.
+  const slack = clamp(0.7 + 9 * (flank(OTHER[side]) / flank(side) - 1), 0.25, 1.3);
+  const underarm = steps(3, (share) =>
+    fold(
+      [1.3, Level.armpit + 0.04 + 0.004 * share],
+      [vary(mix(0.68, 0.5, share), 0.08), vary(mix(0.05, 0.125, share), 0.01)],
+      0.005,
+      vary(0.0045, 0.001),
+      vary(0.17, 0.08),
+    ),
+  );
+  const fromChest = fold(
+    [vary(0.55, 0.1), Level.bust],
+    [vary(0.7, 0.2), vary(0.33, 0.02)],
+    0.012,
+    vary(0.011, 0.002),
+    0.2 * (1.3 - slack),
+  );
+  const atWaist = steps(3, (share) => {
+    const level = vary(mix(0.205, 0.275, share), 0.01);
+    return fold(
+      [1.6, level - 0.028],
+      [vary(0.3, 0.3), level + vary(0.03, 0.014)],
+      0.008,
+      vary(0.0058, 0.0015),
+      slack * vary(0.16, 0.06),
+    );
+  });
+  return [
+    ...(cuffs[side] === null ? [] : underarm),
+    fromChest,
+    ...atWaist,
+    ...(skirt.length ? skirt : flutes(vary, Level.waist - 0.03, hem, 0.13 * smoothstep(0.25, 0.33, hem))),
+  ];
 }
 
-/** The folds that a body puts into cloth. */
-export function reliefOf(figure: Figure, fitted: Fitted, { role, side }: Panel): Relief {
-  const seed = side === 'left' ? 40 : 50;
-  if (!side) return trunkRelief(fitted);
-  return role === 'sleeve' ? sleeveRelief(figure.arms[side].limb, seed) : legRelief(figure.legs[side], seed);
+/** Folds that fan out from the inside of a joint. */
+function atJoint(vary: Vary, level: number, bend: number, rise: number): Ridge[] {
+  const inside = Math.abs(bend) > 0.08 ? Math.sign(bend) : -1;
+  return steps(4, (share) => {
+    const fan = vary(2 * share - 1, 0.25);
+    return fold(
+      [1.9 * inside, level + 0.006 * fan],
+      [vary(-0.5, 0.45) * inside, level + 0.05 * fan],
+      0.002,
+      vary(0.0048, 0.0012),
+      vary(1, 0.35) * rise * (1 + 1.3 * Math.abs(bend)),
+    );
+  });
+}
+
+/** Cloth that stops against a hand or a shoe stacks up in a zigzag. */
+const stacked = (vary: Vary, end: number, step: number): Ridge[] =>
+  steps(4, (share, at) => {
+    const [level, side] = [vary(end - (at + 1.9) * step, 0.3 * step), at % 2 ? 1 : -1];
+    return fold(
+      [1.8 * side, level - 0.7 * step],
+      [vary(-0.7, 0.3) * side, level + 0.6 * step],
+      0.002,
+      0.3 * step,
+      vary(0.2 - 0.1 * share, 0.06),
+    );
+  });
+
+function sleeveFolds({ arms, stature }: Figure, { cuffs }: Fitted, side: Side, vary: Vary): Ridge[] {
+  const end = cuffs[side] ?? 0;
+  const drags = steps(3, (share) =>
+    fold(
+      [vary(0.7, 0.2), vary(mix(-0.005, 0.07, share), 0.008)],
+      [-1.4, vary(mix(0.085, 0.17, share), 0.012)],
+      0.006,
+      vary(0.006, 0.0015),
+      vary(0.17, 0.07),
+    ),
+  );
+  return [
+    ...drags,
+    ...(end > ArmLevel.elbow
+      ? atJoint(vary, ArmLevel.elbow, bendOf(arms[side].limb, ArmLevel.elbow, stature), 0.15)
+      : []),
+    ...(end > ArmLevel.wrist ? stacked(vary, end, 0.015) : []),
+  ];
+}
+
+function legFolds({ legs, stature }: Figure, { hem }: Fitted, side: Side, vary: Vary): Ridge[] {
+  const whiskers = steps(3, (share) =>
+    fold(
+      [-0.25 - 0.4 * share, Level.crotch + 0.012 * share],
+      [vary(0.6, 0.25), vary(mix(0.335, 0.405, share), 0.006)],
+      0.003,
+      0.004,
+      vary(0.11, 0.06),
+    ),
+  );
+  const drags = [0.42, 0.47, 0.6].map((level) =>
+    fold(
+      [vary(0.7, 0.2), vary(level, 0.012)],
+      [-1.2, vary(level + 0.12, 0.02)],
+      0.005,
+      vary(0.01, 0.002),
+      vary(0.13, 0.05),
+    ),
+  );
+  return [
+    ...whiskers,
+    ...drags,
+    ...atJoint(vary, Level.knee + 0.012, bendOf(legs[side], Level.knee, stature), 0.08),
+    ...(hem > Level.ankle ? stacked(vary, hem, 0.019) : []),
+  ];
+}
+
+const FOLDS = { front: trunkFolds, sleeve: sleeveFolds, leg: legFolds, back: (): Ridge[] => [] };
+
+/** The folds that a body puts into a panel. The same garment on the same body always gets the same ones. */
+export function foldsOf(figure: Figure, fitted: Fitted, panel: Panel): Ridge[] {
+  return (panel.side ? [panel.side] : SIDES).flatMap((side) => {
+    const random = seededRandom(Math.round(50 * fitted.hem) + OUTWARD[side] / 4);
+    const folds = FOLDS[panel.role](figure, fitted, side, (value, by) => value + by * (2 * random() - 1));
+    return onSide(folds, side);
+  });
 }

@@ -8,7 +8,7 @@ import { newField, type Mask } from '../../picture/raster';
 import { fitWithin } from '../../picture/resize';
 import type { Sitter } from '../../sitter';
 import { colourAt, medianColour, pixelsWhere, type Colour } from '../light';
-import { boxAround, cornersOf, patchOf, soften, valueAt, type Patch } from '../patch';
+import { boxAround, cellAt, cornersOf, patchOf, soften, valueAt, type Patch } from '../patch';
 import { type BorrowedFolds } from './borrowedFolds';
 import { coverageOf, fabricOf, type Piece } from './fabric';
 import { shadePanel, type LitStitch } from './shading';
@@ -72,8 +72,8 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
   const fabric = await fabricOf(fitted.clothing.cutout, fitted.scale * sharpness);
   const panels = fitted.panels.map((panel): Sewn => {
     const borrowed = foldsFor(sitter, fitted.clothing, panel);
-    const rows = shadePanel(sitter, fitted, panel, borrowed);
-    const piece = { fabric, rows, folds: borrowed?.shade, stencil: stencilFor(fitted.clothing, panel) };
+    const { rows, folds } = shadePanel(sitter, fitted, panel, borrowed);
+    const piece = { fabric, rows, folds, stencil: stencilFor(fitted.clothing, panel) };
     const cover = (weightAt: (level: number) => number): Patch => {
       const weighted = rows.map((row) => row.map(({ from, to, level }) => ({ from, to, shade: weightAt(level) })));
       return coverageOf({ ...piece, rows: weighted }, SHADOW_ROOM * sitter.figure.stature, sitter.body.regions);
@@ -102,13 +102,7 @@ export const coverAt = (panels: Sewn[], x: number, y: number): number =>
 
 /** Whether a pixel lies deep under a garment, so that nothing need be drawn there first. */
 export function isBuried(garments: SewnGarment[], x: number, y: number): boolean {
-  for (const {
-    spread: { box, field },
-  } of garments) {
-    const inside = x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
-    if (inside && field.data[(((y - box.y) / CELL) | 0) * field.width + (((x - box.x) / CELL) | 0)] > 0.997)
-      return true;
-  }
+  for (const { spread } of garments) if (cellAt(spread, x, y) > 0.997) return true;
   return false;
 }
 

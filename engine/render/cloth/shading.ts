@@ -1,84 +1,102 @@
 import { Level } from '../../fit/figure/proportions';
 import type { Fitted } from '../../fit/fit';
 import type { Panel, Stitch } from '../../fit/panel';
-import { direction, OUTWARD, type Point } from '../../geometry/point';
+import { pathThrough, smoothProfile } from '../../geometry/curve';
+import { between, direction, OUTWARD, type Point } from '../../geometry/point';
 import { clamp, smoothstep } from '../../geometry/scalar';
 import type { Sitter } from '../../sitter';
 import { shadeOf } from '../light';
-import { valueAt } from '../patch';
-
-import { type BorrowedFolds } from './borrowedFolds';
-import { reliefOf } from './folds';
+import { boxAround, mapPatch, valueAt, type Patch } from '../patch';
+import { sculpt, type Relief, type Spot } from '../relief';
+import type { BorrowedFolds } from './borrowedFolds';
+import { foldsOf } from './folds';
 
 export interface LitStitch extends Stitch {
   shade: number;
 }
 
-/** The change of a height per pixel in x and y, from its change over two steps of the mesh. */
-function gradient(a: Point, riseA: number, b: Point, riseB: number): Point {
-  const area = a.x * b.y - a.y * b.x;
-  return Math.abs(area) < 0.05
-    ? { x: 0, y: 0 }
-    : { x: (riseA * b.y - riseB * a.y) / area, y: (riseB * a.x - riseA * b.x) / area };
+/** How far the front of a clothed trunk faces down. */
+const trunkPitch = smoothProfile([
+  [Level.neck, -0.6],
+  [Level.shoulder + 0.03, -0.38],
+  [Level.bust - 0.015, -0.25],
+  [Level.bust + 0.035, 0.26],
+  [Level.waist, 0.04],
+  [0.28, -0.04],
+  [Level.crotch, 0.16],
+  [Level.crotch + 0.08, 0.1],
+]);
+
+/** Finds a spot on a panel's mesh, or beyond it. */
+function placer({ rows }: Panel): (spot: Spot) => Point {
+  const rising = rows.filter((row, at) => !at || row[row.length >> 1].level > rows[at - 1][row.length >> 1].level);
+  const levels = rising.map((row) => row[row.length >> 1].level);
+  const lines = rising.map((row) => {
+    const ordered = row[0].across < row[row.length - 1].across ? row : row.toReversed();
+    return pathThrough(
+      ordered.map(({ to }) => to),
+      ordered.map(({ across }) => across),
+    );
+  });
+  const [left, right] = [-1, 1].map((across) =>
+    pathThrough(
+      lines.map((line) => line(across)),
+      levels,
+    ),
+  );
+  return ([across, level]) => between(left(level), right(level), (across + 1) / 2);
 }
 
-/** Gives each stitch the light of a round body and of its folds, and lets the folds move the print and the outline. */
+/** Made-up folds, which give way to the old garment's real ones. */
+function reliefOf({ body, figure, light }: Sitter, fitted: Fitted, panel: Panel, real?: BorrowedFolds): Relief {
+  const { stature } = figure;
+  const { kind, wearer } = fitted.clothing;
+  const place = placer(panel);
+  // A picture of a worn garment brings its own folds, and a jacket is stiff.
+  const wanted = (wearer ? 0.35 : 1) * (kind === 'outerwear' ? 0.7 : 1);
+  const ridges = foldsOf(figure, fitted, panel).map((ridge) => {
+    const { x, y } = place(ridge.through[1]);
+    return { ...ridge, rise: ridge.rise * wanted * (1 - 0.45 * (real ? valueAt(real.trust, x, y) : 0)) };
+  });
+  const box = boxAround(
+    panel.rows.flatMap((row) => [row[0].to, row[row.length - 1].to]),
+    0.015 * stature,
+    body.regions,
+  );
+  const cell = Math.max(1, Math.round(stature / 750));
+  const { heights, shade } = sculpt({ box, cell, stature, light, place }, ridges);
+  const withReal = real && mapPatch(shade, (made, _, x, y) => made + valueAt(real.shade, x + cell / 2, y + cell / 2));
+  return { heights, shade: withReal ?? shade };
+}
+
+/** Gives each stitch the light of a round body, and lets the folds move the print and the outline. */
 export function shadePanel(
-  { figure, light }: Sitter,
+  sitter: Sitter,
   fitted: Fitted,
   panel: Panel,
   real?: BorrowedFolds,
-): LitStitch[][] {
-  const { rows, role } = panel;
-  const { stature } = figure;
-  const relief = reliefOf(figure, fitted, panel);
-
-  // A picture of a worn garment brings its own folds and roundness.
-  const wanted = fitted.clothing.wearer ? 0.35 : 1;
-  const heights = rows.map((row) =>
-    row.map(({ across, level, to }) => {
-      if (Math.abs(across) > 1.3) return 0;
-      const share = wanted * (1 - 0.6 * (real ? valueAt(real.trust, to.x, to.y) : 0));
-      return stature * share * relief(clamp(across, -1, 1), level);
-    }),
-  );
-
-  return rows.map((row, y) => {
-    const [above, below] = [Math.max(0, y - 1), Math.min(rows.length - 1, y + 1)];
+): { rows: LitStitch[][]; folds: Patch } {
+  const { role, side } = panel;
+  const { heights, shade: folds } = reliefOf(sitter, fitted, panel, real);
+  const contrast = fitted.clothing.wearer ? 0.2 : 0.34;
+  const rows = panel.rows.map((row) => {
     const [first, last] = [row[0], row[row.length - 1]];
     const rightward = first.across < last.across ? direction(first.to, last.to) : direction(last.to, first.to);
-    return row.map((stitch, x) => {
-      const { from, to, across, level } = stitch;
-      const [before, after] = [Math.max(0, x - 1), Math.min(row.length - 1, x + 1)];
-      const slope = gradient(
-        { x: row[after].to.x - row[before].to.x, y: row[after].to.y - row[before].to.y },
-        heights[y][after] - heights[y][before],
-        { x: rows[below][x].to.x - rows[above][x].to.x, y: rows[below][x].to.y - rows[above][x].to.y },
-        heights[below][x] - heights[above][x],
-      );
-      const height = heights[y][x];
+    const pitch = role === 'sleeve' ? -0.5 * smoothstep(0.07, -0.01, first.level) : trunkPitch(first.level);
+    return row.map(({ from, to, across, level }) => {
       // Above the armpits the body runs on into the arms, so it does not turn away at the panel's edges.
-      const free =
-        role === 'front'
-          ? 0.35 + 0.65 * smoothstep(Level.shoulder, Level.bust, level)
-          : role === 'sleeve'
-            ? 0.35 + 0.65 * smoothstep(-0.02, 0.07, level)
-            : 1;
-      const turned = 0.94 * free * clamp(across, -1, 1);
-      const round = shadeOf(light, turned * rightward.x, turned * rightward.y, 0.15 + 0.13 * wanted);
-      const folds = clamp(
-        0.62 * slope.y - (0.35 * light.side + 0.3 * (Math.sign(light.side) || 1)) * slope.x + (30 * height) / stature,
-        -0.22,
-        0.1,
-      );
+      const apart =
+        role === 'sleeve' ? smoothstep(-0.02, 0.07, first.level) : smoothstep(Level.shoulder, Level.bust, level);
+      const turned = 0.94 * (0.35 + 0.65 * apart) * clamp(across, -1, 1);
+      const tilt = turned * rightward.y + pitch * (1 - turned * turned);
+      const round = shadeOf(sitter.light, turned * rightward.x, tilt, contrast);
       // Little light gets between the legs, or between arm and chest.
-      const inner =
-        panel.side && (role === 'sleeve' ? level > 0.04 : level > Level.crotch + 0.02)
-          ? smoothstep(0.45, 1.05, -OUTWARD[panel.side] * across)
-          : 0;
-      const shade = (round - 0.13 * inner) * (1.01 + folds);
-      const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.3) };
-      return { from, to: moved, across, level, shade };
+      const parted = role === 'sleeve' ? apart : smoothstep(Level.crotch, Level.crotch + 0.04, level);
+      const inner = side ? parted * smoothstep(0.35, 1.05, -OUTWARD[side] * across) : 0;
+      const height = 1.4 * valueAt(heights, to.x, to.y);
+      const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.55) };
+      return { from, to: moved, across, level, shade: round + 0.015 - 0.14 * inner };
     });
   });
+  return { rows, folds };
 }
