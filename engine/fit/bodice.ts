@@ -43,11 +43,12 @@ export function frontOf(bodice: Bodice, flanks: Flanks): Panel['holds'] {
   };
 }
 
-/** A hood is worn down, so only its lowest part shows, rounded, behind the neck. */
-export function hoodOf({ shoulder, neck }: Bodice): Panel['holds'] {
+/** What shows behind the neck: the inside of the collar, and a hood, which is worn down and so is low and rounded. */
+export function backOf({ shoulder, neck }: Bodice): Panel['holds'] {
   const [centre, width] = [middle(neck ?? shoulder), span(shoulder)];
   return (part, x, y) =>
-    part === Part.hood && ((x - centre.x) / 0.36) ** 2 + (Math.min(0, y - centre.y) / 0.13) ** 2 < width ** 2;
+    (part === Part.hood || part === Part.inside) &&
+    ((x - centre.x) / 0.36) ** 2 + (Math.min(0, y - centre.y) / 0.13) ** 2 < width ** 2;
 }
 
 /** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */

@@ -15,6 +15,8 @@ export interface Wearing {
   ease: number;
   /** How far from the body's middle the clothes that stay on beneath it reach. */
   beneath: (row: Row, side: Side) => number;
+  /** The Level down to which a top that hangs over it holds it in. */
+  heldTo?: number;
   /** The Level at which full-length legs end. */
   shoeline: number;
 }
@@ -35,6 +37,11 @@ export type Drape = (point: Point) => Stitch;
 /** How much of the width that a garment has to spare stands out from the body; the rest falls into folds. */
 const FLARE = { atWaist: 0.5, atKnee: 0.75 };
 
+/** How far out bottoms can reach on a row, given that they must pass under the hem of a top. */
+export function roomUnderTop({ figure, heldTo = -Infinity }: Wearing, { level, reach }: Row, side: Side): number {
+  return reach[side] + figure.stature * (0.45 * Math.max(0, level - heldTo) - 0.003);
+}
+
 /** Cloth spans the body's hollows instead of sinking into each. This is the longest that it spans, as a share of stature. */
 const SPAN = 0.13;
 
@@ -52,7 +59,8 @@ function bridged(rows: Row[], reachOf: (row: Row) => number): number[] {
 }
 
 /** Hangs a bodice or a skirt on the trunk. Width comes from the body, and flare from the garment. */
-export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
+export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
+  const { figure, ease, beneath } = wearing;
   const { stature, trunk } = figure;
   const halfAt = (y: number): number => (flanks.at.right(y) - flanks.at.left(y)) / 2;
   const held = rowAt(trunk, levelAt(top));
@@ -70,7 +78,8 @@ export function drapeOn({ figure, ease, beneath }: Wearing, { flanks, top, level
     const reaches = rows.map((row, at) => {
       const lean = ((row.reach[side] - row.reach[OTHER[side]]) / 2) * 0.7;
       const spare = Math.max(0, halfAt(heights[at]) * widthScale + lean - body[at]);
-      return body[at] + mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level)) * spare;
+      const flare = mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level));
+      return Math.min(body[at] + flare * spare, roomUnderTop(wearing, row, side));
     });
     return smoothed(reaches, 0.016);
   });

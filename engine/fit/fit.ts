@@ -3,7 +3,7 @@ import { Part, type Bodice, type Clothing } from '../garment/garment';
 import { shrinkParts, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
-import { offShoulderPins, frontOf, hoodOf, pinUp, shoulderPins } from './bodice';
+import { backOf, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
 import { drapeOn, hitchUp, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
@@ -58,7 +58,7 @@ const lineThrough =
 function hemFor({ kind }: Clothing, natural: number, waistline: number): number {
   if (kind === 'dress' || kind === 'skirt') return clamp(natural, SHORTEST_SKIRT, Level.ankle + 0.02);
   if (kind === 'jumpsuit') return natural;
-  const letDown = natural > CROPPED ? Math.min(waistline + 0.025, natural * 1.28) : Level.bust + 0.05;
+  const letDown = natural > CROPPED ? Math.min(waistline + 0.025, natural * 1.16) : Level.bust + 0.05;
   return clamp(natural, letDown, Level.ankle);
 }
 
@@ -101,16 +101,16 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
   const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
 
-  const hood: Panel = {
+  const back: Panel = {
     role: 'back',
-    holds: hoodOf(bodice),
-    rows: rows.filter(([{ level }]) => level < Level.armpit),
+    holds: backOf(bodice),
+    rows: rows.filter(([{ level }]) => level < Level.shoulder),
   };
   return {
     clothing: { ...clothing, bodice },
     scale,
     panels: [
-      ...(sketch.data.includes(Part.hood) ? [hood] : []),
+      ...(bodice.neck && back.rows.length > 2 ? [back] : []),
       ...(trousers?.panels ?? []),
       { role: 'front', holds: frontOf(bodice, flanks), rows },
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),

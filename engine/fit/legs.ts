@@ -16,7 +16,7 @@ import {
 } from '../geometry/point';
 import type { Pair, Point } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
-import type { Wearing } from './drape';
+import { roomUnderTop, type Wearing } from './drape';
 import { seatedness } from './figure/figure';
 import { straightened } from './figure/limb';
 import { Level } from './figure/proportions';
@@ -43,10 +43,8 @@ const FULL_LENGTH_FROM = 0.69;
 const MARGIN = 0.15;
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
-export function fitLegs(
-  { figure, ease, shoeline }: Wearing,
-  cut: LegsCut,
-): { panels: Panel[]; end: number } | undefined {
+export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
+  const { figure, ease, shoeline } = wearing;
   const { sketch, legs, waist, waistLevel, top } = cut;
   const { stature, trunk } = figure;
   const waistY = middle(waist).y;
@@ -105,11 +103,14 @@ export function fitLegs(
       const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;
       // The larger of the two, rounded off so that the leg does not kink where they cross.
       const radius = Math.min((snug ** 6 + own ** 6) ** (1 / 6), snug + 0.03 * stature) - 0.06 * Math.min(snug, own);
-      const outer = between(
+      const free = between(
         hip,
         add(station, station.outward, radius),
         smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
       );
+      const standsOut = OUTWARD[side] * dot(subtract(free, row.centre), row.right);
+      const heldIn = (1 - seated) * Math.max(0, standsOut - roomUnderTop(wearing, { ...row, level }, side));
+      const outer = add(free, row.right, -OUTWARD[side] * heldIn * smoothstep(Level.knee, Level.crotch + 0.04, level));
       // Legs that touch press each other flat instead of overlapping.
       const apart = dot(subtract(station, other), station.outward) / 2;
       const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;

@@ -7,7 +7,7 @@ import type { Figure } from './figure/figure';
 import { Level } from './figure/proportions';
 import { rowAt } from './figure/trunk';
 import { fit, type Fitted } from './fit';
-import { levelsOf, LOWER_WEAR, reachOf, shoelineOf, UPPER_WEAR } from './worn';
+import { hemOf, levelsOf, LOWER_WEAR, reachOf, shoelineOf, UPPER_WEAR } from './worn';
 
 /** New clothes by layer, from the body outward. A dress or a jumpsuit is an upper garment. */
 export interface Outfit<Item = Fitted> {
@@ -67,7 +67,9 @@ export function fitOutfit(body: Body, figure: Figure, clothes: Clothing[]): Outf
     ? usualBand
     : Math.max(Level.waist - 0.03, Math.min(usualBand, ...oldWaist.map((level) => level - 0.008)));
   const wearer = { figure, shoeline: shoelineOf(body, figure) };
-  const lower = chosen.lower && fit({ ...wearer, ease: EASE.lower, beneath: kept, waistline: band }, chosen.lower);
+  const heldTo = chosen.upper ? Level.hip - 0.02 : hemOf(body, figure, [Region.top]);
+  const lower =
+    chosen.lower && fit({ ...wearer, ease: EASE.lower, beneath: kept, waistline: band, heldTo }, chosen.lower);
   const waistline = lower ? band : Math.min(Math.max(usualBand, ...oldWaist), Level.crotch);
   const upper =
     chosen.upper && fit({ ...wearer, ease: EASE.upper, beneath: clearing([lower], kept), waistline }, chosen.upper);

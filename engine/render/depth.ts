@@ -4,7 +4,8 @@ import { stationAt } from '../fit/figure/limb';
 import { ArmLevel } from '../fit/figure/proportions';
 import { isOverTrunk } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
-import { add, type Side } from '../geometry/point';
+import { steps } from '../geometry/curve';
+import { add, between, type Side } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
 import { coverAt } from './cloth/sew';
 import type { Stage } from './stage';
@@ -30,6 +31,8 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
   if (endsBehind(figure, side)) return Infinity;
   const { limb } = figure.arms[side];
   const panels = layersOf(outfit).flatMap((garment) => garment.panels.filter(({ role }) => role !== 'sleeve'));
+  const hand = steps(5, (share) => between(limb[limb.length - 1], figure.arms[side].fingertips, share));
+  if (hand.filter(({ x, y }) => coverAt(panels, x, y) > 0.5).length < 3) return Infinity;
   const overlaps = limb
     .filter(({ level }) => level > ArmLevel.armpit)
     .map((station) => ({

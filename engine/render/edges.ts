@@ -69,14 +69,16 @@ function cleanHair(canvas: Canvas, { body: { hair }, photo, figure }: Stage, dis
     distance.field.data[(y - distance.box.y) * distance.box.width + x - distance.box.x];
   const colours = spread(box, 3, (x, y) => {
     const index = y * photo.width + x;
-    return hair.data[index] > 245 && away(x, y) > 0.4 * reach ? colourAt(photo, index) : undefined;
+    return hair.data[index] > 245 && away(x, y) > 0.4 * reach
+      ? colourAt(canvas.picture, Math.floor(y * canvas.zoom) * canvas.picture.width + Math.floor(x * canvas.zoom))
+      : undefined;
   });
   const matte = patchOf(box, (x, y) => {
     const cover = hair.data[y * photo.width + x];
     return (
       cover &&
       smoothstep(reach, 0.7 * reach, away(x, y)) *
-        Math.max(smoothstep(255, 225, cover), smoothstep(0.4 * reach, 0, away(x, y)))
+        Math.max(smoothstep(250, 170, cover), smoothstep(0.2 * reach, 0, away(x, y)))
     );
   });
   if (colours) paint(canvas, { matte, colours, grain: 2 });

@@ -28,6 +28,7 @@ export function continueHair(canvas: Canvas, { body: { hair, regions }, photo, f
   );
   const matte = mapPatch(ofHair, (share, at, x, y) => {
     const erased = smoothstep(0.011 * figure.stature, 0.008 * figure.stature, valueAt(distance, x + 1, y + 1));
+    if (regions.data[(y + 1) * photo.width + x + 1] === Region.skin) return 0;
     return erased * smoothstep(0.45, 0.75, share / (share + ofScene[at] + 0.04));
   });
   if (colours) paint(canvas, { matte, colours, grain: 2 });

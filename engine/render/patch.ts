@@ -48,6 +48,22 @@ export const soften = (patch: Patch, sigma: number): Patch => ({
   field: blur(patch.field, sigma / patch.cell),
 });
 
+/** Which way the lines of a patch run around each cell, and from 0 to 1 how much they agree. */
+export function flowOf(patch: Patch, reach: number, weights?: Patch): Record<'angle' | 'agreement', Patch> {
+  const { width, data } = patch.field;
+  const slope = (index: number, step: number): number => data[index + step] - data[index - step] || 0;
+  const moment = (a: number, b: number): Float32Array =>
+    soften(
+      mapPatch(patch, (_, at) => slope(at, a) * slope(at, b) * (weights ? weights.field.data[at] ** 8 : 1)),
+      reach,
+    ).field.data;
+  const [xx, yy, xy] = [moment(1, 1), moment(width, width), moment(1, width)];
+  return {
+    angle: mapPatch(patch, (_, at) => (Math.atan2(2 * xy[at], xx[at] - yy[at]) + Math.PI) / 2),
+    agreement: mapPatch(patch, (_, at) => Math.hypot(xx[at] - yy[at], 2 * xy[at]) / (xx[at] + yy[at] + 1e-5)),
+  };
+}
+
 /** Zero outside its box. */
 export function valueAt({ box, cell, field }: Patch, x: number, y: number): number {
   const outside = x < box.x || y < box.y || x > box.x + box.width || y > box.y + box.height;

@@ -1,14 +1,18 @@
 import { Region, type Body } from '../body/body';
+import { ArmLevel } from '../fit/figure/proportions';
 import { LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
-import { smoothstep } from '../geometry/scalar';
+import { profile, steps } from '../geometry/curve';
+import { mix, smoothstep } from '../geometry/scalar';
 import { blur } from '../picture/blur';
-import { select, toField } from '../picture/convert';
-import { nearest } from '../picture/distance';
+import { components } from '../picture/components';
+import { select, toField, where } from '../picture/convert';
+import { nearest, type Nearest } from '../picture/distance';
 import type { Picture } from '../picture/raster';
 import { wholeOf } from '../picture/resize';
-import { Owner, type SkinMap } from './bare/skinMap';
+import { LEVEL_STEPS, Owner, type SkinMap } from './bare/skinMap';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from './light';
 import { spread } from './stage';
+import { withStrands } from './strands';
 
 /** Pixels of hair and skin that the clothes tint, with the colours that they would have without them. */
 export interface Spill {
@@ -18,9 +22,11 @@ export interface Spill {
 }
 
 /** How far from the clothes their colour gets, as a share of stature. */
-const SPILL_REACH = { hair: 0.04, skin: 0.014 };
+const SPILL_REACH = { hair: 0.04, skin: 0.014, fingers: 0.03 };
 /** Hues closer than this cannot be told apart. */
-const DISTINCT = 40;
+const DISTINCT = { inLight: 36, inShade: 13 };
+const FINGERS = (ArmLevel.wrist + 0.035) * LEVEL_STEPS;
+const SHADES = 8;
 const CELL = 6;
 
 function hueOf(colour: Colour): Colour {
@@ -30,6 +36,36 @@ function hueOf(colour: Colour): Colour {
 
 const inner = (a: Colour, b: Colour): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
+/** The hue that some pixels have at each brightness. */
+function hueByShade(photo: Picture, pixels: number[]): (level: number) => Colour {
+  const colours = pixels.map((index) => colourAt(photo, index)).sort((a, b) => brightness(a) - brightness(b));
+  const shades = steps(SHADES, (_, at) =>
+    medianColour(colours.slice((at * colours.length) / SHADES, ((at + 1) * colours.length) / SHADES)),
+  );
+  const channels = [0, 1, 2].map((c) =>
+    profile([[0, 0], ...shades.map((shade): [number, number] => [brightness(shade), hueOf(shade)[c]])]),
+  );
+  const hues = steps(256, (_, level) => eachChannel((c) => channels[c](level)));
+  return (level) => hues[Math.round(level)];
+}
+
+/** Thin or stray scraps on the clothes are the shadows of seams and collars more often than hair. */
+function weedHair(body: Body, toClothes: Nearest, stature: number): void {
+  const { hair, regions, face } = body;
+  const thickness = blur(toField(hair), 0.006 * stature).data;
+  for (const { value, pixels, box } of components(where(hair, (cover) => cover > 20))) {
+    const isStray = box.y > face.y + face.height && pixels.length < (0.035 * stature) ** 2;
+    if (value && isStray) for (const index of pixels) thickness[index] = 0;
+  }
+  for (let index = 0; index < thickness.length; index++) {
+    if (!(hair.data[index] || regions.data[index] === Region.hair) || toClothes.distance.data[index] > 0.012 * stature)
+      continue;
+    hair.data[index] *= smoothstep(0.12, 0.4, thickness[index]);
+    if (regions.data[index] === Region.hair && thickness[index] < 0.3)
+      regions.data[index] = regions.data[toClothes.index[index]];
+  }
+}
+
 /**
  * Finds the clothes' colour in the hair over them and in the skin beside them, by its hue.
  * Hair that is partly cloth is thinned, and skin that is mostly cloth, as between fingers, is relabelled.
@@ -38,7 +74,8 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
   const { width } = photo;
   const [regions, hair] = [body.regions.data.slice(), body.hair.data.slice()];
   const clothes = select(body.regions, [...UPPER_WEAR, ...LOWER_WEAR]);
-  const { distance, index: closest } = nearest(clothes);
+  const toClothes = nearest(clothes);
+  const { distance, index: closest } = toClothes;
   const cloth = spread(wholeOf(photo), CELL, (x, y) =>
     clothes.data[y * width + x] && !hair[y * width + x] ? colourAt(photo, y * width + x) : undefined,
   );
@@ -46,46 +83,63 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
     hair.length,
     (index) => hair[index] > 245 && distance.data[index] > 0.5 * SPILL_REACH.hair * stature,
   );
-  const hairHue = hueOf(medianColour(clearHair.map((index) => colourAt(photo, index))));
-  const skinHue = hueOf(skin.tone);
+  const hairHue = hueByShade(photo, clearHair);
+  const usualHair = medianColour(clearHair.map((index) => colourAt(photo, index)));
+  const skinHue = hueByShade(
+    photo,
+    pixelsWhere(hair.length, (index) => skin.owners.data[index] > Owner.head, 60_000),
+  );
 
   const [pixels, colours]: number[][] = [[], []];
   for (let index = 0; cloth && index < regions.length; index++) {
     const isHair = regions[index] === Region.hair || (hair[index] > 0 && clothes.data[index] > 0);
-    const reach = stature * (isHair ? SPILL_REACH.hair : skin.owners.data[index] > Owner.head ? SPILL_REACH.skin : 0);
+    const onFingers = skin.levels.data[index] > FINGERS && skin.owners.data[index] !== Owner.legs;
+    if (!isHair && skin.owners.data[index] <= Owner.head) continue;
+    const reach = stature * SPILL_REACH[isHair ? 'hair' : onFingers ? 'fingers' : 'skin'];
     if (distance.data[index] >= reach) continue;
-    const own = isHair ? hairHue : skinHue;
-    const clothHue = hueOf(
-      colourAt(cloth, Math.floor(index / width / CELL) * cloth.width + Math.floor((index % width) / CELL)),
-    );
-    const towards = eachChannel((c) => clothHue[c] - own[c]);
-    // Black, white and grey cloth tint nothing, though shadows and highlights lean their way.
-    if (!(Math.min(inner(towards, towards), inner(clothHue, clothHue)) > DISTINCT ** 2)) continue;
     const colour = colourAt(photo, index);
-    const hue = hueOf(colour);
-    const share =
-      inner(
-        eachChannel((c) => hue[c] - own[c]),
-        towards,
-      ) / inner(towards, towards);
-    const tint =
-      share * smoothstep(0.04, isHair ? 0.1 : 0.25, share) * smoothstep(reach, 0.7 * reach, distance.data[index]);
+    const [level, hue] = [brightness(colour), hueOf(colour)];
+    const own = (isHair ? hairHue : skinHue)(level);
+    const beside = colourAt(cloth, Math.floor(index / width / CELL) * cloth.width + Math.floor((index % width) / CELL));
+    // Cloth that shows between fingers lies in their shadow.
+    const inShade = onFingers && level < 0.72 * brightness(skin.tone);
+    const clothHue = hueOf(
+      eachChannel((c) => beside[c] * (inShade ? Math.min(1, level / (brightness(beside) + 1)) : 1)),
+    );
+    const [towards, off] = [clothHue, hue].map((other) => eachChannel((c) => other[c] - own[c]));
+    // Black, white and grey cloth tint nothing, though highlights lean their way.
+    const tints = inShade
+      ? inner(towards, own) < -DISTINCT.inShade * Math.sqrt(inner(own, own))
+      : Math.min(1.6 * inner(towards, towards), inner(clothHue, clothHue)) > DISTINCT.inLight ** 2;
+    const share = tints ? inner(off, towards) / inner(towards, towards) : 0;
+    // A print shows through hair in colours that the cloth around it does not have.
+    const foreign = isHair ? smoothstep(30, 70, Math.sqrt(inner(off, off))) || 0 : 0;
+    const nearness = smoothstep(reach, 0.7 * reach, distance.data[index]);
+    const tint = nearness * Math.max(foreign, share * smoothstep(0.04, isHair ? 0.1 : 0.25, share));
     if (tint <= 0) continue;
     if (isHair) hair[index] *= smoothstep(0.85, 0.1, tint);
-    if (tint > 0.7) regions[index] = body.regions.data[closest[index]];
+    if (tint > (inShade ? 0.55 : 0.7)) regions[index] = body.regions.data[closest[index]];
     pixels.push(index);
-    colours.push(...eachChannel((c) => colour[c] - tint * towards[c]), 255);
+    const untinted = (c: number): number =>
+      isHair
+        ? mix(colour[c] - Math.min(1, 5 * tint) * off[c], usualHair[c], Math.min(1, 1.5 * tint))
+        : colour[c] - tint * towards[c];
+    colours.push(...eachChannel(untinted), 255);
   }
-  // Thin dark scraps on the clothes are the shadows of seams and collars more often than hair.
-  const thickness = blur(toField(body.hair), 0.006 * stature).data;
-  for (let index = 0; index < hair.length; index++) {
-    if (!hair[index] || distance.data[index] > 0.008 * stature) continue;
-    hair[index] *= smoothstep(0.2, 0.5, thickness[index]);
-    if (regions[index] === Region.hair && thickness[index] < 0.3) regions[index] = body.regions.data[closest[index]];
-  }
+  const unmixed = { ...body, regions: { ...body.regions, data: regions }, hair: { ...body.hair, data: hair } };
+  weedHair(unmixed, toClothes, stature);
+  const chin = body.face.y + 0.8 * body.face.height;
   for (const index of pixels) if (regions[index] !== Region.skin) skin.owners.data[index] = Owner.none;
   return {
-    body: { ...body, regions: { ...body.regions, data: regions }, hair: { ...body.hair, data: hair } },
+    body: {
+      ...unmixed,
+      hair: withStrands(
+        photo,
+        unmixed.hair,
+        stature,
+        (index) => index > chin * width && regions[index] !== Region.background,
+      ),
+    },
     spill: { pixels: Int32Array.from(pixels), colours: new Uint8Array(Uint8ClampedArray.from(colours)) },
   };
 }

@@ -130,13 +130,18 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
   const garments = layersOf(stage.outfit);
   const matte = blankPatch(box);
   const [erased, away] = [matte.field.data, distance.field.data];
+  const kept = (index: number): number => (regions[index] > Region.hair && !gone.data[index] ? 1 : 0);
+  const keptBeside = (index: number): number => kept(index - 1) + kept(index) + kept(index + 1);
+  const keptAround = (index: number): number =>
+    (keptBeside(index - width) + keptBeside(index) + keptBeside(index + width)) / 9;
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
     for (let index = y * width + box.x, end = index + box.width; index < end; index++, at++) {
       if (away[at] > farthest) continue;
-      if (away[at] === 0) erased[at] = isBuried(garments, index - y * width, y) ? 0 : 1;
-      else if (regions[index] === Region.background) erased[at] = smoothstep(2 * halo, halo, away[at]);
-      else if (regions[index] === Region.hair && away[at] < underHair) erased[at] = 1;
-      else if (away[at] < 1.2) erased[at] = 0.35;
+      const region = regions[index];
+      if (away[at] === 0 && isBuried(garments, index - y * width, y)) continue;
+      if (region === Region.background) erased[at] = smoothstep(2 * halo, halo, away[at]);
+      else if (region === Region.hair) erased[at] = Number(away[at] < underHair);
+      else if (away[at] < 1.5) erased[at] = smoothstep(0.9, 0.2, keptAround(index));
     }
   }
   paint(canvas, { matte, colours: crop(body.scene, box), grain: 0.5 * light.grain, surface: Surface.far });

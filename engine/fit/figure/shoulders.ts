@@ -83,11 +83,14 @@ export function findShoulders(body: Body, stature: number): Shoulders {
   );
   const excesses = [...readings.left, ...readings.right].map(({ value }) => value);
   const fallback = excesses.length ? median(excesses) : 0;
+  // Under a collar or a hood, the neck still ends below the chin.
+  const chin = dot(subtract({ x: neck.centre.x, y: body.face.y + body.face.height }, middle(joints)), up) / stature;
+  const underCollar = { key: 0, value: clamp(chin - 0.008 - RISE.atNeck, -0.014, Math.min(0, fallback)), weight: 0.5 };
 
   return {
     neckTop: bothSides((side) => add(add(neck.centre, up, 0.025 * stature), right, OUTWARD[side] * neck.half)),
     lines: bothSides((side) => {
-      const excessAt = trend(readings[side], { reach: 0.3, fallback, tolerance: 0.004 });
+      const excessAt = trend([underCollar, ...readings[side]], { reach: 0.3, fallback, tolerance: 0.006 });
       return steps(9, (share) => add(footAt(side, share), up, (usualRise(share) + excessAt(share)) * stature));
     }),
   };

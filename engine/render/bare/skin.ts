@@ -139,7 +139,7 @@ function colourIn(
       const u = (box.x + x * cell) / stature;
       const v = (box.y + y * cell) / stature;
       const [flush, mottle] = [noise(34 * u, 20 * v), noise(130 * u, 90 * v + 9)];
-      const brightened = field.data[at] + 0.018 * flush + 0.008 * mottle;
+      const brightened = field.data[at] + 0.022 * flush + 0.013 * mottle;
       const gloss = sheen.field.data[at] * (1 + 0.3 * flush + 0.15 * mottle);
       for (let c = 0; c < 3; c++) {
         pixels[4 * at + c] =
@@ -183,10 +183,12 @@ export function newSkin(
       // Beside real skin, the real outline stands.
       const wanted =
         region === Region.background ? smoothstep(0.4, 0.9, needed) : smoothstep(0.02, real ? 0.36 : 0.25, needed);
-      const alpha = shape * valueAt(share, x + 0.5, y + 0.5) * wanted;
+      // It fades out over the real skin only. Anywhere else, half of it would be a ghost.
+      const part = valueAt(share, x + 0.5, y + 0.5);
+      const alpha = shape * (real ? part : smoothstep(0.85, 0.97, part)) * wanted;
       whole.field.data[at] = alpha;
       if (alpha) matte.field.data[at] = alpha * valueAt(surveyed.distinct, x + 0.5, y + 0.5);
     }
   }
-  return { matte, whole, colours: colourIn(stage, surveyed, need), grain: 0.7 + light.grain, surface: Surface.drawn };
+  return { matte, whole, colours: colourIn(stage, surveyed, need), grain: 1 + light.grain, surface: Surface.drawn };
 }

@@ -4,14 +4,16 @@ import { locator, type Place } from '../../fit/figure/locate';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
 import { rowAt } from '../../fit/figure/trunk';
 import { steps } from '../../geometry/curve';
-import { between, bothSides, direction, type Point } from '../../geometry/point';
+import { between, bothSides, direction, SIDES, type Point } from '../../geometry/point';
 import { clamp, mix, quantile } from '../../geometry/scalar';
+import { blur } from '../../picture/blur';
+import { claimAcrossEdges } from '../../picture/claim';
 import { components } from '../../picture/components';
-import { select } from '../../picture/convert';
+import { select, toField, toMask } from '../../picture/convert';
 import { newMask, type Mask, type Picture } from '../../picture/raster';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from '../light';
 import { matteOf, tableOf } from '../matte';
-import { soften, type Patch } from '../patch';
+import type { Patch } from '../patch';
 
 export const Owner = { none: 0, head: 1, trunk: 2, leftArm: 3, rightArm: 4, legs: 5 } as const;
 export const ARM_OWNER = { left: Owner.leftArm, right: Owner.rightArm } as const;
@@ -82,6 +84,8 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
     };
   });
   const onLeg = bothSides((side) => locator(figure.legs[side]));
+  const isOnThigh = (x: number, y: number): boolean =>
+    SIDES.some((side) => onLeg[side](x, y).depth > 0 && onLeg[side](x, y).level > Level.crotch);
   const onHead = headTest(body);
   const [chest, hips] = [rowAt(figure.trunk, Level.armpit), rowAt(figure.trunk, Level.hip)];
   const depths = new Float32Array(owners.data.length);
@@ -91,7 +95,7 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
 
   for (const { value, pixels } of components(select(body.regions, [Region.skin]))) {
     if (!value) continue;
-    let [near, onFace] = [0, 0];
+    let [near, onFace, onThigh] = [0, 0, 0];
     for (const pixel of pixels) {
       const x = (pixel % width) + 0.5;
       const y = Math.floor(pixel / width) + 0.5;
@@ -107,14 +111,32 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       levels.data[pixel] = clamp(place.level * LEVEL_STEPS, 0, 255);
       depths[pixel] = place.depth / stature;
       if (depths[pixel] > (place.level > ArmLevel.wrist ? -0.035 : -0.012)) near++;
+      if (depths[pixel] < -0.025 && isOnThigh(x, y)) onThigh++;
+    }
+    // A scrap with no hand to it is more often the cloth's own colour than a glimpse of an arm.
+    if (
+      !onFace &&
+      pixels.length < (0.022 * stature) ** 2 &&
+      pixels.every((pixel) => levels.data[pixel] < (ArmLevel.wrist - 0.05) * LEVEL_STEPS)
+    ) {
+      for (const pixel of pixels) owners.data[pixel] = Owner.trunk;
+      continue;
     }
     // Skin that is mostly arm is all arm, however roughly the pose traced it. Elsewhere an arm keeps to its outline.
-    if (onFace || near <= 0.7 * pixels.length) shared.push({ pixels, onFace });
+    if (onFace || near <= 0.7 * pixels.length || onThigh > (0.022 * stature) ** 2) shared.push({ pixels, onFace });
     else for (const pixel of pixels) if (isHand(pixel)) handsFound.add(owners.data[pixel]);
   }
 
+  const [armLevels, doubtful] = [levels.data.slice(), [] as number[]];
+  const legLevelAt = (pixel: number): number => {
+    const [left, right] = SIDES.map((side) => onLeg[side]((pixel % width) + 0.5, Math.floor(pixel / width) + 0.5));
+    return clamp((left.depth > right.depth ? left : right).level * LEVEL_STEPS, 0, 255);
+  };
   for (const { pixels, onFace } of shared) {
     for (const pixel of pixels) {
+      const core =
+        armLevels[pixel] < (ArmLevel.wrist + 0.06) * LEVEL_STEPS && depths[pixel] > (isHand(pixel) ? 0.018 : 0.006);
+      if (!onFace && !core && depths[pixel] > -0.014 && pixel > hips.centre.y * width) doubtful.push(pixel);
       // A hand that was found on its own is not also the neck beside it.
       const taken =
         onFace > 0 && levels.data[pixel] > ArmLevel.elbow * LEVEL_STEPS && handsFound.has(owners.data[pixel]);
@@ -122,10 +144,8 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       const x = (pixel % width) + 0.5;
       const y = Math.floor(pixel / width) + 0.5;
       if (below(hips.centre, hips.right, x, y) > 0) {
-        const left = onLeg.left(x, y);
-        const right = onLeg.right(x, y);
         owners.data[pixel] = Owner.legs;
-        levels.data[pixel] = clamp((left.depth > right.depth ? left : right).level * LEVEL_STEPS, 0, 255);
+        levels.data[pixel] = legLevelAt(pixel);
         continue;
       }
       // In one piece with the face, skin below the chest or out beside it can only be a raised arm.
@@ -137,15 +157,19 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
         owners.data[pixel] = Owner.trunk;
     }
   }
+  // The pose only roughly places a hand on a bare thigh. The shadow round it tells where it ends.
+  claimAcrossEdges(photo, owners, doubtful);
+  for (const pixel of doubtful)
+    levels.data[pixel] = owners.data[pixel] === Owner.legs ? legLevelAt(pixel) : armLevels[pixel];
   return { owners, levels, tone: toneOf(photo, owners) };
 }
 
 export function headMatte(hair: Mask, { owners }: SkinMap, stature: number): Patch | undefined {
-  const data = hair.data.map((cover, index) => (owners.data[index] === Owner.head ? 255 : cover));
-  const matte = matteOf(
+  const face = toMask(blur(toField(select(owners, [Owner.head])), 1)).data;
+  const data = hair.data.map((cover, index) => Math.min(255, cover + face[index]));
+  return matteOf(
     { ...hair, data },
     tableOf((cover) => cover / 255),
     0.022 * stature,
   );
-  return matte && soften(matte, 0.8);
 }

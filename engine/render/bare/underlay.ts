@@ -4,7 +4,7 @@ import { locator } from '../../fit/figure/locate';
 import { Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import { layersOf } from '../../fit/outfit';
-import { hemOf } from '../../fit/worn';
+import { hemOf, levelsOf, UPPER_WEAR } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
 import { between, bothSides, SIDES, type Point } from '../../geometry/point';
 import { mix, smoothstep } from '../../geometry/scalar';
@@ -71,6 +71,15 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
   } else if (outer) {
     const to = Math.max(hemOf(body, figure, [Region.top]) ?? 0, WAISTBAND + 0.03);
     underlays.push({ from: Level.shoulder + 0.012, to, width: 0.8, continues: [Region.top], plain: BASE_TOP });
+  } else if (lower && !levelsOf(body, figure, [Region.skin])[2]?.some((level) => level < Level.hip)) {
+    // A new waistband that dips lower than the old one shows more of the top that is tucked into it.
+    underlays.push({
+      from: lower.from - 0.05,
+      to: lower.from + 0.04,
+      width: 0.9,
+      continues: UPPER_WEAR,
+      plain: BASE_TOP,
+    });
   }
   return underlays;
 }

@@ -3,7 +3,7 @@ import { clamp, mix, quantile, smoothstep } from '../../geometry/scalar';
 import type { Picture } from '../../picture/raster';
 import { wholeOf } from '../../picture/resize';
 import { brightness, colourAt, medianColour, pixelsWhere } from '../light';
-import { boxAround, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
+import { boxAround, flowOf, mapPatch, patchOf, soften, valueAt, type Patch } from '../patch';
 
 /** The light and shade on an old garment, which say how cloth really falls on this body. */
 export interface BorrowedFolds {
@@ -23,15 +23,7 @@ const STRONGEST = 0.055;
 function straightnessOf(shading: Patch, reach: number): Patch {
   const cell = Math.max(shading.cell, Math.round(reach / 3));
   const coarse = patchOf(shading.box, (x, y) => valueAt(shading, x, y), cell);
-  const { width, data } = coarse.field;
-  const slope = (index: number, step: number): number => data[index + step] - data[index - step] || 0;
-  const moment = (a: number, b: number): Float32Array =>
-    soften(
-      mapPatch(coarse, (_, index) => slope(index, a) * slope(index, b)),
-      reach,
-    ).field.data;
-  const [xx, yy, xy] = [moment(1, 1), moment(width, width), moment(1, width)];
-  return mapPatch(coarse, (_, at) => Math.sqrt((xx[at] - yy[at]) ** 2 + 4 * xy[at] ** 2) / (xx[at] + yy[at] + 1e-5));
+  return flowOf(coarse, reach).agreement;
 }
 
 /** Undefined when the garment is patterned, since its pattern would show through as a ghost. */

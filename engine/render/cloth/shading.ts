@@ -82,7 +82,8 @@ export function shadePanel(
   const rows = panel.rows.map((row) => {
     const [first, last] = [row[0], row[row.length - 1]];
     const rightward = first.across < last.across ? direction(first.to, last.to) : direction(last.to, first.to);
-    const pitch = role === 'sleeve' ? -0.5 * smoothstep(0.07, -0.01, first.level) : trunkPitch(first.level);
+    const pitch =
+      role === 'sleeve' ? -0.5 * smoothstep(0.06, -0.02, row[row.length >> 1].level) : trunkPitch(first.level);
     return row.map(({ from, to, across, level }) => {
       // Above the armpits the body runs on into the arms, so it does not turn away at the panel's edges.
       const apart =
@@ -95,7 +96,7 @@ export function shadePanel(
       const inner = side ? parted * smoothstep(0.35, 1.05, -OUTWARD[side] * across) : 0;
       const height = 1.4 * valueAt(heights, to.x, to.y);
       const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.55) };
-      return { from, to: moved, across, level, shade: round + 0.015 - 0.14 * inner };
+      return { from, to: moved, across, level, shade: round + (role === 'back' ? -0.25 : 0.015) - 0.14 * inner };
     });
   });
   return { rows, folds };
