@@ -1,7 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
 import { haptics } from '../services/haptics';
 import { useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -17,28 +16,15 @@ interface Props {
   value?: string;
   featured?: boolean;
   disabled?: boolean;
-  busy?: boolean;
   onPress: () => void;
 }
 
-export function OptionRow({ icon, title, hint, value, featured, disabled, busy, onPress }: Props): ReactElement {
+export function OptionRow({ icon, title, hint, value, featured, disabled, onPress }: Props): ReactElement {
   const cards = useCardStyles();
-  const { colors } = useTheme();
-
-  function trailing(): ReactNode {
-    if (busy) return <ActivityIndicator color={colors.primaryText} />;
-    if (!value) return <Icon name="chevron-right" color="secondary" />;
-    return (
-      <Text variant="strong" color="primaryText">
-        {value}
-      </Text>
-    );
-  }
-
   return (
     <Tappable
       label={[title, hint, value].filter(Boolean).join(', ')}
-      disabled={disabled || busy}
+      disabled={disabled}
       style={[cards.card, featured && cards.featured, styles.row, disabled && styles.disabled]}
       onPress={() => {
         haptics.medium();
@@ -50,7 +36,13 @@ export function OptionRow({ icon, title, hint, value, featured, disabled, busy, 
         <Text variant="rowTitle">{title}</Text>
         {hint && <Text variant="secondary">{hint}</Text>}
       </View>
-      {trailing()}
+      {value ? (
+        <Text variant="strong" color="primaryText">
+          {value}
+        </Text>
+      ) : (
+        <Icon name="chevron-right" color="secondary" />
+      )}
     </Tappable>
   );
 }

@@ -15,7 +15,7 @@ import { useFindProducts } from '../hooks/queries/searches';
 import { useOnline } from '../hooks/useOnline';
 import { usePicker } from '../hooks/usePicker';
 import type { PickedPicture } from '../types/pictures';
-import { WHOLE_PICTURE } from '../utils/crop';
+import { WHOLE_PICTURE } from '../utils/shapes';
 
 export function FinderScreen(): ReactElement {
   const { t } = useTranslation();

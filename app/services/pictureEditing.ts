@@ -2,7 +2,8 @@ import { MAX_STORED_SIDE, type Area } from '@tryon/contract';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import type { PickedPicture } from '../types/pictures';
-import { toPixels, WHOLE_PICTURE } from '../utils/crop';
+import { toPixels } from '../utils/crop';
+import { WHOLE_PICTURE } from '../utils/shapes';
 
 const SEARCH_SIDE = 1024;
 

@@ -1,10 +1,5 @@
 import type { Garment } from '@tryon/contract';
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 /** A picture on this device, not yet sent. */
 export interface PickedPicture {
   uri: string;

@@ -1,7 +1,6 @@
 import type { Area } from '@tryon/contract';
-import type { Size } from '../types/pictures';
+import { clamp, type Point, type Size } from './shapes';
 
-export const WHOLE_PICTURE: Area = { x: 0, y: 0, width: 1, height: 1 };
 const MIN_SHARE = 0.1;
 
 /** Which edges a drag holds: -1 the left or top one, 1 the right or bottom one. Holding neither moves the box. */
@@ -9,8 +8,6 @@ export interface Grip {
   x: -1 | 0 | 1;
   y: -1 | 0 | 1;
 }
-
-const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 function dragSpan(start: number, length: number, edge: number, by: number): [number, number] {
   if (edge === 0) return [clamp(start + by, 0, 1 - length), length];
@@ -20,7 +17,7 @@ function dragSpan(start: number, length: number, edge: number, by: number): [num
 }
 
 /** What a touch at this point of the shown picture holds. */
-export function gripAt(area: Area, size: Size, point: { x: number; y: number }, reach: number): Grip {
+export function gripAt(area: Area, size: Size, point: Point, reach: number): Grip {
   const edgeNear = (at: number, start: number, length: number): Grip['x'] => {
     if (Math.min(Math.abs(at - start), Math.abs(at - start - length)) > reach) return 0;
     return at < start + length / 2 ? -1 : 1;
@@ -37,7 +34,7 @@ export function growCrop(area: Area, by: number): Area {
 }
 
 /** All in shares of the picture. The box stays inside it, and never turns inside out. */
-export function dragCrop(area: Area, grip: Grip, by: { x: number; y: number }): Area {
+export function dragCrop(area: Area, grip: Grip, by: Point): Area {
   const [x, width] = dragSpan(area.x, area.width, grip.x, by.x);
   const [y, height] = dragSpan(area.y, area.height, grip.y, by.y);
   return { x, y, width, height };

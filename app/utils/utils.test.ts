@@ -1,9 +1,10 @@
 import { darkColors, lightColors } from '../constants/theme';
-import { dragCrop, gripAt, growCrop, toPixels, WHOLE_PICTURE } from './crop';
+import { dragCrop, gripAt, growCrop, toPixels } from './crop';
 import { formatPrice } from './format';
 import { bestLocale } from './locale';
 import { serializeWithin } from './offlineCache';
 import { checkServerAddress } from './serverAddress';
+import { WHOLE_PICTURE } from './shapes';
 import { digitsOf, holdsWebLink, sameWord } from './typedText';
 
 test.each([

@@ -46,13 +46,7 @@ export const GarmentCard = memo(function GarmentCard({ garment, selected, onTogg
       }
       footer={
         !selecting && (
-          <Button
-            compact
-            kind="tinted"
-            label={t('common.tryOn')}
-
-            onPress={() => startTryOn({ garments: [garment] })}
-          />
+          <Button compact kind="tinted" label={t('common.tryOn')} onPress={() => startTryOn({ garments: [garment] })} />
         )
       }
     />

@@ -10,7 +10,6 @@ import { Text } from '../Text';
 interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked'> {
   picture: string | null | undefined;
   fit?: ImageContentFit;
-
   title: string;
   subtitle?: string;
   price?: string;
@@ -26,20 +25,7 @@ interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress' | 'role' |
 
 /** A card of a grid. Its corner and footer lie beside the main target, since buttons must not nest. */
 export function Tile(props: Props): ReactElement {
-  const {
-    picture,
-    fit,
-
-    title,
-    subtitle,
-    price,
-    spoken,
-    badge,
-    status,
-    corner,
-    footer,
-    ...target
-  } = props;
+  const { picture, fit, title, subtitle, price, spoken, badge, status, corner, footer, ...target } = props;
   const cards = useCardStyles();
   return (
     <Card style={[styles.tile, target['aria-checked'] === true && cards.featured]}>

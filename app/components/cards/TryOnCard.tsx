@@ -32,7 +32,6 @@ export const TryOnCard = memo(function TryOnCard({ tryOn }: { tryOn: TryOn }): R
     <Tile
       picture={tryOn.thumbnailUrl ?? garments[0]?.thumbnailUrl}
       fit={succeeded ? 'cover' : 'contain'}
-
       title={outfitName(garments, t)}
       subtitle={`${useFormat().date(tryOn.createdAt)} · ${t(`quality.${tryOn.quality}`)}`}
       spoken={t(`history.status.${status}`)}

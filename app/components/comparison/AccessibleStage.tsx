@@ -4,11 +4,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { radius } from '../../constants/theme';
+import type { Pair } from '../../utils/shapes';
 import { STEP, stepBy } from './logic/keys';
 import { hasHandle } from './logic/layout';
 import { hold } from './logic/rig';
 import { beforeShareOf } from './logic/scene';
-import type { Pair } from './logic/shapes';
 import type { ComparisonState } from './useComparison';
 import { useDesktopInput } from './useDesktopInput';
 

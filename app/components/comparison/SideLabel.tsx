@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
+import type { Size } from '../../utils/shapes';
 import { Text } from '../Text';
 import { labelRoom, placeLabel } from './logic/labels';
-import type { Size } from './logic/shapes';
 import type { ComparisonState } from './useComparison';
 
 interface Props extends Pick<ComparisonState, 'rig' | 'scene'> {

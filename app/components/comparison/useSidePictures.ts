@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useLocalPicture } from '../../hooks/useLocalPicture';
-import type { Pair } from './logic/shapes';
+import type { Pair } from '../../utils/shapes';
 
 export interface Side {
   /** A private picture on the server. */

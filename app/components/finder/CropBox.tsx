@@ -5,8 +5,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TARGET } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import type { Size } from '../../types/pictures';
 import { dragCrop, gripAt, growCrop, type Grip } from '../../utils/crop';
+import type { Size } from '../../utils/shapes';
 
 const CORNER = 26;
 const LINE = 4;

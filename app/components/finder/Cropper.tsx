@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import type { Size } from '../../types/pictures';
+import { fitSize, type Size } from '../../utils/shapes';
 import { DirectionFrame } from '../DirectionFrame';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -17,20 +17,17 @@ interface Props {
   onChange: (area: Area) => void;
 }
 
-function fitInto(room: Size, picture: Size): Size {
-  const scale = Math.min(
-    (room.width - 2 * CROP_MARGIN) / picture.width,
-    (room.height - 2 * CROP_MARGIN) / picture.height,
-  );
-  return { width: Math.max(1, picture.width * scale), height: Math.max(1, picture.height * scale) };
-}
+const insideMargin = ({ width, height }: Size): Size => ({
+  width: Math.max(1, width - 2 * CROP_MARGIN),
+  height: Math.max(1, height - 2 * CROP_MARGIN),
+});
 
 export function Cropper({ uri, area, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [room, setRoom] = useState<Size>();
   const [picture, setPicture] = useState<Size | 'unreadable'>();
-  const size = room && typeof picture === 'object' ? fitInto(room, picture) : undefined;
+  const size = room && typeof picture === 'object' ? fitSize(picture, insideMargin(room)) : undefined;
 
   return (
     <>

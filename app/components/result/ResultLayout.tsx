@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkColors, pageWidth, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import type { Size } from '../comparison/logic/shapes';
+import type { Size } from '../../utils/shapes';
 
 const MARGIN = space.md;
 /** The mode picker stays in view under the picture, as a place to scroll from. */

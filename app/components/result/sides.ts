@@ -1,7 +1,7 @@
 import type { TryOn } from '@tryon/contract';
 import type { TFunction } from 'i18next';
 import { garmentName } from '../../utils/garments';
-import type { Pair } from '../comparison/logic/shapes';
+import type { Pair } from '../../utils/shapes';
 
 export type FinishedTryOn = TryOn & { resultUrl: string };
 

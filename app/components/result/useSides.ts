@@ -2,7 +2,7 @@ import type { Area } from '@tryon/contract';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '../../hooks/queries/tryOns';
-import type { Pair } from '../comparison/logic/shapes';
+import type { Pair } from '../../utils/shapes';
 import type { Side } from '../comparison/useSidePictures';
 import { changedAreaOf, isFinished, labelsOf, withChoice, type FinishedTryOn, type Look } from './sides';
 

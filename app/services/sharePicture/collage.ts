@@ -1,4 +1,4 @@
-import type { Rect, Size } from '../../components/comparison/logic/shapes';
+import type { Rect, Size } from '../../utils/shapes';
 
 /** Chat apps shrink anything larger, and old phones cannot paint it. */
 const MAX_SIDE = 4096;

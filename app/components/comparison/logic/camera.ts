@@ -1,5 +1,5 @@
+import { centreOf, clamp, distance, lengthOf, type Axis, type Point, type Rect } from '../../../utils/shapes';
 import type { Layout } from './layout';
-import { centreOf, clamp, distance, lengthOf, type Axis, type Point, type Rect } from './shapes';
 
 export const MAX_ZOOM = 6;
 const GARMENT_MARGIN = 1.12;

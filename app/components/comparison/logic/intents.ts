@@ -1,10 +1,10 @@
 import { Easing, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from '../../../utils/shapes';
 import { homeCamera, isZoomed, moved, shifted } from './camera';
 import { hasDivider, hasHandle } from './layout';
 import { coordinateAt, grips, passesNotch, positionAt, railOf } from './rail';
 import { GLIDE, HESITATION_MS, slideTo, type Rig } from './rig';
-import type { Point } from './shapes';
 import type { Intent, Offer } from './touches';
 
 const THROW = { duration: 480, easing: Easing.out(Easing.cubic) };

@@ -1,7 +1,7 @@
+import type { Point } from '../../../utils/shapes';
 import { isZoomed } from './camera';
 import { hasHandle } from './layout';
 import { panBy, showWhole, slideTo, zoomBy, type Rig } from './rig';
-import type { Point } from './shapes';
 
 export const STEP = 0.05;
 const PAGE_STEP = 0.25;

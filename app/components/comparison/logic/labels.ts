@@ -1,8 +1,8 @@
+import { clamp, lengthOf, type Point, type Size } from '../../../utils/shapes';
 import { homeCamera } from './camera';
 import { hasDivider, hasHandle, type Layout } from './layout';
 import { restOf } from './rail';
 import type { Scene } from './scene';
-import { clamp, lengthOf, type Point, type Size } from './shapes';
 
 const LABEL_INSET = 10;
 /** A label starts to fade when the divider comes this near, and is gone when that has moved `FADE_LENGTH` further. */

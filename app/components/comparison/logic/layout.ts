@@ -1,11 +1,20 @@
 import type { Area } from '@tryon/contract';
-import { fitScale, lengthOf, slice, type Axis, type Pair, type Rect, type Size } from './shapes';
+import {
+  fitScale,
+  fitSize,
+  lengthOf,
+  slice,
+  WHOLE_PICTURE,
+  type Axis,
+  type Pair,
+  type Rect,
+  type Size,
+} from '../../../utils/shapes';
 
 export const MODES = ['leftRight', 'topBottom', 'sideBySide', 'fade', 'hold'] as const;
 export type Mode = (typeof MODES)[number];
 
-export const PANE_GAP = 4;
-const WHOLE_PICTURE: Area = { x: 0, y: 0, width: 1, height: 1 };
+const PANE_GAP = 4;
 
 /** What stays the same while fingers move. */
 export interface Layout {
@@ -34,10 +43,6 @@ export interface LayoutRequest {
   fill: boolean;
 }
 
-function scaled({ width, height }: Size, scale: number): Size {
-  return { width: width * scale, height: height * scale };
-}
-
 function halved(size: Size, axis: Axis): Size {
   const length = (lengthOf(size, axis) - PANE_GAP) / 2;
   return axis === 'x' ? { ...size, width: length } : { ...size, height: length };
@@ -52,7 +57,7 @@ function axisOf({ mode, picture, room }: LayoutRequest): Axis {
 
 function stageOf({ mode, picture, room, fill }: LayoutRequest, axis: Axis): Size {
   if (fill) return room;
-  const single = scaled(picture, fitScale(picture, room));
+  const single = fitSize(picture, room);
   const size = { width: Math.round(single.width), height: Math.round(single.height) };
   if (mode !== 'sideBySide') return size;
   const length = Math.min(lengthOf(room, axis), 2 * lengthOf(size, axis) + PANE_GAP);
@@ -76,7 +81,7 @@ export function layOut(request: LayoutRequest): Layout {
   const reversed = rtl && axis === 'x';
   const stage = stageOf(request, axis);
   const panes = panesOf(stage, mode, axis, reversed);
-  const exact = scaled(picture, fitScale(picture, panes[0]));
+  const exact = fitSize(picture, panes[0]);
   // The stage is rounded to whole points; a picture that misses it by less than one is stretched to meet it.
   const snap = (length: number, limit: number): number => (limit - length < 1 ? limit : length);
   const fitted = { width: snap(exact.width, panes[0].width), height: snap(exact.height, panes[0].height) };

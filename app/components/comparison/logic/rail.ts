@@ -1,7 +1,7 @@
 import { TARGET } from '../../../constants/theme';
+import { centreOf, clamp, lengthOf, overlap, type Point, type Rect } from '../../../utils/shapes';
 import { pictureRect, type Camera } from './camera';
 import { hasDivider, type Layout } from './layout';
-import { centreOf, clamp, lengthOf, overlap, type Point, type Rect } from './shapes';
 
 export const HANDLE_SIZE = TARGET;
 const TRACK_INSET = 34;

@@ -1,8 +1,8 @@
 import { Easing, withDelay, withSequence, withTiming, type SharedValue } from 'react-native-reanimated';
+import { centreOf, clamp, type Point } from '../../../utils/shapes';
 import { garmentCamera, homeCamera, isZoomed, moved, shifted, type Camera } from './camera';
 import { hasDivider, type Layout } from './layout';
 import { garmentPositions, restOf } from './rail';
-import { centreOf, clamp, type Point } from './shapes';
 import type { Touches } from './touches';
 
 export const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };

@@ -1,7 +1,7 @@
+import { slice, type Pair, type Point, type Rect } from '../../../utils/shapes';
 import { pictureRect, type Camera } from './camera';
 import { hasDivider, type Layout } from './layout';
 import { coordinateAt, handleAt, railOf, windowOf, type Rail } from './rail';
-import { slice, type Pair, type Point, type Rect } from './shapes';
 
 const DIVIDER_WIDTH = 2;
 export const SHADE_OPACITY = 0.25;

@@ -1,4 +1,4 @@
-import { distance, type Axis, type Point } from './shapes';
+import { distance, type Axis, type Point } from '../../../utils/shapes';
 
 /** A touch that moves less than this is a tap. It is under the slop of both phones' scroll views, so we choose first. */
 const SLOP = 6;

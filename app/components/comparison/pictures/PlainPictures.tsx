@@ -2,8 +2,8 @@ import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { lightColors } from '../../../constants/theme';
+import type { Rect } from '../../../utils/shapes';
 import { SHADE_OPACITY } from '../logic/scene';
-import type { Rect } from '../logic/shapes';
 import type { PicturesProps } from './types';
 import { useDecodedPair } from './useDecodedPair';
 

@@ -7,7 +7,7 @@ import {
   type CSSProperties,
   type ReactElement,
 } from 'react';
-import type { Pair } from '../logic/shapes';
+import type { Pair } from '../../../utils/shapes';
 import { forgetView, keepTrueColours } from './browserCanvas';
 import { loadSkia, type SkiaModule } from './loadSkia';
 import type { PicturesProps } from './types';

@@ -10,8 +10,8 @@ import {
   type SkPicture,
 } from '@shopify/react-native-skia';
 import { lightColors } from '../../../constants/theme';
+import type { Pair, Size } from '../../../utils/shapes';
 import { SHADE_OPACITY, type Layer, type Scene } from '../logic/scene';
-import type { Pair, Size } from '../logic/shapes';
 
 interface Texture extends Size {
   paint: SkPaint;

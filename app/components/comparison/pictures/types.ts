@@ -1,6 +1,6 @@
 import type { DerivedValue } from 'react-native-reanimated';
+import type { Pair, Size } from '../../../utils/shapes';
 import type { Scene } from '../logic/scene';
-import type { Pair, Size } from '../logic/shapes';
 
 export interface PicturesProps {
   /** Local URIs. While one side has none, the other stands in for it. */

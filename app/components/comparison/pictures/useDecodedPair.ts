@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Pair } from '../logic/shapes';
+import type { Pair } from '../../../utils/shapes';
 import type { PicturesProps } from './types';
 
 type Decode<Picture> = (uri: string) => Promise<Picture>;

@@ -13,6 +13,9 @@ export type Axis = 'x' | 'y';
 /** The before side, then the after side. */
 export type Pair<Item> = [Item, Item];
 
+/** In shares of a picture. */
+export const WHOLE_PICTURE: Rect = { x: 0, y: 0, width: 1, height: 1 };
+
 export function clamp(value: number, low: number, high: number): number {
   'worklet';
   return Math.min(Math.max(value, low), high);
@@ -54,4 +57,10 @@ export function overlap(a: Rect, b: Rect): Rect {
 export function fitScale(content: Size, box: Size): number {
   'worklet';
   return Math.min(box.width / content.width, box.height / content.height);
+}
+
+/** The size at which `content` just fits in `box`. */
+export function fitSize(content: Size, box: Size): Size {
+  const scale = fitScale(content, box);
+  return { width: content.width * scale, height: content.height * scale };
 }
