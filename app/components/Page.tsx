@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
-import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pageWidth, space } from '../constants/theme';
@@ -22,6 +22,9 @@ export function Page({ footer, scroll = true, wide, children, ...header }: Props
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = !scroll || (viewHeight > 0 && contentHeight - space.gutter > viewHeight);
 
   const column = [styles.column, { maxWidth: wide ? pageWidth.wide : pageWidth.reading }];
   const clearance = {
@@ -41,13 +44,15 @@ export function Page({ footer, scroll = true, wide, children, ...header }: Props
             ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
+            onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {footer && <View style={[column, styles.footer, runsUnderFooter && styles.ruled]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -58,5 +63,12 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.lg, padding: space.gutter, paddingTop: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  ruled: { borderColor: colors.fill },
 }));

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, TARGET } from '../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const NARROW_WIDTH = 360;
 
 export interface HeaderProps {
   title?: string;
@@ -33,11 +35,19 @@ function Side({ end, children }: { end?: boolean; children: ReactNode }): ReactE
 }
 
 export function PageHeader({ title, leading = <BackButton />, actions }: HeaderProps): ReactElement {
+  const variant = useWindowDimensions().width < NARROW_WIDTH ? 'rowTitle' : 'section';
   return (
     <View style={styles.header}>
       <Side>{leading}</Side>
       {title && (
-        <Text variant="section" centered numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text
+          variant={variant}
+          role="heading"
+          centered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -14,6 +14,10 @@ interface Props extends TextProps {
 
 const HEADINGS: Variant[] = ['pageTitle', 'headline', 'section'];
 
+/** Centred lines get even lengths, so that no word stands alone on the last. */
+const EVEN_LINES = { textBreakStrategy: 'balanced', lineBreakStrategyIOS: 'push-out' } as const;
+const EVEN_LINES_IN_BROWSER = Platform.select({ web: { textWrapStyle: 'balance' } });
+
 function defaultColor(variant: Variant): ColorName {
   if (variant === 'secondary' || variant === 'caption') return 'secondary';
   return variant === 'body' ? 'text' : 'title';
@@ -27,12 +31,14 @@ export function Text({ variant = 'body', color, centered, style, ...props }: Pro
     fontFamily,
     color: colors[color ?? defaultColor(variant)],
     textAlign: centered ? 'center' : start,
+    ...(centered && EVEN_LINES_IN_BROWSER),
   };
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
       style={[type[variant], look, style]}
+      {...(centered && EVEN_LINES)}
       {...props}
     />
   );

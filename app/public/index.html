@@ -9,6 +9,28 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <style>
+      /* Downloaded only where the system has no interface font that the theme names. */
+      @font-face {
+        font-family: Inter;
+        font-weight: 100 900;
+        font-display: swap;
+        src: url(/fonts/inter-latin-ext.woff2);
+        unicode-range: U+100-24F, U+20A0-20BF;
+      }
+      @font-face {
+        font-family: Inter;
+        font-weight: 100 900;
+        font-display: swap;
+        src: url(/fonts/inter-cyrillic.woff2);
+        unicode-range: U+400-45F, U+490-491;
+      }
+      @font-face {
+        font-family: Inter;
+        font-weight: 100 900;
+        font-display: swap;
+        src: url(/fonts/inter-latin.woff2);
+        unicode-range: U+0-FF, U+131, U+152-153, U+2BC, U+2000-206F, U+20AC;
+      }
       html,
       body,
       #root {

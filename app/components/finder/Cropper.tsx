@@ -70,11 +70,12 @@ const useStyles = makeStyles((colors) => ({
     flex: 1,
     minHeight: 160,
     marginHorizontal: space.gutter,
+    marginBottom: space.sm,
     borderRadius: radius.card,
     backgroundColor: colors.fill,
   },
   room: { alignItems: 'center', justifyContent: 'center' },
-  hint: { marginTop: space.md, marginHorizontal: space.gutter },
+  hint: { marginBottom: space.sm, marginHorizontal: space.gutter },
   margin: { padding: CROP_MARGIN },
   unmeasured: { width: 200, height: 200, opacity: 0 },
 }));
