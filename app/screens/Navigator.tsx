@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { TabBar } from '../components/navigation/TabBar';
+import { TabScene } from '../components/navigation/TabScene';
 import { APP_NAME, webAddresses } from '../constants/addresses';
 import { useArrival } from '../hooks/useArrival';
 import { useIsRtl } from '../hooks/useIsRtl';
@@ -39,7 +40,11 @@ const NO_HEADER = { headerShown: false };
 function Tabs(): ReactElement {
   useArrival();
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Finder" component={FinderScreen} />
       <Tab.Screen name="Wardrobe" component={WardrobeScreen} />

@@ -6,10 +6,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TARGET } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { dragCrop, gripAt, growCrop, type Grip } from '../../utils/crop';
+import { ARROWS, keyProps } from '../../utils/keys';
 import type { Size } from '../../utils/shapes';
 
 const CORNER = 26;
 const LINE = 4;
+const STEP = 0.05;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
@@ -48,6 +50,14 @@ export function CropBox({ size, area, onChange }: Props): ReactElement {
     })
     .onFinalize(() => setHeld(undefined));
 
+  // As on any slider, up and right mean more. With Shift the arrows move the box.
+  const keys = keyProps(({ key, shiftKey }) => {
+    const arrow = ARROWS[key];
+    if (!arrow) return undefined;
+    const by = { x: arrow.x * STEP, y: arrow.y * STEP };
+    return () => onChange(shiftKey ? dragCrop(area, { x: 0, y: 0 }, by) : growCrop(area, by.x - by.y));
+  });
+
   const box = { start: area.x * width, top: area.y * height, width: area.width * width, height: area.height * height };
   const shade = {
     borderStartWidth: box.start,
@@ -64,13 +74,15 @@ export function CropBox({ size, area, onChange }: Props): ReactElement {
           <View
             accessible
             role="slider"
+            tabIndex={0}
+            {...keys}
             aria-label={t('finder.cropArea')}
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={Math.round(area.width * area.height * 100)}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
-              onChange(growCrop(area, nativeEvent.actionName === 'increment' ? 0.05 : -0.05))
+              onChange(growCrop(area, nativeEvent.actionName === 'increment' ? STEP : -STEP))
             }
             style={[styles.box, box]}
           >

@@ -45,6 +45,8 @@ export function CodeForm({ email, sentText, disabled, onChangeEmail }: Props): R
         value={code}
         onChangeText={enter}
         error={error ? errorText(error, t) : undefined}
+        // The next digit then replaces a refused code, where a full field would ignore it.
+        selection={verify.error ? { start: 0, end: code.length } : undefined}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

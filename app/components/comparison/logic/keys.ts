@@ -1,3 +1,4 @@
+import { ARROWS } from '../../../utils/keys';
 import type { Point } from '../../../utils/shapes';
 import { isZoomed } from './camera';
 import { hasHandle } from './layout';
@@ -7,13 +8,6 @@ export const STEP = 0.05;
 const PAGE_STEP = 0.25;
 const ZOOM_STEP = 1.5;
 const PAN_STEP = 48;
-
-const ARROWS: Partial<Record<string, Point>> = {
-  ArrowLeft: { x: -1, y: 0 },
-  ArrowRight: { x: 1, y: 0 },
-  ArrowUp: { x: 0, y: -1 },
-  ArrowDown: { x: 0, y: 1 },
-};
 
 export function stepBy(rig: Rig, share: number): void {
   slideTo(rig, rig.restingAt.get() + share, 0);
