@@ -14,6 +14,7 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Shows only the icons; screen readers still get the labels. */
   iconsOnly?: boolean;
+  upright?: boolean;
 }
 
 export function Segments<Value extends string>({
@@ -22,10 +23,11 @@ export function Segments<Value extends string>({
   value,
   onChange,
   iconsOnly,
+  upright,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.tray}>
+    <View role="radiogroup" aria-label={label} style={[styles.tray, upright && styles.upright]}>
       {options.map((option) => {
         const chosen = option.value === value;
         const color = chosen ? 'onPrimary' : 'text';
@@ -56,6 +58,7 @@ export function Segments<Value extends string>({
 
 const useStyles = makeStyles((colors) => ({
   tray: { flexDirection: 'row', padding: 2, borderRadius: radius.field, backgroundColor: colors.fill },
+  upright: { flexDirection: 'column' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -81,10 +81,12 @@ export const type = {
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   secondary: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
 export const shadow = {
   card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.07)' },
   floating: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.18)' },
+  onPicture: { boxShadow: '0 0 0 1px rgba(0, 0, 0, 0.12), 0 2px 8px rgba(0, 0, 0, 0.25)' },
 } as const satisfies Record<string, ViewStyle>;

@@ -4,10 +4,11 @@ import { Comparison } from '../components/comparison/Comparison';
 import { ModePicker } from '../components/comparison/ModePicker';
 import { useRememberedMode } from '../components/comparison/useRememberedMode';
 import { FavoriteButton } from '../components/FavoriteButton';
+import { FinePrint } from '../components/FinePrint';
 import { Page } from '../components/Page';
 import { PageHeader } from '../components/PageHeader';
 import { QueryView } from '../components/QueryView';
-import { GarmentRow } from '../components/result/GarmentRow';
+import { GarmentLink } from '../components/result/GarmentLink';
 import { LookStrip } from '../components/result/LookStrip';
 import { ResultActions } from '../components/result/ResultActions';
 import { ResultLayout } from '../components/result/ResultLayout';
@@ -16,7 +17,6 @@ import { isFinished, type FinishedTryOn } from '../components/result/sides';
 import { useFullScreen } from '../components/result/useFullScreen';
 import { useSides } from '../components/result/useSides';
 import { Loading, StateView } from '../components/StateView';
-import { Text } from '../components/Text';
 import { useTryOn } from '../hooks/queries/tryOns';
 import type { ScreenProps } from '../types/navigation';
 
@@ -25,6 +25,8 @@ function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
   const sides = useSides(tryOn);
   const { mode } = useRememberedMode();
   const [fullScreen, setFullScreen] = useFullScreen();
+  const { garments } = sides.subject;
+  const hasChoice = sides.choices.length > 2;
 
   const actions = (
     <>
@@ -41,6 +43,7 @@ function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
       stage={(room) => (
         <Comparison
           sides={sides.pictures}
+          lettered={hasChoice}
           mode={mode}
           picture={tryOn}
           garment={sides.changedArea}
@@ -50,15 +53,17 @@ function Result({ tryOn }: { tryOn: FinishedTryOn }): ReactElement {
         />
       )}
     >
-      <ModePicker />
-      <ResultActions tryOn={sides.subject} />
-      <Text variant="caption" centered>
-        {t('common.disclaimer')}
-      </Text>
-      {sides.choices.length > 2 && <LookStrip sides={sides} />}
-      {sides.subject.garments.map((garment) => (
-        <GarmentRow key={garment.id} garment={garment} />
-      ))}
+      {(besidePicture) => (
+        <>
+          <ModePicker />
+          <ResultActions sides={sides} />
+          {hasChoice && <LookStrip sides={sides} />}
+          <FinePrint>{t('common.disclaimer')}</FinePrint>
+          {garments.map((garment) => (
+            <GarmentLink key={garment.id} garment={garment} large={besidePicture && garments.length === 1} />
+          ))}
+        </>
+      )}
     </ResultLayout>
   );
 }

@@ -6,10 +6,10 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { BackHandler } from 'react-native';
-import { AFTER, BEFORE, openResult, pass, pixels, sweptIn, visitResult } from '../test/comparison/stage';
+import { AFTER, BEFORE, layOutPage, openResult, pass, pixels, sweptIn, visitResult } from '../test/comparison/stage';
 import { server } from '../test/fakeServer';
-import { aGarment } from '../test/fixtures';
-import { press, see } from '../test/renderApp';
+import { aGarment, aTryOn } from '../test/fixtures';
+import { press, renderApp, see, setOnline } from '../test/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -72,6 +72,18 @@ test('an outfit is saved whole, and Shop asks which piece', async () => {
   fireEvent.press(screen.getAllByLabelText('Jeans').at(-1));
   await pass(1000);
   expect(openBrowserAsync).toHaveBeenCalledWith('https://shop.example/jeans');
+});
+
+test('offline, the strip offers the results that History holds for the same photo', async () => {
+  const made = (name, bodyPhotoId) => aTryOn({ garments: [aGarment({ name })], ...(bodyPhotoId && { bodyPhotoId }) });
+  const { id } = server.user.bodyPhoto;
+  server.tryOns = [made('Shirt', id), made('Coat', id), made('On another photo')];
+  await renderApp();
+  setOnline(false);
+  await press('Shirt');
+  layOutPage();
+  await screen.findByLabelText('Coat, Fast');
+  expect(screen.queryByLabelText('On another photo, Fast')).toBeNull();
 });
 
 test('a broken file shows the photo and offers Retry, which downloads it again', async () => {

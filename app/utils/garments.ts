@@ -2,7 +2,7 @@ import type { Attributes, Garment } from '@tryon/contract';
 import type { TFunction } from 'i18next';
 
 export function garmentName(garment: Garment, t: TFunction): string {
-  return garment.name || t(`category.${garment.category}`);
+  return garment.name || t(`garment.unnamed.${garment.category}`);
 }
 
 export function outfitName(garments: Garment[], t: TFunction): string {

@@ -26,7 +26,7 @@ test('favourite, save, shop and HD work, on the photo that the result was made f
   await shop.close();
 
   await button(page, 'Try again in HD, 1 credit').click();
-  await expect(page.getByRole('radio', { name: 'Tops, HD' }).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Top, HD' }).filter({ visible: true })).toBeVisible();
   await expect(result.handle).toBeVisible();
   await expect(button(page, /Try again in HD/)).toHaveCount(0);
   await result.see((shot) => [shot.spot(20, 200).side, shot.width / shot.height]).toEqual(['before', near(0.75, 0.01)]);
@@ -34,7 +34,14 @@ test('favourite, save, shop and HD work, on the photo that the result was made f
   expect(await shopper.credits()).toEqual({ balance: 3, reserved: 0 });
 
   await page.goBack();
-  await expect(button(page, /Try again in HD/)).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(id));
   await result.drawnBySkia();
   await result.see((shot) => shot.order()).toEqual(['before', 'after']);
+
+  await test.step('once HD exists, it is compared for free, and not sold again', async () => {
+    await expect(button(page, /Try again in HD/)).toHaveCount(0);
+    await button(page, 'Fast vs. HD').click();
+    await expect(result.labels).toHaveText(['AFast', 'BHD']);
+    expect(await shopper.credits()).toEqual({ balance: 3, reserved: 0 });
+  });
 });

@@ -8,6 +8,10 @@ export async function fingersOn(page) {
   const send = (type, points) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
 
+  // By the page's own clock, from the frame that handled the last move: a busy page gets its events late.
+  const rest = () =>
+    page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 150))));
+
   const fingers = {
     down: (...points) => send('touchStart', points),
     up: () => send('touchEnd', []),
@@ -23,14 +27,14 @@ export async function fingersOn(page) {
     async drag(...points) {
       await fingers.down(points[0]);
       for (let leg = 1; leg < points.length; leg++) await fingers.move([points[leg - 1]], [points[leg]]);
-      await page.waitForTimeout(150);
+      await rest();
       await fingers.up();
     },
     async pinch({ x, y }, fromSpan, toSpan) {
       const pair = (span) => [-1, 1].map((side) => ({ x: x + (side * span) / 2, y }));
       await fingers.down(...pair(fromSpan));
       await fingers.move(pair(fromSpan), pair(toSpan));
-      await page.waitForTimeout(150);
+      await rest();
       await fingers.up();
     },
   };

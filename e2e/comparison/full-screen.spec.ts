@@ -18,3 +18,13 @@ test('full screen keeps the view, gives it the whole screen, and ends with Escap
   await expect(button(page, 'Share')).toBeVisible();
   await result.see((shot) => [shot.zoom(), shot.divider() / shot.width]).toEqual([near(2.25, 0.06), near(0.77, 0.01)]);
 });
+
+test('in full screen, one button steps through the modes', async ({ page, result }) => {
+  await result.visit(await result.make());
+  await button(page, 'Full screen').click();
+  await button(page, 'Slide up and down').click();
+  await expect(result.stage).toHaveAttribute('aria-orientation', 'vertical');
+  await button(page, 'Side by side').click();
+  await button(page, 'Exit full screen').click();
+  await expect(page.getByRole('radio', { name: 'Side by side' })).toBeChecked();
+});

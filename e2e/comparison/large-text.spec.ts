@@ -14,8 +14,10 @@ test('large text and long names stay inside a small screen', async ({ page, resu
   await expect(result.stage).toBeInViewport({ ratio: 1 });
 
   const boxesOf = (locator) => locator.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
-  const [first, second] = await boxesOf(result.stage.getByTestId(/comparison-label/));
-  expect(first.right).toBeLessThan(second.left);
+  await expect(async () => {
+    const [first, second] = await boxesOf(result.labels);
+    expect(second.left - first.right, 'room for the face').toBeGreaterThan(30);
+  }).toPass();
   const buttons = await boxesOf(page.getByRole('button'));
   expect(buttons.length).toBeGreaterThan(8);
   for (const { left, right, width, height } of buttons) {

@@ -1,6 +1,9 @@
 import { BLUES } from './pictures';
 import { expect, GARMENT, near, test } from './result';
 
+/** Above the pictures, side by side. */
+const LABEL_BAND = 40;
+
 test('each mode shows both pictures its own way, and the choice is remembered', async ({ page, result }) => {
   await result.open();
   const { width, height } = await result.look();
@@ -33,7 +36,7 @@ test('each mode shows both pictures its own way, and the choice is remembered', 
   await result.choose('Side by side');
   await page.reload();
   await expect(page.getByRole('radio', { name: 'Side by side' })).toBeChecked();
-  const middles = (shot) => [shot.spot(width * 0.25, height / 2), shot.spot(width * 0.75, height / 2)];
+  const middles = (shot) => [0.25, 0.75].map((x) => shot.spot(width * x, (height + LABEL_BAND) / 2));
   const bothShow = (x) => ['before', 'after'].map((side) => ({ side, x: near(x, 0.01), y: near(0.5, 0.01) }));
   await result.drawnBySkia();
   await result.see(middles).toEqual(bothShow(GARMENT.x + GARMENT.width / 2));
@@ -41,5 +44,5 @@ test('each mode shows both pictures its own way, and the choice is remembered', 
   await moveTo(0.9, 0.5);
   await page.mouse.down();
   await moveTo(0.6, 0.5);
-  await result.see(middles).toEqual(bothShow(GARMENT.x + GARMENT.width / 2 + 0.3));
+  await result.see(middles).toEqual(bothShow(GARMENT.x + GARMENT.width / 2 + (0.3 * height) / (height - LABEL_BAND)));
 });

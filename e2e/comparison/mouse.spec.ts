@@ -1,5 +1,5 @@
 import { countRenders } from './renders';
-import { expect, near, test } from './result';
+import { button, expect, near, test } from './result';
 
 test('a mouse drags from anywhere without a React render, and clicks to jump', async ({ page, result }) => {
   const renders = await countRenders(page);
@@ -7,10 +7,10 @@ test('a mouse drags from anywhere without a React render, and clicks to jump', a
   const { width } = await result.look();
   const moveTo = async (x, y) => page.mouse.move(...Object.values(await result.at(x, y)), { steps: 3 });
   const opacities = () =>
-    result.stage
-      .getByTestId(/comparison-label/)
-      .evaluateAll((labels) => labels.map((label) => Number(getComputedStyle(label).opacity)));
+    result.labels.evaluateAll((labels) => labels.map((label) => Number(getComputedStyle(label).opacity)));
 
+  await expect(button(page, 'Top').locator('img')).toHaveJSProperty('complete', true);
+  await expect(result.stage).toHaveAttribute('aria-valuenow', '35');
   await page.waitForLoadState('networkidle');
   await moveTo(0.8, 0.7);
   await page.mouse.down();

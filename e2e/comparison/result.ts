@@ -18,6 +18,7 @@ function resultPage(page, shopper) {
     stage,
     serve,
     handle: stage.getByTestId('comparison-handle'),
+    labels: stage.getByTestId(/comparison-label/),
     scrolled: () => page.getByTestId('result-page').evaluate((element) => element.scrollTop),
     choose: (name) => page.getByRole('radio', { name, exact: true }).click(),
     fingers: () => fingersOn(page),

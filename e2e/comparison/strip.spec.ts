@@ -12,13 +12,14 @@ test('either side can be another try-on of the same photo', async ({ page, resul
   await result.visit(shirt);
   await result.drawnBySkia();
 
-  async function expectSides(labels, pictures) {
-    await expect(result.stage.getByTestId(/comparison-label/)).toHaveText(labels);
+  async function expectSides([first, second], pictures) {
+    await expect(result.labels).toHaveText([`A${first}`, `B${second}`]);
     await result.see((shot) => shot.order()).toEqual(pictures);
   }
 
-  await page.setViewportSize({ width: 390, height: 1100 });
-  await expect(page.getByRole('radiogroup', { name: 'Compare try-ons' }).getByRole('radio')).toHaveCount(4);
+  const strip = page.getByRole('radiogroup', { name: 'Compare try-ons' });
+  await expect(strip.getByRole('radio')).toHaveCount(4);
+  for (const part of [result.stage, strip]) await expect(part).toBeInViewport({ ratio: 1 });
   await result.choose('Shirt, HD');
   await expectSides(['HD', 'Fast'], ['other', 'after']);
   await result.choose('Coat, Fast');

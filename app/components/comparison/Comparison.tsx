@@ -13,12 +13,15 @@ import { LoadNotice } from './LoadNotice';
 import { hasHandle, layOut, type Mode } from './logic/layout';
 import { Pictures } from './pictures';
 import { SideLabel } from './SideLabel';
+import { withLetter } from './SideLetter';
 import { StageTools } from './StageTools';
 import { useComparison } from './useComparison';
 import { useSidePictures, type Side } from './useSidePictures';
 
 interface Props {
   sides: Pair<Side>;
+  /** Marks the sides A and B, for when the shopper can choose what they show. */
+  lettered: boolean;
   mode: Mode;
   /** Only its ratio matters; both sides are stretched to it. */
   picture: Size;
@@ -29,7 +32,8 @@ interface Props {
   onFullScreen: (on: boolean) => void;
 }
 
-export function Comparison({ sides, mode, picture, garment, room, fullScreen, onFullScreen }: Props): ReactElement {
+export function Comparison(props: Props): ReactElement {
+  const { sides, lettered, mode, picture, garment, room, fullScreen, onFullScreen } = props;
   const styles = useStyles();
   const rtl = useIsRtl();
   const layout = useMemo(
@@ -43,8 +47,11 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
   const { rig, scene, gesture, zoomed } = comparison;
 
   return (
-    <View style={layout.stage}>
-      <AccessibleStage comparison={comparison} labels={labels}>
+    <View style={[layout.stage, !fullScreen && styles.edge]}>
+      <AccessibleStage
+        comparison={comparison}
+        labels={lettered ? [withLetter(labels[0], 0), withLetter(labels[1], 1)] : labels}
+      >
         <GestureDetector gesture={gesture} touchAction="pan-y">
           {/* Every touch lands on this one view, whichever renderer is under the finger. */}
           <View style={[styles.touchable, !fullScreen && styles.card]} pointerEvents="box-only" collapsable={false}>
@@ -57,8 +64,8 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
                 onShown={onShown}
                 onError={reportBroken}
               />
-              {ready && <SideLabel rig={rig} scene={scene} side={0} text={labels[0]} />}
-              {ready && <SideLabel rig={rig} scene={scene} side={1} text={labels[1]} />}
+              {ready && <SideLabel rig={rig} scene={scene} side={0} text={labels[0]} lettered={lettered} />}
+              {ready && <SideLabel rig={rig} scene={scene} side={1} text={labels[1]} lettered={lettered} />}
               {ready && hasHandle(mode) && <Handle rig={rig} scene={scene} />}
             </DirectionFrame>
           </View>
@@ -71,6 +78,8 @@ export function Comparison({ sides, mode, picture, garment, room, fullScreen, on
 }
 
 const useStyles = makeStyles((colors) => ({
+  // A photo taken against a white wall would otherwise melt into the page.
+  edge: { borderRadius: radius.card, boxShadow: `0 0 0 1px ${colors.fill}` },
   card: { borderRadius: radius.card, backgroundColor: colors.fill },
   touchable: { flex: 1, overflow: 'hidden' },
 }));

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { lightColors, radius, shadow } from '../../constants/theme';
+import { lightColors, PRESSED_OPACITY, radius, shadow } from '../../constants/theme';
 import { HANDLE_SIZE } from './logic/rail';
 import type { ComparisonState } from './useComparison';
 
-const TRACK_HEIGHT = 6;
+const TRACK_HEIGHT = 4;
 const CHEVRON = 9;
 
 type Props = Pick<ComparisonState, 'rig' | 'scene'>;
@@ -21,16 +21,18 @@ function FadeTrack({ scene }: Pick<Props, 'scene'>): ReactElement {
   return <Animated.View style={[styles.track, place]} />;
 }
 
-export function Handle({ rig: { layout }, scene }: Props): ReactElement {
+export function Handle({ rig: { layout, touches }, scene }: Props): ReactElement {
   const rotate = layout.axis === 'x' ? '0deg' : '90deg';
   const place = useAnimatedStyle(() => {
     const { x, y } = scene.get().handle;
     return { transform: [{ translateX: x - HANDLE_SIZE / 2 }, { translateY: y - HANDLE_SIZE / 2 }, { rotate }] };
   });
+  // Dimmed, it shows that it is held, and hides less of the garment.
+  const press = useAnimatedStyle(() => ({ opacity: touches.get().phase === 'sliding' ? PRESSED_OPACITY : 1 }));
   return (
     <>
       {layout.mode === 'fade' && <FadeTrack scene={scene} />}
-      <Animated.View testID="comparison-handle" style={[styles.handle, place]}>
+      <Animated.View testID="comparison-handle" style={[styles.handle, place, press]}>
         <View style={[styles.chevron, styles.back]} />
         <View style={[styles.chevron, styles.forth]} />
       </Animated.View>
@@ -50,7 +52,7 @@ const styles = StyleSheet.create({
     gap: 3,
     borderRadius: radius.pill,
     backgroundColor: lightColors.onScrim,
-    ...shadow.floating,
+    ...shadow.onPicture,
   },
   chevron: { width: CHEVRON, height: CHEVRON, borderTopWidth: 2, borderLeftWidth: 2, borderColor: lightColors.primary },
   back: { transform: [{ rotate: '-45deg' }] },
@@ -59,8 +61,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     height: TRACK_HEIGHT,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: lightColors.onScrim,
-    backgroundColor: lightColors.scrim,
+    backgroundColor: lightColors.onScrim,
+    ...shadow.onPicture,
   },
 });

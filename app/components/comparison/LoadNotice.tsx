@@ -4,8 +4,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { radius, shadow, space } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { Appear } from '../Appear';
 import { Button } from '../Button';
 import { Text } from '../Text';
+
+/** Most loads are over by then, and a spinner would only flash. */
+const PATIENCE_MS = 400;
 
 /** Lies over the stage while a picture loads, or after it has failed. */
 export function LoadNotice({ failed, onRetry }: { failed: boolean; onRetry: () => void }): ReactElement {
@@ -23,9 +27,9 @@ export function LoadNotice({ failed, onRetry }: { failed: boolean; onRetry: () =
           <Button compact icon="refresh" label={t('common.retry')} onPress={onRetry} />
         </View>
       ) : (
-        <View style={styles.disc}>
+        <Appear delay={PATIENCE_MS} style={styles.disc}>
           <ActivityIndicator color={colors.onScrim} aria-label={t('common.loading')} />
-        </View>
+        </Appear>
       )}
     </View>
   );

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
 import type { IconName } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Segments } from '../Segments';
-import { Text } from '../Text';
 import { MODES, type Mode } from './logic/layout';
 import { useRememberedMode } from './useRememberedMode';
 
@@ -16,24 +14,27 @@ const ICONS: Record<Mode, IconName> = {
   hold: 'gesture-tap-hold',
 };
 
+const choose = (mode: Mode): void => void useRememberedMode.setState({ mode });
+
 export function ModePicker(): ReactElement {
   const { t } = useTranslation();
   const { mode } = useRememberedMode();
   const options = MODES.map((value) => ({ value, icon: ICONS[value], label: t(`comparison.mode.${value}`) }));
-  return (
-    <View style={styles.picker}>
-      <Segments
-        iconsOnly
-        label={t('comparison.picture')}
-        options={options}
-        value={mode}
-        onChange={(chosen) => useRememberedMode.setState({ mode: chosen })}
-      />
-      <Text variant="caption" centered aria-hidden>
-        {t(`comparison.mode.${mode}`)}
-      </Text>
-    </View>
-  );
+  return <Segments iconsOnly label={t('comparison.picture')} options={options} value={mode} onChange={choose} />;
 }
 
-const styles = StyleSheet.create({ picker: { gap: space.xs } });
+/** Steps through the modes where there is no room for the picker. */
+export function NextModeButton(): ReactElement {
+  const { t } = useTranslation();
+  const { mode } = useRememberedMode();
+  const next = MODES[(MODES.indexOf(mode) + 1) % MODES.length];
+  return (
+    <IconButton
+      fill="scrim"
+      color="onScrim"
+      icon={ICONS[next]}
+      label={t(`comparison.mode.${next}`)}
+      onPress={() => choose(next)}
+    />
+  );
+}

@@ -5,14 +5,16 @@ import { makeStyles } from '../../hooks/useTheme';
 import type { Size } from '../../utils/shapes';
 import { Text } from '../Text';
 import { labelRoom, placeLabel } from './logic/labels';
+import { SideLetter } from './SideLetter';
 import type { ComparisonState } from './useComparison';
 
 interface Props extends Pick<ComparisonState, 'rig' | 'scene'> {
   side: 0 | 1;
   text: string;
+  lettered: boolean;
 }
 
-export function SideLabel({ rig: { layout }, scene, side, text }: Props): ReactElement {
+export function SideLabel({ rig: { layout }, scene, side, text, lettered }: Props): ReactElement {
   const styles = useStyles();
   const size = useSharedValue<Size | null>(null);
   const place = useAnimatedStyle(() => {
@@ -23,10 +25,11 @@ export function SideLabel({ rig: { layout }, scene, side, text }: Props): ReactE
   return (
     <Animated.View
       testID={`comparison-label-${side}`}
-      style={[styles.pill, { maxWidth: labelRoom(layout, side) }, place]}
+      style={[styles.pill, lettered && styles.lettered, { maxWidth: labelRoom(layout, side) }, place]}
       onLayout={({ nativeEvent: { layout: box } }) => size.set({ width: box.width, height: box.height })}
     >
-      <Text variant="label" color="onScrim" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+      {lettered && <SideLetter side={side} />}
+      <Text variant="tag" color="onScrim" numberOfLines={1} maxFontSizeMultiplier={1.7} style={styles.text}>
         {text}
       </Text>
     </Animated.View>
@@ -36,9 +39,15 @@ export function SideLabel({ rig: { layout }, scene, side, text }: Props): ReactE
 const useStyles = makeStyles((colors) => ({
   pill: {
     position: 'absolute',
-    paddingHorizontal: space.md,
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.scrim,
   },
+  lettered: { paddingStart: space.xs },
+  text: { flexShrink: 1 },
 }));

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { IconButton } from '../IconButton';
 import { frameGarment, showWhole } from './logic/rig';
+import { ModeHint } from './ModeHint';
+import { NextModeButton } from './ModePicker';
 import type { ComparisonState } from './useComparison';
 
 interface Props extends Pick<ComparisonState, 'rig' | 'zoomed'> {
@@ -15,27 +17,40 @@ interface Props extends Pick<ComparisonState, 'rig' | 'zoomed'> {
 export function StageTools({ rig, zoomed, ready, fullScreen, onFullScreen }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.tools} pointerEvents="box-none">
-      {ready && (
+    <View style={styles.row} pointerEvents="box-none">
+      {ready && <ModeHint mode={rig.layout.mode} />}
+      <View style={styles.buttons}>
+        {ready && fullScreen && <NextModeButton />}
+        {ready && (
+          <IconButton
+            fill="scrim"
+            color="onScrim"
+            icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+            label={t(zoomed ? 'comparison.showWhole' : 'comparison.frameGarment')}
+            onPress={() => (zoomed ? showWhole(rig) : frameGarment(rig))}
+          />
+        )}
         <IconButton
           fill="scrim"
           color="onScrim"
-          icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          label={t(zoomed ? 'comparison.showWhole' : 'comparison.frameGarment')}
-          onPress={() => (zoomed ? showWhole(rig) : frameGarment(rig))}
+          icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}
+          label={t(fullScreen ? 'comparison.leaveFullScreen' : 'comparison.fullScreen')}
+          onPress={() => onFullScreen(!fullScreen)}
         />
-      )}
-      <IconButton
-        fill="scrim"
-        color="onScrim"
-        icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}
-        label={t(fullScreen ? 'comparison.leaveFullScreen' : 'comparison.fullScreen')}
-        onPress={() => onFullScreen(!fullScreen)}
-      />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { position: 'absolute', end: space.sm, bottom: space.sm, flexDirection: 'row', gap: space.sm },
+  row: {
+    position: 'absolute',
+    start: space.sm,
+    end: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+  },
+  buttons: { flexDirection: 'row', gap: space.sm, marginStart: 'auto' },
 });

@@ -1,7 +1,9 @@
 import { AFTER, BEFORE, divider, fingers, openResult, pass, pixels, stage } from '../../test/comparison/stage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { press } from '../../test/renderApp';
+import { ModeHint } from './ModeHint';
 import { useRememberedMode } from './useRememberedMode';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), selectionAsync: jest.fn(async () => {}) }));
@@ -74,6 +76,18 @@ test('holding shows the original until the finger lifts or the system takes it',
     await pass(400);
     expect(pixels()(200, 200)).toEqual(AFTER);
   }
+});
+
+test('a newly chosen mode is named for a moment', async () => {
+  await openResult();
+  const hint = () => screen.UNSAFE_getByType(ModeHint).findByType('View');
+  expect(getAnimatedStyle(hint()).opacity).toBe(0);
+  await press('Fade');
+  await pass(1000);
+  expect(hint()).toHaveTextContent('Fade');
+  expect(getAnimatedStyle(hint()).opacity).toBe(1);
+  await pass(1000);
+  expect(getAnimatedStyle(hint()).opacity).toBe(0);
 });
 
 test('a screen reader adjusts the slider and the fade, and flips the held picture', async () => {

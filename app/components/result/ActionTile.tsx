@@ -39,7 +39,7 @@ export function ActionTile({ icon, label, price, busy, done, onPress }: Props): 
           </Text>
         )}
       </View>
-      <Text variant="caption" color={color} centered style={styles.label}>
+      <Text variant="tag" color={color} centered>
         {label}
       </Text>
     </Tappable>
@@ -60,5 +60,4 @@ const useStyles = makeStyles((colors) => ({
   },
   done: { backgroundColor: colors.well },
   top: { minHeight: ICON_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  label: { fontWeight: '600' },
 }));

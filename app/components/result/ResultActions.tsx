@@ -1,4 +1,4 @@
-import type { Garment, TryOn } from '@tryon/contract';
+import type { Garment } from '@tryon/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { haptics } from '../../services/haptics';
 import { openStore } from '../../services/links';
 import { garmentName } from '../../utils/garments';
 import { ActionTile } from './ActionTile';
+import type { Sides } from './useSides';
 
 function SaveTile({ garments }: { garments: Garment[] }): ReactElement {
   const { t } = useTranslation();
@@ -50,17 +51,20 @@ function ShopTile({ garments }: { garments: Garment[] }): ReactElement | null {
   return <ActionTile icon="shopping-outline" label={t('comparison.shop')} price={price} onPress={shop} />;
 }
 
-export function ResultActions({ tryOn }: { tryOn: TryOn }): ReactElement | null {
+export function ResultActions({ sides: { subject, compareQualities } }: { sides: Sides }): ReactElement | null {
   const { t } = useTranslation();
   const start = useStartTryOn();
-  const { garments, garmentIds, quality, bodyPhotoId } = tryOn;
+  const { garments, garmentIds, quality, bodyPhotoId } = subject;
   if (garments.length === 0) return null;
 
   return (
     <View style={styles.actions}>
       <SaveTile garments={garments} />
       <ShopTile garments={garments} />
-      {quality === 'fast' && garments.length === garmentIds.length && (
+      {compareQualities && (
+        <ActionTile icon="compare" label={t('comparison.compareQualities')} onPress={compareQualities} />
+      )}
+      {!compareQualities && quality === 'fast' && garments.length === garmentIds.length && (
         <ActionTile
           icon="high-definition-box"
           label={t('comparison.tryHd')}

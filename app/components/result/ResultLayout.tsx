@@ -18,7 +18,7 @@ interface Props {
   /** When this changes, a picture that is mostly scrolled away comes back into view. */
   showing: string;
   fullScreen: boolean;
-  children: ReactNode;
+  children: (besidePicture: boolean) => ReactNode;
 }
 
 const panelWidthOf = ({ width }: Size): number => Math.min(PANEL_WIDTH, Math.round(width / 2));
@@ -55,10 +55,11 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
 
   return (
     <View style={[styles.page, fullScreen && styles.dark, clearance]}>
-      {fullScreen ? <StatusBar hidden /> : header}
+      {fullScreen ? <StatusBar hidden /> : <View style={styles.column}>{header}</View>}
       <ScrollView
         ref={scroller}
         testID="result-page"
+        style={!fullScreen && styles.column}
         scrollEnabled={!split && !fullScreen}
         contentContainerStyle={split && !fullScreen && [styles.split, { height: page.height }]}
         onLayout={({ nativeEvent: { layout } }) => {
@@ -66,15 +67,18 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
           if (layout.height > 0) setPage({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
         }}
       >
-        <View ref={picture} style={[styles.stage, split && !fullScreen && styles.besidePanel]}>
+        <View
+          ref={picture}
+          style={[styles.stage, !fullScreen && styles.edgeRoom, split && !fullScreen && styles.besidePanel]}
+        >
           {room && stage(room)}
         </View>
         {page && !fullScreen && split && (
           <ScrollView style={[styles.panel, { width: panelWidthOf(page) }]} contentContainerStyle={styles.details}>
-            {children}
+            {children(true)}
           </ScrollView>
         )}
-        {page && !fullScreen && !split && <View style={[styles.details, styles.below]}>{children}</View>}
+        {page && !fullScreen && !split && <View style={[styles.details, styles.below]}>{children(false)}</View>}
       </ScrollView>
     </View>
   );
@@ -83,10 +87,12 @@ export function ResultLayout({ header, stage, showing, fullScreen, children }: P
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   dark: { backgroundColor: darkColors.page },
+  column: { width: '100%', maxWidth: pageWidth.wide, alignSelf: 'center' },
   split: { flexDirection: 'row' },
   stage: { alignItems: 'center' },
+  edgeRoom: { paddingTop: 1 },
   besidePanel: { flex: 1, paddingStart: MARGIN },
   panel: { flexGrow: 0 },
-  details: { gap: space.md, paddingHorizontal: MARGIN, paddingBottom: space.gutter },
+  details: { flexGrow: 1, gap: space.md, paddingHorizontal: MARGIN, paddingBottom: MARGIN },
   below: { width: '100%', maxWidth: pageWidth.reading, alignSelf: 'center', paddingTop: MARGIN },
 }));

@@ -6,18 +6,23 @@ import { ask } from '../../services/dialog';
 import { localPicture } from '../../services/pictureCache';
 import { sharePicture } from '../../services/sharePicture';
 import { toast } from '../../services/toast';
+import { withLetter } from '../comparison/SideLetter';
 import { IconButton } from '../IconButton';
 import type { Sides } from './useSides';
 
 const FILE_NAMES = { result: 'try-on.jpg', comparison: 'try-on-comparison.jpg' };
 
-export function ShareButton({ sides: { subject, pictures } }: { sides: Sides }): ReactElement {
+export function ShareButton({ sides: { subject, pictures, looks } }: { sides: Sides }): ReactElement {
   const { t } = useTranslation();
   const rtl = useIsRtl();
 
   const share = useMutation({
     mutationFn: async (what: keyof typeof FILE_NAMES) => {
-      const wanted = what === 'result' ? [{ path: subject.resultUrl, label: undefined }] : pictures;
+      // Between two try-ons, a friend can answer with a letter.
+      const pair = looks.every(Boolean)
+        ? pictures.map(({ path, label }, side) => ({ path, label: withLetter(label, side) }))
+        : pictures;
+      const wanted = what === 'result' ? [{ path: subject.resultUrl, label: undefined }] : pair;
       const panels = await Promise.all(
         wanted.map(async ({ path, label }) => ({ uri: await localPicture(path), label })),
       );

@@ -8,13 +8,17 @@ export type FinishedTryOn = TryOn & { resultUrl: string };
 /** What one side shows: a try-on, or null for the photo that they all were made from. */
 export type Look = FinishedTryOn | null;
 
-export const SIDE_LETTERS = ['A', 'B'] as const;
-
 export const isFinished = (tryOn: TryOn): tryOn is FinishedTryOn => tryOn.resultUrl !== null;
 
 export function nameOf(look: Look, t: TFunction): string {
   if (!look) return t('comparison.original');
   return look.garments.map((garment) => garmentName(garment, t)).join(' + ') || t('comparison.after');
+}
+
+/** Whether two try-ons are the Fast and the HD version of the same garments. */
+export function areTwins(first: TryOn, second: TryOn): boolean {
+  const garmentsOf = ({ garmentIds }: TryOn): string => [...garmentIds].sort().join();
+  return garmentsOf(first) === garmentsOf(second) && first.quality !== second.quality;
 }
 
 /** The shortest words that tell the two sides apart. */
@@ -23,12 +27,8 @@ export function labelsOf([first, second]: Pair<Look>, t: TFunction): Pair<string
     const word = (look: Look): string => t(look ? 'comparison.after' : 'comparison.before');
     return [word(first), word(second)];
   }
-  const garmentsOf = ({ garmentIds }: TryOn): string => [...garmentIds].sort().join();
-  if (garmentsOf(first) === garmentsOf(second) && first.quality !== second.quality) {
-    return [t(`quality.${first.quality}`), t(`quality.${second.quality}`)];
-  }
-  const names: Pair<string> = [nameOf(first, t), nameOf(second, t)];
-  return names[0] === names[1] ? [`${SIDE_LETTERS[0]} · ${names[0]}`, `${SIDE_LETTERS[1]} · ${names[1]}`] : names;
+  if (areTwins(first, second)) return [t(`quality.${first.quality}`), t(`quality.${second.quality}`)];
+  return [nameOf(first, t), nameOf(second, t)];
 }
 
 /** Puts `id` on a side. Choosing what the other side shows swaps the two. */

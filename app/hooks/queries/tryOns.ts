@@ -20,10 +20,21 @@ export function useTryOn(id: string): UseQueryResult<TryOn> {
 const historyQuery = (filter: HistoryFilter = {}): PagedOptions<TryOn> =>
   pagedOptions(['history', filter], TryOn, '/tryons', filter);
 
-export function useHistory(filter?: HistoryFilter): PagedList<TryOn> {
+export function useHistory(): PagedList<TryOn> {
   return usePaged({
-    ...historyQuery(filter),
+    ...historyQuery(),
     // A job begun elsewhere, or before a restart, ends without this app hearing of it.
     refetchInterval: ({ state }) => (state.data?.pages[0]?.items.some(isRunning) ? RECHECK_MS : false),
   });
+}
+
+/** A photo's results. They show at once, and offline, from what is known of the whole history. */
+export function useResultsOf(bodyPhotoId: string): PagedList<TryOn> {
+  const list = usePaged(historyQuery({ bodyPhotoId, status: 'succeeded' }));
+  const whole = usePaged(historyQuery());
+  if (list.data) return list;
+  return {
+    ...list,
+    items: whole.items.filter((tryOn) => tryOn.bodyPhotoId === bodyPhotoId && tryOn.status === 'succeeded'),
+  };
 }

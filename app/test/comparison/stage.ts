@@ -31,6 +31,9 @@ export const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(mi
 
 afterEach(() => jest.useRealTimers());
 
+export const layOutPage = () =>
+  fireEvent(screen.getByTestId('result-page'), 'layout', { nativeEvent: { layout: { width: 324, height: 700 } } });
+
 /** Opens a result from History. From then on, time moves only through `pass`. `spoilt` downloads come first. */
 export async function visitResult(changes = {}, spoilt = []) {
   const tryOn = aTryOn({ bodyPhotoId: server.user.bodyPhoto.id, ...changes });
@@ -44,10 +47,10 @@ export async function visitResult(changes = {}, spoilt = []) {
   });
   await renderApp();
   await press('History');
-  await press(/^Tops/);
+  await press(/^Top/);
   await settled();
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
-  fireEvent(screen.getByTestId('result-page'), 'layout', { nativeEvent: { layout: { width: 324, height: 700 } } });
+  layOutPage();
 }
 
 export async function sweptIn() {

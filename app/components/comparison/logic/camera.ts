@@ -42,11 +42,12 @@ function onGarment(layout: Layout, wanted: number): Camera {
   return bounded(layout, { zoom, x: (0.5 - x) * zoom, y: (0.5 - y) * zoom });
 }
 
+/** The zoom at which the garment just fills a pane. */
 function garmentZoom({ panes, fitted, garment }: Layout): number {
   'worklet';
   const across = panes[0].width / (garment.width * fitted.width);
   const down = panes[0].height / (garment.height * fitted.height);
-  return Math.min(across, down) / GARMENT_MARGIN;
+  return Math.min(across, down);
 }
 
 /** The whole picture. Side by side, the panes are narrow, so it crops left and right, though never the garment. */
@@ -59,7 +60,7 @@ export function homeCamera(layout: Layout): Camera {
 
 export function garmentCamera(layout: Layout): Camera {
   'worklet';
-  return onGarment(layout, Math.max(garmentZoom(layout), homeCamera(layout).zoom * LEAST_FRAMING));
+  return onGarment(layout, Math.max(garmentZoom(layout) / GARMENT_MARGIN, homeCamera(layout).zoom * LEAST_FRAMING));
 }
 
 export function isZoomed(layout: Layout, camera: Camera): boolean {

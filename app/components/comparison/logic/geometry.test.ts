@@ -80,6 +80,18 @@ test('side by side never crops a head or feet, and stacks only wide pictures', (
   expect(phone({ mode: 'sideBySide', picture: { width: 1024, height: 768 } }).axis).toBe('y');
 });
 
+test('in a row, each label lies on the stage and above its picture, so never on a face', () =>
+  check(request, moves, (asked, steps) => {
+    const layout = layOut({ ...asked, mode: 'sideBySide' });
+    fc.pre(layout.axis === 'x');
+    const scene = sceneOf(layout, { camera: after(layout, steps), position: 0.5, held: 0 });
+    for (const side of [0, 1]) {
+      const label = { width: labelRoom(layout, side), height: 28 };
+      const above = { ...layout.panes[side], y: 0, height: scene.layers[side].window.y };
+      expect(within({ ...placeLabel(layout, scene, side, label), ...label }, above)).toBe(true);
+    }
+  }));
+
 test('zooming keeps the spot under the fingers', () => {
   const layout = phone();
   const camera = moved(layout, homeCamera(layout), { x: 60, y: 100 }, { x: 50, y: 120 }, 4);

@@ -1,6 +1,6 @@
-import { clamp, lengthOf, type Point, type Size } from '../../../utils/shapes';
+import { centreOf, clamp, lengthOf, type Point, type Size } from '../../../utils/shapes';
 import { homeCamera } from './camera';
-import { hasDivider, hasHandle, type Layout } from './layout';
+import { hasDivider, hasHandle, LABEL_BAND, type Layout } from './layout';
 import { restOf } from './rail';
 import type { Scene } from './scene';
 
@@ -10,6 +10,8 @@ const FADE_START = 12;
 const FADE_LENGTH = 32;
 /** A share of the width, so that a garment at the very edge leaves its label readable. */
 const LEAST_ROOM = 0.38;
+/** On a phone, a longer label would reach the face. */
+const MOST_ROOM = 120;
 
 /** The widest that a label may be, and still show in full where the handle rests. */
 export function labelRoom(layout: Layout, side: 0 | 1): number {
@@ -17,14 +19,17 @@ export function labelRoom(layout: Layout, side: 0 | 1): number {
   if (!hasHandle(mode)) return fitted.width - 2 * LABEL_INSET;
   const rest = axis === 'x' ? restOf(layout, homeCamera(layout)) : 0.5;
   const room = (side === 0 ? rest : 1 - rest) * fitted.width - LABEL_INSET - FADE_START;
-  return Math.max(room, LEAST_ROOM * fitted.width);
+  return clamp(room, LEAST_ROOM * fitted.width, Math.max(MOST_ROOM, fitted.width / 3));
 }
 
-/** A label sits in a corner of its side. */
+/** A label sits in a corner of its side, or above it where the sides stand in a row. */
 export function placeLabel(layout: Layout, scene: Scene, side: 0 | 1, label: Size): Point & { opacity: number } {
   'worklet';
   const { axis, mode, reversed } = layout;
   const { window } = scene.layers[side];
+  if (mode === 'sideBySide' && axis === 'x') {
+    return { x: centreOf(window).x - label.width / 2, y: window.y - (LABEL_BAND + label.height) / 2, opacity: 1 };
+  }
   const share = side === 0 ? scene.beforeShare : 1 - scene.beforeShare;
   const apart = side === 1 && hasHandle(mode);
   const atRight = axis === 'x' && apart ? !reversed : layout.rtl;

@@ -1,5 +1,6 @@
 import type { Area } from '@tryon/contract';
 import {
+  clamp,
   fitScale,
   fitSize,
   lengthOf,
@@ -15,6 +16,8 @@ export const MODES = ['leftRight', 'topBottom', 'sideBySide', 'fade', 'hold'] as
 export type Mode = (typeof MODES)[number];
 
 const PANE_GAP = 4;
+/** Side by side the pictures are narrow, so their labels get a band above them, clear of the faces. */
+export const LABEL_BAND = 40;
 
 /** What stays the same while fingers move. */
 export interface Layout {
@@ -60,8 +63,9 @@ function stageOf({ mode, picture, room, fill }: LayoutRequest, axis: Axis): Size
   const single = fitSize(picture, room);
   const size = { width: Math.round(single.width), height: Math.round(single.height) };
   if (mode !== 'sideBySide') return size;
-  const length = Math.min(lengthOf(room, axis), 2 * lengthOf(size, axis) + PANE_GAP);
-  return axis === 'x' ? { ...size, width: length } : { ...size, height: length };
+  if (axis === 'y') return { ...size, height: Math.min(room.height, 2 * size.height + PANE_GAP) };
+  const paneWidth = Math.round(((size.height - LABEL_BAND) * picture.width) / picture.height);
+  return { ...size, width: clamp(2 * paneWidth + PANE_GAP, size.width, room.width) };
 }
 
 function panesOf(stage: Size, mode: Mode, axis: Axis, reversed: boolean): Pair<Rect> {
@@ -70,8 +74,9 @@ function panesOf(stage: Size, mode: Mode, axis: Axis, reversed: boolean): Pair<R
   const full = lengthOf(stage, axis);
   // Whole points, so that both sides are sampled alike.
   const half = Math.floor(lengthOf(halved(stage, axis), axis));
-  const first = slice(whole, axis, 0, half);
-  const second = slice(whole, axis, full - half, full);
+  const shared = axis === 'x' ? slice(whole, 'y', LABEL_BAND, stage.height) : whole;
+  const first = slice(shared, axis, 0, half);
+  const second = slice(shared, axis, full - half, full);
   return reversed ? [second, first] : [first, second];
 }
 

@@ -6,7 +6,9 @@ import { garmentPositions, restOf } from './rail';
 import type { Touches } from './touches';
 
 export const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
-const SWEEP = { duration: 800, easing: Easing.inOut(Easing.cubic) };
+const SWEEP = { duration: 800, easing: Easing.out(Easing.quad) };
+/** Time to take in the whole garment. */
+const LINGER_MS = 300;
 const SETTLE = { duration: 450, easing: Easing.inOut(Easing.quad) };
 const BLINK = { duration: 90 };
 /** Long enough that the first half of a double tap, or the start of a scroll, rarely shows. */
@@ -55,7 +57,7 @@ export function sweep(rig: Rig): void {
   const uncovered = hasDivider(layout.mode) ? garmentPositions(layout, camera).edge : 1;
   const rest = restOf(layout, camera);
   rig.restingAt.set(rest);
-  rig.position.set(withSequence(withTiming(uncovered, SWEEP), withTiming(rest, SETTLE)));
+  rig.position.set(withSequence(withTiming(uncovered, SWEEP), withDelay(LINGER_MS, withTiming(rest, SETTLE))));
 }
 
 /** Moves the camera, and brings the divider along to the garment. */

@@ -22,17 +22,17 @@ interface Props extends PicturesProps {
   onDrawing: (drawing: boolean) => void;
 }
 
-/** Starting Skia costs a few frames, so it waits until nothing moves: no sweep, no drag, no resizing. */
+/** Loading and starting Skia each cost a few frames, so each waits until nothing moves. */
 function useSkiaWhenStill(scene: PicturesProps['scene']): SkiaModule | null {
   const [skia, setSkia] = useState<SkiaModule | null>(null);
   useEffect(() => {
     let loaded: SkiaModule | null | undefined;
-    void loadSkia().then((outcome) => (loaded = outcome));
     let last = scene.get();
     const timer = setInterval(() => {
       const still = last === scene.get();
       last = scene.get();
-      if (!still || loaded === undefined) return;
+      if (!still) return;
+      if (loaded === undefined) return void loadSkia().then((outcome) => (loaded = outcome));
       clearInterval(timer);
       setSkia(loaded);
     }, STILL_MS);
