@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
+import { startShop } from '../server/links/test/shop';
 import { Client } from '../server/test/client';
 import { startServer } from './server';
 
@@ -8,6 +9,7 @@ export { expect };
 /**
  * `server` is the real one, shared by a worker's tests; `test.use({ engine: 'stand-in' })` swaps its engine.
  * `shopper` is a new account with 5 credits: an API client whose session the page also holds.
+ * `shop` is a web shop on loopback.
  */
 export const test = base.extend({
   engine: ['real', { scope: 'worker', option: true }],
@@ -31,6 +33,13 @@ export const test = base.extend({
       sessionStorage.setItem('seeded', 'yes');
     }, shopper.token);
     await use(shopper);
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  shop: async ({}, use) => {
+    const shop = await startShop();
+    await use(shop);
+    shop.close();
   },
 
   page: async ({ page }, use) => {

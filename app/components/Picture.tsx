@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLocalPicture } from '../hooks/useLocalPicture';
 import { makeStyles } from '../hooks/useTheme';
+import type { Size } from '../utils/shapes';
 import { Icon } from './Icon';
 
 interface Props {
@@ -16,9 +17,10 @@ interface Props {
   /** Gives an edge to a picture whose ground is as white as the page. */
   outlined?: boolean;
   style?: StyleProp<ViewStyle>;
+  onSize?: (pixels: Size) => void;
 }
 
-export function Picture({ source, standIn, label, fit = 'cover', outlined, style }: Props): ReactElement {
+export function Picture({ source, standIn, label, fit = 'cover', outlined, style, onSize }: Props): ReactElement {
   const styles = useStyles();
   const onServer = source?.startsWith('/');
   const local = useLocalPicture(onServer ? source : null);
@@ -29,7 +31,7 @@ export function Picture({ source, standIn, label, fit = 'cover', outlined, style
 
   return (
     <View style={[styles.frame, outlined && styles.outline, style]}>
-      {missing && <Icon name="hanger" size={28} color="secondary" />}
+      {missing && <Icon name="image-outline" size={28} color="secondary" />}
       {!missing && uri && (
         <Image
           source={{ uri }}
@@ -41,6 +43,7 @@ export function Picture({ source, standIn, label, fit = 'cover', outlined, style
           cachePolicy="memory"
           accessible={!!label}
           accessibilityLabel={label ?? ''}
+          onLoad={onSize && ((event) => onSize(event.source))}
           onError={() => setBrokenUri(uri)}
           style={[StyleSheet.absoluteFill, fit === 'contain' && styles.backdrop]}
         />

@@ -14,10 +14,14 @@ interface Props {
 
 export function ProductSummary({ picture, title, store, price }: Props): ReactElement {
   return (
-    <Card>
+    <Card style={styles.card}>
       <Picture source={picture} label={title} fit="contain" style={styles.picture} />
       <View style={styles.words}>
-        {!!title && <Text variant="rowTitle">{title}</Text>}
+        {!!title && (
+          <Text variant="strong" numberOfLines={3}>
+            {title}
+          </Text>
+        )}
         <Text variant="secondary">{store}</Text>
         {price && (
           <Text variant="rowTitle" color="success">
@@ -30,6 +34,8 @@ export function ProductSummary({ picture, title, store, price }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 280, borderTopStartRadius: radius.card - 1, borderTopEndRadius: radius.card - 1 },
-  words: { gap: space.xs, padding: space.lg },
+  // The picture gives way, so that a small phone shows the price without scrolling.
+  card: { flexGrow: 1, maxHeight: 460 },
+  picture: { flexGrow: 1, minHeight: 120, borderTopStartRadius: radius.card - 1, borderTopEndRadius: radius.card - 1 },
+  words: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

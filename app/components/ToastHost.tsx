@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pageWidth, radius, shadow, space } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
 import { useToast } from '../services/toast';
+import { Appear } from './Appear';
 import { Text } from './Text';
 
 const SHOWN_MS = 4000;
@@ -23,11 +24,11 @@ export function ToastHost(): ReactElement | null {
   if (!message) return null;
   return (
     <View style={[styles.layer, { bottom: bottom + ABOVE_BAR }]}>
-      <View role="alert" style={styles.toast}>
+      <Appear role="alert" fromY={space.md} style={styles.toast}>
         <Text variant="label" color="page" centered>
           {message.text}
         </Text>
-      </View>
+      </Appear>
     </View>
   );
 }

@@ -12,6 +12,8 @@ import { creditsQuery } from './queries/credits';
 interface Choices {
   quality?: Quality;
   bodyPhotoId?: string;
+  /** Closes the page that starts it, so that going back does not offer the same order again. */
+  replace?: boolean;
 }
 
 const hasCredit = (credits?: Credits): boolean => !credits || credits.balance - credits.reserved > 0;
@@ -50,9 +52,10 @@ export function useStartTryOn(): (wear: Wear, choices?: Choices) => Promise<void
   const mayTryOn = useTryOnGate();
   const usualQuality = useQuality();
 
-  return async (wear, { quality = usualQuality, bodyPhotoId } = {}) => {
+  return async (wear, { quality = usualQuality, bodyPhotoId, replace } = {}) => {
     // After a double tap this page is no longer in front, and the second must not spend a credit.
     if (!(await mayTryOn(bodyPhotoId)) || !navigation.isFocused()) return;
-    navigation.dispatch(StackActions.push('Generating', { orderId: placeOrder({ wear, quality, bodyPhotoId }) }));
+    const open = replace ? StackActions.replace : StackActions.push;
+    navigation.dispatch(open('Generating', { orderId: placeOrder({ wear, quality, bodyPhotoId }) }));
   };
 }

@@ -74,7 +74,11 @@ export function GeneratingScreen({ navigation, route }: ScreenProps<'Generating'
   }
 
   if (step.name === 'failed') {
-    return <Failure {...step} garments={garments} onRetry={(category) => run.start(category)} />;
+    const source = order && 'source' in order.wear ? order.wear.source : 'gallery';
+    return <Failure {...step} garments={garments} source={source} onRetry={(category) => run.start(category)} />;
+  }
+  if (step.name === 'choosing') {
+    return <GarmentChoice garment={garments[0]} onChoose={(category) => run.start(category)} />;
   }
 
   const footer = (
@@ -90,11 +94,7 @@ export function GeneratingScreen({ navigation, route }: ScreenProps<'Generating'
           photo={!tryOn || tryOn.bodyPhotoId === photo?.id ? photo?.thumbnailUrl : tryOn.beforeUrl}
           garments={picturesOf(order?.wear, garments, t)}
         />
-        {step.name === 'choosing' ? (
-          <GarmentChoice garment={garments[0]} onChoose={(category) => run.start(category)} />
-        ) : (
-          <Progress title={t(step.name === 'reading' ? 'generating.reading' : 'generating.title')} />
-        )}
+        <Progress title={t(step.name === 'reading' ? 'generating.reading' : 'generating.title')} />
         {step.name === 'generating' && <ErrorNotice error={step.interruption} />}
       </View>
     </Page>

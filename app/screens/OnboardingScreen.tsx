@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Appear } from '../components/Appear';
 import { Button } from '../components/Button';
 import { FinderScene, TryOnScene, WardrobeScene } from '../components/drawings/scenes';
 import { FinePrint } from '../components/FinePrint';
@@ -25,11 +26,12 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const rightToLeft = useIsRtl();
-  const [index, setIndex] = useState(0);
+  const [{ index, step }, setSlide] = useState({ index: 0, step: 0 });
   const { name, Scene } = SLIDES[index];
 
   function show(next: number): void {
-    if (next < SLIDES.length) return setIndex(Math.max(0, next));
+    if (next < 0) return;
+    if (next < SLIDES.length) return setSlide({ index: next, step: next - index });
     useSettings.setState({ onboarded: true });
     navigation.navigate('SignIn');
   }
@@ -56,15 +58,17 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} aria-live="polite" style={styles.slide}>
-          <Scene style={styles.scene} />
-          <View style={styles.words}>
-            <Text variant="pageTitle" centered>
-              {t(`onboarding.${name}.title`)}
-            </Text>
-            <Text color="secondary" centered>
-              {t(`onboarding.${name}.text`)}
-            </Text>
-          </View>
+          <Appear key={name} fromX={step * (rightToLeft ? -space.gutter : space.gutter)} style={styles.slide}>
+            <Scene style={styles.scene} />
+            <View style={styles.words}>
+              <Text variant="pageTitle" centered>
+                {t(`onboarding.${name}.title`)}
+              </Text>
+              <Text color="secondary" centered>
+                {t(`onboarding.${name}.text`)}
+              </Text>
+            </View>
+          </Appear>
           <View style={styles.dots}>
             {SLIDES.map((slide) => (
               <View key={slide.name} style={[styles.dot, slide.name === name && styles.current]} />

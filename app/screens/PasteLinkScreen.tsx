@@ -45,7 +45,7 @@ export function PasteLinkScreen({ route }: ScreenProps<'PasteLink'>): ReactEleme
   }
 
   const confirm = (found: ResolvedLink): unknown =>
-    route.params.purpose === 'wardrobe' ? keeper.keep({ link: found }) : startTryOn({ link: found });
+    route.params.purpose === 'wardrobe' ? keeper.keep({ link: found }) : startTryOn({ link: found }, { replace: true });
 
   const footer = link ? (
     <Button label={t('common.confirm')} disabled={!online} busy={keeper.busy} onPress={() => confirm(link)} />

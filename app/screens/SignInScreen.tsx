@@ -11,6 +11,7 @@ import { CodeForm } from '../components/signIn/CodeForm';
 import { EmailForm } from '../components/signIn/EmailForm';
 import { ProviderButtons } from '../components/signIn/ProviderButtons';
 import { Text } from '../components/Text';
+import { APP_NAME } from '../constants/addresses';
 import { space } from '../constants/theme';
 import { useSignInOptions } from '../hooks/queries/signIn';
 import { useOnline } from '../hooks/useOnline';
@@ -32,6 +33,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Page
+      title={t('signIn.title')}
       actions={
         <IconButton icon="translate" label={t('profile.language')} onPress={() => navigation.navigate('Language')} />
       }
@@ -39,7 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <View style={styles.heading}>
         <IconDisc name={sent ? 'email-check-outline' : 'tshirt-crew'} size={72} />
         <Text variant="pageTitle" centered>
-          {t('signIn.title')}
+          {APP_NAME}
         </Text>
         <Text color="secondary" centered>
           {sent ? sentText : t('signIn.intro')}

@@ -41,6 +41,36 @@ test('a misread garment can be corrected before the retry', async () => {
   expect(server.tryOns[0].garments[0].category).toBe('tops');
 });
 
+test('a picture without a garment can be swapped for another on the spot', async () => {
+  server.reject('POST /garments', 'no_garment');
+  await renderApp();
+  await press(/^Screenshot/);
+  await see("We couldn't find a garment in that picture.");
+  server.mend('POST /garments');
+  await press('Choose from gallery');
+  await see(RESULT);
+  expect([server.tryOns.length, server.garments[0].source]).toEqual([1, 'screenshot']);
+  await press('Back');
+  await see('4 credits');
+});
+
+test('a photo that does not show the place can be replaced before the retry', async () => {
+  server.outcome = 'body_part_not_visible';
+  const oldPhoto = server.user.bodyPhoto.id;
+  await renderApp();
+  await press(/^Gallery/);
+  await see('No credit was used.');
+  await press('Replace photo');
+  await press('Take a photo');
+  await see('Ready');
+  await press('Continue');
+  server.outcome = 'succeed';
+  await press('Retry');
+  await see(RESULT);
+  expect(server.user.bodyPhoto.id).not.toBe(oldPhoto);
+  expect(server.calls('POST /tryons').map(({ body }) => body.bodyPhotoId)).toEqual([undefined, undefined]);
+});
+
 test('a picture of several garments asks which, before any job', async () => {
   server.reading = { category: 'tops', alternatives: ['bottoms'] };
   await renderApp();

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { Locale } from '@tryon/contract';
 import sharp from 'sharp';
 import { picture } from '../../server/test/orders';
-import { button, choosePicture, expect, test } from '../harness';
-import { tab } from './steps';
+import { button, choosePicture, expect, test, text } from '../harness';
+import { expectLoaded, offer, tab } from './steps';
 
 test.use({ engine: 'stand-in', viewport: { width: 320, height: 568 } });
 
@@ -44,6 +44,42 @@ test('every language fits the tabs of a small phone, and two run right to left',
     const home = await tab(page, texts.tabs.home).boundingBox();
     expect(home.x > 160).toBe(['ar', 'he'].includes(locale));
   }
+});
+
+test('a small phone shows what to decide on, and the button for it, without scrolling', async ({
+  page,
+  shopper,
+  shop,
+}) => {
+  await shopper.addPhoto();
+  await page.goto('/');
+  await choosePicture(
+    page,
+    button(page, /^Gallery/),
+    await picture({ alternatives: ['outerwear', 'bottoms', 'shoes'] }),
+  );
+  for (const part of [page.getByRole('radio', { name: 'Shoes' }), button(page, 'Try on')]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+
+  await page.goto('/app/link/tryOn');
+  await page.getByRole('textbox').fill(offer(shop, 'Oversized double-breasted coat in recycled wool', await picture()));
+  await button(page, 'Find product').click();
+  await expect(text(page, '€24.90')).toBeInViewport({ ratio: 1 });
+});
+
+test('a body photo shows in its own shape, and stays in place when its check ends', async ({ page, shopper }) => {
+  await page.goto('/');
+  const held = new Promise((resolve) => page.route('**/photos', resolve));
+  await choosePicture(page, button(page, 'Choose from gallery'), await picture({}, { width: 900, height: 600 }));
+  const photo = page.getByRole('img', { name: 'Your photo' });
+  await expectLoaded(photo);
+  await expect.poll(() => photo.evaluate((image) => image.width / image.height)).toBeCloseTo(1.5, 1);
+  const place = await photo.boundingBox();
+  await (await held).continue();
+  await expect(text(page, 'Ready')).toBeVisible();
+  expect(await photo.boundingBox()).toEqual(place);
+  expect((await shopper.get('/me')).body.bodyPhoto).toMatchObject({ width: 900 });
 });
 
 test('the crop box follows the mouse, and only what it frames is searched', async ({ page, shopper }) => {

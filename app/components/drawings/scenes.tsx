@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { drawingColors, lightColors } from '../../constants/theme';
 import { Figure } from './Figure';
 import { SHAPES } from './shapes';
-import { Stage } from './Stage';
+import { Layer, Stage } from './Stage';
+import { Wipe } from './Wipe';
 
 type SceneProps = { style?: StyleProp<ViewStyle> };
 
-const { coral, mustard, green, trousers, plainTop } = drawingColors;
+const { coral, mustard, green, trousers, plainTop, wall } = drawingColors;
 const { primary, onPrimary: white } = lightColors;
 const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
@@ -38,27 +39,27 @@ export function PoseScene({ style }: SceneProps): ReactElement {
 }
 
 export function TryOnScene({ style }: SceneProps): ReactElement {
-  return (
-    <Stage viewBox="-60 -16 320 368" style={style}>
-      <Defs>
-        <ClipPath id="before">
-          <Rect x={0} y={0} width={100} height={340} />
-        </ClipPath>
-        <ClipPath id="after">
-          <Rect x={100} y={0} width={100} height={340} />
-        </ClipPath>
-      </Defs>
-      <G clipPath="url(#before)">
-        <Figure />
-      </G>
-      <G clipPath="url(#after)">
-        <Figure wearing="dress" />
-      </G>
+  const viewBox = '-60 -16 320 368';
+  const divider = (
+    <Layer viewBox={viewBox}>
       <Path d="M100 -200V560" stroke={white} strokeWidth={3} />
       <Circle cx={100} cy={150} r={18} fill={white} />
       <Path d="M95 144l-6 6 6 6M105 144l6 6-6 6" stroke={primary} strokeWidth={2.5} {...STROKE} />
-      <Rect x={168} y={26} width={72} height={88} rx={12} fill={white} />
-      <Laid shape="dress" fill={coral} x={204} y={70} size={66} />
+    </Layer>
+  );
+  const after = (
+    <Wipe divider={divider}>
+      <Layer viewBox={viewBox}>
+        <Rect width={200} height={350} fill={wall} />
+        <Figure wearing="dress" />
+        <Rect x={168} y={26} width={72} height={88} rx={12} fill={white} />
+        <Laid shape="dress" fill={coral} x={204} y={70} size={66} />
+      </Layer>
+    </Wipe>
+  );
+  return (
+    <Stage viewBox={viewBox} style={style} over={after}>
+      <Figure />
     </Stage>
   );
 }

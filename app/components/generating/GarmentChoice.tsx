@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { CategoryChips } from '../CategoryChips';
+import { Page } from '../Page';
 import { Text } from '../Text';
+import { WholePicture } from '../WholePicture';
 
 interface Props {
   garment: Garment;
@@ -16,12 +18,15 @@ export function GarmentChoice({ garment, onChoose }: Props): ReactElement {
   const [category, setCategory] = useState(garment.category);
   const options = [...new Set([garment.category, ...garment.alternatives])];
   return (
-    <>
-      <Text variant="rowTitle" centered>
+    <Page
+      title={t('home.pick')}
+      footer={<Button label={t('common.tryOn')} icon="creation" onPress={() => onChoose(category)} />}
+    >
+      <WholePicture source={garment.imageUrl} standIn={garment.thumbnailUrl} />
+      <Text variant="strong" centered>
         {t('generating.choose')}
       </Text>
       <CategoryChips centered options={options} value={category} onChange={setCategory} />
-      <Button label={t('common.tryOn')} icon="creation" onPress={() => onChoose(category)} />
-    </>
+    </Page>
   );
 }
