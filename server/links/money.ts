@@ -70,11 +70,3 @@ export function amountOf(digits: string, currency?: string, usualMark?: string):
   const [whole, fraction = ''] = mark ? digits.split(mark) : [digits];
   return Number(Number(`${whole.replace(/\D/g, '')}.${fraction}`).toFixed(decimals));
 }
-
-/** Shops write a price of zero where they have none. */
-export function moneyOf(price: WrittenPrice | undefined, statedCurrency?: string): Money | undefined {
-  if (!price) return undefined;
-  const currency = currencyCode(statedCurrency) ?? currencyCode(price.sign);
-  const amount = amountOf(price.digits, currency);
-  return amount > 0 ? { amount, currency } : undefined;
-}

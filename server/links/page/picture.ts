@@ -23,9 +23,12 @@ export function bestPicture(addresses: string[]): string | undefined {
   return pictures.find((address) => !isThumbnail(address)) ?? pictures[0];
 }
 
+const widestIn = (sourceSet = ''): string | undefined =>
+  [...sourceSet.matchAll(/(?:^|,)\s*(\S+)\s+([\d.]+)[wx]/g)].sort((a, b) => Number(b[2]) - Number(a[2]))[0]?.[1];
+
 function sourceOf({ attribs }: Element, pageUrl: string): string | undefined {
   const large = Object.entries(attribs).filter(([name, value]) => LARGE_VERSION.test(name) && value.includes('/'));
-  return [...large.map(([, value]) => value), attribs['data-src'], attribs.src]
+  return [...large.map(([, value]) => value), attribs['data-src'], widestIn(attribs.srcset), attribs.src]
     .map((written) => webAddress(written, pageUrl))
     .find((address) => address && !isDecoration(address));
 }

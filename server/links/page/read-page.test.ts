@@ -80,6 +80,21 @@ describe('markup', () => {
       `<title>Linen shirt - Shop</title>${jsonLd([product({ name: 'Wool socks', image: '/b.jpg', offers: offer(5) }), product()])}`,
     ],
     [
+      'references by id',
+      jsonLd([
+        product({ image: { '@id': '#picture' }, offers: { '@id': '#offer' } }),
+        { '@id': '#picture', url: '/a.jpg' },
+        offer(39.9, { '@id': '#offer' }),
+      ]),
+    ],
+    ['values with a language', jsonLd(product({ name: { '@value': 'Linen shirt', '@language': 'en' } }))],
+    ['an action', jsonLd({ '@type': 'BuyAction', object: product() })],
+    ['JSON in a comment', jsonLd(product()).replace('>', '><!--').replace('</', '--></')],
+    [
+      'only a source set',
+      '<title>Linen shirt</title><img alt="Linen shirt" srcset="/s.jpg 300w, /a.jpg 1200w"><h1>Linen shirt</h1><p class="price">€39.90</p>',
+    ],
+    [
       'no markup',
       '<title>Shop: Linen shirt</title><img src="/logo.png" alt="Shop"><img src="/a.jpg" alt="Linen shirt"><h1>Linen shirt</h1><p class="price">€39.90</p>',
     ],
@@ -125,6 +140,17 @@ describe('the price', () => {
     ['markup, beside another currency', jsonLd(product()), '<p class="price">£35.00</p>'],
     ['raised cents', '', '<p class="price">€<span>39</span><sup>90</sup></p>'],
     ['a price after the former one', '', '<p class="price--old">€60</p><p class="price">Now €39.90</p>'],
+    ['the lower of two side by side', '', '<p class="price"><span>€60</span> <span>€39.90</span></p>'],
+    ['a special price', '', '<p class="price">Regular Price: €60</p><p class="price">Special Price €39.90</p>'],
+    ['the price after a monthly one', '', '<p class="price">From €12/mo.</p><p class="price">€39.90</p>'],
+    ['the price with tax', '', '<p class="price">€33.25 excl. VAT</p><p class="price">€39.90 incl. VAT</p>'],
+    ['markup with three decimals', jsonLd(product({ offers: offer('39.900') })), '<p>39,90 €</p>'],
+    ['markup in cents', jsonLd(product({ offers: offer(3990) })), '<p>39,90 €</p>'],
+    [
+      "the offer after a member's",
+      jsonLd(product({ offers: [offer(30, { validForMemberTier: 'gold' }), offer(39.9)] })),
+      '',
+    ],
   ])('comes from %s', (_, markup, shown) => {
     expect(read(markup + unpriced + shown)).toEqual(shirt);
   });
@@ -136,14 +162,29 @@ describe('the price', () => {
     ['another product', '<a href="/p/socks"><span class="price">€5</span></a>'],
     ['a hidden price', '<p class="price" style="display: none">€5</p>'],
     ['a former price', '<s class="price">€60</s>'],
+    ['markup that reads two ways', jsonLd(product({ offers: offer('39.900') }))],
+    ['a discount', '<p class="price">€10 off</p>'],
+    ['delivery in German', '<p class="price">4,95 € Versand</p>'],
+    ["a member's price", '<p class="price">Member price €30</p>'],
+    ['a price history', '<p class="price">Lowest price in 30 days: €29.90</p>'],
     ['a net price', '<p class="price">Netto: €33.53</p>'],
     ['products further down', `<p>${'Woven from flax. '.repeat(60)}</p><p class="price">€5</p><p class="price">€7</p>`],
   ])('is not taken from %s', (_, html) => {
     expect(read(unpriced + html)).toMatchObject({ title: 'Linen shirt', price: null, currency: null });
   });
 
+  test("is not the sum of the basket in the page's header", () => {
+    expect(read(`<header><b class="price">€12</b></header>${unpriced}`).price).toBeNull();
+  });
+
+  test('may have thousands and raised cents', () => {
+    expect(read(`${unpriced}<p class="price">1.299<sup>90</sup> €</p>`).price).toBe(1299.9);
+  });
+
   test.each([
     ['https://shop.example/', 'en', '$', 'USD'],
+    ['https://example.co/', 'en', '$', 'USD'],
+    ['https://example.com.co/', 'es', '$', 'COP'],
     ['https://shop.example/', 'en-CA', '$', 'CAD'],
     ['https://example.com.au/', 'en-US', '$', 'AUD'],
     ['https://shop.example/', 'sv', 'kr', 'SEK'],

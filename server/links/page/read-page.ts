@@ -23,6 +23,8 @@ export interface Page {
 // Shops put scripts above the charset tag, so it often comes later than the standard's 1,024 bytes.
 const CHARSET_SEARCH_BYTES = 64 * 1024;
 const SAME_PRODUCT_LIKENESS = 0.5;
+/** Countries' domains that shops anywhere use. */
+const WORLDWIDE_DOMAIN = /(?<!\.com)\.(ai|cc|co|eu|io|me|tv)$/;
 
 /** Recommendations carry markup too. Among several products, keeps those that are named like the page. */
 function aboutThePage(claims: Claim[], pageTitles: string[]): Claim[] {
@@ -34,8 +36,9 @@ function aboutThePage(claims: Claim[], pageTitles: string[]): Claim[] {
 
 /** Settles what "$" or "kr" means. */
 function shopCountry($: CheerioAPI, url: string): string | undefined {
-  const domain = /\.([a-z]{2})$/.exec(new URL(url).hostname)?.[1];
-  if (domain) return domain.toUpperCase();
+  const { hostname } = new URL(url);
+  const domain = /\.([a-z]{2})$/.exec(hostname)?.[1];
+  if (domain && !WORLDWIDE_DOMAIN.test(hostname)) return domain.toUpperCase();
   const language = /^[a-z]{2}(-[a-z]{2}\b)?/i.exec($('html').attr('lang') ?? '')?.[0] ?? 'en';
   return new Intl.Locale(language).maximize().region;
 }
@@ -59,7 +62,7 @@ export function readPage({ url, bytes, charset }: Page): ResolvedLink | undefine
   const heading = productHeading($, titles, (element) => visible.offsetOf(element) !== undefined);
   const title = products.find(({ title }) => title)?.title ?? (heading ? nameIn($, heading, windowTitle) : titles[0]);
 
-  const imageUrl = bestPicture(claims.flatMap(({ image }) => image ?? [])) ?? pictureInPage($, title, base);
+  const imageUrl = bestPicture(claims.flatMap(({ images }) => images)) ?? pictureInPage($, title, base);
   if (!imageUrl) return undefined;
 
   const shown = heading ? shownPrices($, visible, heading) : [];

@@ -1,6 +1,5 @@
-import { moneyOf, priceInField, type Money } from '../money';
 import { tidyTitle, webAddress } from '../text';
-import type { Claim } from './claim';
+import { readingsOf, type Claim, type ClaimedPrice } from './claim';
 
 type Thing = Record<string, unknown>;
 
@@ -16,6 +15,7 @@ const things = (thing: Thing, property: string): Thing[] => values(thing, proper
 
 const texts = (thing: Thing, property: string): string[] =>
   values(thing, property)
+    .map((value) => (isThing(value) ? value['@value'] : value))
     .map((value) => (typeof value === 'number' ? value.toFixed(4) : value))
     .filter((value): value is string => typeof value === 'string' && value.trim() !== '');
 
@@ -28,16 +28,21 @@ const productsIn = (items: unknown[]): Thing[] =>
     .flat(Infinity)
     .filter(isThing)
     .flatMap((thing) =>
-      isProduct(thing) ? [thing] : productsIn([values(thing, '@graph'), values(thing, 'mainEntity')]),
+      isProduct(thing) ? [thing] : productsIn(['@graph', 'mainEntity', 'object'].map((name) => values(thing, name))),
     );
 
-function pricesOf(offer: Thing, inheritedCurrency?: string): Money[] {
-  if (texts(offer, 'priceType').some((type) => /ListPrice|Strikethrough|MSRP/i.test(type))) return [];
+/** An earlier price, a member's, or a part of one. */
+const isOtherSum = (offer: Thing): boolean =>
+  texts(offer, 'priceType').some((type) => /ListPrice|Strikethrough|MSRP/i.test(type)) ||
+  ['validForMemberTier', 'priceComponentType'].some((property) => values(offer, property).length > 0);
+
+function pricesOf(offer: Thing, inheritedCurrency?: string): ClaimedPrice[] {
+  if (isOtherSum(offer)) return [];
   const currency = texts(offer, 'priceCurrency')[0] ?? inheritedCurrency;
   const own = [...texts(offer, 'price'), ...texts(offer, 'lowPrice')];
   const nested = [...things(offer, 'priceSpecification'), ...things(offer, 'offers')];
   return [
-    ...own.flatMap((price) => moneyOf(priceInField(price), currency) ?? []),
+    ...own.flatMap((price) => readingsOf(price, currency)),
     ...nested.flatMap((inner) => pricesOf(inner, currency)),
   ];
 }
@@ -69,7 +74,7 @@ export function productClaims(items: unknown[], pageUrl: string): Claim[] {
     const name = [product, ...variants].flatMap((form) => texts(form, 'name'))[0];
     return {
       title: name && tidyTitle(name),
-      image: forms.map((form) => imageOf(form, pageUrl)).find(Boolean),
+      images: forms.flatMap((form) => imageOf(form, pageUrl) ?? []).slice(0, 1),
       prices: forms
         .flatMap((form) => [...linkedFirst(things(form, 'offers'), pageUrl), { ...form, offers: [] }])
         .flatMap((offer) => pricesOf(offer)),

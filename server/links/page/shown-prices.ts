@@ -9,26 +9,38 @@ export interface ShownPrice extends WrittenPrice {
   /** Set out as a price, not mentioned in a sentence. */
   prominent: boolean;
   byHeading: boolean;
+  /** Where it stands in the text. */
+  start: number;
+  end: number;
 }
 
 // In characters of visible text. A product's price follows its heading closely; other products' prices come later.
 const REACH_BEFORE = 60;
 const REACH_AFTER = 700;
-const MAX_TEXT_BESIDE = 24;
 const MAX_PRICES = 60;
 
 // prettier-ignore
 const NAME = {
   price: /price|preis|prix|precio|prezzo|preco|prijs|\bpris\b|cena|fiyat|money/,
-  former: /strike|strick|line-through|crossed|\b(old|was|compare|rrp|msrp|uvp|before|previous|original|list price)\b/,
+  former: /strike|strick|line-through|crossed|\b(old|was|compare|rrp|ms?rp|uvp|before|previous|original|list price)\b/,
   otherSum: /\b(shipping|delivery|instal+ments?|klarna|afterpay|affirm|sav(e|ings?)|coupon|unit|cart total|mini ?cart)\b/,
 };
 const LABEL = {
-  /** Any other label may name a net, member's or monthly price. */
-  plain: /^\P{L}*$|price|preis|prix|precio|prezzo|\b(now|sale|from|only)\b/iu,
-  former: /\b(was|rrp|msrp|uvp|list price|original price|statt|antes)\W*$/i,
+  former: /\b(was|rrp|ms?rp|uvp|list price|original price|ancien prix|statt|antes)\W*$/i,
   otherSum: /\b(save|off|shipping|delivery|over|month|payments?|total)\b|[-+−×] ?$/i,
 };
+
+/** What may stand beside the price itself. Any other word may make it a net, member's or monthly price. */
+const PLAIN_WORDS = new RegExp(
+  [
+    'prices?|preis|prix|precio|prezzo|preço|prijs|pris|cena|fiyat|цена',
+    'now|sale|on sale|special|offer|regular|current|our|your|from|only|each|sold out|in stock|jetzt|nur|ab|por|desde',
+    String.raw`in[ck]l?\b.*|ttc|税込|[\d ]+% off|was|save`,
+  ]
+    .map((words) => String.raw`(?<!\p{L})(${words})(?!\p{L})`)
+    .join('|'),
+  'giu',
+);
 
 /** The words in an element's class and id, with camelCase and dashes taken apart. */
 const namesOf = ({ attribs }: Element): string =>
@@ -41,7 +53,8 @@ const namesOf = ({ attribs }: Element): string =>
 
 /** A link or a button leads to another product or variant, and the price in it belongs there. */
 const offersSomethingElse = ({ name, attribs }: Element): boolean =>
-  ['nav', 'footer', 'button'].includes(name) || (name === 'a' && /^(?!#|javascript)./.test(attribs.href ?? ''));
+  ['header', 'nav', 'footer', 'button'].includes(name) ||
+  (name === 'a' && /^(?!#|javascript)./.test(attribs.href ?? ''));
 
 const isBasketForm = ({ name, attribs }: Element): boolean =>
   name === 'form' && /cart|basket/i.test(attribs.action ?? '');
@@ -80,8 +93,9 @@ export function shownPrices($: CheerioAPI, visible: VisibleText, heading: Elemen
         holders.some(({ name }) => /^(del|s|strike)$/.test(name)) || named(NAME.former, 3) || LABEL.former.test(label),
       prominent:
         (named(NAME.price, 5) || holders.some(isBasketForm)) &&
-        LABEL.plain.test(label) &&
-        (label + suffix).trim().length <= MAX_TEXT_BESIDE,
+        [label, suffix].every((words) => !/\p{L}/u.test(words.replace(PLAIN_WORDS, ''))),
+      start,
+      end,
       byHeading: from + start < headingEnd + REACH_AFTER,
     };
   });

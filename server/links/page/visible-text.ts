@@ -27,7 +27,8 @@ const isHidden = ({ name, attribs }: Element): boolean =>
 /** Where two elements meet digit to digit, the second is raised cents or another number. */
 function joint(before: string, after: string): string {
   if (!/\d$/.test(before) || !/^\d/.test(after)) return '';
-  return /^\d\d(?![\d.,])/.test(after) ? '.' : '\n';
+  if (!/^\d\d(?![\d.,])/.test(after) || /[.,]\d\d$/.test(before)) return '\n';
+  return /\.\d{3}$/.test(before) ? ',' : '.';
 }
 
 export function visibleText(root: AnyNode[]): VisibleText {
