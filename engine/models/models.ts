@@ -20,8 +20,11 @@ export interface ModelOptions {
   onProgress?: OnProgress;
 }
 
-const loadMediaPipe = async (file: string): Promise<LiteModel> =>
-  loadLiteModel(await readFile(locate(`@mediapipe/${file}`)));
+/** Loads on first use: their runtime takes 130 MB, which dressing and searching can do without. */
+function mediaPipeModel(file: string): LiteModel {
+  let loading: Promise<LiteModel> | undefined;
+  return async (rgb) => (await (loading ??= readFile(locate(`@mediapipe/${file}`)).then(loadLiteModel)))(rgb);
+}
 
 /** Downloads the backbone's weights into `dir` first, if they are not there. */
 export async function loadModels(
@@ -30,18 +33,18 @@ export async function loadModels(
 ): Promise<Models> {
   const weightsDir = resolve(dir);
   await downloadWeights(weightsDir, onProgress);
-  const [backbone, personDetector, poseLandmarks, faceDetector] = await Promise.all([
-    loadBackbone(weightsDir, threads),
-    // The package's bundle of assets holds the detector and nothing else.
-    loadMediaPipe('pose/pose_solution_packed_assets.data'),
-    loadMediaPipe('pose/pose_landmark_full.tflite'),
-    loadMediaPipe('face_detection/face_detection_full_range.tflite'),
-  ]);
   const heads = new Map<string, Promise<InferenceSession>>();
   const head = (name: string): Promise<InferenceSession> => {
     const session = heads.get(name) ?? loadGraph(name, weightsDir, threads);
     heads.set(name, session);
     return session;
   };
-  return { backbone, head, personDetector, poseLandmarks, faceDetector };
+  return {
+    backbone: await loadBackbone(weightsDir, threads),
+    head,
+    // The package's bundle of assets holds the detector and nothing else.
+    personDetector: mediaPipeModel('pose/pose_solution_packed_assets.data'),
+    poseLandmarks: mediaPipeModel('pose/pose_landmark_full.tflite'),
+    faceDetector: mediaPipeModel('face_detection/face_detection_full_range.tflite'),
+  };
 }

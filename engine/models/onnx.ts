@@ -35,6 +35,8 @@ export async function loadGraph(name: string, weightsDir: string, threads: numbe
     intraOpNumThreads: threads,
     // Each picture has its own shape, so a memory plan would be made for every run and never used again.
     enableMemPattern: false,
+    // Each graph would keep an arena as large as its largest run.
+    enableCpuMemArena: false,
     logSeverityLevel: 3,
     extra: {
       session: { intra_op: { allow_spinning: '0' }, model_external_initializers_file_folder_path: weightsDir },

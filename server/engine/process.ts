@@ -3,9 +3,6 @@ import { Refusal } from '@tryon/contract';
 import type { WorkerEntry } from '../paths';
 import type { Answer, Call } from './protocol';
 
-/** Left alone, glibc keeps about 150 MB of freed pictures in each process. */
-const MALLOC_TUNING = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: String(2 ** 20) };
-
 /** One child process that runs one engine call at a time. Killing it is the only way to stop a call. */
 export class EngineProcess {
   readonly loaded: Promise<unknown>;
@@ -18,7 +15,8 @@ export class EngineProcess {
   constructor({ filename, execArgv }: WorkerEntry, args: string[]) {
     this.child = fork(filename, args, {
       execArgv,
-      env: { ...MALLOC_TUNING, ...process.env },
+      // sharp's advice for glibc, which would keep another 100 MB of freed pictures.
+      env: { MALLOC_ARENA_MAX: '2', ...process.env },
       serialization: 'advanced',
     });
     this.loaded = this.nextAnswer();
