@@ -1,4 +1,3 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { and, between, eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { looks } from './schema';
@@ -20,7 +19,6 @@ export async function* looksInBatches<Row>(
   const startOf = (batch: number): number => Math.floor((batch * ID_PREFIXES) / batches);
   const idAt = (prefix: number, rest: string): string => prefix.toString(16).padStart(8, '0').padEnd(32, rest);
   for (let batch = 0; batch < batches; batch++) {
-    await yieldToOthers();
     yield* await select(and(ofStore, between(looks.id, idAt(startOf(batch), '0'), idAt(startOf(batch + 1) - 1, 'f'))));
   }
 }

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import pMap from 'p-map';
@@ -53,7 +52,6 @@ async function withdraw(db: Db, { id, listed }: LookRow): Promise<void> {
   const unseen = notExists(db.select().from(hits).where(eq(hits.lookId, id)));
   if (listed) await db.update(looks).set({ listed: false }).where(eq(looks.id, id));
   else await db.delete(looks).where(and(eq(looks.id, id), unseen));
-  await yieldToOthers();
 }
 
 function countChanges(before: LookRow[], after: LookRow[]): Omit<UpdateReport, 'skipped'> {
@@ -92,7 +90,6 @@ export async function updateStore(context: Context, update: StoreUpdate): Promis
     after.set(row.id, row);
     if (isDeepStrictEqual(row, before.get(row.id))) return;
     await db.insert(looks).values(row).onConflictDoUpdate({ target: looks.id, set: row });
-    await yieldToOthers();
   }
 
   const byPicture = groupBy(update.looks, ({ imageUrl }) => imageUrl);

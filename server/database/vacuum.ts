@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 
@@ -8,8 +7,5 @@ export async function vacuumEmbedded({ db, settings }: Context): Promise<void> {
   const { rows } = await db.execute(
     sql`select oid::regclass::text as name from pg_class where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'pgboss')`,
   );
-  for (const { name } of rows as { name: string }[]) {
-    await db.execute(sql.raw(`vacuum ${name}`));
-    await setImmediate();
-  }
+  for (const { name } of rows as { name: string }[]) await db.execute(sql.raw(`vacuum ${name}`));
 }

@@ -14,18 +14,11 @@ const roundScore = (score: number): number => Math.min(1, Math.round(score * 100
 
 /** Gives each match the user's hit for that product. One that an import has just withdrawn is left out. */
 export async function recordHits(db: Db, userId: string, matches: Match[]): Promise<SearchRow['results']> {
+  const lookIds = matches.map(({ lookId }) => lookId);
   const listed = await db
     .select({ id: looks.id })
     .from(looks)
-    .where(
-      and(
-        eq(looks.listed, true),
-        inArray(
-          looks.id,
-          matches.map(({ lookId }) => lookId),
-        ),
-      ),
-    );
+    .where(and(eq(looks.listed, true), inArray(looks.id, lookIds)));
   const values = matches
     .filter(({ lookId }) => listed.some(({ id }) => id === lookId))
     .map(({ lookId, score }) => ({ userId, lookId, score: roundScore(score) }));

@@ -1,6 +1,6 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Search } from '@tryon/contract';
 import { and, eq, inArray } from 'drizzle-orm';
+import pMap from 'p-map';
 import { withUserLocked } from '../accounts/lock';
 import { offerSamples } from '../catalogue/samples';
 import type { Context } from '../context';
@@ -57,10 +57,5 @@ export async function loadSearches(context: Context, userId: string, ids: string
     .from(searches)
     .where(and(eq(searches.userId, userId), inArray(searches.id, ids)));
   const marked = await favoriteIds(context.db, userId, 'search', ids);
-  const presented: Search[] = [];
-  for (const row of rows) {
-    presented.push(await presentSearch(context, row, marked.has(row.id)));
-    await yieldToOthers();
-  }
-  return presented;
+  return pMap(rows, (row) => presentSearch(context, row, marked.has(row.id)), { concurrency: 1 });
 }
