@@ -35,6 +35,8 @@ test.each([
   ['DATABASE_URL', 'mysql://host/name'],
   ['S3_URL', 'https://key:secret@host'],
   ['FETCH_ALLOW_IPS', 'localhost'],
+  ['TRUSTED_PROXIES', '10.0.0.0/99'],
+  ['DATA_DIR', 'package.json'],
   ['APPLE_KEY_ID', 'alone'],
 ])('a bad %s is named', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);

@@ -1,5 +1,4 @@
-import { isIP } from 'node:net';
-
+import { existsSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { defaultModelsDir } from '../engine/models/weights';
@@ -10,15 +9,19 @@ const LOCAL_WELCOME_CREDITS = 5;
 export const isLoopback = (host: string): boolean => LOOPBACK_HOSTS.includes(host);
 
 const List = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
-const Count = z.coerce.number().int().min(0).max(1_000_000_000);
-const Folder = z.string().transform((path) => resolve(path));
+const Count = z.coerce.number('must be a whole number').int().min(0).max(1_000_000_000);
+const Folder = z
+  .string()
+  .transform((path) => resolve(path))
+  .refine((path) => !existsSync(path) || statSync(path).isDirectory(), 'must be a folder');
 const Address = z.url({ protocol: /^https?$/, abort: true });
 const SecureAddress = Address.refine((address) => {
   const { protocol, hostname } = new URL(address);
   return protocol === 'https:' || isLoopback(hostname);
 }, 'must be https, unless it is on loopback');
+const Network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const Networks = List.refine(
-  (networks) => networks.every((network) => isIP(network.replace(/\/\d+$/, ''))),
+  (networks) => networks.every((network) => Network.safeParse(network).success),
   'must list IP addresses or CIDR ranges',
 );
 
@@ -29,14 +32,15 @@ const Variables = z.object({
   TRUSTED_PROXIES: Networks.optional(),
   DATA_DIR: Folder.prefault('data'),
   MODELS_DIR: Folder.default(defaultModelsDir),
-
   WEB_DIR: Folder.optional(),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'must look like postgres://USER:PASSWORD@HOST/NAME' })
+    .optional(),
   S3_URL: Address.refine((address) => {
     const { username, password, pathname } = new URL(address);
     return Boolean(username) === Boolean(password) && pathname.length > 1;
   }, 'must look like https://KEY:SECRET@HOST/BUCKET').optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://USER:PASSWORD@HOST' }).optional(),
   MAIL_FROM: z.string().optional(),
   WELCOME_CREDITS: Count.optional(),
   TEST_PURCHASES: z.stringbool().optional(),
@@ -79,7 +83,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   return {
     ...given,
     LOCAL: local,
-
     WELCOME_CREDITS: given.WELCOME_CREDITS ?? (local ? LOCAL_WELCOME_CREDITS : 0),
     TEST_PURCHASES: given.TEST_PURCHASES ?? local,
   };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -30,6 +30,13 @@ test('weights are fetched once, with progress', async () => {
   expect((await readFile(path)).equals(weights)).toBe(true);
   expect(answer).toHaveBeenCalledOnce();
   expect(onProgress).toHaveBeenLastCalledWith(weights.length, weights.length);
+});
+
+test('a copy that was cut short is fetched again', async () => {
+  const { file, path } = await hub((response) => response.end(weights));
+  await writeFile(path, weights.subarray(0, 999));
+  await downloadOnce(file, path);
+  expect((await readFile(path)).equals(weights)).toBe(true);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -34,9 +34,9 @@ async function save(file: RemoteFile, path: string, onProgress?: OnProgress): Pr
   if (hash.digest('hex') !== file.sha256) throw new Error('the file has the wrong checksum');
 }
 
-/** A file gets its name only once it is whole and right, so one that is there is trusted. */
+/** A file gets its name only once it is whole and right, so one that is there with its size is trusted. */
 export async function downloadOnce(file: RemoteFile, path: string, onProgress?: OnProgress): Promise<void> {
-  if (existsSync(path)) return;
+  if ((await stat(path).catch(() => undefined))?.size === file.bytes) return;
   await mkdir(dirname(path), { recursive: true });
   const partial = `${path}.${randomUUID()}.part`;
   try {

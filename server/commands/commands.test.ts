@@ -39,6 +39,14 @@ describe.skipIf(onPostgres)('on the embedded database', () => {
     expect((await tryon.run(['credits', 'ada@example.com', '-1'])).output).toContain('is 14');
   });
 
+  test('credits names a data folder that is not there, and does not make it', async () => {
+    const { folder, run } = await installation();
+    const DATA_DIR = join(folder, 'elsewhere');
+    const ended = await run(['credits', 'ada@example.com', '1'], { DATA_DIR });
+    expect(ended).toEqual({ code: 1, output: expect.stringContaining(`There is no ${DATA_DIR}`) });
+    expect(existsSync(DATA_DIR)).toBe(false);
+  });
+
   test('a separate worker is refused', async () => {
     const tryon = await installation();
     expect(await tryon.run(['worker'])).toMatchObject({ code: 1, output: expect.stringContaining('DATABASE_URL') });
@@ -57,6 +65,7 @@ describe.skipIf(onPostgres)('on the embedded database', () => {
       [['person', 'wall'], /^no_garment: .*wall/],
       [['person', 'top', 'top'], /^outfit_conflict: /],
       [['person', 'missing'], /^not_found: .*missing/],
+      [['out.png', 'top'], /^invalid_request: --out would overwrite/],
     ]) {
       expect(await dress(...names)).toEqual({ code: 1, output: expect.stringMatching(message) });
     }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { Email, Refusal } from '@tryon/contract';
 import { eq } from 'drizzle-orm';
 import { emailSubject } from '../accounts/accounts';
@@ -10,6 +11,8 @@ import { readSettings } from '../settings';
 export async function credits(email: string, amount: string): Promise<void> {
   if (!/^[+-]?\d{1,9}$/.test(amount)) throw new Refusal('invalid_request', 'AMOUNT must be a whole number.');
   const settings = readSettings(process.env);
+  if (!settings.DATABASE_URL && !existsSync(settings.DATA_DIR))
+    throw new Refusal('not_found', `There is no ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`);
   const { db, close } = await openDatabase(settings, createLog(settings, process.stderr), 'guest');
   try {
     const { balance } = await adjustCredits(db, await accountOf(db, email), Number(amount));

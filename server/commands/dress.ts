@@ -1,5 +1,5 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
-import { extname } from 'node:path';
+import { extname, resolve } from 'node:path';
 import {
   MAX_UPLOAD_BYTES,
   MIN_PHOTO_SIDE,
@@ -40,9 +40,10 @@ export async function dress(
   if (!format) throw new Refusal('invalid_request', '--out must end in .jpg, .png or .webp.');
   if (garmentFiles.length > OUTFIT_SIZE.max)
     throw new Refusal('invalid_request', `An outfit has at most ${OUTFIT_SIZE.max} garments.`);
-  const [person, ...uploads] = await Promise.all(
-    [personFile, ...garmentFiles].map((file) => about(file, readPicture(file))),
-  );
+  const files = [personFile, ...garmentFiles];
+  if (files.some((file) => resolve(file) === resolve(out)))
+    throw new Refusal('invalid_request', `--out would overwrite ${out}, which is one of the pictures.`);
+  const [person, ...uploads] = await Promise.all(files.map((file) => about(file, readPicture(file))));
 
   const { MODELS_DIR } = readSettings(process.env);
   await source.prepare(MODELS_DIR);

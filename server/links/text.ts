@@ -1,11 +1,11 @@
 import { WebUrl } from '@tryon/contract';
-import { decodeHTML, decodeHTMLStrict } from 'entities';
+import { decodeHTMLStrict } from 'entities';
 
 const MAX_TITLE_LENGTH = 200;
 
 /** One line of plain text from a shop's markup, which often holds entities even inside JSON. */
 export function tidyTitle(text: string): string {
-  const line = decodeHTML(text)
+  const line = decodeHTMLStrict(text)
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

@@ -111,6 +111,10 @@ describe('markup', () => {
     });
   });
 
+  test('keeps a bare ampersand in a title', () => {
+    expect(read(jsonLd(product({ name: 'Slim&regular &amp; tall' }))).title).toBe('Slim&regular & tall');
+  });
+
   test('prefers a full picture to a thumbnail or a logo', () => {
     expect(read(jsonLd(product({ image: '/a.jpg?width=100' })) + meta({ 'og:image': '/a.jpg' }))).toEqual(shirt);
     expect(read(jsonLd(product({ image: '/logo.png' })) + meta({ 'og:image': '/a.jpg' }))).toEqual(shirt);
