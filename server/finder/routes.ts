@@ -50,7 +50,7 @@ export function finderRoutes(api: Api, context: Context): void {
 
   api.get(
     thumbnailPath(':hash'),
-    { schema: { summary: "A product's thumbnail", params: PictureParams } },
+    { schema: { summary: "A product's thumbnail", params: PictureParams, picture: true } },
     ({ params }, reply) => sendPicture(context, reply, thumbnailKey(params.hash)),
   );
 

@@ -1,6 +1,5 @@
 import { Refusal, type ErrorBody, type ErrorCode } from '@tryon/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-
 import { asRefusal } from '../failures';
 
 const UNPROCESSABLE = 422;

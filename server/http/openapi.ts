@@ -9,8 +9,12 @@ declare module 'fastify' {
   interface FastifySchema {
     /** The fields beside `file` of a route that calls readUpload(). It only documents them. */
     upload?: z.ZodObject;
+    /** The route answers with a picture's bytes. */
+    picture?: boolean;
   }
 }
+
+const PICTURE = { 200: { description: 'A picture', content: { 'image/*': { schema: z.file() } } } };
 
 export async function serveOpenApi(api: Api): Promise<void> {
   await api.register(swagger, {
@@ -19,7 +23,7 @@ export async function serveOpenApi(api: Api): Promise<void> {
       info: { title: 'Ai Clothes Try On', description, version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
-    transform({ schema: { upload, ...schema } = {}, ...rest }) {
+    transform({ schema: { upload, picture, ...schema } = {}, ...rest }) {
       const form = upload && { consumes: ['multipart/form-data'], body: upload.extend({ file: z.file() }) };
       return jsonSchemaTransform({
         ...rest,
@@ -27,7 +31,10 @@ export async function serveOpenApi(api: Api): Promise<void> {
           ...schema,
           ...form,
           security: rest.route.config?.public ? [] : [{ session: [] }],
-          response: { ...(schema.response as object), default: ErrorBody.describe('A refusal or a failure') },
+          response: {
+            ...(picture ? PICTURE : (schema.response as object)),
+            default: ErrorBody.describe('A refusal or a failure'),
+          },
         },
       });
     },

@@ -16,6 +16,7 @@ test('the OpenAPI document describes uploads, errors and which routes are open',
   });
   expect(responses.default.content['application/json'].schema.required).toEqual(['code', 'message']);
   expect([security, paths['/health'].get.security]).toEqual([[{ session: [] }], []]);
+  expect(paths['/pictures/{name}'].get.responses[200].content['image/*'].schema.format).toBe('binary');
 });
 
 test('an https address turns on HSTS, and API answers are not cached', async () => {

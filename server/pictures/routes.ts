@@ -15,7 +15,7 @@ export async function sendPicture({ storage }: Context, reply: FastifyReply, key
 }
 
 export function pictureRoutes(api: Api, context: Context): void {
-  const schema = { summary: 'A picture or thumbnail of the signed-in user', params: PictureParams };
+  const schema = { summary: 'A picture or thumbnail of the signed-in user', params: PictureParams, picture: true };
   // The folder comes from the session, so no name can reach another user's files.
   api.get('/pictures/:name', { schema }, ({ userId, params }, reply) =>
     sendPicture(context, reply, `${userFolder(userId)}/${params.name}`),
