@@ -17,7 +17,7 @@ const unprivileged = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : {};
 
 const programs = process.env.SERVICES_DIR ?? join(tmpdir(), 'tryon-services');
 if (!existsSync(join(programs, 'bin/weed'))) {
-  run(`micromamba create -y -q -p "${programs}" -c conda-forge postgresql pgvector seaweedfs`);
+  run(`micromamba create -y -q -p "${programs}" -c conda-forge postgresql seaweedfs`);
 }
 const scratch = mkdtempSync(join(tmpdir(), 'tryon-services-'));
 chmodSync(scratch, 0o777);

@@ -16,10 +16,16 @@ async function shopperOn(server) {
   return shopper;
 }
 
-async function startSlowTryOn(shopper, dress = 2000) {
-  const { body } = await shopper.submit(await shopper.addGarment({ dress }));
+async function startTryOn(shopper, orders) {
+  const { body } = await shopper.submit(await shopper.addGarment(orders));
   await expect.poll(statusOf(shopper, body)).toBe('generating');
   return body;
+}
+
+/** A try-on that runs until the test lets it finish. */
+async function holdTryOn({ folder }, shopper) {
+  const gate = `${folder}/gate`;
+  return { ...(await startTryOn(shopper, { gate })), release: () => writeFile(gate, '') };
 }
 
 /** A loopback relay in front of a service, which a test can cut and mend. `cutAt` cuts the connections that send that text. */
@@ -50,10 +56,11 @@ test('after kill -9 the restarted server finishes the jobs, and charges each onc
   const before = await shopperOn(first);
   const quick = await before.addGarment();
   const done = await before.tryOn(quick);
-  const jobs = [await startSlowTryOn(before), (await before.submit(quick)).body];
-  const engines = enginesOf(first.pid);
+  const jobs = [await holdTryOn(tryon, before), (await before.submit(quick)).body];
+  const engines = await enginesOf(first.pid);
   await first.stop('SIGKILL');
   await expect.poll(() => engines.map(isAlive)).toEqual([false]);
+  await jobs[0].release();
 
   const shopper = (await tryon.serve()).as(before);
   for (const job of jobs) expect((await shopper.outcome(job)).status).toBe('succeeded');
@@ -70,11 +77,14 @@ test.skipIf(onPostgres)(
     const crashed = await shopper.tryOn(await shopper.addGarment({ dress: 'crash' }));
     expect(crashed).toMatchObject({ status: 'failed', errorCode: 'engine_failed' });
 
-    const spinning = await startSlowTryOn(shopper, 'spin');
+    const spinning = await startTryOn(shopper, { dress: 'spin' });
     await shopper.post(`/tryons/${spinning.id}/cancel`);
     // The only engine process can take this one only if the spinning has really stopped.
-    const last = await startSlowTryOn(shopper, 1000);
-    expect((await server.stop()).code).toBe(0);
+    const last = await holdTryOn(tryon, shopper);
+    const stopping = server.stop();
+    await expect.poll(() => shopper.get('/health').catch(() => 'closed')).toBe('closed');
+    await last.release();
+    expect((await stopping).code).toBe(0);
 
     const afterwards = (await tryon.serve()).as(shopper);
     expect(await statusOf(afterwards, last)()).toBe('succeeded');
@@ -124,10 +134,11 @@ describe.skipIf(!onPostgres)('on PostgreSQL', () => {
     const onOne = await shopperOn(one);
     const onTwo = two.as(onOne);
 
-    const cancelled = await startSlowTryOn(onOne, 'spin');
+    const cancelled = await startTryOn(onOne, { dress: 'spin' });
     await onTwo.post(`/tryons/${cancelled.id}/cancel`);
-    const orphan = await startSlowTryOn(onOne);
+    const orphan = await holdTryOn(tryon, onOne);
     await worker.stop('SIGKILL');
+    await orphan.release();
     await Promise.all([tryon.worker(), tryon.worker()]);
 
     const garment = await onTwo.addGarment();
@@ -150,11 +161,12 @@ describe.skipIf(!onPostgres)('on PostgreSQL', () => {
     for (let lost = 0; lost < 12; lost++) expect((await shopper.get('/billing')).body.code).toBe('unavailable');
     relay.cutAt = undefined;
 
-    const job = await startSlowTryOn(shopper, 1000);
+    const job = await holdTryOn(tryon, shopper);
     relay.cut();
     for (const path of ['/health', '/credits']) {
       expect(await shopper.get(path)).toMatchObject({ status: 503, body: { code: 'unavailable' } });
     }
+    await job.release();
     await server.printed(new RegExp(`Try-on ${job.id} failed`));
 
     relay.up = true;

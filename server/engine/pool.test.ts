@@ -2,18 +2,21 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { workerEntry } from '../paths';
 import { enginesOf } from '../test/launch';
 import { picture } from '../test/orders';
-import { EnginePool, withTimeout } from './pool';
+import { withTimeout } from '../timeout';
+import { EnginePool } from './pool';
 
 const entry = workerEntry(new URL('../test/cli.ts', import.meta.url).href, 'stand-in-worker');
 const pool = new EnginePool(entry, ['models']);
 beforeAll(() => pool.start(2));
 afterAll(() => pool.close());
 
-async function dress(order, signal) {
+async function requestFor(order) {
   const analysis = new Uint8Array();
   const garments = [{ picture: await picture({ dress: order }), analysis, category: 'tops' }];
-  return pool.dress({ photo: { picture: await picture(), analysis }, garments, quality: 'fast' }, signal);
+  return { photo: { picture: await picture(), analysis }, garments, quality: 'fast' };
 }
+
+const dress = async (order) => pool.dress(await requestFor(order));
 
 test('pictures and refusals cross the process boundary', async () => {
   expect((await dress()).picture).toMatchObject({ width: 768, bytes: expect.any(Uint8Array) });
@@ -26,10 +29,11 @@ test('pictures and refusals cross the process boundary', async () => {
 
 test('a timeout kills a process that never yields, and another takes its place', async () => {
   await dress();
-  const before = enginesOf(process.pid);
-  await expect(withTimeout(1000, (signal) => dress('spin', signal))).rejects.toMatchObject({ code: 'timeout' });
-  await expect.poll(() => enginesOf(process.pid).filter((pid) => !before.includes(pid))).toHaveLength(1);
-  expect(enginesOf(process.pid)).toHaveLength(2);
+  const before = await enginesOf(process.pid);
+  const request = await requestFor('spin');
+  await expect(withTimeout(1000, (signal) => pool.dress(request, signal))).rejects.toMatchObject({ code: 'timeout' });
+  await expect.poll(async () => (await enginesOf(process.pid)).filter((pid) => !before.includes(pid))).toHaveLength(1);
+  expect(await enginesOf(process.pid)).toHaveLength(2);
 });
 
 test('crashes fail only their own calls', async () => {

@@ -4,6 +4,7 @@ import PQueue from 'p-queue';
 import sharp from 'sharp';
 import type { DressRequest, DressResult, Engine } from '../../engine/engine';
 import type { WorkerEntry } from '../paths';
+import { withTimeout } from '../timeout';
 import { EngineProcess } from './process';
 import type { Call } from './protocol';
 
@@ -122,13 +123,6 @@ export class EnginePool implements StoppableEngine {
     // A replacement that fails to load is replaced in its turn.
     if (!this.closed) await this.spawn().catch(() => {});
   }
-}
-
-/** Runs work with a signal that aborts, as a `timeout` refusal, when the time is up. */
-export async function withTimeout<Result>(ms: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-  const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(new Refusal('timeout', `It took longer than ${ms / 1000} s.`)), ms);
-  return work(limit.signal).finally(() => clearTimeout(timer));
 }
 
 /** Reads the header only. What cannot be read is left for the engine to refuse. */

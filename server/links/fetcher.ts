@@ -1,6 +1,6 @@
 import got, { type Response } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
-import { withTimeout } from '../engine/pool';
+import { withTimeout } from '../timeout';
 
 export interface FetchOptions {
   /** Counted after decompression. */

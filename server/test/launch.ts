@@ -1,9 +1,10 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { packagePath } from '../paths';
 
-export const REAL_COMMAND = [packagePath('bin/tryon.js')];
+export const REAL_COMMAND = [process.execPath, packagePath('bin/tryon.js')];
 export const STAND_IN_COMMAND = [process.execPath, '--import', 'tsx', 'server/test/cli.ts'];
 
 export interface Launched {
@@ -50,8 +51,8 @@ export interface ProcessFacts {
 }
 
 /** A process and all below it. */
-export function processTree(root: number): ProcessFacts[] {
-  const listing = execFileSync('ps', ['-A', '-ww', '-o', 'pid=,ppid=,rss=,time=,args='], { encoding: 'utf8' });
+export async function processTree(root: number): Promise<ProcessFacts[]> {
+  const { stdout: listing } = await promisify(execFile)('ps', ['-A', '-ww', '-o', 'pid=,ppid=,rss=,time=,args=']);
   const all = listing
     .trim()
     .split('\n')
@@ -73,5 +74,5 @@ export function processTree(root: number): ProcessFacts[] {
   return all.filter(({ pid }) => pid === root).flatMap(withChildren);
 }
 
-export const enginesOf = (parent: number): number[] =>
-  processTree(parent).flatMap(({ pid, command }) => (command.includes('stand-in-worker') ? [pid] : []));
+export const enginesOf = async (parent: number): Promise<number[]> =>
+  (await processTree(parent)).flatMap(({ pid, command }) => (command.includes('stand-in-worker') ? [pid] : []));

@@ -12,6 +12,8 @@ export interface Orders {
   alternatives?: Category[];
   check?: Behaviour;
   dress?: Behaviour | 'wrong size';
+  /** Dressing waits until this file exists. */
+  gate?: string;
 }
 
 const MARK = 'ORDERS';

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal, resultSize } from '@tryon/contract';
 import sharp from 'sharp';
@@ -43,7 +44,8 @@ export const standInEngine = () => ({
 
   /** Pastes the first garment's picture over the middle of the photo. */
   async dress({ photo, garments, quality }, signal) {
-    const order = ordersIn(garments[0].picture).dress;
+    const { dress: order, gate } = ordersIn(garments[0].picture);
+    while (gate && !existsSync(gate)) await sleep(20);
     await obey(order, signal);
     const { width, height } = resultSize(await sharp(photo.picture).metadata(), quality);
     const input = await sharp(garments[0].picture)

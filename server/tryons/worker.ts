@@ -5,13 +5,12 @@ import { withUserLocked } from '../accounts/lock';
 import type { Context } from '../context';
 import { addCredits } from '../credits/ledger';
 import { found, secondsAgo } from '../database/rows';
-import { withTimeout } from '../engine/pool';
 import { asRefusal } from '../failures';
 import { findGarments } from '../garments/garments';
-
 import { isServerFault } from '../http/errors';
 import { bodyPhotos } from '../photos/schema';
 import { loadAnalysed, storePicture } from '../pictures/pictures';
+import { withTimeout } from '../timeout';
 import { endTryOns, waitForEnd } from './ending';
 import { isRunning, tryOns, type TryOnRow } from './schema';
 
