@@ -2,9 +2,9 @@ import type { SeenBody } from './body/analyse';
 import { Region, type Body } from './body/body';
 import { measureFigure, type Figure } from './fit/figure/figure';
 import { withArmsFound } from './fit/figure/repose';
+import { withSleeveEnds } from './fit/sleeveEnds';
 import { asSeparates, withLevelWaist } from './fit/worn';
 import { packing } from './picture/pack';
-
 import { headMatte, mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
 import { readLight, type Light } from './render/light';
@@ -27,10 +27,10 @@ export const sitterPacking = packing<Sitter>('sitter 1');
 
 export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   const seen = withArmsFound(parsed);
-
   const figure = measureFigure(seen);
   const skin = mapSkin(frame, seen, figure);
-  const { body, spill } = unmixClothes(frame, withLevelWaist(asSeparates(seen, figure), figure), skin, figure.stature);
+  const dressed = withSleeveEnds(frame, withLevelWaist(asSeparates(seen, figure), figure), figure);
+  const { body, spill } = unmixClothes(frame, dressed, skin, figure.stature);
   return {
     body,
     figure,

@@ -115,7 +115,7 @@ export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn }:
 }
 
 /** A hem further below a pocket than this is a coat's, whose own pocket the hand then seems to be in. */
-const MOST_HITCH = 0.085;
+const MOST_HITCH = 0.1;
 
 /** A hand in a trouser pocket pushes the hem up on its side. Gives the drape, and the highest Level of the hem. */
 export function hitchUp(
@@ -126,18 +126,18 @@ export function hitchUp(
 ): [Drape, number] {
   const lifts = bothSides((side) => {
     const { pocket } = arms[side];
-    const lift =
-      pocket && isOverTrunk(trunk, pocket) ? hem - Math.max(levelOf(trunk, pocket) - 0.018, waistline + 0.015) : 0;
+    const lift = pocket && isOverTrunk(trunk, pocket) ? hem - Math.max(levelOf(trunk, pocket) - 0.018, waistline) : 0;
     return lift > 0 && lift < MOST_HITCH ? lift : 0;
   });
-  if (!lifts.left && !lifts.right) return [drape, hem];
+  const most = Math.max(lifts.left, lifts.right);
+  if (!most) return [drape, hem];
   const hitched: Drape = (point) => {
     const stitch = drape(point);
-    const lift = mix(lifts.left, lifts.right, smoothstep(-0.9, 0.9, stitch.across));
+    const lift = mix(most, mix(lifts.left, lifts.right, smoothstep(-0.9, 0.9, stitch.across)), 0.5);
     const share = clamp((stitch.level - Level.bust) / (hem - Level.bust), 0, 1) ** 1.4;
     return { ...stitch, to: { x: stitch.to.x, y: stitch.to.y - lift * share * stature } };
   };
-  return [hitched, hem - Math.max(lifts.left, lifts.right)];
+  return [hitched, hem - most];
 }
 
 /** A mesh over the cutout from `top` to `bottom`; `perPixel` is the share of stature that one of its pixels spans. */

@@ -1,7 +1,7 @@
 import { Refusal } from '@tryon/contract';
 import { Part, type Bodice, type Clothing } from '../garment/garment';
 import { shrinkParts, type Sketch } from '../garment/sketch';
-import { bothSides, middle, SIDES, type Pair } from '../geometry/point';
+import { bothSides, middle, SIDES, span, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
 import { backOf, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
 import { drapeOn, hitchUp, meshOver, type Wearing } from './drape';
@@ -37,6 +37,8 @@ export interface Fitting extends Wearing {
 
 const isFront: Panel['holds'] = (part) => part === Part.front;
 const SKETCH_SIDE = 200;
+/** A neckline wider than this many necks lies low on the back, where the shoulders hide it. */
+const CLOSE_COLLAR = 1.3;
 const SHORTEST_SKIRT = Level.crotch + 0.045;
 /** A top that ends above this is meant to show the waist. */
 const CROPPED = 0.25;
@@ -101,6 +103,9 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
   const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
 
+  const neckWidth = span(figure.shoulders.neckTop);
+  const collared =
+    bodice.neck !== null && span(bothSides((side) => drape(bodice.neck![side]).to)) < CLOSE_COLLAR * neckWidth;
   const back: Panel = {
     role: 'back',
     holds: backOf(bodice),
@@ -110,7 +115,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
     clothing: { ...clothing, bodice },
     scale,
     panels: [
-      ...(bodice.neck && back.rows.length > 2 ? [back] : []),
+      ...((sketch.data.includes(Part.hood) || collared) && back.rows.length > 2 ? [back] : []),
       ...(trousers?.panels ?? []),
       { role: 'front', holds: frontOf(bodice, flanks), rows },
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),

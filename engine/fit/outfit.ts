@@ -70,7 +70,7 @@ export function fitOutfit(body: Body, figure: Figure, clothes: Clothing[]): Outf
   const heldTo = chosen.upper ? Level.hip - 0.02 : hemOf(body, figure, [Region.top]);
   const lower =
     chosen.lower && fit({ ...wearer, ease: EASE.lower, beneath: kept, waistline: band, heldTo }, chosen.lower);
-  const waistline = lower ? band : Math.min(Math.max(usualBand, ...oldWaist), Level.crotch);
+  const waistline = lower ? band : Math.min(oldWaist.length ? Math.max(...oldWaist) : usualBand, Level.crotch);
   const upper =
     chosen.upper && fit({ ...wearer, ease: EASE.upper, beneath: clearing([lower], kept), waistline }, chosen.upper);
   const outer =

@@ -96,3 +96,16 @@ export function reachOf(body: Body, wanted: Region[], row: Row, side: Side): num
   const { distance } = walk(body, add(row.centre, heading, start), heading, start, (ground) => wanted.includes(ground));
   return distance && start + distance;
 }
+
+/** How far from the body's middle the regions meet the scene on a row, if they do. */
+export function edgeOfWear(body: Body, wanted: Region[], row: Row, side: Side): number | undefined {
+  const [inward, start] = [scale(row.right, -OUTWARD[side]), 1.1 * row.reach[side]];
+  const { distance, at } = walk(
+    body,
+    add(row.centre, inward, -start),
+    inward,
+    0.4 * start,
+    (ground) => ground === Region.background,
+  );
+  return distance && wanted.includes(at as Region) ? start - distance : undefined;
+}

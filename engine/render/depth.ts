@@ -11,15 +11,15 @@ import { coverAt } from './cloth/sew';
 import type { Stage } from './stage';
 
 /** Whether a hand is out of sight, or goes out of sight round the hip. */
-function endsBehind({ arms, trunk }: Pick<Figure, 'arms' | 'trunk'>, side: Side): boolean {
+export function endsBehind({ arms, trunk }: Pick<Figure, 'arms' | 'trunk'>, side: Side): boolean {
   const { behind, pocket } = arms[side];
   return behind || (pocket !== undefined && !isOverTrunk(trunk, pocket));
 }
 
 /** Whether an arm stays on the far side of the trunk all the way down. A far arm comes round only to cross the body. */
 export function staysBehind({ arms, trunk }: Figure, side: Side): boolean {
-  const { far, limb } = arms[side];
-  return endsBehind({ arms, trunk }, side) || (far && !isOverTrunk(trunk, limb[limb.length - 1]));
+  const { far, limb, handShows } = arms[side];
+  return endsBehind({ arms, trunk }, side) || (far && !(handShows && isOverTrunk(trunk, limb[limb.length - 1], 0.95)));
 }
 
 /**
@@ -50,13 +50,15 @@ export function overClothes({ figure, sleeved, emerges }: Stage, side: Side): (x
   const { limb, far } = figure.arms[side];
   const locate = locator(limb);
   const clear = far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
-  const { outward, radius } = stationAt(limb, clear - 0.04);
   // A short sleeve ends lower under the arm than over it.
   const from = Math.max(emerges[side], sleeved[side] < 0 ? 0 : Math.max(sleeved[side] - 0.008, ArmLevel.armpit + 0.02));
+  const { outward, radius } = stationAt(limb, Math.max(clear - 0.04, from));
   return (x, y) => {
     const { level, offX, offY } = locate(x, y);
-    const crease = mix(-1.3, 1.3, clamp((clear - level) / 0.085, 0, 1) ** 2.4);
-    const pastCrease = level > clear ? Infinity : (offX * outward.x + offY * outward.y - crease) * radius;
+    const atArmpit = level < clear ? mix(-1.3, 1.3, Math.min((clear - level) / 0.085, 1) ** 2.4) : -Infinity;
+    // It comes out of a sleeve no wider than the sleeve is.
+    const crease = Math.max(atArmpit, level < ArmLevel.elbow ? -1 - 16 * (level - from) : -Infinity);
+    const pastCrease = (offX * outward.x + offY * outward.y - crease) * radius;
     return clamp(0.5 + 0.7 * Math.min(pastCrease, (level - from) * figure.stature + 1), 0, 1);
   };
 }

@@ -5,6 +5,7 @@ import { clipBox, crop, growBox } from '../picture/resize';
 import { paint, type Canvas } from './canvas';
 import { colourAt } from './light';
 import { blankPatch, overlapOf, patchOf, type Patch } from './patch';
+import { SPILL_REACH } from './spill';
 import { spread, type Stage } from './stage';
 
 /** The pixels over which two things mix at their border. */
@@ -12,15 +13,14 @@ const RIM = 2.4;
 const SEARCH = 3;
 
 /** Gives the border pixels of what stays the colour from just inside it, and takes the spill out of the rest. */
-function cleanRim(canvas: Canvas, { body, photo, spill }: Stage, { box, field: { data: away } }: Patch): void {
+function cleanRim(canvas: Canvas, { body, photo, figure, spill }: Stage, { box, field: { data: away } }: Patch): void {
   const { width, data: regions } = body.regions;
   const [matte, colours] = [blankPatch(box), crop(photo, box)];
-  spill.pixels.forEach((index, order) => {
+  for (const index of spill.pixels) {
     const [x, y] = [(index % width) - box.x, Math.floor(index / width) - box.y];
-    if (x < 0 || y < 0 || x >= box.width || y >= box.height) return;
-    colours.data.set(spill.colours.subarray(4 * order, 4 * order + 4), 4 * (y * box.width + x));
-    matte.field.data[y * box.width + x] = 1;
-  });
+    if (x >= 0 && x < box.width && away[y * box.width + x] < SPILL_REACH.hair * figure.stature)
+      matte.field.data[y * box.width + x] = 1;
+  }
   const inside = colours.data.slice();
   const stays = (at: number, index: number): boolean => away[at] > 0 && regions[index] !== Region.background;
   for (let y = SEARCH; y < box.height - SEARCH; y++) {
@@ -69,9 +69,7 @@ function cleanHair(canvas: Canvas, { body: { hair }, photo, figure }: Stage, dis
     distance.field.data[(y - distance.box.y) * distance.box.width + x - distance.box.x];
   const colours = spread(box, 3, (x, y) => {
     const index = y * photo.width + x;
-    return hair.data[index] > 245 && away(x, y) > 0.4 * reach
-      ? colourAt(canvas.picture, Math.floor(y * canvas.zoom) * canvas.picture.width + Math.floor(x * canvas.zoom))
-      : undefined;
+    return hair.data[index] > 245 && away(x, y) > 0.4 * reach ? colourAt(photo, index) : undefined;
   });
   const matte = patchOf(box, (x, y) => {
     const cover = hair.data[y * photo.width + x];

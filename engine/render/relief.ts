@@ -77,7 +77,7 @@ function raise({ heights, shade }: Relief, { box, cell, stature, light, place }:
   // A fold wanders and swells a little along its way.
   const wander = (share: number, trait: number): number =>
     ridge.creased
-      ? noise((share * length) / (16 * width), 40 * ridge.through[1][1] + 9 * ridge.through[1][0] + trait)
+      ? noise(share * Math.min(length / (16 * width), 1.3), 40 * ridge.through[1][1] + 9 * ridge.through[1][0] + trait)
       : 0;
   const course = steps(Math.ceil(length) + 2, (share) => {
     const arch = 4 * share * (1 - share);

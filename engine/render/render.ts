@@ -13,6 +13,7 @@ import { emergesAt } from './depth';
 import { Layers } from './layers';
 import type { Patch } from './patch';
 import type { Placement, Sticker } from './placement';
+import { withoutSpill } from './spill';
 import type { Stage } from './stage';
 import { undress } from './undress';
 
@@ -33,6 +34,7 @@ async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[
   const outfit = { lower, upper, outer, takesOff: fitted.takesOff };
   return {
     ...sitting,
+    photo: withoutSpill(sitting.photo, sitting.spill),
     outfit,
     emerges: bothSides((side) => emergesAt(sitting.figure, outfit, side)),
     replaced: [...fitted.takesOff, ...placements.flatMap(({ replaces }) => replaces)],
@@ -58,7 +60,7 @@ function canvasOn(frame: Picture, { person }: Body): Canvas {
   for (let y = 0, index = 0; y < frame.height; y++) {
     const row = Math.min(Math.floor(y / zoom), person.height - 1) * person.width;
     for (let x = 0; x < frame.width; x++, index++)
-      if (person.data[row + columns[x]] > 127) surface.data[index] = Surface.real;
+      if (person.data[row + columns[x]] > 235) surface.data[index] = Surface.real;
   }
   return { picture: frame, zoom, surface };
 }

@@ -22,7 +22,7 @@ export interface Spill {
 }
 
 /** How far from the clothes their colour gets, as a share of stature. */
-const SPILL_REACH = { hair: 0.04, skin: 0.014, fingers: 0.03 };
+export const SPILL_REACH = { hair: 0.04, skin: 0.032 };
 /** Hues closer than this cannot be told apart. */
 const DISTINCT = { inLight: 36, inShade: 13 };
 const FINGERS = (ArmLevel.wrist + 0.035) * LEVEL_STEPS;
@@ -95,7 +95,7 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
     const isHair = regions[index] === Region.hair || (hair[index] > 0 && clothes.data[index] > 0);
     const onFingers = skin.levels.data[index] > FINGERS && skin.owners.data[index] !== Owner.legs;
     if (!isHair && skin.owners.data[index] <= Owner.head) continue;
-    const reach = stature * SPILL_REACH[isHair ? 'hair' : onFingers ? 'fingers' : 'skin'];
+    const reach = stature * SPILL_REACH[isHair ? 'hair' : 'skin'];
     if (distance.data[index] >= reach) continue;
     const colour = colourAt(photo, index);
     const [level, hue] = [brightness(colour), hueOf(colour)];
@@ -115,10 +115,11 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
     // A print shows through hair in colours that the cloth around it does not have.
     const foreign = isHair ? smoothstep(30, 70, Math.sqrt(inner(off, off))) || 0 : 0;
     const nearness = smoothstep(reach, 0.7 * reach, distance.data[index]);
-    const tint = nearness * Math.max(foreign, share * smoothstep(0.04, isHair ? 0.1 : 0.25, share));
-    if (tint <= 0) continue;
+    const tint = nearness * Math.max(foreign, share * smoothstep(0.03, 0.12, share));
+    if (tint < 0.01) continue;
     if (isHair) hair[index] *= smoothstep(0.85, 0.1, tint);
-    if (tint > (inShade ? 0.55 : 0.7)) regions[index] = body.regions.data[closest[index]];
+    const atEdge = isHair || onFingers || distance.data[index] < 0.012 * stature;
+    if (atEdge && tint > (inShade ? 0.55 : 0.7)) regions[index] = body.regions.data[closest[index]];
     pixels.push(index);
     const untinted = (c: number): number =>
       isHair
@@ -142,4 +143,11 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
     },
     spill: { pixels: Int32Array.from(pixels), colours: new Uint8Array(Uint8ClampedArray.from(colours)) },
   };
+}
+
+/** A copy of the photo, at the size of the body's rasters, with the spill taken out. */
+export function withoutSpill(photo: Picture, { pixels, colours }: Spill): Picture {
+  const data = photo.data.slice();
+  for (let at = 0; at < colours.length; at++) data[4 * pixels[at >> 2] + (at & 3)] = colours[at];
+  return { ...photo, data };
 }

@@ -1,4 +1,4 @@
-import { type Body } from '../../body/body';
+import { Region, type Body } from '../../body/body';
 import { steps, type Curve } from '../../geometry/curve';
 import {
   across,
@@ -19,6 +19,7 @@ import { findHand, findWrist, intoPocket, meetingHand } from './hands';
 import { buildOf, EASE, GIVE, sectionsOf, shapeLimb, stationAt, type Limb } from './limb';
 import { ArmLevel, armRadius } from './proportions';
 import type { Shoulders } from './shoulders';
+import { regionAt } from './survey';
 
 export interface Arm {
   limb: Limb;
@@ -26,6 +27,7 @@ export interface Arm {
   cap: Curve;
   /** About where the fingers end. */
   fingertips: Point;
+  handShows: boolean;
   /** The forearm goes behind the body, or into a pocket. */
   behind: boolean;
   /** The body is turned so that the chest hides part of the upper arm. */
@@ -101,6 +103,9 @@ export function findArms(
           : intoPocket(body, limb, stature),
       cap: capOf(limb, shoulders.lines[side], up, side),
       fingertips,
+      handShows: [0.15, 0.4].some(
+        (share) => regionAt(body, between(limb[limb.length - 1], fingertips, share)) === Region.skin,
+      ),
       behind,
       far: far[side],
       pocket:

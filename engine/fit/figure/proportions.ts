@@ -22,9 +22,9 @@ export const SHOULDER_JOINT_SPAN = 0.195;
 
 export const trunkHalfWidth = profile([
   [Level.armpit, 0.087],
-  [Level.bust, 0.085],
-  [Level.waist, 0.077],
-  [0.29, 0.088],
+  [Level.bust, 0.087],
+  [Level.waist, 0.082],
+  [0.29, 0.09],
   [Level.hip, 0.098],
   [Level.crotch, 0.101],
 ]);

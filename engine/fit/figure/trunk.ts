@@ -35,8 +35,9 @@ export interface Row {
 export type Trunk = Row[];
 
 const STEP = 0.01;
-/** Turned this far, the chest hides all of the far upper arm. */
+/** Turned this far, the chest hides the far elbow. */
 const PROFILE_TURN = 0.42;
+const STEEPEST_HIP = 0.5;
 const [TOP, BOTTOM] = [-0.1, 0.9];
 
 export const edgeOf = (row: Row, side: Side): Point => add(row.centre, row.right, OUTWARD[side] * row.reach[side]);
@@ -109,7 +110,7 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       const exit = walk(body, row.centre, heading, 2.6 * half, (ground) => ground !== Region.background);
       const rim = add(row.centre, heading, exit.distance - 0.012 * stature);
       // Where a far arm is bare or out of sight, the cloth beside it is the trunk's own edge.
-      const inProfile = OUTWARD[side] * turn > PROFILE_TURN;
+      const inProfile = OUTWARD[side] * turn > PROFILE_TURN && row.level > Level.bust + 0.03;
       const againstArm = arms[side].far && (inProfile || regionAt(body, rim) === Region.skin) && row.level < Level.hip;
       const covered = (ground: number, point: Point): boolean =>
         isOverlay(ground as Region) ||
@@ -136,13 +137,15 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
   const widthAt = bothSides((side) => {
     const readings = surveys[side].flatMap(({ key, value, seen, loose }): Reading[] => {
       if (loose) return [{ key, value: clamp(value * 0.88, build * 0.9, build * 1.08), weight: 0.2 }];
+      // A thigh that leaves the hips sideways is not the trunk's.
+      if (seen && key > Level.waist && value > 1.6 * build) return [];
       if (seen) return [{ key, value, weight: 2 }];
       // An arm beside the trunk marks its edge; one across it says nothing.
       return value > 0.6 * build ? [{ key, value: Math.max(value, mix(value, build, 0.6)), weight: 0.3 }] : [];
     });
     return outlineTrend(readings, { reach: 0.022, fallback: build, tolerance: 0.15 });
   });
-  return usual.map((row) => ({
+  const rows = usual.map((row) => ({
     ...row,
     reach: bothSides((side) => {
       const level = clamp(row.level, Level.armpit, Level.crotch);
@@ -158,6 +161,14 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
       return Math.min(reach, widest);
     }),
   }));
+  // An arm across the waist must not leave a shelf above the hips.
+  const atLeast = (row: Row, side: Side): number[] =>
+    rows.map((lower) =>
+      lower.level < row.level || lower.level > Level.hip
+        ? 0
+        : lower.reach[side] - STEEPEST_HIP * stature * (lower.level - row.level),
+    );
+  return rows.map((row) => ({ ...row, reach: bothSides((side) => Math.max(row.reach[side], ...atLeast(row, side))) }));
 }
 
 /** Below the hips, the rows take in both legs. */
@@ -184,8 +195,9 @@ export function levelOf(trunk: Trunk, point: Point): number {
   return trunk[index - 1].level + (STEP * above) / (above - under);
 }
 
-export function isOverTrunk(trunk: Trunk, point: Point): boolean {
+/** Whether a point lies within a share of the trunk's width. */
+export function isOverTrunk(trunk: Trunk, point: Point, share = 1): boolean {
   const { centre, right, reach } = rowAt(trunk, levelOf(trunk, point));
   const offset = dot(subtract(point, centre), right);
-  return offset > -reach.left && offset < reach.right;
+  return offset > -share * reach.left && offset < share * reach.right;
 }

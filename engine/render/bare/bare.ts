@@ -1,9 +1,10 @@
 import { Region } from '../../body/body';
 import { Level } from '../../fit/figure/proportions';
 import { layersOf } from '../../fit/outfit';
-import { bothSides, SIDES, type Pair } from '../../geometry/point';
+import { bothSides, SIDES, type Pair, type Side } from '../../geometry/point';
 import type { Picture } from '../../picture/raster';
 import { paint, type Canvas } from '../canvas';
+import { staysBehind } from '../depth';
 import type { Patch } from '../patch';
 import { onShoulders, type Stage } from '../stage';
 import type { Undressed } from '../undress';
@@ -40,13 +41,21 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
     return skin.whole;
   };
 
+  const top = outfit.upper ?? outfit.outer;
+  const drawArm = (side: Side): Patch | undefined => {
+    const from = top?.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
+    const sleeves = panels.filter((panel) => panel.role === 'sleeve' && panel.side === side);
+    return (
+      top && draw(armForm(figure, side, light, from), ARM_OWNER[side], staysBehind(figure, side) ? panels : sleeves)
+    );
+  };
+
   if (replaced.includes(Region.trousers) || replaced.includes(Region.shoes)) {
     const from = Math.max(hemmed - 1.5 * OVERLAP, Level.crotch);
     const toes = replaced.includes(Region.shoes) ? undefined : body.pose.toe;
     for (const side of figure.turn > 0 ? SIDES.toReversed() : SIDES)
       draw(legForm(figure, side, light, from, toes?.[side]), Owner.legs);
   }
-  const top = outfit.upper ?? outfit.outer;
   if (top ?? outfit.lower) {
     const chin = { x: body.face.x + body.face.width / 2, y: body.face.y + body.face.height };
     draw(
@@ -54,13 +63,8 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
       Owner.trunk,
     );
   }
+  const behind = bothSides((side) => (staysBehind(figure, side) ? drawArm(side) : undefined));
   paintUnderlays(canvas, stage, undressed);
-
-  const mattes = bothSides((side) => {
-    if (!top) return undefined;
-    const from = top.clothing.bodice?.neck ? sleeved[side] - OVERLAP : -1;
-    const sleeves = panels.filter((panel) => panel.role === 'sleeve' && panel.side === side);
-    return draw(armForm(figure, side, light, from), ARM_OWNER[side], sleeves);
-  });
+  const mattes = bothSides((side) => (staysBehind(figure, side) ? behind[side] : drawArm(side)));
   return { picture, mattes };
 }

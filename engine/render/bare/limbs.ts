@@ -2,8 +2,10 @@ import type { Figure } from '../../fit/figure/figure';
 import { stationAt, type Limb, type Station } from '../../fit/figure/limb';
 import { locator, type Place } from '../../fit/figure/locate';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
+import { levelOf, rowAt } from '../../fit/figure/trunk';
 import { add, between, type Point, type Side } from '../../geometry/point';
 import { clamp, mix, smoothstep } from '../../geometry/scalar';
+import { endsBehind } from '../depth';
 import type { Light } from '../light';
 import type { Ridge } from '../relief';
 import { ARM, LEG } from './anatomy';
@@ -69,12 +71,18 @@ export function legForm({ legs }: Figure, side: Side, light: Light, from: number
 }
 
 /** An arm from a level down. */
-export function armForm({ arms, stature }: Figure, side: Side, light: Light, from: number): Form {
+export function armForm(figure: Figure, side: Side, light: Light, from: number): Form {
+  const { arms, trunk, stature } = figure;
+  const knuckles = stationAt(arms[side].limb, ArmLevel.wrist + OVERRUN);
+  // A hand that is out of sight curls in behind the hip, so that the arm does not end in the air.
+  const tip = endsBehind(figure, side)
+    ? { ...knuckles, ...between(knuckles, rowAt(trunk, levelOf(trunk, knuckles)).centre, 0.35) }
+    : undefined;
   const finish: Finish = (touch, level, position) => {
     // At the shoulder, the arm's inner side melts into the chest; from the armpit down it comes clear of it.
     const clear = smoothstep(0.025, ArmLevel.armpit + 0.01, level);
     const melting = smoothstep(0, 0.028 * stature, touch.depth);
     touch.distinct = mix(1, mix(melting, 1, clear), clamp(-3 * position + 0.6, 0, 1));
   };
-  return limbForm(arms[side].limb, from, light, { ridges: ARM, blend: 0.008, finish });
+  return limbForm(arms[side].limb, from, light, { ridges: ARM, blend: 0.008, tip, finish });
 }

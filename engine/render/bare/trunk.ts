@@ -77,10 +77,11 @@ export function trunkForm(
       last.y = y;
       last.belowTop = 0.93 * (y - topAt(x));
       last.inNeck = Math.min(x - neckAt.left(y), neckAt.right(y) - x, y - jaw.y + 0.04, 0.02 - y);
-      const inSides = Math.min(x - sideAt.left(y), sideAt.right(y) - x) - INSET * smoothstep(0.03, 0.07, y);
+      const inSides = Math.min(x - sideAt.left(y), sideAt.right(y) - x) - INSET * smoothstep(0.09, 0.13, y);
       touch.depth = stature * Math.min(filleted(Math.min(last.belowTop, inSides), last.inNeck, 0.012), bottom.y - y);
       const root = roots[x < 0 ? 'left' : 'right'](pixelX, pixelY);
-      touch.depth = Math.max(touch.depth, root.depth - INSET * stature * smoothstep(0, 0.04, root.level));
+      const web = stature * 0.02 * smoothstep(0.02, 0.05, y) + 0.01;
+      touch.depth = filleted(touch.depth, root.depth - INSET * stature * smoothstep(0, 0.04, root.level), web);
       return touch;
     },
     light() {

@@ -4,20 +4,19 @@ import { locator } from '../../fit/figure/locate';
 import { Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
 import { layersOf } from '../../fit/outfit';
-import { hemOf, levelsOf, UPPER_WEAR } from '../../fit/worn';
+import { edgeOfWear, hemOf, levelsOf, LOWER_WEAR, UPPER_WEAR } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
-import { between, bothSides, SIDES, type Point } from '../../geometry/point';
+import { between, bothSides, SIDES, type Pair, type Point } from '../../geometry/point';
 import { mix, smoothstep } from '../../geometry/scalar';
-import type { Box } from '../../picture/raster';
 import { crop } from '../../picture/resize';
-import { samplePicture } from '../../picture/sample';
 import { paint, Surface, writable, type Canvas } from '../canvas';
 import { isBuried } from '../cloth/sew';
-import { colourAt, eachChannel, shadeOf, type Colour } from '../light';
+import { shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
 import { blankPatch, boxAround, mapPatch, overlapOf, patchOf, soften, valueAt, type Patch } from '../patch';
 import { spread, type Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
+import { continuation, OLD_SHADOW } from './continuation';
 
 /** Cloth drawn on the body where old clothes came off, under the new ones. */
 interface Underlay {
@@ -25,6 +24,8 @@ interface Underlay {
   to: number;
   /** The share of the body's width that it takes. */
   width: number;
+  /** The farthest that it reaches from the body's middle, in pixels. */
+  widest?: Pair<number | undefined>;
   /** Clothes that stay on, and that it continues. */
   continues: Region[];
   /** Its colour when there are none. */
@@ -54,12 +55,16 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
       legged,
     });
   } else if (upper ?? outer) {
+    const oldHem = Math.max(Level.hip - 0.015, ...levelsOf(body, figure, UPPER_WEAR).flat());
+    const belowHem = rowAt(figure.trunk, oldHem + 0.015);
     const legged = hemOf(body, figure, [Region.skirt]) === undefined;
     const to = Math.max(hemOf(body, figure, [Region.trousers, Region.skirt]) ?? Level.knee, Level.crotch + 0.06);
     underlays.push({
       from: WAISTBAND,
       to,
       width: 1,
+      // The trunk was measured over the old top, which stood off the hips.
+      widest: bothSides((side) => edgeOfWear(body, LOWER_WEAR, belowHem, side)),
       continues: [Region.trousers, Region.skirt],
       plain: BASE_BOTTOM,
       legged,
@@ -85,11 +90,12 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
 }
 
 /** The light on an underlay's round shape; 0 outside it, and where it will not be seen. */
-function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, continues }: Underlay): Patch {
+function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, widest, legged, continues }: Underlay): Patch {
   const { photo, figure, light, outfit } = stage;
   const rowsDownTo = (last: number): (Point & { across: number })[][] =>
     steps(20, (down) => {
-      const row = rowAt(figure.trunk, mix(from, last, down));
+      const whole = rowAt(figure.trunk, mix(from, last, down));
+      const row = { ...whole, reach: bothSides((side) => Math.min(whole.reach[side], widest?.[side] ?? Infinity)) };
       return steps(9, (along) => {
         const across = 2 * along - 1;
         const { x, y } = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + (width * across) / 2);
@@ -119,49 +125,20 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, legged, 
     locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * width * station.radius }))),
   );
   const garments = layersOf(outfit);
+  const shadow = Math.round(OLD_SHADOW * figure.stature);
   return mapPatch(trunk, (shade, _, x, y) => {
-    if (!(shade || legged) || !isErased(undressed, x, y) || isBuried(garments, x, y)) return 0;
+    if (
+      !(shade || legged) ||
+      !(isErased(undressed, x, y) || isErased(undressed, x, y - shadow)) ||
+      isBuried(garments, x, y)
+    )
+      return 0;
     if (shade) return shade;
     const place = SIDES.map((side) => onLeg[side](x, y)).find(
       ({ depth, level }) => depth > 0 && level > Level.hip + 0.01 && level < to,
     );
     return place ? shadeOf(light, 0.9 * place.offX, 0, 0.25) : 0;
   });
-}
-
-type Cloth = (x: number, y: number) => Colour;
-
-/** Kept clothes carried on over a box: the mirror image of what is below, fading into their spread colour. */
-function continuation(
-  { body, photo, figure }: Stage,
-  undressed: Undressed,
-  box: Box,
-  regions: Region[],
-): Cloth | undefined {
-  // The last stretch lay in the shadow of what came off.
-  const shadow = Math.round(0.006 * figure.stature);
-  const isKept = (x: number, y: number): boolean =>
-    regions.includes(body.regions.data[y * photo.width + x] as Region) &&
-    !isErased(undressed, x, y) &&
-    !isErased(undressed, x, y - shadow);
-  const smooth = spread(box, Math.ceil(0.008 * figure.stature), (x, y) =>
-    isKept(x, y) ? colourAt(photo, y * photo.width + x) : undefined,
-  );
-  if (!smooth) return undefined;
-  const [spreadColour, reach] = [new Float32Array(4), Math.round(0.05 * figure.stature)];
-  return (x, y) => {
-    samplePicture(
-      smooth,
-      ((x - box.x) * smooth.width) / box.width - 0.5,
-      ((y - box.y) * smooth.height) / box.height - 0.5,
-      spreadColour,
-    );
-    let gap = 0;
-    while (gap < reach && !isKept(x, y + gap)) gap++;
-    const weave = isKept(x, y + 2 * gap) ? 0.75 * smoothstep(reach, 0, gap) : 0;
-    const mirrored = colourAt(photo, (weave ? y + 2 * gap : y) * photo.width + x);
-    return eachChannel((c) => mix(spreadColour[c], mirrored[c], weave));
-  };
 }
 
 function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, underlay: Underlay): void {
@@ -173,20 +150,20 @@ function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, under
   if (!seen.length) return;
 
   const continued = continues.length
-    ? continuation(stage, undressed, boxAround(seen, 0.04 * figure.stature, photo), continues)
+    ? continuation(stage, undressed, boxAround(seen, 0.05 * figure.stature, photo), continues)
     : undefined;
-  const box = boxAround(seen, 3 * CELL, photo);
+  const box = boxAround(seen, 4 * CELL, photo);
   const colours = crop(photo, box);
   const pixels = writable(colours);
   const [inside, lit] = [mapPatch(shades, (shade) => Number(shade > 0)), shades].map((patch) => soften(patch, CELL));
   const matte = patchOf(box, (x, y, at) => {
     const share = valueAt(inside, x + 0.5, y + 0.5);
-    if (share < 0.1) return 0;
+    if (share < 0.02) return 0;
     const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
     const colour = continued?.(x, y);
-    for (let c = 0; c < 3; c++)
-      pixels[4 * at + c] = colour ? colour[c] * mix(1, shade, 0.4) : plain[c] * light.white[c] * shade;
-    return isErased(undressed, x, y) ? smoothstep(0.1, 0.45, share) : 0;
+    for (let c = 0; c < 3; c++) pixels[4 * at + c] = colour ? colour[c] : plain[c] * light.white[c] * shade;
+    const shadowed = continued && continues.includes(stage.body.regions.data[y * photo.width + x] as Region);
+    return isErased(undressed, x, y) ? smoothstep(0.1, 0.45, share) : shadowed ? smoothstep(0.2, 1, share) : 0;
   });
   paint(canvas, { matte, colours, grain: light.grain, surface: Surface.drawn });
 }

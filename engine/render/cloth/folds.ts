@@ -41,7 +41,7 @@ const flutes = (vary: Vary, top: number, hem: number, rise: number): Ridge[] =>
   });
 
 function trunkFolds({ trunk }: Figure, { clothing, from, hem, cuffs }: Fitted, side: Side, vary: Vary): Ridge[] {
-  const skirt = hem > Level.crotch + 0.04 ? flutes(vary, Level.hip - 0.02, hem, 0.24) : [];
+  const skirt = hem > Level.crotch + 0.04 ? flutes(vary, Level.hip - 0.02, hem, 0.2) : [];
   if (!clothing.bodice) {
     const pulls = steps(2, (share) =>
       fold(
@@ -57,14 +57,14 @@ function trunkFolds({ trunk }: Figure, { clothing, from, hem, cuffs }: Fitted, s
   const flank = (of: Side): number =>
     distance(edgeOf(rowAt(trunk, Level.armpit), of), edgeOf(rowAt(trunk, Level.hip), of));
   // Cloth gathers on the side that the body leans to.
-  const slack = clamp(0.7 + 9 * (flank(OTHER[side]) / flank(side) - 1), 0.25, 1.3);
+  const slack = clamp(0.7 + 9 * (flank(OTHER[side]) / flank(side) - 1), 0.25, 1);
   const underarm = steps(3, (share) =>
     fold(
       [1.3, Level.armpit + 0.04 + 0.004 * share],
       [vary(mix(0.68, 0.5, share), 0.08), vary(mix(0.05, 0.125, share), 0.01)],
       0.005,
       vary(0.0045, 0.001),
-      vary(0.17, 0.08),
+      vary(0.14, 0.07),
     ),
   );
   const fromChest = fold(
@@ -72,7 +72,7 @@ function trunkFolds({ trunk }: Figure, { clothing, from, hem, cuffs }: Fitted, s
     [vary(0.7, 0.2), vary(0.33, 0.02)],
     0.012,
     vary(0.011, 0.002),
-    0.2 * (1.3 - slack),
+    0.2 * (1.25 - slack),
   );
   const atWaist = steps(3, (share) => {
     const level = vary(mix(0.205, 0.275, share), 0.01);
@@ -80,8 +80,8 @@ function trunkFolds({ trunk }: Figure, { clothing, from, hem, cuffs }: Fitted, s
       [1.6, level - 0.028],
       [vary(0.3, 0.3), level + vary(0.03, 0.014)],
       0.008,
-      vary(0.0058, 0.0015),
-      slack * vary(0.16, 0.06),
+      vary(0.007, 0.002),
+      slack * vary(0.14, 0.06),
     );
   });
   return [

@@ -6,7 +6,7 @@ import { between, direction, OUTWARD, type Point } from '../../geometry/point';
 import { clamp, smoothstep } from '../../geometry/scalar';
 import type { Sitter } from '../../sitter';
 import { shadeOf } from '../light';
-import { boxAround, mapPatch, valueAt, type Patch } from '../patch';
+import { boxAround, cellAt, mapPatch, valueAt, type Patch } from '../patch';
 import { sculpt, type Relief, type Spot } from '../relief';
 import type { BorrowedFolds } from './borrowedFolds';
 import { foldsOf } from './folds';
@@ -14,6 +14,8 @@ import { foldsOf } from './folds';
 export interface LitStitch extends Stitch {
   shade: number;
 }
+
+const BRIGHTEST_CREST = 0.07;
 
 /** How far the front of a clothed trunk faces down. */
 const trunkPitch = smoothProfile([
@@ -63,10 +65,14 @@ function reliefOf({ body, figure, light }: Sitter, fitted: Fitted, panel: Panel,
     0.015 * stature,
     body.regions,
   );
-  const cell = Math.max(1, Math.round(stature / 750));
+  const cell = Math.max(1, Math.round(stature / 700));
   const { heights, shade } = sculpt({ box, cell, stature, light, place }, ridges);
-  const withReal = real && mapPatch(shade, (made, _, x, y) => made + valueAt(real.shade, x + cell / 2, y + cell / 2));
-  return { heights, shade: withReal ?? shade };
+  const matt = mapPatch(shade, (made, _, x, y) => {
+    const fold = real ? made + cellAt(real.shade, x, y) : made;
+    // Bright crests would make any cloth look like satin.
+    return fold > 0 ? fold / (1 + fold / BRIGHTEST_CREST) : fold;
+  });
+  return { heights, shade: matt };
 }
 
 /** Gives each stitch the light of a round body, and lets the folds move the print and the outline. */

@@ -1,0 +1,61 @@
+import type { Region } from '../../body/body';
+import { mix } from '../../geometry/scalar';
+import { toMask } from '../../picture/convert';
+import { nearest } from '../../picture/distance';
+import type { Box } from '../../picture/raster';
+import { samplePicture } from '../../picture/sample';
+import { eachChannel, type Colour } from '../light';
+import { cellAt, patchOf } from '../patch';
+import { spread, type Stage } from '../stage';
+import { isErased, type Undressed } from '../undress';
+
+/** As shares of stature: the last stretch of kept cloth, which lay in the shadow of what came off, and the strip that is repeated. */
+export const OLD_SHADOW = 0.018;
+const STRIP = 0.022;
+
+/** Kept clothes carried on over a box: their spread colour, with the weave of the strip beside it mirrored to and fro. */
+export function continuation(
+  { body, photo, figure }: Stage,
+  undressed: Undressed,
+  box: Box,
+  regions: Region[],
+): ((x: number, y: number) => Colour) | undefined {
+  const shadow = Math.round(OLD_SHADOW * figure.stature);
+  const isCloth = (x: number, y: number): boolean => regions.includes(body.regions.data[y * photo.width + x] as Region);
+  const kept = patchOf(box, (x, y) =>
+    Number(
+      isCloth(x - 2, y) &&
+        isCloth(x + 2, y) &&
+        isCloth(x, y) &&
+        !isErased(undressed, x, y) &&
+        !isErased(undressed, x, y - shadow),
+    ),
+  );
+  const pixelAt = (x: number, y: number): Uint8Array => photo.data.subarray(4 * (y * photo.width + x));
+  const smooth = spread(box, Math.ceil(0.008 * figure.stature), (x, y) =>
+    cellAt(kept, x, y) ? pixelAt(x, y) : undefined,
+  );
+  if (!smooth) return undefined;
+  const [here, there] = [new Float32Array(4), new Float32Array(4)];
+  const sampleSmooth = (x: number, y: number, colour: Float32Array): void =>
+    samplePicture(
+      smooth,
+      ((x - box.x) * smooth.width) / box.width - 0.5,
+      ((y - box.y) * smooth.height) / box.height - 0.5,
+      colour,
+    );
+  const toKept = nearest(toMask(kept.field));
+  const strip = STRIP * figure.stature;
+  return (x, y) => {
+    const at = (y - box.y) * box.width + x - box.x;
+    const gap = toKept.distance.data[at] || 1;
+    const share = 1 + (strip - Math.abs((gap % (2 * strip)) - strip)) / gap;
+    const fromX = Math.round(mix(x, box.x + (toKept.index[at] % box.width), share));
+    const fromY = Math.round(mix(y, box.y + Math.floor(toKept.index[at] / box.width), share));
+    sampleSmooth(x, y, here);
+    if (!cellAt(kept, fromX, fromY)) return eachChannel((c) => here[c]);
+    sampleSmooth(fromX, fromY, there);
+    const mirrored = pixelAt(fromX, fromY);
+    return eachChannel((c) => mirrored[c] + 0.5 * (here[c] - there[c]));
+  };
+}
