@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { workerEntry } from '../paths';
 import { enginesOf } from '../test/launch';
 import { picture } from '../test/orders';
@@ -34,6 +34,20 @@ test('a timeout kills a process that never yields, and another takes its place',
   await expect(withTimeout(1000, (signal) => pool.dress(request, signal))).rejects.toMatchObject({ code: 'timeout' });
   await expect.poll(async () => (await enginesOf(process.pid)).filter((pid) => !before.includes(pid))).toHaveLength(1);
   expect(await enginesOf(process.pid)).toHaveLength(2);
+});
+
+test('a process is replaced once it has swollen past what the pool may hold', async () => {
+  const others = await enginesOf(process.pid);
+  const own = async () => (await enginesOf(process.pid)).filter((pid) => !others.includes(pid));
+  const single = new EnginePool(entry, ['models']);
+  onTestFinished(() => single.close());
+  await single.start(1);
+  const first = await own();
+  await single.dress(await requestFor());
+  expect(await own()).toEqual(first);
+  expect((await single.dress(await requestFor('swell'))).picture.width).toBe(768);
+  await single.dress(await requestFor());
+  await expect.poll(own).not.toContain(first[0]);
 });
 
 test('crashes fail only their own calls', async () => {

@@ -15,8 +15,7 @@ const READ_TIMEOUT_MS = 90_000;
 const RESTART_DELAY_MS = 1000;
 const HUGE_PIXELS = 30_000_000;
 const MAX_HELD_UPLOAD_BYTES = 256 * 1024 * 1024;
-/** WebAssembly memory never shrinks, so a process that a big picture has swollen is replaced. */
-const MAX_RESIDENT_BYTES = 680 * 1024 * 1024;
+const RESIDENT_BYTES_EACH = 540 * 1024 * 1024;
 
 export interface StoppableEngine extends Engine {
   /** Aborting stops the work, and rejects with the signal's reason. */
@@ -80,9 +79,15 @@ export class EnginePool implements StoppableEngine {
     try {
       return (await process.call(call, signal)) as Result;
     } finally {
-      if (process.residentBytes > MAX_RESIDENT_BYTES) process.kill();
+      if (this.isSwollen(process)) process.kill();
       this.release(process);
     }
+  }
+
+  /** A process keeps much of what a big picture took. It may go over its share while the others leave room. */
+  private isSwollen({ residentBytes }: EngineProcess): boolean {
+    const total = [...this.processes].reduce((sum, each) => sum + (each.alive ? each.residentBytes : 0), 0);
+    return residentBytes > RESIDENT_BYTES_EACH && total > this.processes.size * RESIDENT_BYTES_EACH;
   }
 
   private nextFree(signal: AbortSignal): Promise<EngineProcess> {

@@ -1,8 +1,8 @@
 import type { Category, ErrorCode, RejectReason } from '@tryon/contract';
 import sharp from 'sharp';
 
-/** Milliseconds of delay, a refusal, or a way to break. 'spin' hangs without yielding. */
-type Behaviour = number | ErrorCode | 'throw' | 'hang' | 'spin' | 'crash';
+/** Milliseconds of delay, a refusal, or a way to break. 'spin' hangs without yielding; 'swell' takes 600 MB for good. */
+type Behaviour = number | ErrorCode | 'throw' | 'hang' | 'spin' | 'crash' | 'swell';
 
 /** What a picture tells the stand-in engine to do. */
 export interface Orders {

@@ -16,7 +16,10 @@ async function read(bytes) {
   return { picture: { bytes, type: 'image/jpeg', width, height }, thumbnail, analysis: Buffer.from('analysis') };
 }
 
+const hoard = [];
+
 async function obey(order, signal) {
+  if (order === 'swell') return hoard.push(Buffer.alloc(600 * 2 ** 20, 1));
   if (order === 'crash') process.kill(process.pid, 'SIGKILL');
   if (order === 'throw') throw new TypeError('A bug in the engine');
   while (order === 'spin');
