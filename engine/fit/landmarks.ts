@@ -1,66 +1,23 @@
 import { type Bodice, Part } from '../garment/garment';
-import { areaOf, NO_CLOTH, pointsOf, type Sketch, topAt } from '../garment/sketch';
-import { steps } from '../geometry/curve';
+import { NO_CLOTH, pointsOf, type Sketch } from '../garment/sketch';
 import {
   between,
   bothSides,
   distance,
   middle,
-  OTHER,
   OUTWARD,
   SIDES,
   span,
-  subtract,
   type Pair,
   type Point,
   type Side,
 } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
+import { mix } from '../geometry/scalar';
 
 /** An armhole is at most this deep, as a share of the width across the shoulders. */
 const DEEPEST_ARMHOLE = 0.52;
 /** A sleeve shorter than this share of that width only caps the shoulder. */
 const CAP_SLEEVE = 0.17;
-/** How far a shoulder seam may lie inside its armpit, and one side of the neck above the other, in chest widths. */
-const [MOST_INSET, MOST_TILT] = [0.16, 0.1];
-
-/** A collar or a hood can draw the shoulder and neck points up onto itself. This puts them back. */
-function offCollar(bodice: Bodice, sketch: Sketch): Bodice {
-  const { neck, armpit, sleeves } = bodice;
-  if (!neck || !sleeves.left || !sleeves.right) return bodice;
-  const chest = span(armpit);
-  const shoulder = bothSides((side) => {
-    const inset = OUTWARD[side] * (armpit[side].x - bodice.shoulder[side].x);
-    const rise = bodice.shoulder[OTHER[side]].y - bodice.shoulder[side].y;
-    const strayed = inset > MOST_INSET * chest || (inset > 0 && inset + rise > 2 * MOST_TILT * chest && rise > 0);
-    if (!strayed) return bodice.shoulder[side];
-    // It slides out along the outline, but not down a sleeve that hangs steeply.
-    const from = bodice.shoulder[side];
-    const lowest = from.y + Math.max(rise, 0.8 * (inset - MOST_TILT * chest));
-    const way = steps(16, (share) => topAt(sketch, mix(from.x, armpit[side].x + 0.05 * OUTWARD[side] * chest, share)));
-    return way.findLast(({ y }) => y <= lowest) ?? from;
-  });
-  const rises = bothSides((side) => subtract(neck[side], shoulder[side]));
-  const levelled = bothSides((side) => {
-    const twin = rises[OTHER[side]];
-    return twin.y - rises[side].y > MOST_TILT * chest
-      ? { x: shoulder[side].x - twin.x, y: shoulder[side].y + twin.y }
-      : neck[side];
-  });
-  return { ...bodice, shoulder, neck: levelled };
-}
-
-/** An open collar or a hood can draw the neck points down into its opening. Shoulders rise towards the neck. */
-function outOfOpening(bodice: Bodice): Bodice {
-  const { neck, shoulder, sleeves } = bodice;
-  if (!neck || !sleeves.left || !sleeves.right) return bodice;
-  const lifted = bothSides((side) => {
-    if (neck[side].y < shoulder[side].y + 0.02 * span(shoulder)) return neck[side];
-    const x = mix(middle(shoulder).x, shoulder[side].x, clamp(span(neck) / span(shoulder), 0.4, 0.8));
-    return { x, y: shoulder[side].y - 0.25 * Math.abs(shoulder[side].x - x) };
-  });
-  return { ...bodice, neck: lifted };
-}
 
 /** The outline's corners, the points that lie farthest out and, by the weight `upward`, highest. */
 function cornersOf(sketch: Sketch, upward: number): Pair<Point> {
@@ -89,8 +46,11 @@ function offShoulder(bodice: Bodice, sketch: Sketch): Bodice {
     !neck ||
     (SIDES.every((side) => shoulder[side].y - neck[side].y < 0.04 * span(shoulder)) &&
       span(neck) > 0.75 * span(shoulder));
-  // A hood or a wide collar is level on top too, but shows far more of its inside.
-  const bare = areaOf(sketch, Part.inside) * sketch.step ** 2 < 0.1 * span(armpit) ** 2;
+  // A hood or a square neck is level at its corners too, but the front dips far between them.
+  const [throat] = pointsOf(sketch, (part) => part === Part.front, true).filter(
+    ({ x }) => Math.abs(x - middle(shoulder).x) < sketch.step,
+  );
+  const bare = !neck || (throat?.y ?? Infinity) - middle(neck).y < 0.22 * span(armpit);
   return level && bare ? { ...bodice, neck: null, shoulder: cornersOf(sketch, 1.5) } : bodice;
 }
 
@@ -128,7 +88,7 @@ function withTrueArmpits(bodice: Bodice): Bodice {
 
 /** A bodice's landmarks as a tailor would have them. */
 export const regularised = (bodice: Bodice, sketch: Sketch): Bodice =>
-  [offCollar, withoutFrills, offShoulder, outOfOpening, withRoomForArms, withoutCaps, withTrueArmpits].reduce(
+  [withoutFrills, offShoulder, withRoomForArms, withoutCaps, withTrueArmpits].reduce(
     (mended, mend) => mend(mended, sketch),
     bodice,
   );

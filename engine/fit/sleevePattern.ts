@@ -1,10 +1,20 @@
 import { Part, type Bodice, type Sleeve } from '../garment/garment';
 import { SLEEVE_OF, type Sketch } from '../garment/sketch';
-import { lengthOf, nearestIndex, pathThrough } from '../geometry/curve';
-import { between, bothSides, distance, OTHER, type Pair, type Point, type Side } from '../geometry/point';
-import { clamp } from '../geometry/scalar';
+import { type Curve, lengthOf, nearestIndex, pathThrough, relax, resample } from '../geometry/curve';
+import {
+  add,
+  between,
+  bothSides,
+  direction,
+  distance,
+  OTHER,
+  type Pair,
+  type Point,
+  type Side,
+} from '../geometry/point';
+import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { seamGauge } from './bodice';
-import { edgeBetween, outlineOf } from './outline';
+import { edgeBetween, enclosure, outlineOf } from './outline';
 import type { Panel } from './panel';
 
 /** A line across a sleeve. */
@@ -14,9 +24,11 @@ export type Rung = [outer: Point, inner: Point];
 export interface SleevePattern {
   side: Side;
   holds: Panel['holds'];
-  /** Of its outer edge. */
+  /** Of its outer edge, without its puffs and ruffles. */
   length: number;
-  /** The share of that length over which the rungs fan out. */
+  /** Past its middle, in lengths of its seam. */
+  width: number;
+  /** The share of the length over which the rungs fan out. */
   fan: number;
   /** From 0 at the seam to 1 at the cuff. */
   rungAt: (share: number) => Rung;
@@ -28,6 +40,40 @@ export interface SleevePattern {
 
 /** A sleeve under this share of the other's length is folded or hidden. */
 const FOLDED = 0.78;
+/** One under this share of the other's width hangs edge on, or behind the body. */
+const EDGE_ON = 0.6;
+
+type Edges = [outer: Curve, inner: Curve];
+
+/** Cuts a long sleeve back to where it is square and of full width. A point or a slant would flare into a tab. */
+function squaredOff([outer, inner]: Edges, seamLength: number): Edges | null {
+  const facing = outer.map((point) => nearestIndex(inner, point));
+  const widths = outer.map((point, at) => distance(point, inner[facing[at]]));
+  const [forearm, last] = [Math.round(0.75 * outer.length), outer.length - 1];
+  const least = Math.min(0.7 * widths[forearm], 0.27 * seamLength);
+  for (let at = last; at >= forearm; at--) {
+    if (widths[at] < least || nearestIndex(outer, inner[facing[at]]) < at - 1) continue;
+    return at === last && facing[at] >= inner.length - 3
+      ? null
+      : [outer.slice(0, at + 1), inner.slice(0, facing[at] + 1)];
+  }
+  return null;
+}
+
+/** A rough sleeve's inner edge takes in bits of the front and of the ground, so a smooth one is drawn inside it. */
+function ironed([outer, inner]: Edges): Edges {
+  const drawnIn = (point: Point, at: number): Point =>
+    between(point, outer[nearestIndex(outer, point)], 0.1 * smoothstep(0, 0.2, at / inner.length));
+  return [outer, relax(inner, 14).map(drawnIn)];
+}
+
+/** Whether a point lies within a sleeve's inner edge, and at most `beyond` past its end. */
+function tubeOf([outer, inner]: Edges, beyond: number): (x: number, y: number) => boolean {
+  const onward = direction(outer[Math.max(0, outer.length - 4)], outer[outer.length - 1]);
+  const roomy = outer.map((point) => between(point, inner[nearestIndex(inner, point)], -0.5));
+  const [outerTip, innerTip] = [roomy, inner].map((edge) => add(edge[edge.length - 1], onward, beyond));
+  return enclosure([...roomy, outerTip, innerTip, ...inner.toReversed()]);
+}
 
 function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): SleevePattern {
   const [shoulder, armpit] = [bodice.shoulder[side], bodice.armpit[side]];
@@ -46,12 +92,18 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
     reach(sleeve.cuff.outer) < 2.2 * seamLength && distance(sleeve.cuff.outer, sleeve.cuff.inner) < 0.5 * seamLength;
   const farthest = outline.reduce((best, point) => (reach(point) > reach(best) ? point : best), sleeve.cuff.outer);
   const cuff = { inner: sleeve.cuff.inner, outer: misread ? farthest : sleeve.cuff.outer };
-  const outerEdge = edgeBetween(outline, shoulder, cuff.outer, armpit);
+  const outerSeen = edgeBetween(outline, shoulder, cuff.outer, armpit);
   // A short sleeve often shows no underarm at all, so the cloth beside the seam stands in for it.
-  const innerEdge =
+  const innerSeen =
     distance(armpit, cuff.inner) < 0.15 * seamLength
       ? [between(armpit, shoulder, 0.22), cuff.inner]
       : edgeBetween(outline, armpit, cuff.inner, shoulder);
+  const long = lengthOf(innerSeen) > 0.9 * seamLength;
+  const dense: Edges = [resample(outerSeen, 32), resample(innerSeen, 32)];
+  const edges = long && sleeve.rough ? ironed(dense) : dense;
+  const shortened = long ? squaredOff(edges, seamLength) : null;
+  const [outerEdge, innerEdge] = shortened ?? edges;
+  const inTube = (shortened ?? edges) === dense ? null : tubeOf(shortened ?? edges, shortened ? 0 : 0.05 * seamLength);
   const [length, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
   const [outerAt, innerAt] = [pathThrough(outerEdge), pathThrough(innerEdge)];
   // A bent sleeve is longer outside because of its elbow, so its rungs stop fanning once they are level with the armpit.
@@ -59,18 +111,24 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
   const fan = clamp(Math.min(1 - innerLength / length, length > 2.2 * seamLength ? abreast : 1), 0.1, 0.97);
   const innerShare = (share: number): number => clamp((share - fan) / (1 - fan), 0, 1);
   const cuffWidth = distance(cuff.outer, cuff.inner) / seamLength;
+  const rungAt = (share: number): Rung => [outerAt(share * length), innerAt(innerShare(share) * innerLength)];
+  const width = distance(...rungAt(mix(fan, 1, 0.6))) / seamLength;
   return {
     side,
-    holds,
-    length,
+    holds: inTube ? (part, x, y) => (y < armpit.y ? holds(part, x, y) : inTube(x, y)) : holds,
+    length: Math.min(lengthOf(outerSeen), 1.04 * lengthOf(resample(outerSeen, 3))),
+    width,
     fan,
     innerShare,
-    rungAt: (share) => [outerAt(share * length), innerAt(innerShare(share) * innerLength)],
-    sound: innerLength < length && cuffWidth > (length < 1.5 * seamLength ? 0.35 : 0.15),
+    rungAt,
+    sound: innerLength < 1.05 * length && Math.min(width, cuffWidth) > (length < 1.5 * seamLength ? 0.35 : 0.15),
   };
 }
 
-/** The pattern for each arm. Sleeves come in pairs, so one that is folded, hidden or misread gives way to its twin. */
+/**
+ * The pattern for each arm. Sleeves come in pairs, so one that is folded, hidden or misread gives way to its twin,
+ * unless that would mirror lettering.
+ */
 export function sleevePatterns(sketch: Sketch, bodice: Bodice): Pair<SleevePattern | null> {
   const own = bothSides((side) => {
     const sleeve = bodice.sleeves[side];
@@ -78,6 +136,13 @@ export function sleevePatterns(sketch: Sketch, bodice: Bodice): Pair<SleevePatte
   });
   return bothSides((side) => {
     const [mine, twin] = [own[side], own[OTHER[side]]];
-    return mine && twin?.sound && (!mine.sound || mine.length < FOLDED * twin.length) ? twin : mine;
+    if (!twin) return mine;
+    const { rough, lettered } = bodice.sleeves[twin.side]!;
+    const spoilt = mine
+      ? !mine.sound || mine.length < FOLDED * twin.length || mine.width < EDGE_ON * twin.width
+      : rough;
+    const better = twin.sound && twin.width > 0.8 * EDGE_ON * (mine?.sound ? mine.width : 0);
+    if (spoilt && better) return lettered ? mine && { ...mine, length: twin.length } : twin;
+    return mine && better && mine.length < twin.length ? { ...mine, length: twin.length } : mine;
   });
 }

@@ -1,18 +1,21 @@
 import type { Category } from '@tryon/contract';
 import type { Pose } from '../body/body';
 import { poseWithin } from '../body/pose';
-import { between, SIDES, span } from '../geometry/point';
+import { between, SIDES } from '../geometry/point';
 import type { Models } from '../models/models';
 import { type Field, type Mask, newMask, type Picture } from '../picture/raster';
 import { sample } from '../picture/sample';
 import { type Garment, Part } from './garment';
 import { glanceAt } from './glance';
 import { CATEGORY_OF, isClothing } from './kinds';
-import { type Landmarks, landmarksOf } from './landmarks';
+import { landmarksOf } from './landmarks';
+import { mayBeLettered } from './lettering';
 import { moveMarks } from './look';
-import { smoothNeckline } from './neckline';
+import { mend } from './mend';
+import { lowerHood, smoothNeckline } from './neckline';
+import { chooseAmong } from './neighbours';
 import { withFullRise } from './rise';
-import { enlargeParts, shrinkParts, sketchOf } from './sketch';
+import { enlargeParts, shrinkParts, sketchOf, SLEEVE_OF } from './sketch';
 import { straighten, tiltOf } from './straighten';
 import { noGarment, pickUp, type Subject } from './subject';
 import { takeOff } from './worn';
@@ -38,14 +41,10 @@ const coversArms = ({ shoulder, elbow }: Pose, matte: Field): boolean =>
     }),
   );
 
-/** Without a head to go by, the pose that is found can be far too small for the garment. */
-const fitsInside = ({ shoulder }: Pose, { bodice }: Landmarks): boolean =>
-  !bodice || span(shoulder) > 0.68 * span(bodice.armpit);
-
 function partsOf({ look, matte, worn, wearer }: Subject, withBodice: boolean): Mask {
   const sketch = sketchOf(look, matte, withBodice);
-  // A wearer has hidden the inside already.
-  const unreal: number[] = worn ? [Part.inside] : [];
+  // A wearer has hidden the inside already. The back of a waistband fills the dip that its front makes when laid flat.
+  const unreal: number[] = worn || !withBodice ? [Part.inside] : [];
   if (wearer && !coversArms(wearer, matte)) unreal.push(Part.leftSleeve, Part.rightSleeve);
   return enlargeParts(
     { ...sketch, data: sketch.data.map((part) => (unreal.includes(part) ? Part.front : part)) },
@@ -59,12 +58,18 @@ function measure(subject: Subject, category: Category): Garment {
   const unturned = partsOf(subject, CATEGORY_OF[kind] !== 'bottoms');
   const { cutout, parts, move } = straighten(subject.cutout, unturned, worn ? 0 : tiltOf(matte));
   const sketch = shrinkParts(parts, cutout);
-  const landmarks = landmarksOf(kind, sketch, moveMarks(look.marks, move), worn);
-  if (landmarks.bodice) smoothNeckline(cutout, parts, sketch, landmarks.bodice);
   const corner = move({ x: 0, y: 0 });
   const frame = { x: -corner.x, y: -corner.y, width: cutout.width, height: cutout.height };
-  const pose = wearer && fitsInside(wearer, landmarks) ? poseWithin(wearer, frame, cutout) : null;
+  const pose = wearer && poseWithin(wearer, frame, cutout);
+  const landmarks = landmarksOf(kind, sketch, moveMarks(look.marks, move), { worn, wearer: pose });
+  if (landmarks.bodice) smoothNeckline(cutout, parts, sketch, landmarks.bodice);
+  if (landmarks.bodice) lowerHood(parts, landmarks.bodice);
+  for (const side of SIDES) {
+    const sleeve = landmarks.bodice?.sleeves[side];
+    if (sleeve) [sleeve.rough, sleeve.lettered] = [!subject.packshot, mayBeLettered(cutout, sketch, SLEEVE_OF[side])];
+  }
   const clothing = { kind, category, cutout, parts, ...landmarks, wearer: pose };
+  if (!subject.packshot) mend(clothing);
   return worn ? withFullRise(clothing) : clothing;
 }
 
@@ -73,11 +78,12 @@ function measure(subject: Subject, category: Category): Garment {
  * wears; otherwise it overrules the one detected. A picture with no garment throws a Refusal.
  */
 export async function analyseGarment(models: Models, upload: Picture, category?: Category): Promise<GarmentAnalysis> {
-  const glance = await glanceAt(models, upload);
+  const { chosen: glance, others } = await chooseAmong(models, await glanceAt(models, upload), category);
   if (!category && glance.odds.other > SURE_OF_NONE) noGarment();
   const subject = await (glance.worn > 0.5 ? takeOff : pickUp)(models, glance, category);
   if (!category && subject.kind === 'other') noGarment();
   if (subject.matte.data.reduce((sum, share) => sum + share, 0) < LEAST_AREA) noGarment();
   const garment = measure(subject, category ?? CATEGORY_OF[subject.kind]);
-  return { garment, alternatives: subject.alternatives, picture: glance.picture };
+  const alternatives = [...new Set([...subject.alternatives, ...others])].filter((other) => other !== garment.category);
+  return { garment, alternatives, picture: glance.picture };
 }

@@ -5,7 +5,7 @@ import { type Component, components } from '../picture/components';
 import { channel, toMask, where } from '../picture/convert';
 import { type Field, type Picture, type Size } from '../picture/raster';
 import { resizeField, wholeOf } from '../picture/resize';
-import { clothOf, mainPieces, reachOf } from './glance';
+import { clothOf, isPaired, mainPieces } from './glance';
 import { isStudio, plainGround, rimColour, unlikeGround } from './ground';
 import { isClothing, type Kind } from './kinds';
 import { type Look, spread } from './look';
@@ -60,12 +60,12 @@ function withoutHoles(cloth: Field, { layers: { front }, odds }: Look): Field {
 }
 
 /** The head's chance of cloth, without other things that the picture shows. */
-function withoutStrays(cloth: Field, reach: number): Field {
+function withoutStrays(cloth: Field, paired: boolean): Field {
   const faint = where(toMask(cloth), (value) => value > 50);
   const pieces = components(faint).filter(({ value }) => value);
   const isSure = ({ pixels }: Component): boolean =>
     pixels.reduce((sum, cell) => sum + cloth.data[cell], 0) > 0.7 * pixels.length;
-  const main = mainPieces(faint, reach).data;
+  const main = mainPieces(faint, paired).data;
   for (const piece of pieces.slice(1)) {
     if (!main[piece.pixels[0]] || !isSure(piece)) for (const cell of piece.pixels) cloth.data[cell] = 0;
   }
@@ -84,6 +84,18 @@ function ownMatte(picture: Picture, look: Look): Field | null {
   return look.worn < 0.5 && shown < 0.97 * own.length && ground < 0.08 * shown ? alpha : null;
 }
 
+export const isPackshot = (opaque: Picture, look: Look): boolean =>
+  look.worn < 0.5 && isStudio(opaque, spread(clothOf(look), look.square, wholeOf(opaque), { width: 48, height: 48 }));
+
+/** Up to 1 where a sleeve meets the front. The ground may show there in a slit too fine for the head. */
+function slitsOf({ layers: { front, sleeve }, worn }: Look): Field {
+  const [fronts, sleeves] = [front, sleeve].map((layer) => blur(layer, 2.5).data);
+  return {
+    ...front,
+    data: fronts.map((share, cell) => (worn < 0.5 ? smoothstep(0.04, 0.16, share * sleeves[cell]) : 0)),
+  };
+}
+
 /** The garment's matte, at the picture's size. */
 export async function matteOf(
   models: Models,
@@ -95,13 +107,13 @@ export async function matteOf(
   if (own) return own;
   const box = wholeOf(picture);
   const chances = withColourEvidence(coarse, look);
-  const cloth = withoutHoles(withoutStrays(look.worn > 0.5 ? decided(chances) : chances, reachOf(look)), look);
+  const cloth = withoutHoles(withoutStrays(look.worn > 0.5 ? decided(chances) : chances, isPaired(look)), look);
   const coarseAt = (size: Size): Field => spread(cloth, look.square, box, size);
   const edges = await sharpenOutline(models, opaque, coarseAt);
   const crisp = (): Field => crispMatte(resizeField(edges, picture));
   // In a packshot every frill can be trusted, and accessories are all fine detail.
-  if (!isClothing(kind) || (look.worn < 0.5 && isStudio(opaque, coarseAt({ width: 48, height: 48 })))) return crisp();
-  const traced = await traceOutline(opaque, edges, coarseAt);
+  if (!isClothing(kind) || isPackshot(opaque, look)) return crisp();
+  const traced = await traceOutline(opaque, edges, coarseAt, (size) => spread(slitsOf(look), look.square, box, size));
   if (look.worn < 0.5 || !plainGround(opaque)) return traced;
   // The ground shows under a wearer's arm in slits too fine to trace.
   const { data } = crisp();

@@ -25,6 +25,10 @@ export interface Sleeve {
   cuff: Cuff;
   /** The sleeve's middle line, from the middle of the armhole to the middle of the cuff. */
   spine: Point[];
+  /** Cut from a wearer, a floor or a hanger, so that bumps in its outline are not its own. */
+  rough?: boolean;
+  /** It may carry lettering, so it must not be mirrored. */
+  lettered?: boolean;
 }
 
 /** Landmarks above the waist. All lie on the outline or on a seam. */

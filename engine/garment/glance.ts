@@ -1,9 +1,9 @@
 import type { Models } from '../models/models';
-import { components } from '../picture/components';
+import { type Component, components } from '../picture/components';
 import { boundsOf, channel, luma, toMask, where } from '../picture/convert';
 import { isOpaque } from '../picture/encode';
 import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
-import { clipBox, flatten, fromSharp, growBox, toSharp, wholeOf } from '../picture/resize';
+import { clipBox, flatten, fromSharp, growBox, toSharp } from '../picture/resize';
 import { isClothing, likeliestKind } from './kinds';
 import { CLOSE, GLANCE, type Look, lookAt } from './look';
 import { packshotBox } from './packshot';
@@ -18,6 +18,8 @@ export interface Glance extends Look {
   cloth: Field;
   /** Around it, in the picture's pixels. Null if nothing stands out. */
   box: Box | null;
+  /** Around other things that lie beside it and may be garments, largest first. */
+  neighbours: Box[];
   /** A close look that has been taken already, and the part of the picture that it saw. */
   closer?: { look: Look; box: Box };
 }
@@ -28,17 +30,28 @@ const SURE_OF_TURN = 0.85;
 const SURE_OF_KIND = 0.85;
 /** A garment that takes less of the picture's long side than this gets a second glance. */
 const SMALL = 0.5;
+/** Each costs a glance. */
+const MOST_NEIGHBOURS = 3;
 
-/** The largest piece of a mask, with what belongs to it: the second shoe, or a strap that is joined only faintly. */
-export function mainPieces(mask: Mask, reach: number): Mask {
+const longSide = ({ width, height }: Box): number => Math.max(width, height);
+
+const overlap = (a: Box, b: Box): boolean =>
+  a.x < b.x + b.width && a.x + a.width > b.x && a.y < b.y + b.height && a.y + a.height > b.y;
+
+/** The largest piece of a mask, with a strap that is joined only faintly and, if it is `paired`, its other half. */
+export function mainPieces(mask: Mask, paired: boolean): Mask {
   const [largest, ...others] = components(where(mask, (value) => value >= 128)).filter(({ value }) => value);
   const main = newMask(mask);
   if (!largest) return main;
-  const near = growBox(largest.box, reach * Math.max(largest.box.width, largest.box.height));
-  const belongs = ({ x, y, width, height }: Box): boolean =>
-    x < near.x + near.width && x + width > near.x && y < near.y + near.height && y + height > near.y;
-  const kept = others.filter(({ box, pixels }) => belongs(box) && pixels.length > 0.01 * largest.pixels.length);
-  for (const { pixels } of [largest, ...kept]) for (const pixel of pixels) main.data[pixel] = 255;
+  const within = (reach: number, share: number): Component[] =>
+    others.filter(
+      ({ box, pixels }) =>
+        overlap(box, growBox(largest.box, reach * longSide(largest.box))) &&
+        pixels.length > share * largest.pixels.length,
+    );
+  const partner = paired ? within(1, 0.25).slice(0, 1) : [];
+  for (const { pixels } of [largest, ...partner, ...within(0.02, 0.01)])
+    for (const pixel of pixels) main.data[pixel] = 255;
   return main;
 }
 
@@ -47,25 +60,24 @@ export const clothOf = ({ layers: { ground } }: Look): Field => ({
   data: ground.data.map((chance) => 1 - chance),
 });
 
+const onPicture = ({ x, y, width, height }: Box, step: number, square: Box): Box => ({
+  x: square.x + x * step,
+  y: square.y + y * step,
+  width: width * step,
+  height: height * step,
+});
+
 /** Around a mask that covers a look's square, in the picture's pixels. */
 export function boxOver(mask: Mask, square: Box): Box | null {
   const box = boundsOf(mask);
-  const step = square.width / mask.width;
-  return (
-    box && {
-      x: square.x + box.x * step,
-      y: square.y + box.y * step,
-      width: box.width * step,
-      height: box.height * step,
-    }
-  );
+  return box && onPicture(box, square.width / mask.width, square);
 }
 
-/** How far apart the pieces of one item may lie, as a share of the largest. */
-export const reachOf = ({ odds }: Look): number => (odds.shoes > 0.3 ? 1 : 0.02);
+/** Shoes come in two pieces, and so does a jacket that is worn open. */
+export const isPaired = ({ odds, worn }: Look): boolean => odds.shoes > 0.3 || (worn > 0.5 && odds.outerwear > 0.2);
 
 export const clothBox = (look: Look): Box | null =>
-  boxOver(mainPieces(toMask(clothOf(look)), reachOf(look)), look.square);
+  boxOver(mainPieces(toMask(clothOf(look)), isPaired(look)), look.square);
 
 export const withMargin = (box: Box, share: number, picture: Picture): Box =>
   clipBox(growBox(box, share * Math.max(box.width, box.height)), picture);
@@ -83,16 +95,37 @@ const glanceOf = (look: Look, picture: Picture, opaque: Picture): Glance => ({
   opaque,
   cloth: clothOf(look),
   box: clothBox(look),
+  neighbours: [],
 });
 
+function neighboursOf(glance: Glance): Box[] {
+  const { cloth, square, box: main } = glance;
+  const taken = mainPieces(toMask(cloth), isPaired(glance)).data;
+  const rest = { ...cloth, data: taken.map((own, cell) => Number(!own && cloth.data[cell] > 0.4)) };
+  const least = 0.1 * taken.filter(Boolean).length;
+  const boxes = components(rest).flatMap(({ value, pixels, box }) =>
+    value && pixels.length > least ? onPicture(box, square.width / cloth.width, square) : [],
+  );
+  // A shop's page has a row of thumbnails.
+  const small = boxes.filter((box) => main && longSide(box) < 0.5 * longSide(main));
+  const inRow = ({ y, height }: Box): boolean => small.filter((box) => Math.abs(box.y - y) < 0.5 * height).length > 2;
+  return boxes.filter((box) => !inRow(box)).slice(0, MOST_NEIGHBOURS);
+}
+
+export const glanceInto = async (
+  models: Models,
+  { picture, opaque }: Glance,
+  box: Box,
+  margin: number,
+): Promise<Glance> => glanceOf(await lookAt(models, opaque, GLANCE, withMargin(box, margin, picture)), picture, opaque);
+
 async function glanceAsItLies(models: Models, picture: Picture, opaque: Picture): Promise<Glance> {
-  const glanceInto = async (part: Box): Promise<Glance> =>
-    glanceOf(await lookAt(models, opaque, GLANCE, part), picture, opaque);
-  const first = await glanceInto(wholeOf(picture));
+  const first = glanceOf(await lookAt(models, opaque, GLANCE), picture, opaque);
   const { box, square, worn } = first;
-  if (!box || Math.max(box.width, box.height) > (worn > 0.5 ? 0.6 : 1) * SMALL * square.width) return first;
-  const second = await glanceInto(withMargin(box, 0.3, picture));
-  return second.box ? second : first;
+  const neighbours = worn > 0.5 ? [] : neighboursOf(first);
+  if (!box || (!neighbours.length && longSide(box) > (worn > 0.5 ? 0.6 : 1) * SMALL * square.width)) return first;
+  const second = await glanceInto(models, first, box, neighbours.length ? 0.1 : 0.3);
+  return second.box ? { ...second, neighbours } : first;
 }
 
 /** A packshot's garment is found by its colour, so it can be looked at closely straight away. */

@@ -1,12 +1,14 @@
-import { Region } from '../body/body';
+import { type Pose, Region } from '../body/body';
+import { poseWithin } from '../body/pose';
 import { profile } from '../geometry/curve';
+import { add, distance, middle, SIDES, span } from '../geometry/point';
 import { blur, boxBlur } from '../picture/blur';
 import { components } from '../picture/components';
 import { boundsOf, invert, select, toField, toMask } from '../picture/convert';
 import { dilate, distanceTo, nearest } from '../picture/distance';
 import { quilt } from '../picture/quilt';
 import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
-import { fitWithin, resizeField } from '../picture/resize';
+import { fitWithin, resizeField, wholeOf } from '../picture/resize';
 import { labelAt } from '../picture/sample';
 import { cutOut } from './bleed';
 import type { Clothing } from './garment';
@@ -18,6 +20,7 @@ export interface Surroundings {
   regions: Mask;
   square: Box;
   kind: Clothing['kind'];
+  wearer: Pose | null;
 }
 
 /** Besides the parser's regions, the label of the garment being taken off. */
@@ -64,8 +67,39 @@ function skylineOf(own: Mask, { x: left, width }: Box): (x: number) => number {
   return profile(string);
 }
 
+/** How far above the line between the shoulder joints the cloth lies, by distance from its middle. All in its length. */
+const SHOULDER_LINE = profile([
+  [0.24, 0.24],
+  [0.5, 0.13],
+  [0.6, 0.02],
+  [0.66, -0.3],
+]);
+
+/** Hair or a raised hand can hide a whole shoulder. The pose and the other shoulder say where its cloth is. */
+function coverShoulders(whole: Mask, regions: Mask, { shoulder, wrist, index: finger }: Pose): void {
+  const { width, data } = regions;
+  const [centre, wide] = [middle(shoulder), span(shoulder)];
+  const slope = (shoulder.right.y - shoulder.left.y) / wide;
+  const { index } = nearest(select(regions, [OWN, Region.skin]));
+  const hands = SIDES.flatMap((side) => (wrist[side].y < centre.y + 0.6 * wide ? [wrist[side], finger[side]] : []));
+  for (let i = 0; i < data.length; i++) {
+    if (data[i] !== Region.hair && data[i] !== Region.skin) continue;
+    const [x, y] = [(i % width) - centre.x, Math.floor(i / width) - centre.y];
+    const [aside, above] = [Math.abs(x) / wide, (slope * x - y) / wide];
+    const twin = labelAt(regions, centre.x - x, centre.y + y - 2 * slope * x);
+    if (data[i] === Region.skin) {
+      const onHand = hands.some((hand) => distance(hand, add(centre, { x, y })) < 0.25 * wide);
+      if (onHand && twin === OWN) whole.data[i] = 255;
+      continue;
+    }
+    const clothed = twin === OWN || (twin !== Region.skin && aside > 0.24 && data[index[i]] === OWN);
+    if (above > SHOULDER_LINE(aside) + 0.04 && twin !== OWN) whole.data[i] = 0;
+    else if (clothed && aside < 0.66 && above < SHOULDER_LINE(aside)) whole.data[i] = 255;
+  }
+}
+
 /** The garment with where it goes on behind hair, hands and bags, from 0 to 1. */
-function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind']): Field {
+function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind'], wearer: Pose | null): Field {
   const { width, height, data } = regions;
   const whole = select(regions, [OWN]);
   const skyline = skylineOf(whole, bounds);
@@ -74,6 +108,7 @@ function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind']): Field {
     const beside = data[index[i]] === OWN && distance.data[i] < 0.3 * WIDEST * bounds.width;
     if (data[i] !== OWN && beside && i / width > skyline(i % width)) whole.data[i] = 255;
   }
+  if (wearer) coverShoulders(whole, regions, wearer);
   for (let x = 0; x < width; x++) bridge(regions, whole, x, true, WIDEST * bounds.width);
   // Skin between two sides is a hand only low on a top. Elsewhere it is a neck, or a leg in a slit.
   const handsFrom = kind === 'top' || kind === 'outerwear' ? Math.ceil(bounds.y + 0.6 * bounds.height) : height;
@@ -119,7 +154,7 @@ export function restoreHidden(picture: Picture, shown: Field, around: Surroundin
   const own = select(map, [OWN]);
   const bounds = boundsOf(own);
   if (!bounds) return { cutout: cutOut(picture, shown), matte: shown };
-  const whole = wholeShape(map, bounds, around.kind);
+  const whole = wholeShape(map, bounds, around.kind, around.wearer && poseWithin(around.wearer, wholeOf(shown), map));
   const gained = newMask(map);
   for (let i = 0; i < gained.data.length; i++)
     if (whole.data[i] > 0.5 && !own.data[i] && HELD.includes(map.data[i])) gained.data[i] = 255;

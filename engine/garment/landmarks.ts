@@ -1,4 +1,4 @@
-import { type Curve, nearestIndex, relax, resample, steps } from '../geometry/curve';
+import { type Curve, relax, resample, steps } from '../geometry/curve';
 import {
   between,
   bothSides,
@@ -10,54 +10,19 @@ import {
   type Side,
   span,
 } from '../geometry/point';
-import { median, mix } from '../geometry/scalar';
+import { clamp, mix } from '../geometry/scalar';
+import { checked, CREDIBLE, type Front, frontOf, snap } from './front';
 import { type Bodice, type Clothing, type Cuff, type Legs, Part, type Sleeve } from './garment';
-import type { Mark, Marks } from './look';
+import type { Marks } from './look';
 import { centreOf, NO_CLOTH, pointsOf, type Sketch, SLEEVE_OF, topAt } from './sketch';
+import type { Subject } from './subject';
+import { yokeOf } from './yoke';
 
 export type Landmarks = Pick<Clothing, 'bodice' | 'waist' | 'legs'>;
+type Wear = Pick<Subject, 'worn' | 'wearer'>;
 
-/** The front of a garment, as a ruler for checking landmarks and for guessing those that were not found. */
-interface Front {
-  rim: Curve;
-  top: number;
-  bottom: number;
-  axis: number;
-  /** Its sides at a height. */
-  sidesAt(y: number): Pair<Point>;
-}
-
-const CREDIBLE = 0.04;
-/** As a share of the chest's width. */
-const DEEPEST_ARMHOLE = 0.66;
-
-const snap = (point: Point, rim: Curve): Point => rim[nearestIndex(rim, point)] ?? { x: point.x, y: point.y };
-
-function frontOf(sketch: Sketch): Front {
-  const own = pointsOf(sketch, (part) => part === Part.front, true);
-  const rim = own.length ? own : pointsOf(sketch, (part) => part !== NO_CLOTH, true);
-  const [top, bottom] = [rim[0].y, rim[rim.length - 1].y];
-  const sidesAt = (y: number): Pair<Point> => {
-    const level = rim.reduce((best, point) => (Math.abs(point.y - y) < Math.abs(best - y) ? point.y : best), top);
-    const row = rim.filter((point) => point.y === level);
-    return { left: row[0], right: row[row.length - 1] };
-  };
-  const axis = median([0.15, 0.25, 0.35, 0.45, 0.55].map((share) => middle(sidesAt(mix(top, bottom, share))).x));
-  return { rim, top, bottom, axis, sidesAt };
-}
-
-/** Keeps a pair that is credible and about symmetric. Otherwise mirrors the better one, or falls back on a guess. */
-function checked(pair: Pair<Mark>, { axis }: Front, guess: () => Pair<Point>): Pair<Point> {
-  const credible = (side: Side): boolean => pair[side].belief > CREDIBLE && OUTWARD[side] * (pair[side].x - axis) > 0;
-  const level = Math.abs(pair.left.y - pair.right.y) < 0.3 * span(pair);
-  const centred = Math.abs(middle(pair).x - axis) < 0.25 * span(pair);
-  if (credible('left') && credible('right') && level && centred) return pair;
-  const better: Side =
-    Number(credible('left')) * pair.left.belief > Number(credible('right')) * pair.right.belief ? 'left' : 'right';
-  if (!credible(better)) return guess();
-  const { x, y } = pair[better];
-  return bothSides((side) => ({ x: side === better ? x : 2 * axis - x, y }));
-}
+/** From waist to crotch, in widths of the hips. Roomy legs touch well below it. */
+const USUAL_RISE = 0.66;
 
 /** A sleeve's outline in bands, by their distance along it from the shoulder. */
 function bandsOf(sleeve: Point[], shoulder: Point, count: number): Point[][] {
@@ -104,39 +69,35 @@ function sleeveOf(sketch: Sketch, marks: Marks, side: Side, shoulder: Point, arm
   return { cuff, spine: relax(resample(spine, 9), 2) };
 }
 
-function bodiceOf(sketch: Sketch, marks: Marks, front: Front, worn: boolean): Bodice {
-  const outline = pointsOf(sketch, (part) => part !== NO_CLOTH && part !== Part.hood && part !== Part.inside, true);
+/** The top corners and the armpits of a garment with neither straps nor shoulders. Null for any other. */
+function straplessOf(sketch: Sketch, marks: Marks, front: Front, worn: boolean): Omit<Bodice, 'sleeves'> | null {
+  const outline = pointsOf(sketch, (part) => part !== NO_CLOTH && part !== Part.inside, true);
   const chest = span(front.sidesAt(mix(front.top, front.bottom, 0.35)));
-  const nearTop = (): Pair<Point> => front.sidesAt(front.top + 0.12 * chest);
-  const marked = checked(marks.shoulder, front, nearTop);
-  const shoulders = middle(marked).y < front.top + 0.6 * span(marked) ? marked : nearTop();
-  const shoulder = bothSides((side) => snap(shoulders[side], outline));
-  const below = (): Pair<Point> =>
-    front.sidesAt(Math.min(middle(shoulder).y + 0.45 * chest, mix(front.top, front.bottom, 0.6)));
-  const armpits = checked(marks.armpit, front, below);
-  const sound = middle(armpits).y >= middle(shoulder).y && middle(armpits).y < mix(front.top, front.bottom, 0.85);
-  const found = sound ? armpits : below();
-  // Where a sleeve hangs against the torso, the gap under it opens well below the armpit.
-  const lowest = (side: Side): number => shoulder[side].y + DEEPEST_ARMHOLE * span(found);
-  const armpit = bothSides((side) => snap({ x: found[side].x, y: Math.min(found[side].y, lowest(side)) }, front.rim));
-  const inward = (): Pair<Point> => bothSides((side) => ({ x: mix(front.axis, shoulder[side].x, 0.45), y: front.top }));
-  const necks = checked(marks.neck, front, inward);
-  const strapless =
-    (Math.max(marks.neck.left.belief, marks.neck.right.belief) < 0.3 && isLevelOnTop(front, shoulder, armpit)) ||
-    (worn && runsStraightAcross(sketch, shoulder));
-  const neck = bothSides((side) => {
-    const point = snap(necks[side], outline);
-    // A strap can be narrower than the marks are exact.
-    const inside = OUTWARD[side] * (shoulder[side].x - point.x) >= sketch.step;
-    return inside ? point : { x: shoulder[side].x - OUTWARD[side] * sketch.step, y: shoulder[side].y };
+  const corners = checked(marks.shoulder, front, () => front.sidesAt(front.top + 0.12 * chest));
+  const shoulder = bothSides((side) => snap(corners[side], outline));
+  const usual = front.sidesAt(Math.min(middle(shoulder).y + 0.45 * chest, mix(front.top, front.bottom, 0.6)));
+  const found = checked(marks.armpit, front, () => usual);
+  const depth = (middle(found).y - Math.min(front.top, middle(shoulder).y)) / span(found);
+  const neckless = Math.max(marks.neck.left.belief, marks.neck.right.belief) < 0.3 && depth < 0.42;
+  if (!neckless && !(worn && runsStraightAcross(sketch, shoulder))) return null;
+  const raised = (side: Side): Point => ({
+    ...found[side],
+    y: Math.min(found[side].y, shoulder[side].y + 0.5 * span(found)),
   });
-  const sleeves = bothSides((side) => sleeveOf(sketch, marks, side, shoulder[side], armpit[side]));
-  return { neck: strapless ? null : neck, shoulder, armpit, sleeves };
+  const armpit = middle(found).y < middle(shoulder).y ? usual : bothSides((side) => snap(raised(side), front.rim));
+  return { neck: null, shoulder, armpit };
 }
 
-/** With neither straps nor shoulders, little cloth stands above the armpits. */
-const isLevelOnTop = (front: Front, shoulder: Pair<Point>, armpit: Pair<Point>): boolean =>
-  middle(armpit).y - Math.min(front.top, middle(shoulder).y) < 0.42 * span(armpit);
+function bodiceOf(sketch: Sketch, marks: Marks, front: Front, { worn, wearer }: Wear): Bodice {
+  const { neck, shoulder, armpit } = straplessOf(sketch, marks, front, worn) ?? yokeOf(sketch, marks, front, wearer);
+  // A strap can be narrower than the marks are exact.
+  const inside = (point: Point, side: Side): Point =>
+    OUTWARD[side] * (shoulder[side].x - point.x) >= sketch.step
+      ? point
+      : { x: shoulder[side].x - OUTWARD[side] * sketch.step, y: shoulder[side].y };
+  const sleeves = bothSides((side) => sleeveOf(sketch, marks, side, shoulder[side], armpit[side]));
+  return { neck: neck && bothSides((side) => inside(neck[side], side)), shoulder, armpit, sleeves };
+}
 
 /** On a wearer, a neckline dips and shoulders slope. A top edge that does neither lies below the shoulders. */
 function runsStraightAcross(sketch: Sketch, shoulder: Pair<Point>): boolean {
@@ -166,7 +127,12 @@ function legsOf(sketch: Sketch, marks: Marks, front: Front, hips: Pair<Point>): 
     : { x: front.axis, y: Math.min(hipY + 0.8 * width, mix(hipY, front.bottom, 0.8)) };
   // The crotch cannot lie in the open between the legs.
   const fork = forkOf(sketch, front, hips);
-  const crotch = fork && fork.y > hipY && fork.y < guess.y - 0.1 * width ? fork : guess;
+  const parting = fork && fork.y > hipY && fork.y < guess.y - 0.1 * width ? fork : guess;
+  const seat = span(front.sidesAt(Math.min(parting.y, hipY + 0.6 * width)));
+  const crotch = {
+    x: parting.x,
+    y: Math.min(parting.y, mix(hipY + USUAL_RISE * Math.max(seat, width), parting.y, 0.4)),
+  };
   const cuffs = bothSides((side) => {
     const own = front.rim.filter(({ x }) => OUTWARD[side] * (x - crotch.x) >= 0);
     const rim = own.length ? own : front.rim;
@@ -182,14 +148,16 @@ function legsOf(sketch: Sketch, marks: Marks, front: Front, hips: Pair<Point>): 
 }
 
 /** The landmarks that a kind needs, on the garment's outline, even where the head took it for another kind. */
-export function landmarksOf(kind: Clothing['kind'], sketch: Sketch, marks: Marks, worn: boolean): Landmarks {
+export function landmarksOf(kind: Clothing['kind'], sketch: Sketch, marks: Marks, wear: Wear): Landmarks {
   const front = frontOf(sketch);
   if (kind !== 'trousers' && kind !== 'skirt') {
-    const bodice = bodiceOf(sketch, marks, front, worn);
+    const bodice = bodiceOf(sketch, marks, front, wear);
     const hips = (): Pair<Point> => front.sidesAt(middle(bodice.armpit).y + 0.6 * span(bodice.armpit));
     return { bodice, waist: null, legs: kind === 'jumpsuit' ? legsOf(sketch, marks, front, hips()) : null };
   }
   const corners = checked(marks.waist, front, () => front.sidesAt(mix(front.top, front.bottom, 0.04)));
-  const waist = bothSides((side) => snap(corners[side], front.rim));
+  // Laid flat, a waistband dips in the middle. That is the part that must meet the top.
+  const dip = clamp(topAt(sketch, middle(corners).x).y - middle(corners).y, 0, 0.12 * span(corners));
+  const waist = bothSides((side) => snap({ ...corners[side], y: corners[side].y + dip }, front.rim));
   return { bodice: null, waist, legs: kind === 'trousers' ? legsOf(sketch, marks, front, waist) : null };
 }

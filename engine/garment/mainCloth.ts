@@ -1,15 +1,16 @@
 import { Region } from '../body/body';
-import { type Chances, CLOTHES, likeliestRegions, REGION_COUNT } from '../body/chances';
+import { type Chances, CLOTHES, likeliestRegions } from '../body/chances';
 import { binOf, coloursOf } from '../body/colours';
 import { clamp } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { toMask } from '../picture/convert';
 import { dilate, erode } from '../picture/distance';
-import { type Field, newField } from '../picture/raster';
+import type { Field } from '../picture/raster';
 import { weighed } from './cutout';
 import type { Clothing } from './garment';
 import { clothOf } from './glance';
 import type { Look } from './look';
+import { chanceOf } from './outfit';
 import { areaOf } from './sketch';
 
 /** The regions that the parser hardly ever takes each kind for. */
@@ -25,13 +26,6 @@ const BODY = [Region.skin, Region.hair, Region.shoes, Region.bag];
 
 /** Half the widest zip, in the head's cells. */
 const ZIP = 4;
-
-export function chanceOf(chances: Chances, regions: readonly number[]): Field {
-  const sums = newField(chances);
-  for (const region of regions)
-    for (let cell = 0; cell < sums.data.length; cell++) sums.data[cell] += chances.data[cell * REGION_COUNT + region];
-  return sums;
-}
 
 /** Whether the parser sees a jacket or a cardigan with another top in its opening. */
 function isLayered(chances: Chances): boolean {

@@ -16,6 +16,8 @@ type Opening = Record<'centre' | 'lean' | 'half' | 'depth' | 'fullness' | 'taper
 
 /** A seam that plainly shows draws the neckline this many of the sketch's pixels from where the head put it. */
 const SEAM_PULL = 4.5;
+/** The head rounds no corner well, so a close call goes to the round neck. */
+const POINTED = 0.94;
 const LEAST_OVERLAP = 0.55;
 /** In levels of light, and as a share of the chest's width. */
 const [LABEL_CONTRAST, TALLEST_LABEL] = [45, 0.06];
@@ -69,7 +71,7 @@ function seamContrast(opening: Opening, top: number, step: number, cutout: Pictu
       samplePicture(cutout, (x + acrossX) * step, (top + y + acrossY) * step, outer);
       samplePicture(cutout, (x - acrossX) * step, (top + y - acrossY) * step, inner);
       const change = Math.abs(outer[0] - inner[0]) + Math.abs(outer[1] - inner[1]) + Math.abs(outer[2] - inner[2]);
-      total += change / (change + 24);
+      total += change / (change + 12);
       [lastX, lastY] = [x, y];
     }
   }
@@ -103,9 +105,12 @@ function pastLabel(opening: Opening, marked: (opening: Opening) => number, most:
 }
 
 function climb(start: Opening, score: (opening: Opening) => number): Opening {
-  const sound = ({ half, depth, fullness, taper }: Opening): boolean =>
-    half > 2 && depth > 1 && fullness >= 1 && fullness < 8 && taper > 0.2 && taper < 1.25;
-  let [best, most] = [start, score(start)];
+  const sound = ({ half, depth, fullness, taper }: Opening): boolean => {
+    const round = fullness > 1.7 && fullness < 8 && taper > 0.2 && taper < 0.65;
+    const pointed = fullness >= 1 && fullness < 2.5 && taper > 0.85 && taper < 1.25 && depth > 0.7 * half;
+    return half > 2 && depth > 1 && (round || pointed);
+  };
+  let [best, most] = [start, sound(start) ? score(start) : -Infinity];
   for (const stride of [2, 1, 1, 0.5, 0.25]) {
     for (const [name, step] of Object.entries(STEPS) as [keyof Opening, number][]) {
       const from = best;
@@ -132,9 +137,15 @@ function redraw(parts: Mask, opening: Opening, top: number, around: Box, step: n
 }
 
 /** Redraws the front neckline as one smooth, even curve on the picture's seam. Straps and open fronts are left as they are. */
-export function smoothNeckline(cutout: Picture, parts: Mask, sketch: Sketch, { neck, shoulder, armpit }: Bodice): void {
+export function smoothNeckline(
+  cutout: Picture,
+  parts: Mask,
+  sketch: Sketch,
+  { neck, shoulder, armpit, sleeves }: Bodice,
+): void {
   const { step } = sketch;
-  if (!neck || SIDES.some((side) => distance(neck[side], shoulder[side]) < 0.07 * span(armpit))) return;
+  if (!neck || SIDES.some((side) => !sleeves[side] && distance(neck[side], shoulder[side]) < 0.07 * span(armpit)))
+    return;
   const axis = middle(neck).x / step;
   const inside = components(select(sketch, [Part.inside])).find(
     ({ value, box }) =>
@@ -150,8 +161,9 @@ export function smoothNeckline(cutout: Picture, parts: Mask, sketch: Sketch, { n
   const votes = (opening: Opening): number => votesFor(opening, box.y, sketch, sums);
   const pull = SEAM_PULL * (box.width + box.height);
   const score = (opening: Opening): number => votes(opening) + pull * seamContrast(opening, box.y, step, cutout);
+  const weighted = (opening: Opening): number => score(opening) * (opening.taper > 0.75 ? POINTED : 1);
   const extent = { centre: box.x + box.width / 2, lean: 0, half: box.width / 2, depth: box.height };
-  const opening = [1, 2]
+  const opening = (box.height > 0.35 * box.width ? [1, 2] : [2])
     .flatMap((fullness) =>
       [0, 4].map((less) => ({
         ...extent,
@@ -162,8 +174,15 @@ export function smoothNeckline(cutout: Picture, parts: Mask, sketch: Sketch, { n
       })),
     )
     .map((start) => climb(start, score))
-    .reduce((best, other) => (score(other) > score(best) ? other : best));
+    .reduce((best, other) => (weighted(other) > weighted(best) ? other : best));
   if (votes(opening) <= LEAST_OVERLAP * pixels.length) return;
   const marked = (tried: Opening): number => markedShare(tried, box.y, step, cutout);
   redraw(parts, pastLabel(opening, marked, (TALLEST_LABEL * span(armpit)) / step), box.y, box, step);
+}
+
+/** One side of a hood can be read as front, and would stand beside the face like a horn. */
+export function lowerHood(parts: Mask, { neck, armpit }: Bodice): void {
+  if (!neck || !parts.data.includes(Part.hood)) return;
+  const above = Math.floor(Math.min(neck.left.y, neck.right.y) - 0.06 * span(armpit)) * parts.width;
+  for (let i = 0; i < above; i++) if (parts.data[i] === Part.front) parts.data[i] = Part.hood;
 }

@@ -1,10 +1,10 @@
 import type { Category } from '@tryon/contract';
 import { Region } from '../body/body';
-import { type Chances, likeliestRegions, regionChances } from '../body/chances';
+import { type Chances, likeliestRegions, REGION_COUNT, regionChances } from '../body/chances';
 import { voteOnGarments } from '../body/vote';
 import type { Models } from '../models/models';
 import { select } from '../picture/convert';
-import type { Box } from '../picture/raster';
+import { type Box, type Field, newField } from '../picture/raster';
 import { resize } from '../picture/resize';
 import { boxOver, type Glance, mainPieces } from './glance';
 import { CATEGORY_OF, type Kind, type Odds, oddsFrom } from './kinds';
@@ -36,6 +36,13 @@ const OFFERED: [Kind, Region, number][] = [
 /** An item that the picture's top or bottom cuts off must show this share of the person. */
 const LEAST_WHEN_CUT = 0.35;
 
+export function chanceOf(chances: Chances, regions: readonly number[]): Field {
+  const sums = newField(chances);
+  for (const region of regions)
+    for (let cell = 0; cell < sums.data.length; cell++) sums.data[cell] += chances.data[cell * REGION_COUNT + region];
+  return sums;
+}
+
 /** The person parser's reading of a look. */
 export async function parseLook(models: Models, look: Look): Promise<Chances> {
   const chances = await regionChances(models, look.features);
@@ -50,7 +57,7 @@ export async function outfitOf(models: Models, glance: Glance): Promise<Item[]> 
   const near = 0.02 * glance.square.height;
   const items = OFFERED.flatMap(([kind, region, least]) => {
     const share = areaOf(regions, region) / person;
-    const box = share > least && boxOver(mainPieces(select(regions, [region]), 1), glance.square);
+    const box = share > least && boxOver(mainPieces(select(regions, [region]), true), glance.square);
     if (!box) return [];
     const cut = box.y < near || box.y + box.height > glance.picture.height - near;
     return cut && kind !== 'shoes' && share < LEAST_WHEN_CUT

@@ -33,6 +33,8 @@ const bodiceOf = (points: Record<'neck' | 'shoulder' | 'armpit' | 'outer' | 'inn
   })),
 });
 
+const [WORN, LAID_FLAT] = [true, false].map((worn) => ({ worn, wearer: null }));
+
 const TORSO = 'M80 20 H120 L140 30 V180 H60 V30Z';
 const BENT = {
   front: TORSO,
@@ -62,7 +64,7 @@ describe('a side hidden by a wearer', () => {
 describe('trousers hidden down to the crotch', () => {
   const LEGS = 'M60 4 H140 V196 H110 L104 16 H96 L90 196 H60Z';
   const measured = async () =>
-    landmarksOf('trousers', await drawSketch({ front: LEGS }), marksOf({ waist: [40, 4], crotch: [0, 100] }), true);
+    landmarksOf('trousers', await drawSketch({ front: LEGS }), marksOf({ waist: [40, 4], crotch: [0, 100] }), WORN);
 
   test('have their crotch where the legs part', async () => {
     expect(distance((await measured()).legs.crotch, { x: 100, y: 16 })).toBeLessThan(5);
@@ -92,14 +94,14 @@ describe('landmarks', () => {
 
   test('a worn top with a level edge is off the shoulder, and one with a neckline is not', async () => {
     const marks = marksOf({ neck: [20, 20], shoulder: [40, 24], armpit: [40, 68] });
-    const neckOf = async (front: string) => landmarksOf('top', await drawSketch({ front }), marks, true).bodice.neck;
+    const neckOf = async (front: string) => landmarksOf('top', await drawSketch({ front }), marks, WORN).bodice.neck;
     expect(await neckOf('M60 20 H140 V180 H60Z')).toBeNull();
     expect(await neckOf('M60 24 L80 20 Q100 44 120 20 L140 24 V180 H60Z')).not.toBeNull();
   });
 
   test('the elbow of a folded sleeve is not taken for its cuff', async () => {
     const marks = marksOf({ ...long, cuffOuter: [90, 97], cuffInner: [42, 158] });
-    const { sleeves } = landmarksOf('top', await drawSketch(BENT), marks, false).bodice;
+    const { sleeves } = landmarksOf('top', await drawSketch(BENT), marks, LAID_FLAT).bodice;
     for (const side of SIDES) expect(sleeves[side].cuff.outer.y).toBeGreaterThan(150);
   });
 
@@ -108,14 +110,34 @@ describe('landmarks', () => {
     for (const share of [0.3, 0.4, 0.5, 0.7]) expect(distance(...left.rungAt(share))).toBeLessThan(33);
   });
 
-  test('neck points that fell into an open collar go back above the shoulders', async () => {
-    const { neck, shoulder } = regularised(bodiceOf({ ...long, neck: [8, 45] }), await drawSketch(BENT));
+  test.each([
+    ['fell into an open collar', [8, 45]],
+    ['met in the middle', [1, 20]],
+  ] as const)('neck points that %s go back beside the neck', async (_, [reach, y]) => {
+    const marks = marksOf({ ...long, neck: [reach, y] });
+    const { neck, shoulder } = landmarksOf(
+      'top',
+      await drawSketch({ ...BENT, inside: 'M84 20 H116 L100 60Z' }),
+      marks,
+      LAID_FLAT,
+    ).bodice;
     for (const side of SIDES) expect(neck[side].y).toBeLessThan(shoulder[side].y);
+    expect(distance(neck.left, neck.right)).toBeGreaterThan(0.3 * distance(shoulder.left, shoulder.right));
   });
 
-  test('a shoulder does not slide down a steep sleeve', async () => {
-    const { shoulder } = regularised(bodiceOf({ ...long, armpit: [62, 80] }), await drawSketch(BENT));
-    for (const side of SIDES) expect(shoulder[side].y).toBeLessThan(40);
+  test('a shoulder that the head put on the collar is taken from its twin', async () => {
+    const sure = marksOf(long);
+    const shoulder = { left: sure.shoulder.left, right: { x: 116, y: 20, belief: 1 } };
+    const marks = new Proxy(sure, { get: (_, name: string) => (name === 'shoulder' ? shoulder : sure[name]) });
+    const { bodice } = landmarksOf('top', await drawSketch(BENT), marks, LAID_FLAT);
+    expect(distance(bodice.shoulder.right, { x: 140, y: 30 })).toBeLessThan(5);
+  });
+
+  test('a square neck between puffed sleeves is not off the shoulder', async () => {
+    const level = bodiceOf({ ...long, neck: [34, 30] });
+    const neckOf = async (front: string) => regularised(level, await drawSketch({ ...BENT, front })).neck;
+    expect(await neckOf('M60 30 H66 V60 H134 V30 H140 V180 H60Z')).not.toBeNull();
+    expect(await neckOf('M60 30 H140 V180 H60Z')).toBeNull();
   });
 
   test('bows on straps are not sleeves', async () => {

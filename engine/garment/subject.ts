@@ -1,14 +1,16 @@
 import { type Category, Refusal } from '@tryon/contract';
 import type { Pose } from '../body/body';
+import { regionChances } from '../body/chances';
 import type { Point } from '../geometry/point';
 import type { Models } from '../models/models';
 import type { Box, Field, Picture } from '../picture/raster';
 import { crop, resize, scaleSize } from '../picture/resize';
 import { cutOut } from './bleed';
-import { clearLenses, matteOf } from './cutout';
+import { clearLenses, isPackshot, matteOf } from './cutout';
 import { clothBox, type Glance, MARGIN, withMargin } from './glance';
 import { jointOdds, type Kind, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt, moveMarks } from './look';
+import { withLining } from './opening';
 import { withShape } from './shape';
 
 /** A garment taken out of its picture, but not yet measured. All is in the cutout's pixels. */
@@ -19,6 +21,8 @@ export interface Subject {
   look: Look;
   wearer: Pose | null;
   worn: boolean;
+  /** Alone on a studio's ground, where every frill of its outline can be trusted. */
+  packshot: boolean;
   alternatives: Category[];
 }
 
@@ -85,5 +89,15 @@ export async function pickUp(models: Models, glance: Glance, category?: Category
   const matte = await matteOf(models, close, kind);
   const cutout = cutOut(picture, matte);
   if (kind === 'glasses' && picture === opaque) clearLenses(cutout, opaque);
-  return { kind, cutout, matte, look, wearer: null, worn: false, alternatives: [] };
+  const lined = kind === 'outerwear' ? withLining(look, await regionChances(models, look.features)) : look;
+  return {
+    kind,
+    cutout,
+    matte,
+    look: lined,
+    wearer: null,
+    worn: false,
+    packshot: isPackshot(opaque, look),
+    alternatives: [],
+  };
 }

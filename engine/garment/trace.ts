@@ -116,9 +116,14 @@ async function filled(rings: Curve[], view: Size, { width, height }: Size): Prom
  * A matte whose outline is one smooth line along the picture's edges. Among shadows, skin and furniture, the edge
  * network alone follows whatever is sharpest, so its `edges` are only one voice beside the head's and the colours'.
  */
-export async function traceOutline(picture: Picture, edges: Field, coarseAt: (size: Size) => Field): Promise<Field> {
+export async function traceOutline(
+  picture: Picture,
+  edges: Field,
+  coarseAt: (size: Size) => Field,
+  slitsAt: (size: Size) => Field,
+): Promise<Field> {
   const size = scaleSize(picture, SIDE / Math.max(picture.width, picture.height));
-  const cloth = coarseAt(size);
+  const [cloth, slits] = [coarseAt(size), slitsAt(size).data];
   const colours = colourEvidence(await resize(picture, size), cloth).data;
   const evidence = resizeField(edges, size);
   const { data } = evidence;
@@ -126,6 +131,7 @@ export async function traceOutline(picture: Picture, edges: Field, coarseAt: (si
     const edge = data[i] / (Math.abs(data[i]) + 1.5);
     const bothAgainst = Math.min(edge, 0) * Math.min(colours[i], 0);
     data[i] = 1.2 * (cloth.data[i] - 0.62) + 0.25 * edge + 0.4 * colours[i] - 0.6 * bothAgainst;
+    data[i] += 1.2 * slits[i] * Math.min(colours[i] + 0.3, 0);
   }
   // Near the outline the head is too coarse to know, so colour counts for more there, and doubt counts against.
   const close = { ...size, data: data.map((value, i) => value + 0.3 * colours[i] - 0.3) };
