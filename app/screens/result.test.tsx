@@ -39,12 +39,12 @@ test('the share sheet gets a newly painted JPEG under a neutral name, one share 
 
   const single = await share('Share the result');
   expect(single).toMatchObject({ uri: expect.stringMatching(/^file:.*\/try-on\.jpg$/), mimeType: 'image/jpeg' });
-  expect([single.size, single.colourAt(20, 24)]).toEqual([[300, 400], about(AFTER)]);
+  expect([single.size, single.colourAt(20, 375)]).toEqual([[300, 400], about(AFTER)]);
 
   shareAsync.mockReturnValueOnce(new Promise(() => {}));
   const { size, colourAt } = await share('Share before and after');
   expect([size, colourAt(150, 200), colourAt(450, 200)]).toEqual([[603, 400], about(BEFORE), about(AFTER)]);
-  const underCaptions = [colourAt(19, 25)[0], colourAt(322, 25)[2]];
+  const underCaptions = [colourAt(19, 375)[0], colourAt(322, 375)[2]];
   expect(Math.max(...underCaptions)).toBeLessThan(140);
   expect(screen.getByLabelText('Share')).toBeDisabled();
 });

@@ -39,7 +39,7 @@ test('without a share sheet it downloads the result or the labelled pair, bare o
   expect(pair).toMatchObject({ name: 'try-on-comparison.jpg', width: 2 * 768 + 8, height: 1024 });
   expect(pair.order()).toEqual(['before', 'after']);
   for (const left of [0, 776]) {
-    const throughLabel = Array.from({ length: 110 }, (_, x) => pair.colour(left + 45 + x, 64)[0]);
+    const throughLabel = Array.from({ length: 110 }, (_, x) => pair.colour(left + 45 + x, 962)[0]);
     expect(Math.max(...throughLabel)).toBeGreaterThan(220);
   }
 

@@ -27,7 +27,7 @@ test('upright pictures stand in reading order, and wide ones in a column', () =>
   ]);
 });
 
-test('a large pair shrinks to 4096 pixels, and the longest caption stays on its picture', () => {
+test('a large pair shrinks to 4096 pixels, and the longest caption stays at the foot of its picture', () => {
   const {
     width,
     panels: [, { rect, caption }],
@@ -36,4 +36,6 @@ test('a large pair shrinks to 4096 pixels, and the longest caption stays on its 
   expect(rect.width / rect.height).toBeCloseTo(0.75);
   const { pill } = caption.place(caption.maxWidth);
   expect(pill.x + pill.width).toBeLessThan(rect.x + rect.width);
+  expect(pill.y).toBeGreaterThan(0.85 * rect.height);
+  expect(pill.y + pill.height).toBeLessThan(rect.height);
 });

@@ -4,7 +4,7 @@ import type { Rect, Size } from '../../utils/shapes';
 const MAX_SIDE = 4096;
 export const JPEG_QUALITY = 95;
 
-/** One picture as it is, or two beside each other under their labels. */
+/** One picture as it is, or two beside each other with their labels. */
 export interface Collage {
   panels: { uri: string; label?: string }[];
   /** The size of one panel. */
@@ -24,9 +24,12 @@ export interface Plan extends Size {
   panels: { uri: string; rect: Rect; caption?: Caption }[];
 }
 
+/** In a bottom corner, where even a long name covers no face. */
 function captionOf(text: string, panel: Rect, rtl: boolean): Caption {
   const fontSize = Math.round(Math.min(panel.width, panel.height) / 22);
   const inset = fontSize * 0.8;
+  const height = 2 * fontSize;
+  const y = panel.y + panel.height - inset - height;
   return {
     text,
     fontSize,
@@ -34,7 +37,7 @@ function captionOf(text: string, panel: Rect, rtl: boolean): Caption {
     place(textWidth) {
       const width = textWidth + 2 * inset;
       const x = rtl ? panel.x + panel.width - inset - width : panel.x + inset;
-      return { pill: { x, y: panel.y + inset, width, height: 2 * fontSize }, textX: x + inset };
+      return { pill: { x, y, width, height }, textX: x + inset };
     },
   };
 }
