@@ -41,9 +41,12 @@ for (const size of [
     await page.addStyleTag({ content: '[data-testid^=comparison-label] { display: none }' });
     for (const screen of SCREENS) {
       await page.setViewportSize(screen);
-      await expect(result.stage).toBeInViewport({ ratio: 1 });
-      await result.drawnBySkia();
-      await expectAligned(page, result, size.width / size.height);
+      // Until the page has heard of the new size, the stage has its old one.
+      await expect(async () => {
+        await expect(result.stage).toBeInViewport({ ratio: 1 });
+        await result.drawnBySkia();
+        await expectAligned(page, result, size.width / size.height);
+      }).toPass();
     }
   });
 }

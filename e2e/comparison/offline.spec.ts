@@ -19,7 +19,7 @@ test('a result once seen opens with the server out of reach, until the shopper s
   await page.reload();
   await result.see((shot) => shot.order()).toEqual(['before', 'after']);
 
-  await page.route('**/favorites/**', (route) => route.fulfill({ status: 401, json: {} }));
+  await page.route(`**/favorites/tryon/${tryOn.id}`, (route) => route.fulfill({ status: 401, json: {} }));
   await button(page, 'Add to favourites').click();
   await expect(result.stage).toHaveCount(0);
   await expect.poll(() => keptPictures(page)).toBe(0);
