@@ -21,14 +21,19 @@ export type Surface = (typeof Surface)[keyof typeof Surface];
 const zoomBox = ({ x, y, width, height }: Box, { zoom, picture }: Canvas): Box =>
   clipBox({ x: x * zoom, y: y * zoom, width: width * zoom, height: height * zoom }, picture);
 
-/** A patch's values along part of a canvas row. They are indexed by x. */
-type Span = (y: number, from: number, to: number, values: Float32Array) => void;
+/** Part of a canvas row, whose first pixel has the index `start`, with a patch's values by x. */
+interface Run extends Record<'y' | 'start' | 'from' | 'to', number> {
+  pixels: Uint8ClampedArray;
+  surfaces: Uint8Array;
+  values: Float32Array;
+}
 
 const FAINT = 0.004;
 
 /** Visits the runs of canvas pixels where a patch is above zero. */
-function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: Span): void {
+function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: (run: Run) => void): void {
   const area = zoomBox(box, canvas);
+  const pixels = writable(canvas.picture);
   const { width, height, data } = field;
   const step = 1 / (canvas.zoom * cell);
   const placeOf = (pixel: number, origin: number): number => (pixel + 0.5) * step - origin / cell - 0.5;
@@ -48,12 +53,20 @@ function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: Span): void {
       while (line[last + 1] >= FAINT || line[last + 2] >= FAINT) last++;
       const from = Math.max(area.x, Math.ceil((first - 1 - origin) / step));
       const to = Math.min(area.x + area.width, Math.ceil((last + 1 - origin) / step));
-      for (let x = from; x < to; x++) {
+      for (let x = from | 0; x < to; x++) {
         const place = clamp(origin + x * step, 0, width - 1);
         const left = place | 0;
         values[x] = line[left] + (line[left + 1] - line[left]) * (place - left);
       }
-      visit(y, from, to, values);
+      visit({
+        pixels,
+        surfaces: canvas.surface.data,
+        y,
+        start: y * canvas.picture.width,
+        from: from | 0,
+        to: to | 0,
+        values,
+      });
       first = last + 1;
     }
   }
@@ -72,49 +85,59 @@ export interface Wash {
   surface?: Surface;
 }
 
-export function paint(canvas: Canvas, { matte, colours, grain, surface }: Wash): void {
-  const pixels = writable(canvas.picture);
-  const surfaces = canvas.surface.data;
-  const { box } = matte;
+/** Where a wash's colours lie on the canvas, and room for one row of them. */
+interface Dye
+  extends Pick<Wash, 'colours' | 'grain'>, Record<'originX' | 'originY' | 'stepX' | 'stepY' | 'leaves', number> {
+  line: Float32Array;
+}
+
+function paintRun({ colours, grain, leaves, originX, originY, stepX, stepY, line }: Dye, run: Run): void {
+  const { pixels, surfaces, y, start, from, to, values } = run;
   const { width, height, data } = colours;
-  const [stepX, stepY] = [width / box.width / canvas.zoom, height / box.height / canvas.zoom];
+  const row = clamp(originY + y * stepY, 0, height - 1);
+  const upper = 4 * Math.floor(row) * width;
+  const lower = 4 * Math.ceil(row) * width;
+  const down = row - Math.floor(row);
+  const end = 4 * clamp(Math.floor(originX + to * stepX) + 2, 1, width);
+  for (let at = 4 * clamp(Math.floor(originX + from * stepX), 0, width - 1); at < end; at++) {
+    line[at] = data[upper + at] + (data[lower + at] - data[upper + at]) * down;
+  }
+  for (let x = from, index = start + from; x < to; x++, index++) {
+    const place = clamp(originX + x * stepX, 0, width - 1);
+    const left = 4 * (place | 0);
+    const along = place - (place | 0);
+    const alpha = values[x];
+    const speck = grain * grainAt(x, y);
+    for (let c = 0; c < 3; c++) {
+      const colour = line[left + c] + (line[left + 4 + c] - line[left + c]) * along + speck;
+      pixels[4 * index + c] += (colour - pixels[4 * index + c]) * alpha;
+    }
+    if (leaves >= 0 && alpha > 0.5) surfaces[index] = leaves;
+  }
+}
+
+export function paint(canvas: Canvas, { matte, colours, grain, surface }: Wash): void {
+  const { box } = matte;
+  const [stepX, stepY] = [colours.width / box.width / canvas.zoom, colours.height / box.height / canvas.zoom];
   const [originX, originY] = [(0.5 - box.x * canvas.zoom) * stepX - 0.5, (0.5 - box.y * canvas.zoom) * stepY - 0.5];
-  const line = new Float32Array(4 * width + 4);
-  sweep(canvas, matte, (y, from, to, alphas) => {
-    const row = clamp(originY + y * stepY, 0, height - 1);
-    const upper = 4 * Math.floor(row) * width;
-    const lower = 4 * Math.ceil(row) * width;
-    const down = row - Math.floor(row);
-    const end = 4 * clamp(Math.floor(originX + to * stepX) + 2, 1, width);
-    for (let at = 4 * clamp(Math.floor(originX + from * stepX), 0, width - 1); at < end; at++) {
-      line[at] = data[upper + at] + (data[lower + at] - data[upper + at]) * down;
-    }
-    for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
-      const place = clamp(originX + x * stepX, 0, width - 1);
-      const left = 4 * (place | 0);
-      const along = place - (place | 0);
-      const alpha = alphas[x];
-      const speck = grain * grainAt(x, y);
-      for (let c = 0; c < 3; c++) {
-        const colour = line[left + c] + (line[left + 4 + c] - line[left + c]) * along + speck;
-        pixels[4 * index + c] += (colour - pixels[4 * index + c]) * alpha;
-      }
-      if (surface !== undefined && alpha > 0.5) surfaces[index] = surface;
-    }
-  });
+  const line = new Float32Array(4 * colours.width + 4);
+  sweep(
+    canvas,
+    matte,
+    paintRun.bind(null, { colours, grain, leaves: surface ?? -1, originX, originY, stepX, stepY, line }),
+  );
+}
+
+function restoreRun(source: Uint8Array, { pixels, surfaces, start, from, to, values }: Run): void {
+  for (let x = from, index = start + from; x < to; x++, index++) {
+    for (let c = 4 * index; c < 4 * index + 3; c++) pixels[c] += (source[c] - pixels[c]) * values[x];
+    if (values[x] > 0.5) surfaces[index] = Surface.real;
+  }
 }
 
 /** Brings part of a picture of the canvas's size back to the front. */
-export function restore(canvas: Canvas, { data: source }: Picture, matte: Patch): void {
-  const pixels = writable(canvas.picture);
-  const surfaces = canvas.surface.data;
-  sweep(canvas, matte, (y, from, to, alphas) => {
-    for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
-      for (let c = 4 * index; c < 4 * index + 3; c++) pixels[c] += (source[c] - pixels[c]) * alphas[x];
-      if (alphas[x] > 0.5) surfaces[index] = Surface.real;
-    }
-  });
-}
+export const restore = (canvas: Canvas, { data }: Picture, matte: Patch): void =>
+  sweep(canvas, matte, restoreRun.bind(null, data));
 
 export interface Shadow {
   /** In body pixels. */
@@ -125,6 +148,16 @@ export interface Shadow {
   fallsOn: Surface;
 }
 
+function shadeRun(fallsOn: Surface, { pixels, surfaces, start, from, to, values }: Run): void {
+  for (let x = from, index = start + from; x < to; x++, index++) {
+    if (surfaces[index] < fallsOn) continue;
+    // Light that bounces about in a shadow deepens the surface's own colour; without it, shaded skin turns grey.
+    const bounce = 1.25 / (Math.max(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2]) + 1);
+    for (let c = 4 * index; c < 4 * index + 3; c++)
+      pixels[c] *= 1 - values[x] * Math.min(1.4, 2.1 - bounce * pixels[c]);
+  }
+}
+
 /** Darkens what lies beside and beneath something that is about to be laid on the canvas. */
 export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, depth, fallsOn }: Shadow): void {
   const cell = Math.max(2, Math.round(softness / 1.5));
@@ -132,15 +165,5 @@ export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, de
   const [near, wide] = [soften(moved, 0.4 * softness), soften(moved, 1.4 * softness)];
   // Deep under the caster it would be painted over.
   const shade = mapPatch(wide, (value, index) => (value > 0.97 ? 0 : (depth * (value + near.field.data[index])) / 2));
-  const pixels = writable(canvas.picture);
-  const surfaces = canvas.surface.data;
-  sweep(canvas, shade, (y, from, to, values) => {
-    for (let x = from, index = y * canvas.picture.width + from; x < to; x++, index++) {
-      if (surfaces[index] < fallsOn) continue;
-      // Light that bounces about in a shadow deepens the surface's own colour; without it, shaded skin turns grey.
-      const strongest = Math.max(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2]) + 1;
-      for (let c = 4 * index; c < 4 * index + 3; c++)
-        pixels[c] *= 1 - values[x] * Math.min(1.4, 2.1 - (1.25 * pixels[c]) / strongest);
-    }
-  });
+  sweep(canvas, shade, shadeRun.bind(null, fallsOn));
 }

@@ -6,9 +6,13 @@ import { isOverTrunk } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { steps } from '../geometry/curve';
 import { add, between, type Side } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
+import { mix } from '../geometry/scalar';
+import type { Box } from '../picture/raster';
 import { coverAt } from './cloth/sew';
+import { patchOf, type Patch } from './patch';
 import type { Stage } from './stage';
+
+const CELL = 5;
 
 /** Whether a hand is out of sight, or goes out of sight round the hip. */
 export function endsBehind({ arms, trunk }: Pick<Figure, 'arms' | 'trunk'>, side: Side): boolean {
@@ -45,20 +49,21 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
   return overlaps.reduce((best, next) => (next.cover < best.cover - 0.1 ? next : best)).level;
 }
 
-/** From 0 to 1 at a point of an arm: whether it lies over the clothes on the trunk, which it leaves in a crease at the armpit. */
-export function overClothes({ figure, sleeved, emerges }: Stage, side: Side): (x: number, y: number) => number {
+/** In pixels, how far an arm has come out over the clothes on the trunk, which it leaves in a crease at the armpit. */
+export function overClothes({ figure, sleeved, emerges }: Stage, side: Side, box: Box): Patch {
   const { limb, far } = figure.arms[side];
   const locate = locator(limb);
   const clear = far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
   // A short sleeve ends lower under the arm than over it.
   const from = Math.max(emerges[side], sleeved[side] < 0 ? 0 : Math.max(sleeved[side] - 0.008, ArmLevel.armpit + 0.02));
   const { outward, radius } = stationAt(limb, Math.max(clear - 0.04, from));
-  return (x, y) => {
-    const { level, offX, offY } = locate(x, y);
+  const clearanceAt = (x: number, y: number): number => {
+    const { level, offX, offY } = locate(x + CELL / 2, y + CELL / 2);
     const atArmpit = level < clear ? mix(-1.3, 1.3, Math.min((clear - level) / 0.085, 1) ** 2.4) : -Infinity;
     // It comes out of a sleeve no wider than the sleeve is.
     const crease = Math.max(atArmpit, level < ArmLevel.elbow ? -1 - 16 * (level - from) : -Infinity);
     const pastCrease = (offX * outward.x + offY * outward.y - crease) * radius;
-    return clamp(0.5 + 0.7 * Math.min(pastCrease, (level - from) * figure.stature + 1), 0, 1);
+    return Math.min(pastCrease, (level - from) * figure.stature + 1, 2 * CELL);
   };
+  return patchOf(box, clearanceAt, CELL);
 }

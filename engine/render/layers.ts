@@ -8,12 +8,12 @@ import { clamp, smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
 import type { BareArms } from './bare/bare';
 import { ARM_OWNER, LEVEL_STEPS } from './bare/skinMap';
-import { castShadow, paint, restore, Surface, type Canvas } from './canvas';
+import { castShadow, restore, Surface, type Canvas } from './canvas';
 import { drawPiece, type Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
 import { overClothes, staysBehind } from './depth';
 import { matteOf, smoothed, tableOf } from './matte';
-import { boxAround, cellAt, cornersOf, overlapOf, patchOf, valueAt, type Patch } from './patch';
+import { amend, boxAround, cornersOf, overlapOf, patchOf, unionOf, valueAt, type Patch } from './patch';
 import type { Stage } from './stage';
 import type { Undressed } from './undress';
 
@@ -41,14 +41,15 @@ export class Layers {
 
   /** Hoods, and sleeves that pass behind the body. */
   drawBehind(): void {
-    const { figure, outfit, light } = this.stage;
+    const { figure, outfit, light, sleeved } = this.stage;
     for (const hood of layersOf(outfit).flatMap(({ panels }) => panels.filter(({ role }) => role === 'back'))) {
       drawPiece(this.canvas, light, hood, true);
     }
     for (const side of SIDES) {
       const sleeves = staysBehind(figure, side) || figure.arms[side].far ? this.sleevesOn(side) : [];
       for (const sleeve of sleeves) drawPiece(this.canvas, light, sleeve);
-      if (staysBehind(figure, side) && sleeves.length) this.bringForward(this.kept(LOWER_WEAR), STANDOFF.cloth);
+      if (staysBehind(figure, side) && sleeved[side] > ArmLevel.elbow)
+        this.bringForward(this.kept(LOWER_WEAR), STANDOFF.cloth);
     }
   }
 
@@ -101,19 +102,14 @@ export class Layers {
 
   /** Brings an arm, real and new, out over the clothes on the trunk. */
   private drawBareArm(side: Side): void {
-    const parts = [this.realArm(side, 0.02), this.arms.mattes[side]].filter((part) => part !== undefined);
-    if (!parts.length || this.stage.emerges[side] === Infinity) return;
-    const inFront = overClothes(this.stage, side);
-    const box = boxAround(
-      parts.flatMap((part) => cornersOf(part.box)),
-      0,
-      this.stage.photo,
-    );
-    const matte = patchOf(box, (x, y) => {
-      let cover = 0;
-      for (const part of parts) cover += cellAt(part, x, y);
-      return cover && Math.min(1, cover) * inFront(x + 0.5, y + 0.5);
-    });
+    const { emerges, sleeved, photo } = this.stage;
+    if (emerges[side] === Infinity) return;
+    const real = this.realArm(side, Math.max(0.02, sleeved[side] - 0.02));
+    const parts = [real, this.arms.mattes[side]].filter((part) => part !== undefined);
+    if (!parts.length) return;
+    const matte = unionOf(parts, photo);
+    const clear = overClothes(this.stage, side, matte.box);
+    amend(matte, (cover, _, x, y) => cover * clamp(0.5 + 0.7 * valueAt(clear, x + 0.5, y + 0.5), 0, 1));
     this.shade(matte, STANDOFF.arm, Surface.newCloth);
     restore(this.canvas, this.arms.picture, matte);
   }

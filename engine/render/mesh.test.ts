@@ -4,6 +4,12 @@ import { meshOf, rasterise } from './mesh';
 
 const SIDE = 24;
 
+const eachPixel =
+  (visit) =>
+  ({ y, from, to, u, v, uStep, vStep }) => {
+    for (let x = from; x < to; x++) visit(x, y, u + (x - from) * uStep, v + (x - from) * vStep);
+  };
+
 test('a mesh visits each pixel once, however its inner vertices are moved', () => {
   const nudge = fc.oneof(fc.double({ min: -1.9, max: 1.9, noNaN: true }), fc.constantFrom(0, 0.5, -0.5));
   fc.assert(
@@ -16,7 +22,7 @@ test('a mesh visits each pixel once, however its inner vertices are moved', () =
       rasterise(
         meshOf(rows, ([x, y]) => [x, y, 0, 0, 0]),
         { width: SIDE, height: SIDE },
-        (x, y) => visits[y * SIDE + x]++,
+        eachPixel((x, y) => visits[y * SIDE + x]++),
       );
       expect(new Set(visits)).toEqual(new Set([1]));
     }),
@@ -30,7 +36,7 @@ test('texture points are those under each pixel centre, and pixels off the pictu
   rasterise(
     meshOf(corners, ([x, y]) => [x, y, 2 * x, 3 * y, 1]),
     { width: 2, height: 1 },
-    (x, y, u, v) => seen.push([x, y, +u.toFixed(4), +v.toFixed(4)]),
+    eachPixel((x, y, u, v) => seen.push([x, y, +u.toFixed(4), +v.toFixed(4)])),
   );
   expect(seen.toSorted()).toEqual([
     [0, 0, 1, 1.5],

@@ -8,10 +8,16 @@ export interface Mesh {
 
 export const VERTEX_SIZE = 5;
 
-export type Fragment = (x: number, y: number, u: number, v: number, shade: number) => void;
+/** A run of pixels in a row, from `from` up to `to`, with the values at the first one and their step to each next. */
+export type Span = Record<'y' | 'from' | 'to' | 'u' | 'v' | 'shade' | 'uStep' | 'vStep' | 'shadeStep', number>;
+
+type Visit = (span: Span) => void;
+
+/** Refilled for each visit. */
+const span: Span = { y: 0, from: 0, to: 0, u: 0, v: 0, shade: 0, uStep: 0, vStep: 0, shadeStep: 0 };
 
 /** Visits each pixel whose centre lies in the triangle. Neighbouring triangles share no pixel and miss none. */
-function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, size: Size, visit: Fragment): void {
+function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, size: Size, visit: Visit): void {
   let top = vertices[a + 1] <= vertices[b + 1] ? a : b;
   let bottom = top === a ? b : a;
   let mid = c;
@@ -38,9 +44,9 @@ function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, s
   const u2 = vertices[bottom + 2] - vertices[top + 2];
   const v2 = vertices[bottom + 3] - vertices[top + 3];
   const shade2 = vertices[bottom + 4] - vertices[top + 4];
-  const uStep = (u1 * y2 - u2 * y1) / area;
-  const vStep = (v1 * y2 - v2 * y1) / area;
-  const shadeStep = (shade1 * y2 - shade2 * y1) / area;
+  span.uStep = (u1 * y2 - u2 * y1) / area;
+  span.vStep = (v1 * y2 - v2 * y1) / area;
+  span.shadeStep = (shade1 * y2 - shade2 * y1) / area;
 
   const lastRow = Math.min(size.height, Math.ceil(vertices[bottom + 1] - 0.5));
   for (let y = Math.max(0, Math.ceil(y0 - 0.5)); y < lastRow; y++) {
@@ -48,19 +54,19 @@ function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, s
     const down = dy / y2;
     const long = x0 + x2 * down;
     const short = dy < y1 ? x0 + (x1 * dy) / y1 : vertices[mid] + ((x2 - x1) * (dy - y1)) / (y2 - y1);
-    const lastColumn = Math.min(size.width, Math.ceil(Math.max(long, short) - 0.5)) | 0;
-    const u = vertices[top + 2] + u2 * down;
-    const v = vertices[top + 3] + v2 * down;
-    const shade = vertices[top + 4] + shade2 * down;
-    for (let x = Math.max(0, Math.ceil(Math.min(long, short) - 0.5)) | 0; x < lastColumn; x++) {
-      const along = x + 0.5 - long;
-      visit(x, y | 0, u + uStep * along, v + vStep * along, shade + shadeStep * along);
-    }
+    span.y = y | 0;
+    span.from = Math.max(0, Math.ceil(Math.min(long, short) - 0.5)) | 0;
+    span.to = Math.min(size.width, Math.ceil(Math.max(long, short) - 0.5)) | 0;
+    const along = span.from + 0.5 - long;
+    span.u = vertices[top + 2] + u2 * down + span.uStep * along;
+    span.v = vertices[top + 3] + v2 * down + span.vStep * along;
+    span.shade = vertices[top + 4] + shade2 * down + span.shadeStep * along;
+    if (span.from < span.to) visit(span);
   }
 }
 
 /** Later rows are drawn over earlier ones, so a forearm lies in front of its upper arm. */
-export function rasterise({ columns, vertices }: Mesh, size: Size, visit: Fragment): void {
+export function rasterise({ columns, vertices }: Mesh, size: Size, visit: Visit): void {
   const down = columns * VERTEX_SIZE;
   for (let row = 0; row + down < vertices.length; row += down) {
     for (let at = row; at < row + down - VERTEX_SIZE; at += VERTEX_SIZE) {

@@ -34,14 +34,51 @@ export function patchOf(box: Box, value: (x: number, y: number, index: number) =
   const { width, height, data } = patch.field;
   for (let row = 0, index = 0; row < height; row++) {
     for (let column = 0; column < width; column++, index++) {
-      data[index] = value(box.x + column * cell, box.y + row * cell, index);
+      data[index] = value((box.x + column * cell) | 0, (box.y + row * cell) | 0, index);
     }
   }
   return patch;
 }
 
-export const mapPatch = (patch: Patch, change: (value: number, index: number, x: number, y: number) => number): Patch =>
-  patchOf(patch.box, (x, y, index) => change(patch.field.data[index], index, x, y), patch.cell);
+type Change = (value: number, index: number, x: number, y: number) => number;
+
+const changed = (data: Float32Array, change: Change, x: number, y: number, index: number): number =>
+  change(data[index], index, x, y);
+
+export const mapPatch = (patch: Patch, change: Change): Patch =>
+  patchOf(patch.box, changed.bind(null, patch.field.data, change), patch.cell);
+
+/** Changes the cells that are not zero, in place. Most of a matte is. */
+export function amend({ box, cell, field: { width, data } }: Patch, change: Change): void {
+  for (let index = 0; index < data.length; index++) {
+    if (data[index] !== 0)
+      data[index] = change(
+        data[index],
+        index,
+        (box.x + (index % width) * cell) | 0,
+        (box.y + ((index / width) | 0) * cell) | 0,
+      );
+  }
+}
+
+/** The sum of full-size mattes, up to 1. */
+export function unionOf(mattes: Patch[], within: Size): Patch {
+  const union = blankPatch(
+    boxAround(
+      mattes.flatMap(({ box }) => cornersOf(box)),
+      0,
+      within,
+    ),
+  );
+  const { width, data } = union.field;
+  for (const { box, field } of mattes) {
+    for (let row = 0, from = 0; row < box.height; row++) {
+      const start = ((box.y + row - union.box.y) * width + box.x - union.box.x) | 0;
+      for (let at = start; at < start + box.width; at++) data[at] = Math.min(1, data[at] + field.data[from++]);
+    }
+  }
+  return union;
+}
 
 export const soften = (patch: Patch, sigma: number): Patch => ({
   ...patch,
@@ -70,10 +107,12 @@ export function valueAt({ box, cell, field }: Patch, x: number, y: number): numb
   return outside ? 0 : sample(field, (x - box.x) / cell - 0.5, (y - box.y) / cell - 0.5);
 }
 
-/** The same from the nearest cell, which is quicker. */
+export const isWithin = (box: Box, x: number, y: number): boolean =>
+  x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
+
+/** Like `valueAt`, from the nearest cell, which is quicker. */
 export function cellAt({ box, cell, field }: Patch, x: number, y: number): number {
-  const inside = x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
-  return inside ? field.data[(((y - box.y) / cell) | 0) * field.width + (((x - box.x) / cell) | 0)] : 0;
+  return isWithin(box, x, y) ? field.data[(((y - box.y) / cell) | 0) * field.width + (((x - box.x) / cell) | 0)] : 0;
 }
 
 export function overlapOf(a: Box, b: Box): Box | undefined {

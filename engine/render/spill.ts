@@ -3,14 +3,14 @@ import { ArmLevel } from '../fit/figure/proportions';
 import { LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { profile, steps } from '../geometry/curve';
 import { mix, smoothstep } from '../geometry/scalar';
-import { blur } from '../picture/blur';
 import { components } from '../picture/components';
-import { select, toField, where } from '../picture/convert';
+import { boundsOf, select, toMask, where } from '../picture/convert';
 import { nearest, type Nearest } from '../picture/distance';
 import type { Picture } from '../picture/raster';
-import { wholeOf } from '../picture/resize';
+import { clipBox, growBox, wholeOf } from '../picture/resize';
 import { LEVEL_STEPS, Owner, type SkinMap } from './bare/skinMap';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from './light';
+import { cellAt, patchOf, soften } from './patch';
 import { spread } from './stage';
 import { withStrands } from './strands';
 
@@ -52,17 +52,22 @@ function hueByShade(photo: Picture, pixels: number[]): (level: number) => Colour
 /** Thin or stray scraps on the clothes are the shadows of seams and collars more often than hair. */
 function weedHair(body: Body, toClothes: Nearest, stature: number): void {
   const { hair, regions, face } = body;
-  const thickness = blur(toField(hair), 0.006 * stature).data;
-  for (const { value, pixels, box } of components(where(hair, (cover) => cover > 20))) {
-    const isStray = box.y > face.y + face.height && pixels.length < (0.035 * stature) ** 2;
-    if (value && isStray) for (const index of pixels) thickness[index] = 0;
+  const bounds = boundsOf(hair);
+  if (!bounds) return;
+  const box = clipBox(growBox(bounds, 0.02 * stature), hair);
+  const cover = patchOf(box, (x, y) => hair.data[y * hair.width + x] / 255, 2);
+  const thickness = soften(cover, 0.006 * stature);
+  for (const { value, pixels, box: scrap } of components(where(toMask(cover.field), (share) => share > 20))) {
+    const isStray = box.y + 2 * scrap.y > face.y + face.height && 4 * pixels.length < (0.035 * stature) ** 2;
+    if (value && isStray) for (const at of pixels) thickness.field.data[at] = 0;
   }
-  for (let index = 0; index < thickness.length; index++) {
-    if (!(hair.data[index] || regions.data[index] === Region.hair) || toClothes.distance.data[index] > 0.012 * stature)
-      continue;
-    hair.data[index] *= smoothstep(0.12, 0.4, thickness[index]);
-    if (regions.data[index] === Region.hair && thickness[index] < 0.3)
-      regions.data[index] = regions.data[toClothes.index[index]];
+  for (let y = box.y; y < box.y + box.height; y++) {
+    for (let x = box.x, index = y * hair.width + x; x < box.x + box.width; x++, index++) {
+      const isHair = regions.data[index] === Region.hair;
+      if (!(hair.data[index] || isHair) || toClothes.distance.data[index] > 0.012 * stature) continue;
+      hair.data[index] *= smoothstep(0.12, 0.4, cellAt(thickness, x, y));
+      if (isHair && cellAt(thickness, x, y) < 0.3) regions.data[index] = regions.data[toClothes.index[index]];
+    }
   }
 }
 

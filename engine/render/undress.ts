@@ -16,7 +16,7 @@ import { paint, Surface, type Canvas } from './canvas';
 import { coverUnder, isBuried } from './cloth/sew';
 import { cleanEdges } from './edges';
 import { continueHair } from './hair';
-import { blankPatch, type Patch } from './patch';
+import { blankPatch, isWithin, type Patch } from './patch';
 import { onShoulders, type Stage } from './stage';
 
 export interface Undressed {
@@ -111,6 +111,15 @@ function withCovered(off: Mask, stage: Stage): Mask {
   return { ...off, data: gone };
 }
 
+/** The share of a pixel and its neighbours that is skin or cloth and stays. */
+function keptAround({ width, data: regions }: Mask, { data: gone }: Mask, index: number): number {
+  let kept = 0;
+  for (let row = Math.max(index - width, 1); row <= index + width && row < gone.length - 1; row += width) {
+    for (let at = row - 1; at <= row + 1; at++) if (!gone[at] && regions[at] > Region.hair) kept++;
+  }
+  return kept / 9;
+}
+
 /** Paints out what the new clothes replace, leaving the scene behind it. */
 export function undress(canvas: Canvas, stage: Stage): Undressed {
   const { body, figure, light } = stage;
@@ -130,10 +139,6 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
   const garments = layersOf(stage.outfit);
   const matte = blankPatch(box);
   const [erased, away] = [matte.field.data, distance.field.data];
-  const kept = (index: number): number => (regions[index] > Region.hair && !gone.data[index] ? 1 : 0);
-  const keptBeside = (index: number): number => kept(index - 1) + kept(index) + kept(index + 1);
-  const keptAround = (index: number): number =>
-    (keptBeside(index - width) + keptBeside(index) + keptBeside(index + width)) / 9;
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
     for (let index = y * width + box.x, end = index + box.width; index < end; index++, at++) {
       if (away[at] > farthest) continue;
@@ -141,7 +146,7 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
       if (away[at] === 0 && isBuried(garments, index - y * width, y)) continue;
       if (region === Region.background) erased[at] = smoothstep(2 * halo, halo, away[at]);
       else if (region === Region.hair) erased[at] = Number(away[at] < underHair);
-      else if (away[at] < 1.5) erased[at] = smoothstep(0.9, 0.2, keptAround(index));
+      else if (away[at] < 1.5) erased[at] = smoothstep(0.9, 0.2, keptAround(body.regions, gone, index));
     }
   }
   paint(canvas, { matte, colours: crop(body.scene, box), grain: 0.5 * light.grain, surface: Surface.far });
@@ -151,6 +156,5 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
 
 /** Whether a pixel of the body's rasters was painted out, or touches one that was. */
 export function isErased({ distance: { box, field } }: Undressed, x: number, y: number): boolean {
-  const inside = x >= box.x && y >= box.y && x < box.x + box.width && y < box.y + box.height;
-  return inside && field.data[(y - box.y) * box.width + x - box.x] < 1.2;
+  return isWithin(box, x, y) && field.data[(y - box.y) * box.width + x - box.x] < 1.2;
 }

@@ -187,5 +187,5 @@ export function straightened(limb: Limb, level: number, joint: number, share: nu
   const [from, to] = level < joint ? [limb[0].level, joint] : [joint, limb[limb.length - 1].level];
   const onLine = between(stationAt(limb, from), stationAt(limb, to), (level - from) / (to - from));
   const radius = station.radius + 0.35 * share * distance(station, onLine);
-  return { ...station, ...between(station, onLine, share), radius };
+  return Object.assign(station, between(station, onLine, share), { radius });
 }

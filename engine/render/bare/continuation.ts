@@ -1,11 +1,12 @@
 import type { Region } from '../../body/body';
 import { mix } from '../../geometry/scalar';
-import { toMask } from '../../picture/convert';
+import { select, toField, toMask } from '../../picture/convert';
 import { nearest } from '../../picture/distance';
 import type { Box } from '../../picture/raster';
+import { crop } from '../../picture/resize';
 import { samplePicture } from '../../picture/sample';
 import { eachChannel, type Colour } from '../light';
-import { cellAt, patchOf } from '../patch';
+import { amend, cellAt } from '../patch';
 import { spread, type Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 
@@ -21,12 +22,12 @@ export function continuation(
   regions: Region[],
 ): ((x: number, y: number) => Colour) | undefined {
   const shadow = Math.round(OLD_SHADOW * figure.stature);
-  const isCloth = (x: number, y: number): boolean => regions.includes(body.regions.data[y * photo.width + x] as Region);
-  const kept = patchOf(box, (x, y) =>
+  const cloth = select(crop(body.regions, box), regions);
+  const kept = { box, cell: 1, field: toField(cloth) };
+  amend(kept, (_, at, x, y) =>
     Number(
-      isCloth(x - 2, y) &&
-        isCloth(x + 2, y) &&
-        isCloth(x, y) &&
+      cloth.data[at - 2] > 0 &&
+        cloth.data[at + 2] > 0 &&
         !isErased(undressed, x, y) &&
         !isErased(undressed, x, y - shadow),
     ),

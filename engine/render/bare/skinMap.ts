@@ -6,14 +6,13 @@ import { rowAt } from '../../fit/figure/trunk';
 import { steps } from '../../geometry/curve';
 import { between, bothSides, direction, SIDES, type Point } from '../../geometry/point';
 import { clamp, mix, quantile } from '../../geometry/scalar';
-import { blur } from '../../picture/blur';
 import { claimAcrossEdges } from '../../picture/claim';
 import { components } from '../../picture/components';
-import { select, toField, toMask } from '../../picture/convert';
+import { select } from '../../picture/convert';
 import { newMask, type Mask, type Picture } from '../../picture/raster';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from '../light';
 import { matteOf, tableOf } from '../matte';
-import type { Patch } from '../patch';
+import { soften, unionOf, type Patch } from '../patch';
 
 export const Owner = { none: 0, head: 1, trunk: 2, leftArm: 3, rightArm: 4, legs: 5 } as const;
 export const ARM_OWNER = { left: Owner.leftArm, right: Owner.rightArm } as const;
@@ -29,6 +28,8 @@ export interface SkinMap {
 }
 
 export const LEVEL_STEPS = 300;
+/** This much skin on a thigh, in squares of stature, is more than a badly placed hand. */
+const THIGH = 0.0005;
 const HAND_RADIUS = { atWrist: 0.017, atKnuckles: 0.026 };
 
 /** How far a point lies below a line through `origin` that runs along `right`. */
@@ -111,7 +112,7 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       levels.data[pixel] = clamp(place.level * LEVEL_STEPS, 0, 255);
       depths[pixel] = place.depth / stature;
       if (depths[pixel] > (place.level > ArmLevel.wrist ? -0.035 : -0.012)) near++;
-      if (depths[pixel] < -0.025 && isOnThigh(x, y)) onThigh++;
+      if (depths[pixel] < -0.025 && y > hips.centre.y && onThigh <= THIGH * stature ** 2 && isOnThigh(x, y)) onThigh++;
     }
     // A scrap with no hand to it is more often the cloth's own colour than a glimpse of an arm.
     if (
@@ -123,7 +124,7 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       continue;
     }
     // Skin that is mostly arm is all arm, however roughly the pose traced it. Elsewhere an arm keeps to its outline.
-    if (onFace || near <= 0.7 * pixels.length || onThigh > (0.022 * stature) ** 2) shared.push({ pixels, onFace });
+    if (onFace || near <= 0.7 * pixels.length || onThigh > THIGH * stature ** 2) shared.push({ pixels, onFace });
     else for (const pixel of pixels) if (isHand(pixel)) handsFound.add(owners.data[pixel]);
   }
 
@@ -165,11 +166,16 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
 }
 
 export function headMatte(hair: Mask, { owners }: SkinMap, stature: number): Patch | undefined {
-  const face = toMask(blur(toField(select(owners, [Owner.head])), 1)).data;
-  const data = hair.data.map((cover, index) => Math.min(255, cover + face[index]));
-  return matteOf(
-    { ...hair, data },
+  const face = matteOf(
+    owners,
+    tableOf((owner) => Number(owner === Owner.head)),
+    0.022 * stature,
+  );
+  const strands = matteOf(
+    hair,
     tableOf((cover) => cover / 255),
     0.022 * stature,
   );
+  const parts = [face && soften(face, 1), strands].filter((part) => part !== undefined);
+  return parts.length ? unionOf(parts, hair) : undefined;
 }

@@ -10,7 +10,7 @@ import { between, bothSides, SIDES, type Pair, type Point } from '../../geometry
 import { mix, smoothstep } from '../../geometry/scalar';
 import { crop } from '../../picture/resize';
 import { paint, Surface, writable, type Canvas } from '../canvas';
-import { isBuried } from '../cloth/sew';
+import { coverAt, isBuried } from '../cloth/sew';
 import { shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
 import { blankPatch, boxAround, mapPatch, overlapOf, patchOf, soften, valueAt, type Patch } from '../patch';
@@ -115,11 +115,10 @@ function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, widest, 
     0,
     across,
   ]);
-  rasterise(
-    mesh,
-    field,
-    (x, y, _u, _v, across) => (field.data[y * field.width + x] = shadeOf(light, 0.9 * across, 0, 0.25)),
-  );
+  rasterise(mesh, field, ({ y, from, to, shade: across, shadeStep }) => {
+    for (let x = from; x < to; x++)
+      field.data[y * field.width + x] = shadeOf(light, 0.9 * (across + (x - from) * shadeStep), 0, 0.25);
+  });
 
   const onLeg = bothSides((side) =>
     locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * width * station.radius }))),
@@ -145,8 +144,9 @@ function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, under
   const { photo, figure, light } = stage;
   const { continues, plain } = underlay;
   const shades = shapeOf(stage, undressed, underlay);
+  const panels = layersOf(stage.outfit).flatMap((garment) => garment.panels);
   const seen: Point[] = [];
-  mapPatch(shades, (shade, _, x, y) => shade && seen.push({ x, y }));
+  mapPatch(shades, (shade, _, x, y) => (shade && coverAt(panels, x + 1, y + 1) < 0.9 ? seen.push({ x, y }) : 0));
   if (!seen.length) return;
 
   const continued = continues.length

@@ -33,7 +33,7 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
   if (picks.length < 200) return undefined;
   const usual = medianColour(picks.map((index) => colourAt(photo, index)));
   const usualLevel = brightness(usual) + FLOOR;
-  const cell = Math.max(1, Math.round(stature / 700));
+  const cell = Math.ceil(stature / 700);
   const box = boxAround(
     picks.map((index) => ({ x: index % width, y: index / width })),
     0.02 * stature,

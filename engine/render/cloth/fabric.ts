@@ -1,10 +1,11 @@
+import { clamp } from '../../geometry/scalar';
 import type { Pin } from '../../geometry/spline';
-import type { Mask, Picture } from '../../picture/raster';
+import type { Field, Mask, Picture } from '../../picture/raster';
 import { resize, scaleSize } from '../../picture/resize';
 import { sample } from '../../picture/sample';
 import { Surface, writable, type Canvas } from '../canvas';
 import type { Light } from '../light';
-import { meshOf, rasterise } from '../mesh';
+import { meshOf, rasterise, type Span } from '../mesh';
 import { grainAt } from '../noise';
 import { blankPatch, boxAround, valueAt, type Patch } from '../patch';
 
@@ -34,26 +35,46 @@ const BOUNCE = 0.3;
 const HEADROOM = 0.05;
 
 const MOST_ENLARGED = 1.5;
+const PER_LEVEL = 1 / 255;
+
+function premultiply({ data }: Picture): void {
+  for (let at = 0; at < data.length; at += 4) {
+    const alpha = data[at + 3];
+    if (alpha === 255) continue;
+    data[at] = (data[at] * alpha) >> 8;
+    data[at + 1] = (data[at + 1] * alpha) >> 8;
+    data[at + 2] = (data[at + 2] * alpha) >> 8;
+  }
+}
 
 export async function fabricOf(cutout: Picture, wantedScale: number): Promise<Fabric> {
   const texture = await resize(cutout, scaleSize(cutout, Math.min(wantedScale, MOST_ENLARGED)));
-  const { data } = texture;
-  for (let at = 0; at < data.length; at += 4) {
-    if (data[at + 3] < 255) for (let c = at; c < at + 3; c++) data[c] = (data[c] * data[at + 3]) / 255;
-  }
+  premultiply(texture);
   return { texture, scale: texture.width / cutout.width };
 }
 
-function stencilOf({ fabric, stencil }: Piece): (u: number, v: number) => number {
-  if (!stencil) return () => 1;
-  const [scaleX, scaleY] = [stencil.width / fabric.texture.width, stencil.height / fabric.texture.height];
-  const steepness = Math.max(3, 2.2 / scaleX) / 255;
-  const { width, data } = stencil;
-  return (u, v) => {
-    const nearest = data[((v * scaleY) | 0) * width + ((u * scaleX) | 0)];
-    if (nearest === 0 || nearest === 255) return nearest / 255;
-    return Math.min(1, (sample(stencil, u * scaleX - 0.5, v * scaleY - 0.5) - 127.5) * steepness + 0.5);
-  };
+/** How much of the texture a stencil lets through at a place in it. None at 0 or below. */
+function shownAt(stencil: Mask | undefined, { width, height }: Picture, u: number, v: number): number {
+  const inside = Math.min(u, v, width - u, height - v, 1);
+  if (!stencil || !(inside > 0)) return inside;
+  const x = (u * stencil.width) / width;
+  const y = (v * stencil.height) / height;
+  const nearest = stencil.data[(y | 0) * stencil.width + (x | 0)];
+  if (nearest === 0 || nearest === 255) return nearest && inside;
+  const steepness = Math.max(3, (2.2 * width) / stencil.width) / 255;
+  return Math.min(inside, (sample(stencil, x - 0.5, y - 0.5) - 127.5) * steepness + 0.5);
+}
+
+function coverSpan({ width, data }: Field, texture: Picture, stencil: Mask | undefined, span: Span): void {
+  let { u, v, shade: weight } = span;
+  for (let at = span.y * width + span.from; at < span.y * width + span.to; at++) {
+    const share = shownAt(stencil, texture, u, v) / 255;
+    if (share > 0)
+      data[at] = Math.max(data[at], texture.data[4 * ((v | 0) * texture.width + (u | 0)) + 3] * weight * share);
+    u += span.uStep;
+    v += span.vStep;
+    weight += span.shadeStep;
+  }
 }
 
 /** Where a piece lies, coarsely, times its stitches' shades. */
@@ -70,7 +91,6 @@ export function coverageOf(piece: Piece, margin: number, within: Mask): Patch {
     3,
   );
   const { box, cell, field } = patch;
-  const shown = stencilOf(piece);
   const mesh = meshOf(rows, ({ from, to, shade }) => [
     (to.x - box.x) / cell,
     (to.y - box.y) / cell,
@@ -78,39 +98,33 @@ export function coverageOf(piece: Piece, margin: number, within: Mask): Patch {
     from.y * scale,
     shade,
   ]);
-  rasterise(mesh, field, (x, y, u, v, weight) => {
-    if (u < 0 || v < 0 || u >= texture.width || v >= texture.height) return;
-    const alpha = texture.data[4 * ((v | 0) * texture.width + (u | 0)) + 3] / 255;
-    if (alpha)
-      field.data[y * field.width + x] = Math.max(field.data[y * field.width + x], alpha * weight * shown(u, v));
-  });
+  rasterise(mesh, field, coverSpan.bind(null, field, texture, piece.stencil));
   return patch;
 }
 
-/** A piece that is `behind` shows only where the scene does. */
-export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = false): void {
-  const { zoom, picture, surface } = canvas;
-  const { width, height, data } = piece.fabric.texture;
-  const { scale } = piece.fabric;
-  const pixels = writable(picture);
-  const shown = stencilOf(piece);
-  const gains = Float32Array.from(light.white, (share) => share * (1 - light.black / 255));
-  const mesh = meshOf(piece.rows, ({ from, to, shade }) => [
-    to.x * zoom,
-    to.y * zoom,
-    from.x * scale,
-    from.y * scale,
-    shade,
-  ]);
+interface Brush extends Pick<Piece, 'stencil' | 'folds'>, Pick<Light, 'black' | 'grain'> {
+  pixels: Uint8ClampedArray;
+  texture: Picture;
+  gains: Float32Array;
+  behind: boolean;
+}
 
-  const { folds } = piece;
-  rasterise(mesh, picture, (x, y, u, v, smoothShade) => {
-    const inside = Math.min(u, v, width - u, height - v);
-    const share = inside > 0 ? shown(u, v) * Math.min(1, inside) : 0;
-    const index = y * picture.width + x;
-    if (share <= 0 || (behind && surface.data[index] !== Surface.far)) return;
-    const atX = Math.min(Math.max(u - 0.5, 0), width - 1.001);
-    const atY = Math.min(Math.max(v - 0.5, 0), height - 1.001);
+function drawSpan({ zoom, surface }: Canvas, brush: Brush, span: Span): void {
+  const { pixels, texture, stencil, folds, gains, black, grain, behind } = brush;
+  const { width, height, data } = texture;
+  const { y, from, to } = span;
+  // A span is about as short as a fold is fine, so the folds are read at its ends and its middle.
+  const count = to - from;
+  const first = folds ? valueAt(folds, from / zoom, y / zoom) : 0;
+  const centre = folds ? valueAt(folds, (from + to) / 2 / zoom, y / zoom) : 0;
+  const last = folds ? valueAt(folds, to / zoom, y / zoom) : 0;
+  for (let step = 0, index = y * surface.width + from; step < count; step++, index++) {
+    const u = span.u + step * span.uStep;
+    const v = span.v + step * span.vStep;
+    const share = shownAt(stencil, texture, u, v);
+    if (!(share > 0) || (behind && surface.data[index] !== Surface.far)) continue;
+    const atX = clamp(u - 0.5, 0, width - 1.001);
+    const atY = clamp(v - 0.5, 0, height - 1.001);
     const upper = 4 * ((atY | 0) * width + (atX | 0));
     const lower = upper + 4 * width;
     const along = atX - (atX | 0);
@@ -120,22 +134,39 @@ export function drawPiece(canvas: Canvas, light: Light, piece: Piece, behind = f
     const ofBelow = down - ofLast;
     const ofFirst = 1 - along - ofBelow;
     const opacity =
-      (data[upper + 3] * ofFirst + data[upper + 7] * ofRight + data[lower + 3] * ofBelow + data[lower + 7] * ofLast) /
-      255;
-    if (opacity === 0) return;
+      data[upper + 3] * ofFirst + data[upper + 7] * ofRight + data[lower + 3] * ofBelow + data[lower + 7] * ofLast;
+    if (opacity === 0) continue;
 
-    const alpha = opacity * share;
-    const shade = folds ? smoothShade + valueAt(folds, x / zoom, y / zoom) : smoothShade;
-    const lift = alpha * (light.black + SHEEN * (shade - 1) + 0.7 * light.grain * grainAt(x, y));
+    const alpha = opacity * share * PER_LEVEL;
+    const offCentre = (2 * step) / count - 1;
+    const fold = offCentre < 0 ? centre - (first - centre) * offCentre : centre + (last - centre) * offCentre;
+    const shade = span.shade + step * span.shadeStep + fold;
+    const lift = alpha * (black + SHEEN * (shade - 1) + 0.7 * grain * grainAt(from + step, y));
     for (let c = 0; c < 3; c++) {
       const colour =
         data[upper + c] * ofFirst +
         data[upper + 4 + c] * ofRight +
         data[lower + c] * ofBelow +
         data[lower + 4 + c] * ofLast;
-      const lit = colour * (gains[c] * shade - (colour / 255) * (BOUNCE * (shade - 1) + (HEADROOM / 255) * colour));
+      const paleness = colour * PER_LEVEL;
+      const lit = colour * (gains[c] * shade - paleness * (BOUNCE * (shade - 1) + HEADROOM * paleness));
       pixels[4 * index + c] = pixels[4 * index + c] * (1 - alpha) + lit * share + lift;
     }
     if (alpha > 0.5) surface.data[index] = Surface.newCloth;
-  });
+  }
+}
+
+/** A piece that is `behind` shows only where the scene does. */
+export function drawPiece(canvas: Canvas, { white, black, grain }: Light, piece: Piece, behind = false): void {
+  const { zoom, picture } = canvas;
+  const {
+    fabric: { texture, scale },
+    rows,
+    stencil,
+    folds,
+  } = piece;
+  const gains = Float32Array.from(white, (share) => share * (1 - black / 255));
+  const mesh = meshOf(rows, ({ from, to, shade }) => [to.x * zoom, to.y * zoom, from.x * scale, from.y * scale, shade]);
+  const brush = { pixels: writable(picture), texture, stencil, folds, gains, black, grain, behind };
+  rasterise(mesh, picture, drawSpan.bind(null, canvas, brush));
 }

@@ -97,8 +97,11 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
 }
 
 /** How much of a point the panels cover, from 0 to 1. */
-export const coverAt = (panels: Sewn[], x: number, y: number): number =>
-  panels.reduce((most, { coverage }) => (most < 1 ? Math.max(most, valueAt(coverage, x, y)) : most), 0);
+export function coverAt(panels: Sewn[], x: number, y: number): number {
+  let most = 0;
+  for (let at = 0; at < panels.length && most < 1; at++) most = Math.max(most, valueAt(panels[at].coverage, x, y));
+  return most;
+}
 
 /** Whether a pixel lies deep under a garment, so that nothing need be drawn there first. */
 export function isBuried(garments: SewnGarment[], x: number, y: number): boolean {
