@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { stationAt } from './fit/figure/limb';
 import { ArmLevel, Level } from './fit/figure/proportions';
-import { rowAt } from './fit/figure/trunk';
-import { SIDES } from './geometry/point';
+import { edgeOf, rowAt } from './fit/figure/trunk';
+import { steps } from './geometry/curve';
+import { add, between, OUTWARD, SIDES } from './geometry/point';
 import { loadEngine } from './index';
 import { decodePicture } from './picture/decode';
 import { drawFigure } from './samples/figure';
@@ -61,6 +62,7 @@ async function tryOn(garments, { on = shopper, quality = 'fast' } = {}) {
     ...reply,
     picture,
     place,
+    at,
     trunk: (level) => at(rowAt(on.figure.trunk, level).centre),
     arms: (level) => SIDES.map((side) => at(stationAt(on.figure.arms[side].limb, level))),
     legs: (level) => SIDES.map((side) => at(stationAt(on.figure.legs[side], level))),
@@ -99,6 +101,46 @@ describe('the cut comes from the new garment', () => {
     const result = await tryOn([await item('dress')]);
     expect([result.trunk(Level.bust), ...result.legs(THIGH)]).toEqual(['green', 'green', 'green']);
     expect(count(result.picture, 'magenta')).toBeLessThan(0.005 * count(shopper.photo, 'magenta'));
+  });
+});
+
+describe('cloth and skin look real', () => {
+  const greenAt = ({ picture, place }, point) => pixel(picture, ...place(point))[1];
+
+  test('no skin shows between a short sleeve and the chest', async () => {
+    const { at } = await tryOn([await item('tShirt')]);
+    const { arms, trunk } = shopper.figure;
+    const seen = SIDES.flatMap((side) =>
+      steps(6, (down) =>
+        steps(30, (along) =>
+          at(between(stationAt(arms[side].limb, 0.02 + 0.03 * down), rowAt(trunk, 0.09 + 0.02 * down).centre, along)),
+        ),
+      ),
+    );
+    expect(new Set(seen.flat())).toEqual(new Set(['green']));
+  });
+
+  test('a flat picture of cloth darkens as it turns round the body', async () => {
+    const result = await tryOn([await item('tShirt')]);
+    const row = rowAt(shopper.figure.trunk, Level.waist);
+    for (const side of SIDES)
+      expect(greenAt(result, between(row.centre, edgeOf(row, side), 0.96))).toBeLessThan(
+        0.93 * greenAt(result, row.centre),
+      );
+  });
+
+  test('a hem shades the legs under it', async () => {
+    const result = await tryOn([await item('shorts')]);
+    const bare = shopper.figure.legs.left.filter((station) => result.at(station) === 'skin');
+    expect(greenAt(result, bare[0])).toBeLessThan(0.93 * greenAt(result, bare[8]));
+  });
+
+  test('a flared skirt comes out from under the top that is worn, no wider than its hem', async () => {
+    const { at, trunk } = await tryOn([await item('skirt')]);
+    const { figure } = shopper;
+    const hem = figure.trunk.findLast(({ level }) => level < Level.crotch && trunk(level) === 'magenta');
+    for (const side of SIDES)
+      expect(at(add(edgeOf(hem, side), hem.right, OUTWARD[side] * 0.008 * figure.stature))).not.toBe('green');
   });
 });
 

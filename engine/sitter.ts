@@ -23,7 +23,7 @@ export interface Sitter {
   folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
-export const sitterPacking = packing<Sitter>('sitter 1');
+export const sitterPacking = packing<Sitter>('sitter 2');
 
 export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   const seen = withArmsFound(parsed);

@@ -1,5 +1,6 @@
 import { Refusal } from '@tryon/contract';
 import { Region, type Body } from '../body/body';
+import { seatedness } from '../fit/figure/figure';
 import { Level } from '../fit/figure/proportions';
 import { edgeOf, rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
@@ -9,7 +10,9 @@ import { across, add, between, distance, dot, subtract } from '../geometry/point
 import { clamp, median, mix } from '../geometry/scalar';
 import type { Picture } from '../picture/raster';
 import { labelAt } from '../picture/sample';
+import { Surface, type Canvas } from '../render/canvas';
 import { coverAt, type SewnGarment } from '../render/cloth/sew';
+import type { Rendered } from '../render/render';
 import type { Stage } from '../render/stage';
 
 /** The mean change that a face may suffer, in levels. */
@@ -19,6 +22,7 @@ const LEAST_COVER = { outerwear: 0.2, other: 0.55, limb: 0.7 };
 
 const MOST_STRETCH = 3;
 const MOST_TORN = 0.04;
+const MOST_GAP = 0.03;
 
 const reject = (cause: string): never => {
   throw new Refusal('result_rejected', `The result was not good enough to show: ${cause}.`);
@@ -71,14 +75,17 @@ function limbCoverOf({ figure, body }: Stage, { panels, cuffs, hem }: SewnGarmen
 }
 
 /** The share of a garment's front that is turned inside out, or stretched far more one way than the other. */
-function tornShare({ clothing: { cutout, parts }, panels }: SewnGarment): number {
+function tornShare({ figure }: Stage, { clothing: { cutout, parts }, panels }: SewnGarment): number {
+  // A lap spreads a skirt and foreshortens it.
+  const lowest = seatedness(figure) > 0.5 ? Level.hip : Infinity;
   const stretches: number[] = [];
   for (const { rows } of panels.filter(({ role }) => role === 'front')) {
     rows.slice(1).forEach((row, above) =>
       row.slice(1).forEach((stitch, before) => {
         const { x, y } = stitch.from;
         const pixel = Math.floor(y) * cutout.width + Math.floor(x);
-        if (Math.abs(stitch.across) > 0.85 || !cutout.data[4 * pixel + 3] || parts.data[pixel] !== Part.front) return;
+        if (stitch.level > lowest || Math.abs(stitch.across) > 0.85) return;
+        if (!cutout.data[4 * pixel + 3] || parts.data[pixel] !== Part.front) return;
         const [left, up] = [row[before], rows[above][before + 1]];
         const [along, down] = [subtract(stitch.to, left.to), subtract(stitch.to, up.to)];
         const [wide, tall] = [
@@ -96,12 +103,29 @@ function tornShare({ clothing: { cutout, parts }, panels }: SewnGarment): number
   return stretches.length && torn.length / stretches.length;
 }
 
+/** The longest stretch of the trunk or a leg, in levels, where the person was and the scene now shows. */
+function longestGap({ figure: { trunk, legs }, body }: Stage, { surface, zoom }: Canvas): number {
+  const spine = trunk
+    .filter(({ level }) => level > Level.shoulder && level < Level.hip)
+    .map(({ centre, level }) => ({ ...centre, level }));
+  const gaps = [spine, legs.left, legs.right].flatMap((line) => {
+    let whole = line[0].level;
+    return line.map(({ x, y, level }) => {
+      const wasPerson = isInside(body, x, y) && labelAt(body.regions, x, y) !== Region.background;
+      if (!wasPerson || labelAt(surface, x * zoom, y * zoom) !== Surface.far) whole = level;
+      return level - whole;
+    });
+  });
+  return Math.max(...gaps);
+}
+
 /** Refuses an outfit that did not land on the body, or that was torn out of shape on the way. */
-export function checkFit(stage: Stage): void {
+export function checkFit({ stage, canvas }: Rendered): void {
+  if (longestGap(stage, canvas) > MOST_GAP) reject('part of the body went missing');
   for (const garment of layersOf(stage.outfit)) {
     const least = garment.clothing.kind === 'outerwear' ? LEAST_COVER.outerwear : LEAST_COVER.other;
     if (coverOf(stage, garment) < least) reject('the garment does not cover the body');
     if (limbCoverOf(stage, garment) < LEAST_COVER.limb) reject('a sleeve or a leg came apart');
-    if (tornShare(garment) > MOST_TORN) reject('the garment lost its shape');
+    if (tornShare(stage, garment) > MOST_TORN) reject('the garment lost its shape');
   }
 }

@@ -1,16 +1,25 @@
 import { beforeAll, expect, test } from 'vitest';
 import { analyseBody } from '../body/analyse';
-import { checkFace } from '../check/check';
+import { Region } from '../body/body';
+import { checkFace, checkFit } from '../check/check';
 import { dress } from '../dress';
 import { analyseGarment } from '../garment/analyse';
+import { distance, SIDES } from '../geometry/point';
+import { bell } from '../geometry/scalar';
 import { loadModels } from '../models/models';
 import { decodeUpload } from '../picture/decode';
+import { Surface } from '../render/canvas';
+import { render } from '../render/render';
 import { viewOf } from '../render/view';
 import { drawFigure } from '../samples/figure';
 import { drawGarment } from '../samples/garments';
 import { studySitter } from '../sitter';
+import { stationAt } from './figure/limb';
+import { locator } from './figure/locate';
 import { Level } from './figure/proportions';
+import { edgeOf, rowAt, spanLegs } from './figure/trunk';
 import { fitOutfit } from './outfit';
+import { withSleeveEnds } from './sleeveEnds';
 
 let photo, sitter, shirt;
 
@@ -21,8 +30,8 @@ beforeAll(async () => {
   shirt = (await analyseGarment(models, await decodeUpload(await drawGarment('tShirt')), 'tops')).garment;
 });
 
-function chestRows(garment) {
-  const { rows } = fitOutfit(sitter.body, sitter.figure, [garment]).upper.panels.find(({ role }) => role === 'front');
+function chestRows(garment, figure = sitter.figure) {
+  const { rows } = fitOutfit(sitter.body, figure, [garment]).upper.panels.find(({ role }) => role === 'front');
   return rows
     .filter(([{ level }]) => level > Level.bust && level < Level.waist)
     .map((row) => row.filter(({ across }) => Math.abs(across) < 0.5));
@@ -47,6 +56,60 @@ test('an armpit found far down the side does not squash the chest', () => {
   };
   const shift = chestRows(hanging)[0][0].from.y - chestRows(shirt)[0][0].from.y;
   expect(Math.abs(shift)).toBeLessThan(0.08 * shirt.cutout.height);
+});
+
+test('a zip runs straight past a dent in one side of the body', () => {
+  const trunk = sitter.figure.trunk.map((row) => ({
+    ...row,
+    reach: { ...row.reach, left: row.reach.left * (1 - 0.35 * bell(row.level, Level.waist - 0.03, 0.03)) },
+  }));
+  const middles = (figure) =>
+    chestRows(shirt, figure).map((row) => row.find(({ from }) => from.x >= shirt.cutout.width / 2).to.x);
+  const dented = middles({ ...sitter.figure, trunk });
+  expect(Math.max(...dented) - Math.min(...dented)).toBeLessThan(0.002 * sitter.figure.stature);
+});
+
+test('the end of a sleeve that was taken for the trousers comes off with the top', async () => {
+  const { body, figure } = sitter;
+  const frame = await viewOf(photo, body.frame, body.regions);
+  const indexOf = ({ x, y }) => Math.round(y) * frame.width + Math.round(x);
+  const chest = indexOf(rowAt(figure.trunk, Level.bust).centre);
+  const onArm = locator(figure.arms.left.limb);
+  const data = body.regions.data.map((region, index) => {
+    const { depth, level } = onArm(index % frame.width, index / frame.width);
+    if (depth < 0) return region;
+    frame.data.copyWithin(4 * index, 4 * chest, 4 * chest + 4);
+    return level > 0.26 ? Region.trousers : Region.top;
+  });
+  const mended = withSleeveEnds(frame, { ...body, regions: { ...body.regions, data } }, figure).regions.data;
+  expect(mended[indexOf(stationAt(figure.arms.left.limb, 0.28))]).toBe(Region.top);
+  expect(mended[indexOf(stationAt(figure.legs.left, Level.crotch + 0.02))]).toBe(Region.trousers);
+});
+
+test('a skirt covers both thighs of someone who sits with one turned out', () => {
+  const { figure } = sitter;
+  const [root] = figure.legs.left;
+  const left = figure.legs.left.map((station) => ({
+    ...station,
+    x: root.x - (station.y - root.y),
+    y: root.y,
+    outward: { x: 0, y: -1 },
+  }));
+  const legs = { ...figure.legs, left };
+  const row = rowAt(spanLegs(figure.trunk, legs, 1), 0.48);
+  for (const side of SIDES) {
+    const thigh = stationAt(legs[side], 0.48);
+    expect(distance(edgeOf(row, side), thigh) / thigh.radius).toBeCloseTo(1.08, 1);
+  }
+});
+
+test('a result in which the wall shows through a leg is rejected', async () => {
+  const frame = await viewOf(photo, sitter.body.frame, sitter.body.regions);
+  const outfit = fitOutfit(sitter.body, sitter.figure, [shirt]);
+  const rendered = await render({ ...sitter, photo: frame, frame: structuredClone(frame), sharpness: 1 }, outfit, []);
+  expect(() => checkFit(rendered)).not.toThrow();
+  rendered.canvas.surface.data.fill(Surface.far, Math.round(sitter.figure.legs.left[0].y) * frame.width);
+  expect(() => checkFit(rendered)).toThrow('part of the body went missing');
 });
 
 test('a garment that does not cover the body is rejected', async () => {

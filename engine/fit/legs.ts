@@ -15,7 +15,7 @@ import {
   subtract,
 } from '../geometry/point';
 import type { Pair, Point } from '../geometry/point';
-import { clamp, mix, smoothstep } from '../geometry/scalar';
+import { bell, clamp, mix, smoothstep } from '../geometry/scalar';
 import { roomUnderTop, type Wearing } from './drape';
 import { seatedness } from './figure/figure';
 import { straightened } from './figure/limb';
@@ -114,7 +114,9 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
       // Legs that touch press each other flat instead of overlapping.
       const apart = dot(subtract(station, other), station.outward) / 2;
       const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
-      const inner = between(fly, add(station, station.outward, -pressed), parted);
+      // Just under the crotch the legs overlap, so that no slit opens between them.
+      const overlap = 0.005 * stature * bell(level, CROTCH_LEVEL + 0.02, 0.025);
+      const inner = add(between(fly, add(station, station.outward, -pressed), parted), station.outward, -overlap);
 
       const wrap = wrapRound((Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner));
       const sag = 0.007 * stature;

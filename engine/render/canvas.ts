@@ -164,6 +164,8 @@ export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, de
   const moved = patchOf(caster.box, (x, y) => valueAt(caster, x + cell / 2 - offset.x, y + cell / 2 - offset.y), cell);
   const [near, wide] = [soften(moved, 0.4 * softness), soften(moved, 1.4 * softness)];
   // Deep under the caster it would be painted over.
-  const shade = mapPatch(wide, (value, index) => (value > 0.97 ? 0 : (depth * (value + near.field.data[index])) / 2));
+  const shade = mapPatch(wide, (value, index) =>
+    value > 0.97 ? 0 : depth * value * (0.45 + 0.75 * near.field.data[index]),
+  );
   sweep(canvas, shade, shadeRun.bind(null, fallsOn));
 }

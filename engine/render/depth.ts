@@ -20,10 +20,12 @@ export function endsBehind({ arms, trunk }: Pick<Figure, 'arms' | 'trunk'>, side
   return behind || (pocket !== undefined && !isOverTrunk(trunk, pocket));
 }
 
-/** Whether an arm stays on the far side of the trunk all the way down. A far arm comes round only to cross the body. */
+/** Whether an arm stays on the far side of the trunk all the way down. A far arm comes round only to cross the body or to be raised. */
 export function staysBehind({ arms, trunk }: Figure, side: Side): boolean {
   const { far, limb, handShows } = arms[side];
-  return endsBehind({ arms, trunk }, side) || (far && !(handShows && isOverTrunk(trunk, limb[limb.length - 1], 0.95)));
+  const wrist = limb[limb.length - 1];
+  const comesRound = isOverTrunk(trunk, wrist, 0.95) || wrist.y < stationAt(limb, ArmLevel.elbow).y;
+  return endsBehind({ arms, trunk }, side) || (far && !(handShows && comesRound));
 }
 
 /**
@@ -36,7 +38,7 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
   const { limb } = figure.arms[side];
   const panels = layersOf(outfit).flatMap((garment) => garment.panels.filter(({ role }) => role !== 'sleeve'));
   const hand = steps(5, (share) => between(limb[limb.length - 1], figure.arms[side].fingertips, share));
-  if (hand.filter(({ x, y }) => coverAt(panels, x, y) > 0.5).length < 3) return Infinity;
+  if (hand.filter(({ x, y }) => coverAt(panels, x, y) > 0.5).length < 2) return Infinity;
   const overlaps = limb
     .filter(({ level }) => level > ArmLevel.armpit)
     .map((station) => ({
@@ -50,7 +52,7 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
 }
 
 /** In pixels, how far an arm has come out over the clothes on the trunk, which it leaves in a crease at the armpit. */
-export function overClothes({ figure, sleeved, emerges }: Stage, side: Side, box: Box): Patch {
+export function overClothes({ figure, outfit, sleeved, emerges }: Stage, side: Side, box: Box): Patch {
   const { limb, far } = figure.arms[side];
   const locate = locator(limb);
   const clear = far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
@@ -63,7 +65,9 @@ export function overClothes({ figure, sleeved, emerges }: Stage, side: Side, box
     // It comes out of a sleeve no wider than the sleeve is.
     const crease = Math.max(atArmpit, level < ArmLevel.elbow ? -1 - 16 * (level - from) : -Infinity);
     const pastCrease = (offX * outward.x + offY * outward.y - crease) * radius;
-    return Math.min(pastCrease, (level - from) * figure.stature + 1, 2 * CELL);
+    // Over bare skin there is nothing to come out of, and an edge would cut the cloth's shadow short.
+    const crispness = level > clear || layersOf(outfit).some(({ panels }) => coverAt(panels, x, y) > 0.02) ? 1 : 0.05;
+    return clamp(Math.min(crispness * pastCrease, (level - from) * figure.stature + 1), -2 * CELL, 2 * CELL);
   };
   return patchOf(box, clearanceAt, CELL);
 }

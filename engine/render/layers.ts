@@ -22,6 +22,7 @@ type Standoff = [height: number, depth: number];
 
 const STANDOFF = {
   cloth: [0.006, 0.34],
+  hem: [0.011, 0.46],
   sleeve: [0.008, 0.36],
   arm: [0.011, 0.32],
   belonging: [0.009, 0.3],
@@ -59,7 +60,7 @@ export class Layers {
     for (const garment of layersOf(outfit)) {
       const panels = garment.panels.filter(({ role }) => role === 'front' || role === 'leg');
       // Halves of one garment must not shade each other along their seam.
-      for (const { coverage } of panels) this.shade(coverage, STANDOFF.cloth, Surface.real);
+      for (const { coverage } of panels) this.shade(coverage, STANDOFF.hem, Surface.real);
       for (const panel of panels) drawPiece(this.canvas, light, panel);
       if (garment === outfit.lower && !outfit.upper) this.untuck(panels);
     }
@@ -133,7 +134,7 @@ export class Layers {
         this.undressed.real,
         patchOf(above, (x, y) => Number(isScene(x, y))),
       );
-    this.bringForward(this.kept(UPPER_WEAR), STANDOFF.cloth);
+    this.bringForward(this.kept(UPPER_WEAR), STANDOFF.hem);
   }
 
   /** Only the outermost sleeve is drawn, unless the one inside it is longer. */

@@ -74,7 +74,7 @@ export function readLight(photo: Picture, body: Body): Light {
     side: lightSide(photo, body),
     white: eachChannel((c) => exposure * clamp(mix(1, tint[c] / brightness(tint), 0.35), 0.93, 1.04)),
     black: Math.min(0.3 * dark, 8),
-    grain: clamp(0.45 * median(specks) || 0, 0.6, 2.2),
+    grain: clamp(0.45 * median(specks) || 0, 0.45, 2.2),
   };
 }
 

@@ -26,6 +26,11 @@ export interface Sitting extends Sitter {
   sharpness: number;
 }
 
+export interface Rendered {
+  stage: Stage;
+  canvas: Canvas;
+}
+
 async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[]): Promise<Stage> {
   const make = async (garment?: Fitted): Promise<SewnGarment | undefined> =>
     garment && sew(sitting, garment, sitting.sharpness);
@@ -66,7 +71,7 @@ function canvasOn(frame: Picture, { person }: Body): Canvas {
 }
 
 /** Redraws the frame with the outfit on, from the back to the front. */
-export async function render(sitting: Sitting, outfit: Outfit, placements: Placement[]): Promise<Stage> {
+export async function render(sitting: Sitting, outfit: Outfit, placements: Placement[]): Promise<Rendered> {
   const stage = await setStage(sitting, outfit, placements);
   const canvas = canvasOn(sitting.frame, sitting.body);
   const undressed = undress(canvas, stage);
@@ -83,5 +88,5 @@ export async function render(sitting: Sitting, outfit: Outfit, placements: Place
   layers.drawArms();
   layers.drawBelongings();
   await drawAccessories('overAll');
-  return stage;
+  return { stage, canvas };
 }

@@ -95,6 +95,8 @@ export function findArms(
     const wristOut = OUTWARD[side] * dot(subtract(pose.wrist[side], middle(pose.shoulder)), across(down));
     // A hidden hand that has crossed the chest is tucked into folded arms, which stay in front.
     const behind = seen < 0.25 && (low || (wristOut > 0.04 * stature && pose.wrist[side].y > pose.elbow[side].y));
+    const lastSeen = between(limb[limb.length - 1], fingertips, mix(-0.15, 0.8, seen));
+    const pocketed = regionAt(body, between(lastSeen, fingertips, 0.3)) !== Region.background;
     return {
       limb: !behind
         ? meetingHand(body, limb, fingertips, stature)
@@ -108,8 +110,7 @@ export function findArms(
       ),
       behind,
       far: far[side],
-      pocket:
-        low && !behind && seen < 0.7 ? between(limb[limb.length - 1], fingertips, mix(-0.15, 0.8, seen)) : undefined,
+      pocket: low && !behind && seen < 0.7 && pocketed ? lastSeen : undefined,
     };
   });
   return { arms, build };

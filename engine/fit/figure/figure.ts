@@ -24,7 +24,7 @@ export const turnOf = ({ shoulder }: Pose): number =>
   clamp(0.55 * Math.sin(Math.atan2(shoulder.right.z - shoulder.left.z, span(shoulder))), -0.5, 0.5);
 
 /** From 0 for someone who stands to 1 once a thigh leaves the hips sideways, so that rows below them no longer cross it. */
-export const seatedness = ({ legs }: Figure): number =>
+export const seatedness = ({ legs }: Pick<Figure, 'legs'>): number =>
   smoothstep(
     0.45,
     0.8,
@@ -65,7 +65,7 @@ export function measureFigure(body: Body): Figure {
     stature,
     turn,
     shoulders: { ...shoulders, lines: bothSides((side) => rounded[side].line) },
-    trunk: spanLegs(torso, legs),
+    trunk: spanLegs(torso, legs, seatedness({ legs })),
     arms: bothSides((side) => ({ ...arms[side], cap: rounded[side].cap })),
     legs,
   };

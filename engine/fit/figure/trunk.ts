@@ -171,8 +171,8 @@ export function measureTrunk(body: Body, arms: Pair<Arm>, stature: number, armBu
   return rows.map((row) => ({ ...row, reach: bothSides((side) => Math.max(row.reach[side], ...atLeast(row, side))) }));
 }
 
-/** Below the hips, the rows take in both legs. */
-export function spanLegs(trunk: Trunk, legs: Pair<Limb>): Trunk {
+/** Below the hips, the rows take in both legs. On someone seated they run from leg to leg, however those lie. */
+export function spanLegs(trunk: Trunk, legs: Pair<Limb>, seated: number): Trunk {
   return trunk.map((row) => {
     const share = smoothstep(Level.hip + 0.02, Level.crotch + 0.04, row.level);
     const reach = bothSides((side) => {
@@ -182,7 +182,23 @@ export function spanLegs(trunk: Trunk, legs: Pair<Limb>): Trunk {
       });
       return mix(row.reach[side], Math.max(...reaches), share);
     });
-    return { ...row, reach };
+    const edges = bothSides((side) => {
+      const station = stationAt(legs[side], row.level);
+      return between(
+        edgeOf({ ...row, reach }, side),
+        add(station, station.outward, 1.08 * station.radius),
+        share * seated,
+      );
+    });
+    // Crossed legs would turn the row over.
+    if (!(share * seated) || edges.left.x > edges.right.x - row.reach.left) return { ...row, reach };
+    const centre = between(edges.left, edges.right, reach.left / (reach.left + reach.right));
+    return {
+      level: row.level,
+      centre,
+      right: direction(edges.left, edges.right),
+      reach: bothSides((side) => distance(centre, edges[side])),
+    };
   });
 }
 

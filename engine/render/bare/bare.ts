@@ -1,4 +1,5 @@
 import { Region } from '../../body/body';
+import { seatedness } from '../../fit/figure/figure';
 import { Level } from '../../fit/figure/proportions';
 import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES, type Pair, type Side } from '../../geometry/point';
@@ -51,7 +52,7 @@ export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed
   };
 
   if (replaced.includes(Region.trousers) || replaced.includes(Region.shoes)) {
-    const from = Math.max(hemmed - 1.5 * OVERLAP, Level.crotch);
+    const from = Math.max(hemmed - 1.5 * OVERLAP, Level.crotch) - 2 * OVERLAP * seatedness(figure);
     const toes = replaced.includes(Region.shoes) ? undefined : body.pose.toe;
     for (const side of figure.turn > 0 ? SIDES.toReversed() : SIDES)
       draw(legForm(figure, side, light, from, toes?.[side]), Owner.legs);

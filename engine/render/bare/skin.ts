@@ -91,6 +91,7 @@ function survey(
       if (touch.depth < 0.006 * figure.stature) continue;
       const index = Math.floor(y) * photo.width + Math.floor(x);
       if (off.data[index] || (owner === Owner.trunk && isErased(undressed, x | 0, y | 0))) hidden.field.data[at] = 1;
+      else if (owner === Owner.trunk && skin.owners.data[index] === Owner.head) shown.field.data[at] = 1;
       else if (skin.owners.data[index] === owner) (isInOldShadow(x, y, index) ? hidden : shown).field.data[at] = 1;
     }
   }
@@ -99,7 +100,7 @@ function survey(
 
 /** The form's light on the person's tone, which near real skin gives way to that skin's own colour. */
 function colourIn(
-  { photo, figure, skin: { tone }, light }: Stage,
+  { photo, figure, skin: { tone, owners }, light }: Stage,
   { shade, sheen, shown }: Survey,
   need: Patch,
 ): Picture {
@@ -110,7 +111,9 @@ function colourIn(
   const glint = eachChannel((c) => (255 * light.white[c] - tone[c]) * (0.5 + (0.5 * toneLevel) / 255));
   const seeds = mapPatch(shown, (value, at, x, y) => {
     const level = value && brightness(colourAt(photo, y * photo.width + x)) / toneLevel;
-    return Number(need.field.data[at] < 0.14 && level > 0.55 && level < 1.6);
+    return Number(
+      need.field.data[at] < 0.14 && level > 0.55 && level < 1.6 && owners.data[y * photo.width + x] !== Owner.head,
+    );
   });
   const nearby = spread(box, 2 * cell, (x, y) => {
     const at = Math.floor((y - box.y) / cell) * field.width + Math.floor((x - box.x) / cell);
@@ -190,5 +193,5 @@ export function newSkin(
       if (alpha) matte.field.data[at] = alpha * valueAt(surveyed.distinct, x + 0.5, y + 0.5);
     }
   }
-  return { matte, whole, colours: colourIn(stage, surveyed, need), grain: 1 + light.grain, surface: Surface.drawn };
+  return { matte, whole, colours: colourIn(stage, surveyed, need), grain: 1.5 * light.grain, surface: Surface.drawn };
 }

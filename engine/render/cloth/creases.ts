@@ -8,7 +8,7 @@ import { isWithin, mapPatch } from '../patch';
 import type { Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 
-/** Fills holes in sleeves, and pinholes between panels at the armpit and the crotch, with its own colour in deep shade. */
+/** Fills holes in sleeves, and pinholes between panels at the armpit and the crotch, with its own colour in shade. */
 export function paintCreases(canvas: Canvas, { outfit, figure }: Stage, undressed: Undressed): void {
   const onArm = bothSides((side) => locator(figure.arms[side].limb));
   for (const { spread, colour, cuffs, panels } of layersOf(outfit)) {
@@ -26,7 +26,7 @@ export function paintCreases(canvas: Canvas, { outfit, figure }: Stage, undresse
           ? 1
           : smoothstep(0.68, 0.76, near),
     );
-    const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.6 * colour[c]), 255) };
+    const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.8 * colour[c]), 255) };
     paint(canvas, { matte, colours, grain: 0, surface: Surface.drawn });
   }
 }

@@ -88,13 +88,13 @@ export function shadePanel(
   const rows = panel.rows.map((row) => {
     const [first, last] = [row[0], row[row.length - 1]];
     const rightward = first.across < last.across ? direction(first.to, last.to) : direction(last.to, first.to);
-    const pitch =
-      role === 'sleeve' ? -0.5 * smoothstep(0.06, -0.02, row[row.length >> 1].level) : trunkPitch(first.level);
+    const rowPitch = trunkPitch(first.level);
     return row.map(({ from, to, across, level }) => {
       // Above the armpits the body runs on into the arms, so it does not turn away at the panel's edges.
       const apart =
-        role === 'sleeve' ? smoothstep(-0.02, 0.07, first.level) : smoothstep(Level.shoulder, Level.bust, level);
+        role === 'sleeve' ? smoothstep(-0.02, 0.07, first.level) : smoothstep(0.08, Level.bust + 0.01, level);
       const turned = 0.94 * (0.35 + 0.65 * apart) * clamp(across, -1, 1);
+      const pitch = role === 'sleeve' ? -0.45 * smoothstep(0.06, -0.02, level) : rowPitch;
       const tilt = turned * rightward.y + pitch * (1 - turned * turned);
       const round = shadeOf(sitter.light, turned * rightward.x, tilt, contrast);
       // Little light gets between the legs, or between arm and chest.
