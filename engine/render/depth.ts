@@ -6,7 +6,7 @@ import { isOverTrunk } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { steps } from '../geometry/curve';
 import { add, between, type Side } from '../geometry/point';
-import { mix } from '../geometry/scalar';
+import { clamp, mix } from '../geometry/scalar';
 import type { Box } from '../picture/raster';
 import { coverAt } from './cloth/sew';
 import { patchOf, type Patch } from './patch';

@@ -14,7 +14,7 @@ import { coverAt, isBuried } from '../cloth/sew';
 import { shadeOf, type Colour } from '../light';
 import { meshOf, rasterise } from '../mesh';
 import { blankPatch, boxAround, mapPatch, overlapOf, patchOf, soften, valueAt, type Patch } from '../patch';
-import { spread, type Stage } from '../stage';
+import type { Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 import { continuation, OLD_SHADOW } from './continuation';
 
