@@ -58,6 +58,7 @@ export function statureFor(clothing: Clothing, bottom: number): number {
 
 /** Whether a worn sleeve ends nearer the wrist than the elbow. A bent arm makes it look shorter than it is. */
 export function passesElbow(sleeve: Sleeve | null, { elbow, wrist }: Pose, side: Side): boolean {
+  if (sleeve?.toWrist) return true;
   const cuff = sleeve?.spine.at(-1);
   return cuff !== undefined && distance(cuff, wrist[side]) < 0.6 * distance(cuff, elbow[side]);
 }

@@ -67,10 +67,10 @@ function ironed([outer, inner]: Edges): Edges {
   return [outer, relax(inner, 14).map(drawnIn)];
 }
 
-/** Whether a point lies within a sleeve's inner edge, and at most `beyond` past its end. */
-function tubeOf([outer, inner]: Edges, beyond: number): (x: number, y: number) => boolean {
+/** Whether a point lies between a sleeve's edges, up to `beyond` past their end and `room` widths past the outer one. */
+function tubeOf([outer, inner]: Edges, beyond: number, room: number): (x: number, y: number) => boolean {
   const onward = direction(outer[Math.max(0, outer.length - 4)], outer[outer.length - 1]);
-  const roomy = outer.map((point) => between(point, inner[nearestIndex(inner, point)], -0.5));
+  const roomy = outer.map((point) => between(point, inner[nearestIndex(inner, point)], -room));
   const [outerTip, innerTip] = [roomy, inner].map((edge) => add(edge[edge.length - 1], onward, beyond));
   return enclosure([...roomy, outerTip, innerTip, ...inner.toReversed()]);
 }
@@ -103,7 +103,11 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
   const edges = long && sleeve.rough ? ironed(dense) : dense;
   const shortened = long ? squaredOff(edges, seamLength) : null;
   const [outerEdge, innerEdge] = shortened ?? edges;
-  const inTube = (shortened ?? edges) === dense ? null : tubeOf(shortened ?? edges, shortened ? 0 : 0.05 * seamLength);
+  const [inCore, inTube] = [0, 0.5].map((room) =>
+    tubeOf([outerEdge, innerEdge], shortened ? 0 : 0.05 * seamLength, room),
+  );
+  const trimmed: Panel['holds'] = (part, x, y) =>
+    y < armpit.y ? holds(part, x, y) : (part === SLEEVE_OF[side] ? inTube : inCore)(x, y);
   const [length, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
   const [outerAt, innerAt] = [pathThrough(outerEdge), pathThrough(innerEdge)];
   // A bent sleeve is longer outside because of its elbow, so its rungs stop fanning once they are level with the armpit.
@@ -115,7 +119,7 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
   const width = distance(...rungAt(mix(fan, 1, 0.6))) / seamLength;
   return {
     side,
-    holds: inTube ? (part, x, y) => (y < armpit.y ? holds(part, x, y) : inTube(x, y)) : holds,
+    holds: (shortened ?? edges) === dense ? holds : trimmed,
     length: Math.min(lengthOf(outerSeen), 1.04 * lengthOf(resample(outerSeen, 3))),
     width,
     fan,

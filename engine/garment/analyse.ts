@@ -1,10 +1,8 @@
 import type { Category } from '@tryon/contract';
-import type { Pose } from '../body/body';
 import { poseWithin } from '../body/pose';
-import { between, SIDES } from '../geometry/point';
+import { SIDES } from '../geometry/point';
 import type { Models } from '../models/models';
-import { type Field, type Mask, newMask, type Picture } from '../picture/raster';
-import { sample } from '../picture/sample';
+import { type Mask, newMask, type Picture } from '../picture/raster';
 import { type Garment, Part } from './garment';
 import { glanceAt } from './glance';
 import { CATEGORY_OF, isClothing } from './kinds';
@@ -32,20 +30,11 @@ const SURE_OF_NONE = 0.7;
 /** In pixels. */
 const LEAST_AREA = 2000;
 
-/** Whether the cloth covers either upper arm anywhere. */
-const coversArms = ({ shoulder, elbow }: Pose, matte: Field): boolean =>
-  SIDES.some((side) =>
-    [0.12, 0.3, 0.6].some((share) => {
-      const { x, y } = between(shoulder[side], elbow[side], share);
-      return sample(matte, x, y) > 0.5;
-    }),
-  );
-
-function partsOf({ look, matte, worn, wearer }: Subject, withBodice: boolean): Mask {
+function partsOf({ look, matte, worn, arms }: Subject, withBodice: boolean): Mask {
   const sketch = sketchOf(look, matte, withBodice);
   // A wearer has hidden the inside already. The back of a waistband fills the dip that its front makes when laid flat.
   const unreal: number[] = worn || !withBodice ? [Part.inside] : [];
-  if (wearer && !coversArms(wearer, matte)) unreal.push(Part.leftSleeve, Part.rightSleeve);
+  if (arms === 'none') unreal.push(Part.leftSleeve, Part.rightSleeve);
   return enlargeParts(
     { ...sketch, data: sketch.data.map((part) => (unreal.includes(part) ? Part.front : part)) },
     matte,
@@ -66,7 +55,10 @@ function measure(subject: Subject, category: Category): Garment {
   if (landmarks.bodice) lowerHood(parts, landmarks.bodice);
   for (const side of SIDES) {
     const sleeve = landmarks.bodice?.sleeves[side];
-    if (sleeve) [sleeve.rough, sleeve.lettered] = [!subject.packshot, mayBeLettered(cutout, sketch, SLEEVE_OF[side])];
+    if (!sleeve) continue;
+    sleeve.rough = !subject.packshot;
+    sleeve.lettered = mayBeLettered(cutout, sketch, SLEEVE_OF[side]);
+    sleeve.toWrist = subject.arms === 'whole';
   }
   const clothing = { kind, category, cutout, parts, ...landmarks, wearer: pose };
   if (!subject.packshot) mend(clothing);

@@ -123,6 +123,6 @@ export async function matteOf(
 
 /** Lets the wearer's eyes show through lenses that have the ground's colour. */
 export function clearLenses(cutout: Picture, opaque: Picture): void {
-  const frame = unlikeGround(opaque, rimColour(opaque), 0.92, [10, 50]).data;
+  const frame = unlikeGround(opaque, rimColour(opaque), 0.92, [8, 28]).data;
   for (let i = 0; i < frame.length; i++) cutout.data[4 * i + 3] *= 0.08 + 0.92 * frame[i];
 }

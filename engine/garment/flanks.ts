@@ -28,7 +28,8 @@ function rowsOf({ width, height, data, step }: Sketch, holds: Holds, top: number
     const ends = { left: Infinity, right: -Infinity };
     for (let column = 0; column < width; column++) {
       const part = data[row * width + column];
-      if (part === NO_CLOTH || !holds(part as Part, (column + 0.5) * step, y)) continue;
+      if (part === NO_CLOTH || part === SLEEVE_OF.left || part === SLEEVE_OF.right) continue;
+      if (!holds(part as Part, (column + 0.5) * step, y)) continue;
       ends.left = Math.min(ends.left, column);
       ends.right = column;
     }
@@ -46,8 +47,8 @@ function smoothed(knots: [y: number, x: number][], reach: number, tolerance: num
   return profile(knots.map(([y]) => [y, line(y) + bulge(y)]));
 }
 
-/** The smoothed sides of a piece that hangs down from `top`. */
-export function flanksOf(parts: Sketch, holds: Holds, top: number): Flanks | undefined {
+/** The smoothed sides of a piece that hangs down from `top`. `even` ones have only the bumps that both share. */
+export function flanksOf(parts: Sketch, holds: Holds, top: number, even = false): Flanks | undefined {
   const rows = rowsOf(parts, holds, top);
   if (!rows.length) return undefined;
   const widest = Math.max(...rows.map(({ left, right }) => right - left));
@@ -72,7 +73,8 @@ export function flanksOf(parts: Sketch, holds: Holds, top: number): Flanks | und
   return {
     bottom: hem.y + parts.step / 2,
     at: bothSides((side) => {
-      if (flanks[side].filter(({ covered }) => covered[side]).length < 0.2 * flanks[side].length) return close[side];
+      const clear = flanks[side].filter(({ covered }) => covered[side]).length < 0.2 * flanks[side].length;
+      if (clear && !even) return close[side];
       // Beside a sleeve, a bump that the other side does not share would bend the zip or the print between them.
       const shared = (y: number): number => [bumpAt(side, y), bumpAt(OTHER[side], y), 0].sort((a, b) => a - b)[1];
       return profile(flanks[side].map(({ y }) => [y, broad[side](y) + OUTWARD[side] * shared(y)]));

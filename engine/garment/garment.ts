@@ -29,6 +29,8 @@ export interface Sleeve {
   rough?: boolean;
   /** It may carry lettering, so it must not be mirrored. */
   lettered?: boolean;
+  /** Its wearer's forearm is covered, though that part may have been read as front. */
+  toWrist?: boolean;
 }
 
 /** Landmarks above the waist. All lie on the outline or on a seam. */

@@ -1,7 +1,6 @@
 import { type Pose, Region } from '../body/body';
 import { poseWithin } from '../body/pose';
 import { profile } from '../geometry/curve';
-import { add, distance, middle, SIDES, span } from '../geometry/point';
 import { blur, boxBlur } from '../picture/blur';
 import { components } from '../picture/components';
 import { boundsOf, invert, select, toField, toMask } from '../picture/convert';
@@ -13,6 +12,7 @@ import { labelAt } from '../picture/sample';
 import { cutOut } from './bleed';
 import type { Clothing } from './garment';
 import { crispMatte } from './matte';
+import { type ArmCover, coverShoulders, OWN } from './shoulders';
 import { mendSides } from './sides';
 
 export interface Surroundings {
@@ -21,10 +21,8 @@ export interface Surroundings {
   square: Box;
   kind: Clothing['kind'];
   wearer: Pose | null;
+  arms?: ArmCover;
 }
-
-/** Besides the parser's regions, the label of the garment being taken off. */
-const OWN = 100;
 
 /** What may lie over a garment. Hair and straps cross its outline, so the outline is continued under them. */
 const DRAPED: number[] = [Region.hair, Region.bag, Region.scarf];
@@ -67,39 +65,8 @@ function skylineOf(own: Mask, { x: left, width }: Box): (x: number) => number {
   return profile(string);
 }
 
-/** How far above the line between the shoulder joints the cloth lies, by distance from its middle. All in its length. */
-const SHOULDER_LINE = profile([
-  [0.24, 0.24],
-  [0.5, 0.13],
-  [0.6, 0.02],
-  [0.66, -0.3],
-]);
-
-/** Hair or a raised hand can hide a whole shoulder. The pose and the other shoulder say where its cloth is. */
-function coverShoulders(whole: Mask, regions: Mask, { shoulder, wrist, index: finger }: Pose): void {
-  const { width, data } = regions;
-  const [centre, wide] = [middle(shoulder), span(shoulder)];
-  const slope = (shoulder.right.y - shoulder.left.y) / wide;
-  const { index } = nearest(select(regions, [OWN, Region.skin]));
-  const hands = SIDES.flatMap((side) => (wrist[side].y < centre.y + 0.6 * wide ? [wrist[side], finger[side]] : []));
-  for (let i = 0; i < data.length; i++) {
-    if (data[i] !== Region.hair && data[i] !== Region.skin) continue;
-    const [x, y] = [(i % width) - centre.x, Math.floor(i / width) - centre.y];
-    const [aside, above] = [Math.abs(x) / wide, (slope * x - y) / wide];
-    const twin = labelAt(regions, centre.x - x, centre.y + y - 2 * slope * x);
-    if (data[i] === Region.skin) {
-      const onHand = hands.some((hand) => distance(hand, add(centre, { x, y })) < 0.25 * wide);
-      if (onHand && twin === OWN) whole.data[i] = 255;
-      continue;
-    }
-    const clothed = twin === OWN || (twin !== Region.skin && aside > 0.24 && data[index[i]] === OWN);
-    if (above > SHOULDER_LINE(aside) + 0.04 && twin !== OWN) whole.data[i] = 0;
-    else if (clothed && aside < 0.66 && above < SHOULDER_LINE(aside)) whole.data[i] = 255;
-  }
-}
-
 /** The garment with where it goes on behind hair, hands and bags, from 0 to 1. */
-function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind'], wearer: Pose | null): Field {
+function wholeShape(regions: Mask, bounds: Box, { kind, wearer, arms }: Surroundings): Field {
   const { width, height, data } = regions;
   const whole = select(regions, [OWN]);
   const skyline = skylineOf(whole, bounds);
@@ -108,7 +75,7 @@ function wholeShape(regions: Mask, bounds: Box, kind: Clothing['kind'], wearer: 
     const beside = data[index[i]] === OWN && distance.data[i] < 0.3 * WIDEST * bounds.width;
     if (data[i] !== OWN && beside && i / width > skyline(i % width)) whole.data[i] = 255;
   }
-  if (wearer) coverShoulders(whole, regions, wearer);
+  if (wearer && arms) coverShoulders(whole, regions, wearer, arms);
   for (let x = 0; x < width; x++) bridge(regions, whole, x, true, WIDEST * bounds.width);
   // Skin between two sides is a hand only low on a top. Elsewhere it is a neck, or a leg in a slit.
   const handsFrom = kind === 'top' || kind === 'outerwear' ? Math.ceil(bounds.y + 0.6 * bounds.height) : height;
@@ -154,7 +121,8 @@ export function restoreHidden(picture: Picture, shown: Field, around: Surroundin
   const own = select(map, [OWN]);
   const bounds = boundsOf(own);
   if (!bounds) return { cutout: cutOut(picture, shown), matte: shown };
-  const whole = wholeShape(map, bounds, around.kind, around.wearer && poseWithin(around.wearer, wholeOf(shown), map));
+  const wearer = around.wearer && poseWithin(around.wearer, wholeOf(shown), map);
+  const whole = wholeShape(map, bounds, { ...around, wearer });
   const gained = newMask(map);
   for (let i = 0; i < gained.data.length; i++)
     if (whole.data[i] > 0.5 && !own.data[i] && HELD.includes(map.data[i])) gained.data[i] = 255;

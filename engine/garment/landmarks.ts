@@ -152,7 +152,7 @@ export function landmarksOf(kind: Clothing['kind'], sketch: Sketch, marks: Marks
   const front = frontOf(sketch);
   if (kind !== 'trousers' && kind !== 'skirt') {
     const bodice = bodiceOf(sketch, marks, front, wear);
-    const hips = (): Pair<Point> => front.sidesAt(middle(bodice.armpit).y + 0.6 * span(bodice.armpit));
+    const hips = (): Pair<Point> => front.sidesAt(middle(bodice.armpit).y + 0.75 * span(bodice.armpit));
     return { bodice, waist: null, legs: kind === 'jumpsuit' ? legsOf(sketch, marks, front, hips()) : null };
   }
   const corners = checked(marks.waist, front, () => front.sidesAt(mix(front.top, front.bottom, 0.04)));

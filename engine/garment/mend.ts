@@ -114,10 +114,9 @@ function crossingArms({ wearer, bodice }: Clothing, cut: Cut): (point: Point) =>
   if (!wearer || !bodice) return () => false;
   const radius = 0.17 * span(wearer.shoulder);
   const bones = SIDES.flatMap((side) => {
-    const [elbow, wrist, cuff] = [wearer.elbow[side], wearer.wrist[side], bodice.sleeves[side]?.spine.at(-1)];
-    const sleeved = cuff && cuff.y > elbow.y - radius;
-    const across = wrist.visibility > 0.5 && cut(wrist.x, wrist.y) > 1.3 * radius;
-    return sleeved && across ? steps(9, (share) => between(elbow, wrist, share)) : [];
+    const [elbow, wrist] = [wearer.elbow[side], wearer.wrist[side]];
+    const overFront = wrist.visibility > 0.5 && cut(wrist.x, wrist.y) > 1.3 * radius;
+    return bodice.sleeves[side]?.toWrist && overFront ? steps(9, (share) => between(elbow, wrist, share)) : [];
   });
   return (point) => bones.some((bone) => distance(bone, point) < radius);
 }
@@ -144,7 +143,7 @@ export function mend(clothing: Clothing): void {
   if (!hungFrom) return;
   const sketch = shrinkParts(parts, cutout, SKETCH_SIDE);
   const [top, wide] = [Math.max(hungFrom.left.y, hungFrom.right.y), span(hungFrom)];
-  const flanks = flanksOf(sketch, (part) => part === Part.front, top);
+  const flanks = flanksOf(sketch, (part) => part === Part.front, top, kind !== 'trousers');
   if (!flanks) return;
   const hemAt = kind === 'top' || kind === 'outerwear' ? hemOf(sketch, flanks, FLAW * wide) : () => NaN;
   const lowest = legs ? Math.min(legs.crotch.y + 0.2 * wide, flanks.bottom - 0.15 * wide) : flanks.bottom - 0.35 * wide;

@@ -11,7 +11,8 @@ import { clothBox, type Glance, MARGIN, withMargin } from './glance';
 import { jointOdds, type Kind, likeliestKind } from './kinds';
 import { CLOSE, type Look, lookAt, moveMarks } from './look';
 import { withLining } from './opening';
-import { withShape } from './shape';
+import { withLegs, withShape } from './shape';
+import type { ArmCover } from './shoulders';
 
 /** A garment taken out of its picture, but not yet measured. All is in the cutout's pixels. */
 export interface Subject {
@@ -20,6 +21,7 @@ export interface Subject {
   matte: Field;
   look: Look;
   wearer: Pose | null;
+  arms?: ArmCover;
   worn: boolean;
   /** Alone on a studio's ground, where every frill of its outline can be trusted. */
   packshot: boolean;
@@ -85,7 +87,7 @@ export async function closeUp(models: Models, glance: Glance, around: Box, margi
 export async function pickUp(models: Models, glance: Glance, category?: Category): Promise<Subject> {
   const close = await closeUp(models, glance, glance.box ?? noGarment());
   const { picture, opaque, look } = close;
-  const kind = likeliestKind(withShape(jointOdds(glance.odds, look.odds), look), category);
+  const kind = withLegs(likeliestKind(withShape(jointOdds(glance.odds, look.odds), look), category), look);
   const matte = await matteOf(models, close, kind);
   const cutout = cutOut(picture, matte);
   if (kind === 'glasses' && picture === opaque) clearLenses(cutout, opaque);

@@ -17,6 +17,7 @@ import { mainCloth } from './mainCloth';
 import { wornOpening } from './opening';
 import { chanceOf, outfitOf, parseLook, upperOfSeparates, withOutfit } from './outfit';
 import { pressed } from './press';
+import { armCoverOf } from './shoulders';
 import { closeUp, noGarment, type Subject } from './subject';
 
 /** In lengths from shoulder to hip. */
@@ -72,8 +73,9 @@ export async function takeOff(models: Models, glance: Glance, category?: Categor
 
   const within = pose && poseWithin(pose, box, picture);
   const wearer = within && fitsInside(within, shown, kind) ? within : null;
-  const surroundings = { regions: likeliestRegions(chances), square: look.square, kind, wearer };
+  const arms = wearer ? armCoverOf(wearer, shown) : undefined;
+  const surroundings = { regions: likeliestRegions(chances), square: look.square, kind, wearer, arms };
   const whole = pressed({ ...restoreHidden(picture, shown, surroundings), wearer }, kind);
   // On a plain ground it looks like the packshots from which the head learnt parts and landmarks.
-  return { ...taken, ...whole, look: await lookAt(models, await onPlainGround(whole.cutout), CLOSE) };
+  return { ...taken, ...whole, arms, look: await lookAt(models, await onPlainGround(whole.cutout), CLOSE) };
 }

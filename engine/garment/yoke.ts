@@ -56,7 +56,7 @@ function oddness({ neck, shoulder, armpit }: Yoke, { axis, chest, top, sleeved, 
     excess(widthOf(neck), 0.33, 1.1, 0.03),
     excess(Math.abs(middle(neck).x - middle(shoulder).x) / chest, 0, wearer ? 0.1 : 0.05, 0.03),
     excess(widthOf(armpit), 0.8, 1.2, 0.1),
-    excess((middle(neck).y - top) / chest, 0, sleeved ? 0.4 : 0.15, 0.06),
+    excess((middle(neck).y - top) / chest, 0, sleeved ? 0.4 : 0.14, 0.03),
   ]);
 }
 
@@ -76,11 +76,12 @@ function optionsFor(marks: Pair<Mark>, guess: Pair<Point>, axis: number, rim: Cu
 }
 
 /** A crew neck's corners, for these shoulders. */
-const usualNeck = (sketch: Sketch, shoulder: Pair<Point>): Pair<Point> =>
+const usualNeck = (sketch: Sketch, shoulder: Pair<Point>, outline: Curve): Pair<Point> =>
   bothSides((side) => {
     const { x, y } = topAt(sketch, mix(middle(shoulder).x, shoulder[side].x, 0.45));
     const run = Math.abs(shoulder[side].x - x);
-    return { x, y: clamp(y, shoulder[side].y - 0.5 * run, shoulder[side].y - 0.15 * run) };
+    const usual = { x, y: clamp(y, shoulder[side].y - 0.5 * run, shoulder[side].y - 0.15 * run) };
+    return usual.y < y ? snap(usual, outline) : usual;
   });
 
 /** The head marks each landmark alone, and can be sure and wrong. This picks the reading in which all six agree. */
@@ -110,7 +111,7 @@ export function yokeOf(sketch: Sketch, marks: Marks, front: Front, wearer: Pose 
     const armpits = optionsFor(raised, front.sidesAt(usualDepth), axis, front.rim);
     const necks = optionsFor(
       marks.neck,
-      shoulder === strapTops ? shoulder : usualNeck(sketch, shoulder),
+      shoulder === strapTops ? shoulder : usualNeck(sketch, shoulder, outline),
       axis,
       outline,
     );
