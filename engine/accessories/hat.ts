@@ -1,21 +1,35 @@
 import { Refusal } from '@tryon/contract';
 import { type Body, Region } from '../body/body';
+import { straighten } from '../garment/straighten';
 import { across, add, direction, dot, middle, type Point, span, subtract } from '../geometry/point';
-import { clamp } from '../geometry/scalar';
+import { clamp, median, mix } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
-import type { Picture } from '../picture/raster';
+import { newMask, type Picture } from '../picture/raster';
 import { wholeOf } from '../picture/resize';
 import type { Placement } from '../render/placement';
 import { lengthOf, outlineOf, runInColumn, runInRow, stick, unclear } from './shape';
 
 /** In heights of the face, from brow to chin. */
-const HAT = { width: 1.1, aboveEyes: 0.15, lowest: 0.85, tallest: 1 };
+const HAT = { width: 1.14, aboveEyes: 0.15, lowest: 0.85, tallest: 1 };
 
-export function placeHat({ pose, face }: Body, cutout: Picture): Placement {
+/** Turns a hat so that its lower edge is level, as one from a tilted head is not. */
+function levelled(cutout: Picture): Picture {
+  const outline = outlineOf(cutout);
+  const box = boundsOf(outline);
+  if (!box) throw unclear('hat');
+  const rimAt = (share: number): number => runInColumn(outline, box.x + share * box.width).end;
+  const tilt = Math.atan(
+    median([0.15, 0.22, 0.3].map((off) => (rimAt(0.5 + off) - rimAt(0.5 - off)) / (2 * off * box.width))),
+  );
+  return Math.abs(tilt) > 0.12 ? straighten(cutout, newMask(cutout), clamp(tilt, -0.5, 0.5)).cutout : cutout;
+}
+
+export function placeHat({ pose, face }: Body, pictured: Picture): Placement {
   const eyes = middle(pose.eye);
   if (eyes.y < 0.5 * face.height) {
     throw new Refusal('body_part_not_visible', 'The top of the head is not in the photo, so a hat cannot be shown.');
   }
+  const cutout = levelled(pictured);
   const outline = outlineOf(cutout);
   const box = boundsOf(outline) ?? wholeOf(cutout);
   // Halfway down, a hat is all crown: its brim starts lower.
@@ -24,7 +38,9 @@ export function placeHat({ pose, face }: Body, cutout: Picture): Placement {
     throw unclear('hat');
   const centre = (crown.start + crown.end) / 2;
   const rim = runInColumn(outline, centre).end;
-  const zoom = (HAT.width * face.height) / lengthOf(crown);
+  // With no brim, it is the widest part that goes round the head.
+  const band = box.width < 1.35 * lengthOf(crown) ? mix(lengthOf(crown), box.width, 0.75) : lengthOf(crown);
+  const zoom = (HAT.width * face.height) / band;
   const height = Math.max(rim - box.y, 0.5 * box.height);
   const rise = clamp(height * zoom, HAT.lowest * face.height, HAT.tallest * face.height) / height;
 

@@ -2,7 +2,7 @@ import { Region } from '../body/body';
 import type { Figure } from '../fit/figure/figure';
 import { rowAt } from '../fit/figure/trunk';
 import { lengthOf as curveLength, steps } from '../geometry/curve';
-import { across, add, between, direction, distance, type Point } from '../geometry/point';
+import { across, add, between, direction, distance, type Point, SIDES } from '../geometry/point';
 import { mix } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import type { Mask, Picture } from '../picture/raster';
@@ -52,6 +52,11 @@ export function placeTie({ trunk, shoulders, stature }: Figure, cutout: Picture)
   const shift = throat.x - rowAt(trunk, 0).centre.x;
   const at = (level: number): Point => add(rowAt(trunk, level).centre, { x: shift, y: 0 }, 1 - level / 0.3);
   const slices = (shape: number[][]): Slice[] => shape.map(([level, half]) => [at(level), half * stature]);
+  const bandTo = (nape: Point): Slice[] =>
+    steps(6, (share) => [
+      { x: mix(at(0.018).x, nape.x, 0.92 * share), y: mix(at(0.018).y, nape.y, share ** 1.6) },
+      mix(0.0045, 0.001, share ** 2) * stature,
+    ]);
   const zoom = (BOW_WIDTH * stature) / box.width;
   const bow = ({ x, y }: Point): Point =>
     add(at(0.02), { x: x - box.x - box.width / 2, y: y - box.y - box.height / 2 }, zoom);
@@ -59,6 +64,7 @@ export function placeTie({ trunk, shoulders, stature }: Figure, cutout: Picture)
     box.width > 1.3 * box.height
       ? [stick(cutout, wholeOf(cutout), bow)]
       : [
+          ...SIDES.map((side) => ribbon(cutout, outline, [0.7, 0.9], bandTo(shoulders.lines[side][0]))),
           ribbon(cutout, outline, [0.5, 0.92], slices(TIE_BLADE)),
           ribbon(cutout, outline, [0.8, 0.9], slices(TIE_KNOT)),
         ];

@@ -73,7 +73,8 @@ test('a belt spans the body between the elbows and the hips', async () => {
 });
 
 test.each(['tie', 'scarf'])('a %s hangs down the chest from below the mouth', async (kind) => {
-  const box = extent((await place(half, kind, strip(80, 700))).stickers[0]);
+  const boxes = (await place(half, kind, strip(80, 700))).stickers.map(extent);
+  const [box] = boxes.sort((a, b) => b.bottom - a.bottom);
   expect(box.top).toBeGreaterThan(middle(half.pose.mouth).y);
   expect(box.bottom).toBeGreaterThan((half.pose.shoulder.left.y + half.pose.hip.left.y) / 2);
 });

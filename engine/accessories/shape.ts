@@ -1,8 +1,9 @@
 import { Refusal } from '@tryon/contract';
 import type { Point } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
-import { channel, toMask } from '../picture/convert';
+import { channel, toMask, where } from '../picture/convert';
 import type { Box, Mask, Picture } from '../picture/raster';
+import { fitWithin, resizeField } from '../picture/resize';
 import type { Sticker } from '../render/placement';
 
 /** A stretch of a row or column, with both ends in it. */
@@ -14,6 +15,21 @@ export interface Run {
 export const lengthOf = ({ start, end }: Run): number => end - start + 1;
 
 export const outlineOf = (picture: Picture): Mask => toMask(channel(picture, 3));
+
+/** An outline of 120 pixels at most, each 0 or 255. */
+export const roughOutlineOf = (picture: Picture): Mask =>
+  where(toMask(resizeField(channel(picture, 3), fitWithin(picture, 120))), (alpha) => alpha > 127);
+
+export const pointsIn = ({ width, data }: Mask): Point[] =>
+  [...data.keys()].filter((at) => data[at] > 127).map((at) => ({ x: at % width, y: Math.floor(at / width) }));
+
+/** A picture whose alpha is multiplied by a share at each point. */
+export function faded(picture: Picture, shareAt: (point: Point) => number): Picture {
+  const data = picture.data.slice();
+  for (let y = 0, at = 3; y < picture.height; y++)
+    for (let x = 0; x < picture.width; x++, at += 4) if (data[at]) data[at] *= shareAt({ x, y });
+  return { ...picture, data };
+}
 
 function longestRun(count: number, isSet: (place: number) => boolean): Run {
   let best = { start: count >> 1, end: (count >> 1) - 1 };
