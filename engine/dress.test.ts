@@ -186,6 +186,15 @@ describe('the rest of the photo', () => {
     expect(changedArea.y + changedArea.height).toBeGreaterThan(heightOf(SHIN));
   });
 
+  test.each(['handbag', 'sunglasses', 'hat', 'trainer'])(
+    'is left alone by a %s, which takes little or nothing off',
+    async (kind) => {
+      const { changedArea } = await tryOn([await item(kind)]);
+      expect(changedArea.height).toBeGreaterThan(0.01);
+      expect(changedArea.height).toBeLessThan({ handbag: 0.3, sunglasses: 0.06 }[kind] ?? 0.14);
+    },
+  );
+
   test('is enlarged to 2048 pixels in HD, at the same ratio', async () => {
     const { picture, trunk } = await tryOn([await item('tShirt')], { quality: 'hd' });
     expect(picture.height).toBe(2048);

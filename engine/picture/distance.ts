@@ -16,8 +16,11 @@ function nearestRows({ width, height, data }: Mask): Int32Array {
   return rows;
 }
 
+/** Farther than any picture is wide. Infinity would turn into NaN when it is interpolated. */
+export const FAR = 1e6;
+
 export interface Nearest {
-  /** In pixels: 0 on the mask, Infinity if it is empty. */
+  /** In pixels: 0 on the mask, FAR if it is empty. */
   distance: Field;
   /** The index of that pixel, or -1. */
   index: Int32Array;
@@ -48,7 +51,7 @@ export function nearest(mask: Mask): Nearest {
       lifts[last] = lift;
       starts[last] = start;
     }
-    if (last < 0) return { distance: { width, height, data: distance.data.fill(Infinity) }, index: index.fill(-1) };
+    if (last < 0) return { distance: { width, height, data: distance.data.fill(FAR) }, index: index.fill(-1) };
     for (let x = 0, k = 0; x < width; x++) {
       while (k < last && starts[k + 1] < x) k++;
       distance.data[first + x] = Math.sqrt(lifts[k] - 2 * x * columns[k] + x * x);

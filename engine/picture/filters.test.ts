@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { blur } from './blur';
 import { components } from './components';
 import { boundsOf } from './convert';
-import { dilate, distanceToBorder, erode, nearest, STEPS_PER_PIXEL } from './distance';
+import { dilate, distanceToBorder, erode, FAR, nearest, STEPS_PER_PIXEL } from './distance';
 import { fillPicture } from './fill';
 import { packing } from './pack';
 import { newField, newMask, newPicture } from './raster';
@@ -18,7 +18,7 @@ const masks = fc
 const forMasks = (check) => fc.assert(fc.property(masks, check), { seed: 1, numRuns: 60 });
 const gap = (width, a, b) => Math.hypot((a % width) - (b % width), Math.floor(a / width) - Math.floor(b / width));
 const leastGap = ({ width, data }, pixel, wanted) =>
-  Math.min(...Array.from(data, (value, other) => (wanted(value) ? gap(width, pixel, other) : Infinity)));
+  Math.min(...Array.from(data, (value, other) => (wanted(value) ? gap(width, pixel, other) : FAR)));
 
 function drawn(make, width, height, valueAt) {
   const raster = make({ width, height });
@@ -34,7 +34,7 @@ test('the nearest set pixel is the one that a full search finds', () =>
         leastGap(mask, pixel, (value) => value > 0),
         4,
       );
-      if (found < Infinity) expect(gap(mask.width, pixel, index[pixel])).toBeCloseTo(found, 4);
+      if (found < FAR) expect(gap(mask.width, pixel, index[pixel])).toBeCloseTo(found, 4);
     });
   }));
 
