@@ -29,6 +29,8 @@ const CAP_LENGTH = 0.03;
 /** A sleeve that gets this far is meant to reach the wrist. */
 const LONG_FROM = 0.265;
 const FULL_LENGTH = ArmLevel.wrist + 0.008;
+/** Where the wrist cannot be seen, a long sleeve runs on this much farther rather than end in the air. */
+const OUT_OF_SIGHT = 0.015;
 /** The mesh runs past the smoothed edges, by this share of the sleeve's width, to take in ruffles. */
 const MARGIN = 0.22;
 
@@ -48,7 +50,7 @@ function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, dra
   const start = bodice.neck ? -CAP_LENGTH : CAP_END;
   const droppedShoulder = Math.max(0, (span(bodice.shoulder) * scale) / stature - 0.215) / 2;
   const natural = start + (pattern.length * scale) / stature + droppedShoulder + 0.008;
-  const end = long || natural > LONG_FROM ? FULL_LENGTH : Math.max(natural, start + 0.02);
+  const end = long || natural > LONG_FROM ? FULL_LENGTH + (behind ? OUT_OF_SIGHT : 0) : Math.max(natural, start + 0.02);
   const [seamTop, seamBottom] = [drape(bodice.shoulder[side]).to, drape(bodice.armpit[side]).to];
   const innerStart = clamp(
     limb[nearestIndex(limb, seamBottom)].level,

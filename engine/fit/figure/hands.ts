@@ -37,17 +37,24 @@ export function findHand(body: Body, side: Side, limb: Limb, stature: number): {
   return tries.reduce((best, next) => (next.seen > best.seen ? next : best));
 }
 
-/** The pose puts a sleeved wrist too high or beside the hand, so it moves to where the hand's skin starts. */
+/** The pose puts a wrist too high or beside the hand, so it moves to where the skin starts, or is narrowest. */
 export function findWrist(body: Body, side: Side, stature: number): Point {
   const { elbow, wrist } = body.pose;
   const heading = direction(elbow[side], wrist[side]);
   const cuts = steps(14, (share) => {
     const centre = add(wrist[side], heading, mix(-0.02, 0.055, share) * stature);
-    const line = steps(21, (along) => add(centre, across(heading), mix(-0.026, 0.026, along) * stature));
+    const line = steps(41, (along) => add(centre, across(heading), mix(-0.026, 0.026, along) * stature));
     return line.filter((point) => regionAt(body, point) === Region.skin);
   });
-  const first = cuts.findIndex(({ length }) => length >= 8);
-  if (first <= 0) return wrist[side];
+  const first = cuts.findIndex(({ length }) => length >= 16);
+  if (first < 0) return wrist[side];
+  if (first === 0) {
+    const narrowest = cuts.reduce((best, cut) => (cut.length < best.length ? cut : best));
+    const widensAgain = cuts.slice(cuts.indexOf(narrowest)).some(({ length }) => length > narrowest.length + 3);
+    return narrowest.length >= 12 && widensAgain && narrowest !== cuts[0]
+      ? narrowest[narrowest.length >> 1]
+      : wrist[side];
+  }
   return add(cuts[first][cuts[first].length >> 1], heading, -0.006 * stature);
 }
 

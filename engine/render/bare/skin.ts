@@ -138,7 +138,7 @@ function colourIn(
           ((y + 0.5) * nearby.height) / field.height - 0.5,
           local,
         );
-      const trust = 0.45 + 0.55 * smoothstep(0, 0.08, seeded[at]);
+      const trust = 0.25 + 0.75 * smoothstep(0, 0.1, seeded[at]);
       const u = (box.x + x * cell) / stature;
       const v = (box.y + y * cell) / stature;
       const [flush, mottle] = [noise(34 * u, 20 * v), noise(130 * u, 90 * v + 9)];

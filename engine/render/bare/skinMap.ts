@@ -58,7 +58,7 @@ function toneOf(photo: Picture, owners: Mask): Colour {
   const [all, rest] = [coloursOf((owner) => owner > Owner.none), coloursOf((owner) => owner > Owner.head)];
   if (rest.length < 10) return wellLit(all);
   const [overall, ofBody] = [wellLit(all), wellLit(rest)];
-  return eachChannel((c) => mix(overall[c], ofBody[c], 0.5));
+  return eachChannel((c) => mix(overall[c], ofBody[c], Math.min(0.5, rest.length / all.length)));
 }
 
 export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {

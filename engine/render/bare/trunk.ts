@@ -50,6 +50,8 @@ export function trunkForm(
 
   // The roots of the arms, into which new arms melt.
   const roots = bothSides((side) => locator(arms[side].limb.filter(({ level }) => level < ArmLevel.armpit)));
+  // Under a sleeve no shoulder is drawn, since it could only peep out.
+  const sleeved = bothSides((side) => clothes.some((panel) => panel.role === 'sleeve' && panel.side === side));
   const touch = newTouch();
   const last = { pixelX: 0, pixelY: 0, x: 0, y: 0, belowTop: 0, inNeck: 0 };
   /** From -1 at the left side to 1 at the right. */
@@ -79,7 +81,12 @@ export function trunkForm(
       last.inNeck = Math.min(x - neckAt.left(y), neckAt.right(y) - x, y - jaw.y + 0.04, 0.02 - y);
       const inSides = Math.min(x - sideAt.left(y), sideAt.right(y) - x) - INSET * smoothstep(0.09, 0.13, y);
       touch.depth = stature * Math.min(filleted(Math.min(last.belowTop, inSides), last.inNeck, 0.012), bottom.y - y);
-      const root = roots[x < 0 ? 'left' : 'right'](pixelX, pixelY);
+      const side = x < 0 ? 'left' : 'right';
+      if (sleeved[side]) {
+        touch.depth = Math.min(touch.depth, stature * (Math.abs(joints[side].x) - 0.012 - Math.abs(x)));
+        return touch;
+      }
+      const root = roots[side](pixelX, pixelY);
       const web = stature * 0.02 * smoothstep(0.02, 0.05, y) + 0.01;
       touch.depth = filleted(touch.depth, root.depth - INSET * stature * smoothstep(0, 0.04, root.level), web);
       return touch;

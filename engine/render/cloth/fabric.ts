@@ -30,9 +30,7 @@ export interface Piece {
 /** Folds in black cloth show by their sheen, so shading acts as if cloth were this much lighter. */
 const SHEEN = 34;
 /** Pale cloth bounces light into its own folds, which takes this share off their depth. */
-const BOUNCE = 0.3;
-/** A packshot's white is as bright as a picture gets. On a person it is dimmer, which leaves room for highlights. */
-const HEADROOM = 0.05;
+const BOUNCE = 0.36;
 
 const MOST_ENLARGED = 1.5;
 const PER_LEVEL = 1 / 255;
@@ -148,8 +146,7 @@ function drawSpan({ zoom, surface }: Canvas, brush: Brush, span: Span): void {
         data[upper + 4 + c] * ofRight +
         data[lower + c] * ofBelow +
         data[lower + 4 + c] * ofLast;
-      const paleness = colour * PER_LEVEL;
-      const lit = colour * (gains[c] * shade - paleness * (BOUNCE * (shade - 1) + HEADROOM * paleness));
+      const lit = colour * (gains[c] * shade - colour * PER_LEVEL * BOUNCE * (shade - 1));
       pixels[4 * index + c] = pixels[4 * index + c] * (1 - alpha) + lit * share + lift;
     }
     if (alpha > 0.5) surface.data[index] = Surface.newCloth;

@@ -70,9 +70,12 @@ function foldsFor({ folds }: Sitter, { kind, bodice, wearer }: Clothing, { role 
 /** `sharpness` is the texture pixels wanted to a body pixel. */
 export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Promise<SewnGarment> {
   const fabric = await fabricOf(fitted.clothing.cutout, fitted.scale * sharpness);
+  const { texture } = fabric;
+  const picks = pixelsWhere(texture.width * texture.height, (index) => texture.data[4 * index + 3] > 250, 1000);
+  const colour = medianColour(picks.map((index) => colourAt(texture, index)));
   const panels = fitted.panels.map((panel): Sewn => {
     const borrowed = foldsFor(sitter, fitted.clothing, panel);
-    const { rows, folds } = shadePanel(sitter, fitted, panel, borrowed);
+    const { rows, folds } = shadePanel(sitter, fitted, panel, colour, borrowed);
     const piece = { fabric, rows, folds, stencil: stencilFor(fitted.clothing, panel) };
     const cover = (weightAt: (level: number) => number): Patch => {
       const weighted = rows.map((row) => row.map(({ from, to, level }) => ({ from, to, shade: weightAt(level) })));
@@ -82,8 +85,6 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
     const caster = panel.role === 'sleeve' ? cover((level) => smoothstep(0.015, 0.07, level)) : coverage;
     return { ...piece, role: panel.role, side: panel.side, coverage, caster };
   });
-  const { texture } = fabric;
-  const picks = pixelsWhere(texture.width * texture.height, (index) => texture.data[4 * index + 3] > 250, 1000);
   const box = boxAround(
     panels.flatMap(({ coverage }) => cornersOf(coverage.box)),
     0,
@@ -93,7 +94,7 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
     patchOf(box, (x, y) => coverAt(panels, x + CELL / 2, y + CELL / 2), CELL),
     SURROUNDINGS * sitter.figure.stature,
   );
-  return { ...fitted, panels, spread, colour: medianColour(picks.map((index) => colourAt(texture, index))) };
+  return { ...fitted, panels, spread, colour };
 }
 
 /** How much of a point the panels cover, from 0 to 1. */

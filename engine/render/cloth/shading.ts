@@ -5,7 +5,7 @@ import { pathThrough, smoothProfile } from '../../geometry/curve';
 import { between, direction, OUTWARD, type Point } from '../../geometry/point';
 import { clamp, smoothstep } from '../../geometry/scalar';
 import type { Sitter } from '../../sitter';
-import { shadeOf } from '../light';
+import { shadeOf, type Colour } from '../light';
 import { boxAround, cellAt, mapPatch, valueAt, type Patch } from '../patch';
 import { sculpt, type Relief, type Spot } from '../relief';
 import type { BorrowedFolds } from './borrowedFolds';
@@ -80,11 +80,14 @@ export function shadePanel(
   sitter: Sitter,
   fitted: Fitted,
   panel: Panel,
+  colour: Colour,
   real?: BorrowedFolds,
 ): { rows: LitStitch[][]; folds: Patch } {
   const { role, side } = panel;
   const { heights, shade: folds } = reliefOf(sitter, fitted, panel, real);
   const contrast = fitted.clothing.wearer ? 0.2 : 0.34;
+  // A packshot's white is as bright as a picture gets. On a person it is dimmer, which leaves room for highlights.
+  const lift = role === 'back' ? -0.25 : 0.035 - 0.09 * smoothstep(170, 255, Math.min(...colour));
   const rows = panel.rows.map((row) => {
     const [first, last] = [row[0], row[row.length - 1]];
     const rightward = first.across < last.across ? direction(first.to, last.to) : direction(last.to, first.to);
@@ -102,7 +105,7 @@ export function shadePanel(
       const inner = side ? parted * smoothstep(0.35, 1.05, -OUTWARD[side] * across) : 0;
       const height = 1.4 * valueAt(heights, to.x, to.y);
       const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.55) };
-      return { from, to: moved, across, level, shade: round + (role === 'back' ? -0.25 : 0.015) - 0.14 * inner };
+      return { from, to: moved, across, level, shade: round + lift - 0.14 * inner };
     });
   });
   return { rows, folds };
