@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { InferenceSession } from 'onnxruntime-node';
-import type { OnProgress } from './download';
 import { type LiteModel, loadLiteModel } from './litert';
 import { type Backbone, loadBackbone, loadGraph } from './onnx';
 import { defaultModelsDir, downloadWeights, locate } from './weights';
@@ -15,11 +14,6 @@ export interface Models {
   faceDetector: LiteModel;
 }
 
-export interface ModelOptions {
-  threads?: number;
-  onProgress?: OnProgress;
-}
-
 /** Loads on first use: their runtime takes 130 MB, which dressing and searching can do without. */
 function mediaPipeModel(file: string): LiteModel {
   let loading: Promise<LiteModel> | undefined;
@@ -27,12 +21,9 @@ function mediaPipeModel(file: string): LiteModel {
 }
 
 /** Downloads the backbone's weights into `dir` first, if they are not there. */
-export async function loadModels(
-  dir = defaultModelsDir(),
-  { threads = 2, onProgress }: ModelOptions = {},
-): Promise<Models> {
+export async function loadModels(dir = defaultModelsDir(), { threads = 2 } = {}): Promise<Models> {
   const weightsDir = resolve(dir);
-  await downloadWeights(weightsDir, onProgress);
+  await downloadWeights(weightsDir);
   const heads = new Map<string, Promise<InferenceSession>>();
   const head = (name: string): Promise<InferenceSession> => {
     const session = heads.get(name) ?? loadGraph(name, weightsDir, threads);
