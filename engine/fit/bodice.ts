@@ -110,7 +110,7 @@ export function pinUp(drape: Drape, bodice: Bodice, pins: Pin[]): Drape {
   );
   return (point) => {
     const stitch = drape(point);
-    if (point.y > restY) return stitch;
-    return { ...stitch, to: add(stitch.to, shift(point), smoothstep(restY, armpitY, point.y)) };
+    if (point.y <= restY) stitch.to = add(stitch.to, shift(point), smoothstep(restY, armpitY, point.y));
+    return stitch;
   };
 }

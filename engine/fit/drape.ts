@@ -32,6 +32,7 @@ export interface Hang {
   turn: number;
 }
 
+/** Each call makes a new stitch, which the caller may change. */
 export type Drape = (point: Point) => Stitch;
 
 /** How much of the width that a garment has to spare stands out from the body; the rest falls into folds. */
@@ -135,7 +136,8 @@ export function hitchUp(
     const stitch = drape(point);
     const lift = mix(most, mix(lifts.left, lifts.right, smoothstep(-0.9, 0.9, stitch.across)), 0.5);
     const share = clamp((stitch.level - Level.bust) / (hem - Level.bust), 0, 1) ** 1.4;
-    return { ...stitch, to: { x: stitch.to.x, y: stitch.to.y - lift * share * stature } };
+    stitch.to.y -= lift * share * stature;
+    return stitch;
   };
   return [hitched, hem - most];
 }

@@ -3,21 +3,27 @@ import type { Part } from '../garment/garment';
 import { NO_CLOTH, type Sketch } from '../garment/sketch';
 import { lengthOf, nearestIndex, relax, resample, type Curve } from '../geometry/curve';
 import type { Point } from '../geometry/point';
+import { boundsOf } from '../picture/convert';
+import { newMask } from '../picture/raster';
+import { crop } from '../picture/resize';
 import type { Panel } from './panel';
 
 export { type Flanks, flanksOf } from '../garment/flanks';
 
 /** The outline of a panel's largest piece. */
 export function outlineOf({ width, height, data, step }: Sketch, holds: Panel['holds']): Curve {
-  const inside = new Array<number>(data.length).fill(0);
+  const held = newMask({ width, height });
   for (let y = 0, at = 0; y < height; y++) {
     for (let x = 0; x < width; x++, at++) {
-      if (data[at] !== NO_CLOTH && holds(data[at] as Part, (x + 0.5) * step, (y + 0.5) * step)) inside[at] = 1;
+      if (data[at] !== NO_CLOTH && holds(data[at] as Part, (x + 0.5) * step, (y + 0.5) * step)) held.data[at] = 255;
     }
   }
-  const { coordinates } = contours().smooth(false).size([width, height]).contour(inside, 0.5);
+  const box = boundsOf(held);
+  if (!box) return [];
+  const inside = Array.from(crop(held, box).data);
+  const { coordinates } = contours().smooth(false).size([box.width, box.height]).contour(inside, 128);
   const [longest = []] = coordinates.map(([ring]) => ring).sort((a, b) => b.length - a.length);
-  return longest.map(([x, y]) => ({ x: x * step, y: y * step }));
+  return longest.map(([x, y]) => ({ x: (box.x + x) * step, y: (box.y + y) * step }));
 }
 
 /** The smoothed stretch of an outline between two landmarks that does not pass a third. */

@@ -1,8 +1,9 @@
 import { median } from '../geometry/scalar';
 import { components } from '../picture/components';
-import { select } from '../picture/convert';
+import { boundsOf, select } from '../picture/convert';
 import { erode } from '../picture/distance';
 import type { Picture } from '../picture/raster';
+import { clipBox, crop, growBox } from '../picture/resize';
 import type { Part } from './garment';
 import type { Sketch } from './sketch';
 
@@ -12,15 +13,18 @@ const FEWEST_LETTERS = 3;
 
 /** Whether a part may carry lettering: several small marks that stand clear of its edges, on cloth that is mostly plain. */
 export function mayBeLettered(cutout: Picture, sketch: Sketch, part: Part): boolean {
-  const { width, step } = sketch;
-  const own = select(sketch, [part]);
+  const whole = select(sketch, [part]);
+  const bounds = boundsOf(whole);
+  if (!bounds) return false;
+  const around = clipBox(growBox(bounds, 1), sketch);
+  const own = crop(whole, around);
   const lightAt = (cell: number): number => {
-    const at =
-      4 *
-      (Math.floor((Math.floor(cell / width) + 0.5) * step) * cutout.width + Math.floor(((cell % width) + 0.5) * step));
+    const x = (around.x + (cell % own.width) + 0.5) * sketch.step;
+    const y = (around.y + Math.floor(cell / own.width) + 0.5) * sketch.step;
+    const at = 4 * (Math.floor(y) * cutout.width + Math.floor(x));
     return (cutout.data[at] + 2 * cutout.data[at + 1] + cutout.data[at + 2]) / 4;
   };
-  const lights = Float32Array.from(own.data, (held, cell) => (held ? lightAt(cell) : NaN));
+  const lights = new Float32Array(own.data).map((held, cell) => (held ? lightAt(cell) : NaN));
   const cloth = lights.filter((light) => light >= 0);
   const usual = median(cloth);
   const contrast = Math.max(LEAST_CONTRAST, OVER_TEXTURE * median(cloth.map((light) => Math.abs(light - usual))));

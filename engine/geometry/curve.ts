@@ -3,8 +3,11 @@ import { clamp, mix } from './scalar';
 
 export type Curve = Point[];
 
-export const steps = <Value>(count: number, make: (share: number, index: number) => Value): Value[] =>
-  Array.from({ length: count }, (_, index) => make(index / (count - 1), index));
+export function steps<Value>(count: number, make: (share: number, index: number) => Value): Value[] {
+  const made: Value[] = [];
+  for (let index = 0; index <= count - 1; index++) made.push(make(index / (count - 1), index));
+  return made;
+}
 
 /** The distance travelled on reaching each point. */
 function mileage(curve: Curve): number[] {

@@ -23,7 +23,8 @@ export const add = (a: Point, b: Point, times = 1): Point => ({ x: a.x + b.x * t
 export const subtract = (a: Point, b: Point): Point => add(a, b, -1);
 export const scale = (a: Point, factor: number): Point => ({ x: a.x * factor, y: a.y * factor });
 export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+// Math.hypot is several times slower.
+export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 export const between = (a: Point, b: Point, share = 0.5): Point => add(a, subtract(b, a), share);
 export const middle = ({ left, right }: Pair<Point>): Point => between(left, right);
 export const span = ({ left, right }: Pair<Point>): number => distance(left, right);

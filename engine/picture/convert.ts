@@ -2,24 +2,24 @@ import { clamp } from '../geometry/scalar';
 import { type Box, type Field, type Mask, newField, newMask, type Picture } from './raster';
 
 /** From bytes to shares between 0 and 1. */
-export function toField(mask: Mask): Field {
-  const field = newField(mask);
-  for (let i = 0; i < field.data.length; i++) field.data[i] = mask.data[i] / 255;
+export function toField({ width, height, data }: Mask): Field {
+  const field = newField({ width, height });
+  for (let i = 0; i < data.length; i++) field.data[i] = data[i] / 255;
   return field;
 }
 
-export function toMask(field: Field): Mask {
-  const mask = newMask(field);
-  for (let i = 0; i < mask.data.length; i++) mask.data[i] = clamp(field.data[i], 0, 1) * 255 + 0.5;
+export function toMask({ width, height, data }: Field): Mask {
+  const mask = newMask({ width, height });
+  for (let i = 0; i < data.length; i++) mask.data[i] = clamp(data[i], 0, 1) * 255 + 0.5;
   return mask;
 }
 
 /** 255 where the mask's value passes the test, else 0. */
-export function where(mask: Mask, test: (value: number) => boolean): Mask {
+export function where({ width, height, data }: Mask, test: (value: number) => boolean): Mask {
   const answers = Uint8Array.from({ length: 256 }, (_, value) => (test(value) ? 255 : 0));
-  const result = newMask(mask);
-  for (let i = 0; i < result.data.length; i++) result.data[i] = answers[mask.data[i]];
-  return result;
+  const passed = new Uint8Array(data.length);
+  for (let i = 0; i < data.length; i++) passed[i] = answers[data[i]];
+  return { width, height, data: passed };
 }
 
 export const select = (labels: Mask, wanted: readonly number[]): Mask =>
