@@ -1,5 +1,6 @@
 import type { SeenBody } from './body/analyse';
 import { Region, type Body } from './body/body';
+import { withTrimmedCuffs } from './fit/cuffs';
 import { measureFigure, type Figure } from './fit/figure/figure';
 import { withArmsFound } from './fit/figure/repose';
 import { withSleeveEnds } from './fit/sleeveEnds';
@@ -23,14 +24,14 @@ export interface Sitter {
   folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
-export const sitterPacking = packing<Sitter>('sitter 2');
+export const sitterPacking = packing<Sitter>('sitter 3');
 
 export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   const seen = withArmsFound(parsed);
   const figure = measureFigure(seen);
   const skin = mapSkin(frame, seen, figure);
   const dressed = withSleeveEnds(frame, withLevelWaist(asSeparates(seen, figure), figure), figure);
-  const { body, spill } = unmixClothes(frame, dressed, skin, figure.stature);
+  const { body, spill } = unmixClothes(frame, withTrimmedCuffs(dressed, figure, skin), skin, figure.stature);
   return {
     body,
     figure,

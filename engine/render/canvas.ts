@@ -1,7 +1,7 @@
 import type { Point } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
 import type { Box, Mask, Picture } from '../picture/raster';
-import { clipBox } from '../picture/resize';
+import { clipBox, growBox, scaleSize } from '../picture/resize';
 import { grainAt } from './noise';
 import { mapPatch, patchOf, soften, valueAt, type Patch } from './patch';
 
@@ -161,7 +161,8 @@ function shadeRun(fallsOn: Surface, { pixels, surfaces, start, from, to, values 
 /** Darkens what lies beside and beneath something that is about to be laid on the canvas. */
 export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, depth, fallsOn }: Shadow): void {
   const cell = Math.max(2, Math.round(softness / 1.5));
-  const moved = patchOf(caster.box, (x, y) => valueAt(caster, x + cell / 2 - offset.x, y + cell / 2 - offset.y), cell);
+  const box = clipBox(growBox(caster.box, 2 * softness), scaleSize(canvas.picture, 1 / canvas.zoom));
+  const moved = patchOf(box, (x, y) => valueAt(caster, x + cell / 2 - offset.x, y + cell / 2 - offset.y), cell);
   const [near, wide] = [soften(moved, 0.4 * softness), soften(moved, 1.4 * softness)];
   // Deep under the caster it would be painted over.
   const shade = mapPatch(wide, (value, index) =>

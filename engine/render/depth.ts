@@ -6,10 +6,10 @@ import { isOverTrunk } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { steps } from '../geometry/curve';
 import { add, between, type Side } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
+import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Box } from '../picture/raster';
 import { coverAt } from './cloth/sew';
-import { patchOf, type Patch } from './patch';
+import { patchOf, valueAt, type Patch } from './patch';
 import type { Stage } from './stage';
 
 const CELL = 5;
@@ -54,7 +54,7 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
 /** In pixels, how far an arm has come out over the clothes on the trunk, which it leaves in a crease at the armpit. */
 export function overClothes({ figure, outfit, sleeved, emerges }: Stage, side: Side, box: Box): Patch {
   const { limb, far } = figure.arms[side];
-  const locate = locator(limb);
+  const [locate, garments] = [locator(limb), layersOf(outfit)];
   const clear = far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
   // A short sleeve ends lower under the arm than over it.
   const from = Math.max(emerges[side], sleeved[side] < 0 ? 0 : Math.max(sleeved[side] - 0.008, ArmLevel.armpit + 0.02));
@@ -66,7 +66,8 @@ export function overClothes({ figure, outfit, sleeved, emerges }: Stage, side: S
     const crease = Math.max(atArmpit, level < ArmLevel.elbow ? -1 - 16 * (level - from) : -Infinity);
     const pastCrease = (offX * outward.x + offY * outward.y - crease) * radius;
     // Over bare skin there is nothing to come out of, and an edge would cut the cloth's shadow short.
-    const crispness = level > clear || layersOf(outfit).some(({ panels }) => coverAt(panels, x, y) > 0.02) ? 1 : 0.05;
+    const cloth = Math.max(...garments.map(({ spread }) => valueAt(spread, x + CELL / 2, y + CELL / 2)));
+    const crispness = level > clear ? 1 : mix(0.05, 1, smoothstep(0.15, 0.6, cloth));
     return clamp(Math.min(crispness * pastCrease, (level - from) * figure.stature + 1), -2 * CELL, 2 * CELL);
   };
   return patchOf(box, clearanceAt, CELL);

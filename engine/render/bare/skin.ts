@@ -2,6 +2,7 @@ import { Region } from '../../body/body';
 import type { Point } from '../../geometry/point';
 import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import { newPicture, type Box, type Picture } from '../../picture/raster';
+import { clipBox, growBox } from '../../picture/resize';
 import { samplePicture } from '../../picture/sample';
 import { Surface, writable, type Wash } from '../canvas';
 import { coverAt, type Sewn } from '../cloth/sew';
@@ -37,9 +38,14 @@ function lighting(tone: Colour): (shade: number, channel: number) => number {
   return (shade, channel) => 1 + (shade - 1) * depths[channel];
 }
 
-/** The box around the part of a form that was painted out and that new clothes leave in view, with room to blend. */
-function boxInView({ photo, figure }: Stage, undressed: Undressed, form: Form, clothes: Sewn[]): Box | undefined {
-  const whole = boxAround(form.outline, form.margin, photo);
+/** The box around the part of a form that was painted out and that new clothes leave in view. */
+function boxInView(
+  { photo, figure }: Stage,
+  undressed: Undressed,
+  form: Form,
+  whole: Box,
+  clothes: Sewn[],
+): Box | undefined {
   const step = Math.ceil(0.004 * figure.stature);
   const inView: Point[] = [];
   for (let y = whole.y; y < whole.y + whole.height; y += step) {
@@ -53,7 +59,7 @@ function boxInView({ photo, figure }: Stage, undressed: Undressed, form: Form, c
       x += 2 * step;
     }
   }
-  return inView.length ? overlapOf(whole, boxAround(inView, 5.5 * form.blend * figure.stature, photo)) : undefined;
+  return inView.length ? boxAround(inView, 0, photo) : undefined;
 }
 
 function survey(
@@ -162,7 +168,10 @@ export function newSkin(
   clothes: Sewn[],
 ): NewSkin | undefined {
   const { body, photo, figure, skin, light } = stage;
-  const box = boxInView(stage, undressed, form, clothes);
+  const around = boxAround(form.outline, form.margin, photo);
+  const inView = boxInView(stage, undressed, form, around, clothes);
+  const room = 5.5 * form.blend * figure.stature;
+  const box = inView && overlapOf(around, clipBox(growBox(inView, room), photo));
   if (!box) return undefined;
   const surveyed = survey(stage, undressed, form, owner, box);
   const { depth, share, hidden, shown } = surveyed;
@@ -188,7 +197,9 @@ export function newSkin(
         region === Region.background ? smoothstep(0.4, 0.9, needed) : smoothstep(0.02, real ? 0.36 : 0.25, needed);
       // It fades out over the real skin only. Anywhere else, half of it would be a ghost.
       const part = valueAt(share, x + 0.5, y + 0.5);
-      const alpha = shape * (real ? part : smoothstep(0.85, 0.97, part)) * wanted;
+      const beyond = Math.max(inView.x - x, x - inView.x - inView.width, inView.y - y, y - inView.y - inView.height);
+      const alpha =
+        shape * (real ? part : smoothstep(0.85, 0.97, part)) * wanted * smoothstep(room, 0.5 * room, beyond);
       whole.field.data[at] = alpha;
       if (alpha) matte.field.data[at] = alpha * valueAt(surveyed.distinct, x + 0.5, y + 0.5);
     }

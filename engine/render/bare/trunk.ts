@@ -1,4 +1,5 @@
 import type { Figure } from '../../fit/figure/figure';
+import { stationAt } from '../../fit/figure/limb';
 import { locator } from '../../fit/figure/locate';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
@@ -61,6 +62,7 @@ export function trunkForm(
     outline: SIDES.flatMap((side) => [
       shoulders.neckTop[side],
       ...shoulders.lines[side],
+      stationAt(arms[side].limb, ArmLevel.armpit),
       ...rows.map((row) => edgeOf(row, side)),
     ]),
     margin: 0.06 * stature,
@@ -93,8 +95,8 @@ export function trunkForm(
     },
     light() {
       const { x, y, belowTop, inNeck } = last;
-      // Cloth that rests on the shoulder must not leave a sliver of skin above it.
-      const atOutline = touch.depth < 0.008 * stature && inNeck < -0.006;
+      // Cloth that runs on into a sleeve must not leave a sliver of skin above it.
+      const atOutline = sleeved[x < 0 ? 'left' : 'right'] && touch.depth < 0.008 * stature && inNeck < -0.006;
       touch.share = atOutline ? 1 - coverUnder(clothes, last.pixelX, last.pixelY, Math.sign(x), 0.012 * stature) : 1;
       const onNeck = smoothstep(-0.01, 0.004, inNeck) * smoothstep(notch.y, neckBase.y, y);
       const slopeX = mix(across(sideAt) * mix(0.42, 0.95, smoothstep(0.02, 0.1, y)), 0.9 * across(neckAt), onNeck);
