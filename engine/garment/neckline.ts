@@ -16,12 +16,17 @@ type Opening = Record<'centre' | 'lean' | 'half' | 'depth' | 'fullness' | 'taper
 
 /** A seam that plainly shows draws the neckline this many of the sketch's pixels from where the head put it. */
 const SEAM_PULL = 4.5;
-/** The head rounds no corner well, so a close call goes to the round neck. */
-const POINTED = 0.94;
+/** The head rounds no corner well, so a close call goes to the round neck. In seam contrast. */
+const POINTED_HANDICAP = 0.11;
 const LEAST_OVERLAP = 0.55;
 /** In levels of light, and as a share of the chest's width. */
 const [LABEL_CONTRAST, TALLEST_LABEL] = [45, 0.06];
 const SEAM_SAMPLES = 24;
+const CUTS = {
+  straightV: { fullness: 1, taper: 1 },
+  curvedV: { fullness: 2, taper: 1 },
+  round: { fullness: 2, taper: 0.5 },
+};
 const STEPS: Opening = { centre: 1, lean: 1, half: 2, depth: 2, fullness: 0.4, taper: 0.12 };
 
 function sidesAt(
@@ -107,7 +112,7 @@ function pastLabel(opening: Opening, marked: (opening: Opening) => number, most:
 function climb(start: Opening, score: (opening: Opening) => number): Opening {
   const sound = ({ half, depth, fullness, taper }: Opening): boolean => {
     const round = fullness > 1.7 && fullness < 8 && taper > 0.2 && taper < 0.65;
-    const pointed = fullness >= 1 && fullness < 2.5 && taper > 0.85 && taper < 1.25 && depth > 0.7 * half;
+    const pointed = fullness >= 1 && fullness < 3 && taper > 0.85 && taper < 1.25 && depth > 0.7 * half;
     return half > 2 && depth > 1 && (round || pointed);
   };
   let [best, most] = [start, sound(start) ? score(start) : -Infinity];
@@ -161,14 +166,13 @@ export function smoothNeckline(
   const votes = (opening: Opening): number => votesFor(opening, box.y, sketch, sums);
   const pull = SEAM_PULL * (box.width + box.height);
   const score = (opening: Opening): number => votes(opening) + pull * seamContrast(opening, box.y, step, cutout);
-  const weighted = (opening: Opening): number => score(opening) * (opening.taper > 0.75 ? POINTED : 1);
+  const weighted = (opening: Opening): number => score(opening) - (opening.taper > 0.75 ? POINTED_HANDICAP * pull : 0);
   const extent = { centre: box.x + box.width / 2, lean: 0, half: box.width / 2, depth: box.height };
-  const opening = (box.height > 0.35 * box.width ? [1, 2] : [2])
-    .flatMap((fullness) =>
+  const opening = (box.height > 0.35 * box.width ? Object.values(CUTS) : [CUTS.round])
+    .flatMap((cut) =>
       [0, 4].map((less) => ({
         ...extent,
-        fullness,
-        taper: 1 / fullness,
+        ...cut,
         half: Math.max(3, extent.half - less),
         depth: Math.max(2, box.height - less),
       })),
