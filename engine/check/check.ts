@@ -9,9 +9,11 @@ import { steps } from '../geometry/curve';
 import { across, add, between, distance, dot, subtract } from '../geometry/point';
 import { clamp, median, mix } from '../geometry/scalar';
 import type { Picture } from '../picture/raster';
-import { labelAt } from '../picture/sample';
+import { wholeOf } from '../picture/resize';
+import { labelAt, samplePicture } from '../picture/sample';
 import { Surface, type Canvas } from '../render/canvas';
 import { coverAt, type SewnGarment } from '../render/cloth/sew';
+import { isWithin } from '../render/patch';
 import type { Rendered } from '../render/render';
 import type { Stage } from '../render/stage';
 
@@ -23,6 +25,8 @@ const LEAST_COVER = { outerwear: 0.2, other: 0.55, limb: 0.7 };
 const MOST_STRETCH = 3;
 const MOST_TORN = 0.04;
 const MOST_GAP = 0.03;
+const DARKEST = 0.15;
+const MOST_BLACKENED = 0.7;
 
 const reject = (cause: string): never => {
   throw new Refusal('result_rejected', `The result was not good enough to show: ${cause}.`);
@@ -119,10 +123,28 @@ function longestGap({ figure: { trunk, legs }, body }: Stage, { surface, zoom }:
   return Math.max(...gaps);
 }
 
-/** Refuses an outfit that did not land on the body, or that was torn out of shape on the way. */
+/** The share of a garment that was drawn far darker than any light or shadow makes it. */
+function blackenedShare({ picture, surface, zoom }: Canvas, { clothing: { cutout }, panels }: SewnGarment): number {
+  const [own, drawn] = [new Float32Array(4), new Float32Array(4)];
+  let [seen, blackened] = [0, 0];
+  for (const { from, to } of panels.flatMap(({ rows }) => rows.map((row) => row[row.length >> 1]))) {
+    if (!isWithin(wholeOf(picture), to.x * zoom, to.y * zoom)) continue;
+    samplePicture(cutout, from.x, from.y, own);
+    if (own[3] < 128 || labelAt(surface, to.x * zoom, to.y * zoom) !== Surface.newCloth) continue;
+    samplePicture(picture, to.x * zoom, to.y * zoom, drawn);
+    seen++;
+    if (drawn[0] + drawn[1] + drawn[2] < DARKEST * (own[0] + own[1] + own[2]) - 10) blackened++;
+  }
+  return seen && blackened / seen;
+}
+
+/** Refuses an outfit that did not land on the body, or that lost its shape or its colour on the way. */
 export function checkFit({ stage, canvas }: Rendered): void {
   if (longestGap(stage, canvas) > MOST_GAP) reject('part of the body went missing');
-  for (const garment of layersOf(stage.outfit)) {
+  const garments = layersOf(stage.outfit);
+  const outermost = garments.at(-1);
+  if (outermost && blackenedShare(canvas, outermost) > MOST_BLACKENED) reject('the garment lost its colour');
+  for (const garment of garments) {
     const least = garment.clothing.kind === 'outerwear' ? LEAST_COVER.outerwear : LEAST_COVER.other;
     if (coverOf(stage, garment) < least) reject('the garment does not cover the body');
     if (limbCoverOf(stage, garment) < LEAST_COVER.limb) reject('a sleeve or a leg came apart');

@@ -112,6 +112,25 @@ test('a result in which the wall shows through a leg is rejected', async () => {
   expect(() => checkFit(rendered)).toThrow('part of the body went missing');
 });
 
+test('a result in which the garment came out black is rejected', async () => {
+  const frame = await viewOf(photo, sitter.body.frame, sitter.body.regions);
+  const outfit = fitOutfit(sitter.body, sitter.figure, [shirt]);
+  const rendered = await render({ ...sitter, photo: frame, frame: structuredClone(frame), sharpness: 1 }, outfit, []);
+  rendered.canvas.picture.data.fill(0);
+  expect(() => checkFit(rendered)).toThrow('lost its colour');
+});
+
+test.each([
+  ['pure black', (value, channel) => (channel < 3 ? 0 : value), 0],
+  ['white and slightly sheer', (value, channel) => (channel < 3 ? 255 : 0.9 * value), 230],
+])('a garment that is %s keeps its colour', async (_, change, level) => {
+  const cutout = { ...shirt.cutout, data: shirt.cutout.data.map((value, at) => change(value, at % 4)) };
+  const { picture, changedArea } = await dress(photo, sitter, [{ ...shirt, cutout }], 'fast');
+  const x = Math.round((changedArea.x + changedArea.width / 2) * picture.width);
+  const y = Math.round((changedArea.y + changedArea.height / 2) * picture.height);
+  expect(Math.abs(picture.data[4 * (y * picture.width + x) + 1] - level)).toBeLessThan(25);
+});
+
 test('a garment that does not cover the body is rejected', async () => {
   const { width, height, data } = shirt.cutout;
   const holed = data.map((value, at) =>

@@ -26,12 +26,17 @@ export const eachChannel = (value: (channel: number) => number): Colour => [valu
 export const medianColour = (colours: Colour[]): Colour =>
   eachChannel((c) => median(colours.map((colour) => colour[c])));
 
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
 /** The pixels that pass a test, of about `tries` evenly spread ones. */
 export function pixelsWhere(count: number, test: (index: number) => boolean, tries = 30_000): number[] {
   const found: number[] = [];
-  // An odd stride keeps the picks from lining up in columns.
-  const stride = Math.floor(count / tries) | 1;
-  for (let index = 0; index < count; index += stride) if (test(index)) found.push(index);
+  const stride = Math.max(1, Math.floor(count / tries));
+  for (let step = 0; (step + 1) * stride <= count; step++) {
+    // Each pick has its own place in its stride. Otherwise a stride of one row would see one column.
+    const index = Math.floor((step + ((step * step * GOLDEN_RATIO) % 1)) * stride);
+    if (test(index)) found.push(index);
+  }
   return found;
 }
 

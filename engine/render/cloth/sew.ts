@@ -69,10 +69,10 @@ function foldsFor({ folds }: Sitter, { kind, bodice, wearer }: Clothing, { role 
 
 /** `sharpness` is the texture pixels wanted to a body pixel. */
 export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Promise<SewnGarment> {
-  const fabric = await fabricOf(fitted.clothing.cutout, fitted.scale * sharpness);
-  const { texture } = fabric;
-  const picks = pixelsWhere(texture.width * texture.height, (index) => texture.data[4 * index + 3] > 250, 1000);
-  const colour = medianColour(picks.map((index) => colourAt(texture, index)));
+  const { cutout } = fitted.clothing;
+  const fabric = await fabricOf(cutout, fitted.scale * sharpness);
+  const picks = pixelsWhere(cutout.width * cutout.height, (index) => cutout.data[4 * index + 3] > 64, 1000);
+  const colour = medianColour(picks.map((index) => colourAt(cutout, index)));
   const panels = fitted.panels.map((panel): Sewn => {
     const borrowed = foldsFor(sitter, fitted.clothing, panel);
     const { rows, folds } = shadePanel(sitter, fitted, panel, colour, borrowed);
