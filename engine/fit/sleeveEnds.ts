@@ -1,6 +1,8 @@
 import { Region, type Body } from '../body/body';
 import { binOf, coloursOf } from '../body/colours';
 import { add, SIDES } from '../geometry/point';
+import { components } from '../picture/components';
+import { toMask } from '../picture/convert';
 import type { Picture } from '../picture/raster';
 import { pixelsWhere } from '../render/light';
 import { boxAround, mapPatch, patchOf, soften } from '../render/patch';
@@ -37,10 +39,15 @@ export function withSleeveEnds(photo: Picture, body: Body, { arms, stature }: Fi
       const bin = binOf(photo, y * width + x);
       return isBelow(x, y) ? Math.log((own[bin] + RARE) / (below[bin] + RARE)) - CLEAR_ODDS : 0;
     });
-    mapPatch(soften(odds, 0.003 * stature), (lead, _, x, y) => {
-      if (lead > 0 && isBelow(x, y) && locate(x, y).depth > -0.03 * stature) data[y * width + x] = sleeve;
-      return lead;
-    });
+    const { box, field } = mapPatch(soften(odds, 0.003 * stature), (lead, _, x, y) =>
+      Number(data[y * width + x] === sleeve || (lead > 0 && isBelow(x, y) && locate(x, y).depth > -0.03 * stature)),
+    );
+    // A patch of that colour that stands apart from the sleeve is a highlight on the trousers.
+    for (const { value, pixels: cells } of components(toMask(field))) {
+      if (!value) continue;
+      const pixels = cells.map((cell) => (box.y + Math.floor(cell / box.width)) * width + box.x + (cell % box.width));
+      if (pixels.some((pixel) => data[pixel] === sleeve)) for (const pixel of pixels) data[pixel] = sleeve;
+    }
   }
   return { ...body, regions: { ...body.regions, data } };
 }

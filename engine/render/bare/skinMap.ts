@@ -1,10 +1,13 @@
 import { Region, type Body } from '../../body/body';
 import type { Figure } from '../../fit/figure/figure';
+import { stationAt } from '../../fit/figure/limb';
 import { locator, type Place } from '../../fit/figure/locate';
 import { ArmLevel, Level } from '../../fit/figure/proportions';
-import { rowAt } from '../../fit/figure/trunk';
+import { regionAt } from '../../fit/figure/survey';
+import { isOverTrunk, rowAt } from '../../fit/figure/trunk';
+import { UPPER_WEAR } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
-import { between, bothSides, direction, SIDES, type Point } from '../../geometry/point';
+import { between, bothSides, direction, SIDES, type Point, type Side } from '../../geometry/point';
 import { clamp, mix, quantile } from '../../geometry/scalar';
 import { claimAcrossEdges } from '../../picture/claim';
 import { components } from '../../picture/components';
@@ -59,6 +62,13 @@ function toneOf(photo: Picture, owners: Mask): Colour {
   if (rest.length < 10) return wellLit(all);
   const [overall, ofBody] = [wellLit(all), wellLit(rest)];
   return eachChannel((c) => mix(overall[c], ofBody[c], Math.min(0.5, rest.length / all.length)));
+}
+
+/** Whether skin that the pose puts on an upper arm is the chest, since the arm is behind it or in a sleeve. */
+function isChest(body: Body, { arms, trunk }: Figure, side: Side, level: number, point: Point): boolean {
+  if (level > ArmLevel.elbow + 0.02) return false;
+  const { far, limb } = arms[side];
+  return (far || UPPER_WEAR.includes(regionAt(body, stationAt(limb, level)) as Region)) && isOverTrunk(trunk, point);
 }
 
 export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
@@ -138,12 +148,16 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
       const core =
         armLevels[pixel] < (ArmLevel.wrist + 0.06) * LEVEL_STEPS && depths[pixel] > (isHand(pixel) ? 0.018 : 0.006);
       if (!onFace && !core && depths[pixel] > -0.014 && pixel > hips.centre.y * width) doubtful.push(pixel);
-      // A hand that was found on its own is not also the neck beside it.
-      const taken =
-        onFace > 0 && levels.data[pixel] > ArmLevel.elbow * LEVEL_STEPS && handsFound.has(owners.data[pixel]);
-      if (owners.data[pixel] === Owner.head || (depths[pixel] > -0.004 && !taken)) continue;
+      if (owners.data[pixel] === Owner.head) continue;
       const x = (pixel % width) + 0.5;
       const y = Math.floor(pixel / width) + 0.5;
+      const [owner, level] = [owners.data[pixel], levels.data[pixel] / LEVEL_STEPS];
+      // A hand that was found on its own is not also the neck beside it.
+      const taken =
+        onFace > 0 &&
+        ((level > ArmLevel.elbow && handsFound.has(owner)) ||
+          isChest(body, figure, owner === Owner.leftArm ? 'left' : 'right', level, { x, y }));
+      if (depths[pixel] > -0.004 && !taken) continue;
       if (below(hips.centre, hips.right, x, y) > 0) {
         owners.data[pixel] = Owner.legs;
         levels.data[pixel] = legLevelAt(pixel);
