@@ -4,7 +4,7 @@ import { withTrimmedCuffs } from './fit/cuffs';
 import { measureFigure, type Figure } from './fit/figure/figure';
 import { withArmsFound } from './fit/figure/repose';
 import { withSleeveEnds } from './fit/sleeveEnds';
-import { asSeparates, withLevelWaist } from './fit/worn';
+import { asSeparates, withLevelWaist, withoutScraps } from './fit/worn';
 import { packing } from './picture/pack';
 import { headMatte, mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
@@ -33,7 +33,7 @@ export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   const dressed = withSleeveEnds(frame, withLevelWaist(asSeparates(seen, figure), figure), figure);
   const { body, spill } = unmixClothes(frame, withTrimmedCuffs(dressed, figure, skin), skin, figure.stature);
   return {
-    body,
+    body: withoutScraps(body, figure),
     figure,
     light: readLight(frame, body),
     skin,

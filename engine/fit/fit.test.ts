@@ -17,17 +17,20 @@ import { studySitter } from '../sitter';
 import { stationAt } from './figure/limb';
 import { locator } from './figure/locate';
 import { Level } from './figure/proportions';
+import { regionAt } from './figure/survey';
 import { edgeOf, rowAt, spanLegs } from './figure/trunk';
 import { fitOutfit } from './outfit';
 import { withSleeveEnds } from './sleeveEnds';
+import { withoutScraps } from './worn';
 
-let photo, sitter, shirt;
+let photo, sitter, shirt, jeans;
 
 beforeAll(async () => {
   const models = await loadModels();
   photo = await decodeUpload(await drawFigure({ view: 'half' }));
   sitter = studySitter(await analyseBody(models, photo));
   shirt = (await analyseGarment(models, await decodeUpload(await drawGarment('tShirt')), 'tops')).garment;
+  jeans = (await analyseGarment(models, await decodeUpload(await drawGarment('jeans')), 'bottoms')).garment;
 });
 
 function chestRows(garment, figure = sitter.figure) {
@@ -84,6 +87,29 @@ test('the end of a sleeve that was taken for the trousers comes off with the top
   const mended = withSleeveEnds(frame, { ...body, regions: { ...body.regions, data } }, figure).regions.data;
   expect(mended[indexOf(stationAt(figure.arms.left.limb, 0.28))]).toBe(Region.top);
   expect(mended[indexOf(stationAt(figure.legs.left, Level.crotch + 0.02))]).toBe(Region.trousers);
+});
+
+test('a scrap of the top on a thigh is given to the trousers', () => {
+  const { body, figure } = sitter;
+  const { width } = body.regions;
+  const { x, y } = stationAt(figure.legs.left, Level.crotch + 0.02);
+  const data = body.regions.data.map((region, index) =>
+    distance({ x, y }, { x: index % width, y: index / width }) < 0.008 * figure.stature ? Region.top : region,
+  );
+  const mended = withoutScraps({ ...body, regions: { ...body.regions, data } }, figure);
+  expect(regionAt(mended, { x, y })).toBe(Region.trousers);
+  expect(regionAt(mended, rowAt(figure.trunk, Level.bust).centre)).toBe(Region.top);
+});
+
+test('trousers do not fold over where the line of a leg wobbles', () => {
+  const { body, figure } = sitter;
+  const left = figure.legs.left.map((station) => {
+    const tilt = 0.5 * bell(station.level, 0.45, 0.012);
+    return { ...station, outward: { x: -Math.cos(tilt), y: -Math.sin(tilt) } };
+  });
+  const { panels } = fitOutfit(body, { ...figure, legs: { ...figure.legs, left } }, [jeans]).lower;
+  const seam = panels.find(({ side }) => side === 'left').rows.map(([{ to }]) => to.y);
+  expect(seam).toEqual(seam.toSorted((a, b) => a - b));
 });
 
 test('a skirt covers both thighs of someone who sits with one turned out', () => {

@@ -6,19 +6,21 @@ import {
   add,
   between,
   bothSides,
+  direction,
   distance,
   dot,
   middle,
   OTHER,
   OUTWARD,
+  scale,
   SIDES,
   subtract,
 } from '../geometry/point';
-import type { Pair, Point } from '../geometry/point';
+import type { Pair, Point, Side } from '../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../geometry/scalar';
 import { roomUnderTop, type Wearing } from './drape';
 import { seatedness } from './figure/figure';
-import { straightened } from './figure/limb';
+import { stationAt, straightened, type Limb } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
 import { meshSteps, wrapRound, type Panel } from './panel';
@@ -41,6 +43,10 @@ const CROTCH_LEVEL = Level.crotch + 0.015;
 const FULL_LENGTH_FROM = 0.69;
 
 const MARGIN = 0.15;
+
+/** Across a long stretch of the leg. Rows that turned with each wobble of its outline would cross and fold the cloth. */
+const outwardOf = (leg: Limb, level: number, side: Side): Point =>
+  scale(across(direction(stationAt(leg, level - 0.045), stationAt(leg, level + 0.045))), OUTWARD[side]);
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
@@ -99,24 +105,21 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
         -belowRow,
       );
       const [station, other] = [side, OTHER[side]].map((leg) => straightened(figure.legs[leg], level, Level.knee, 0.7));
+      const outward = outwardOf(figure.legs[side], level, side);
       const snug = station.radius * 1.06 + ease * stature;
       const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;
       // The larger of the two, rounded off so that the leg does not kink where they cross.
       const radius = Math.min((snug ** 6 + own ** 6) ** (1 / 6), snug + 0.03 * stature) - 0.06 * Math.min(snug, own);
-      const free = between(
-        hip,
-        add(station, station.outward, radius),
-        smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level),
-      );
+      const free = between(hip, add(station, outward, radius), smoothstep(Level.hip, CROTCH_LEVEL + 0.05, level));
       const standsOut = OUTWARD[side] * dot(subtract(free, row.centre), row.right);
       const heldIn = (1 - seated) * Math.max(0, standsOut - roomUnderTop(wearing, { ...row, level }, side));
       const outer = add(free, row.right, -OUTWARD[side] * heldIn * smoothstep(Level.knee, Level.crotch + 0.04, level));
       // Legs that touch press each other flat instead of overlapping.
-      const apart = dot(subtract(station, other), station.outward) / 2;
+      const apart = dot(subtract(station, other), outward) / 2;
       const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
       // Just under the crotch the legs overlap, so that no slit opens between them.
       const overlap = 0.005 * stature * bell(level, CROTCH_LEVEL + 0.02, 0.025);
-      const inner = add(between(fly, add(station, station.outward, -pressed), parted), station.outward, -overlap);
+      const inner = add(between(fly, add(station, outward, -pressed), parted), outward, -overlap);
 
       const wrap = wrapRound((Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner));
       const sag = 0.007 * stature;

@@ -1,4 +1,6 @@
 import { Region, type Body } from '../body/body';
+import { CLOTHES, strongest } from '../body/chances';
+import { contacts } from '../body/strays';
 import { steps } from '../geometry/curve';
 import { across, add, between, dot, OUTWARD, scale, subtract, type Side } from '../geometry/point';
 import { median, mix } from '../geometry/scalar';
@@ -87,6 +89,20 @@ export function withLevelWaist(body: Body, figure: Figure): Body {
     if (above && onLeg.every((locate) => locate(x, y).depth < -0.02 * figure.stature)) data[index] = Region.top;
   }
   return { ...body, regions: { ...body.regions, data } };
+}
+
+/** A logo on the trousers can be read as a scrap of the top, and the other way round. It would stay when they come off. */
+export function withoutScraps(body: Body, { stature }: Figure): Body {
+  const regions = { ...body.regions, data: body.regions.data.slice() };
+  for (const scrap of components(body.regions)) {
+    const others = UPPER_WEAR.includes(scrap.value as Region) ? LOWER_WEAR : UPPER_WEAR;
+    if (![...UPPER_WEAR, ...LOWER_WEAR].includes(scrap.value as Region)) continue;
+    if (scrap.pixels.length > (0.025 * stature) ** 2) continue;
+    const touching = contacts(regions, scrap);
+    const heir = strongest(touching.map((count, region) => (CLOTHES.includes(region) ? count : 0)));
+    if (others.includes(heir as Region)) for (const pixel of scrap.pixels) regions.data[pixel] = heir;
+  }
+  return { ...body, regions };
 }
 
 /** How far the regions reach from the body's middle along a row; 0 where they are not on it. */

@@ -1,11 +1,11 @@
 import type { Region } from '../../body/body';
-import { mix } from '../../geometry/scalar';
+import { median, mix, smoothstep } from '../../geometry/scalar';
 import { select, toField, toMask } from '../../picture/convert';
 import { nearest } from '../../picture/distance';
-import type { Box } from '../../picture/raster';
+import type { Box, Picture } from '../../picture/raster';
 import { crop } from '../../picture/resize';
 import { samplePicture } from '../../picture/sample';
-import { eachChannel, type Colour } from '../light';
+import { eachChannel, pixelsWhere, type Colour } from '../light';
 import { amend, cellAt } from '../patch';
 import { spread, type Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
@@ -13,6 +13,14 @@ import { isErased, type Undressed } from '../undress';
 /** As shares of stature: the last stretch of kept cloth, which lay in the shadow of what came off, and the strip that is repeated. */
 export const OLD_SHADOW = 0.018;
 const STRIP = 0.022;
+/** How far cloth usually strays from its own colour, in levels of light. */
+const CONTRAST = { plain: 10, printed: 18 };
+const BOLDEST_WEAVE = 6;
+
+function weaveAt({ width, data }: Picture, x: number, y: number): number {
+  const green = 4 * (y * width + x) + 1;
+  return BOLDEST_WEAVE * Math.tanh((data[green] - (data[green - 8] + data[green + 8]) / 2) / BOLDEST_WEAVE);
+}
 
 /** Kept clothes carried on over a box: their spread colour, with the weave of the strip beside it mirrored to and fro. */
 export function continuation(
@@ -45,6 +53,13 @@ export function continuation(
       ((y - box.y) * smooth.height) / box.height - 0.5,
       colour,
     );
+  const contrasts = pixelsWhere(cloth.data.length, (at) => kept.field.data[at] > 0, 1000).map((at) => {
+    const [x, y] = [box.x + (at % box.width), box.y + Math.floor(at / box.width)];
+    sampleSmooth(x, y, here);
+    return Math.abs(pixelAt(x, y)[1] - here[1]);
+  });
+  // A print is repeated whole. On plain cloth repeated seams and shadows would make rings, so only the weave goes on.
+  const plainness = 0.92 * smoothstep(CONTRAST.printed, CONTRAST.plain, median(contrasts) || 0);
   const toKept = nearest(toMask(kept.field));
   const strip = STRIP * figure.stature;
   return (x, y) => {
@@ -57,6 +72,8 @@ export function continuation(
     if (!cellAt(kept, fromX, fromY)) return eachChannel((c) => here[c]);
     sampleSmooth(fromX, fromY, there);
     const mirrored = pixelAt(fromX, fromY);
-    return eachChannel((c) => mirrored[c] + 0.5 * (here[c] - there[c]));
+    const fading = plainness * smoothstep(0, strip, gap);
+    const weave = weaveAt(photo, fromX, fromY);
+    return eachChannel((c) => here[c] + mix(mirrored[c] - there[c], weave, fading));
   };
 }
