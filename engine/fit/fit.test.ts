@@ -33,6 +33,12 @@ beforeAll(async () => {
   jeans = (await analyseGarment(models, await decodeUpload(await drawGarment('jeans')), 'bottoms')).garment;
 });
 
+async function renderShirt() {
+  const frame = await viewOf(photo, sitter.body.frame, sitter.body.regions);
+  const outfit = fitOutfit(sitter.body, sitter.figure, [shirt]);
+  return render({ ...sitter, photo: frame, frame: structuredClone(frame), sharpness: 1 }, outfit, []);
+}
+
 function chestRows(garment, figure = sitter.figure) {
   const { rows } = fitOutfit(sitter.body, figure, [garment]).upper.panels.find(({ role }) => role === 'front');
   return rows
@@ -130,18 +136,14 @@ test('a skirt covers both thighs of someone who sits with one turned out', () =>
 });
 
 test('a result in which the wall shows through a leg is rejected', async () => {
-  const frame = await viewOf(photo, sitter.body.frame, sitter.body.regions);
-  const outfit = fitOutfit(sitter.body, sitter.figure, [shirt]);
-  const rendered = await render({ ...sitter, photo: frame, frame: structuredClone(frame), sharpness: 1 }, outfit, []);
+  const rendered = await renderShirt();
   expect(() => checkFit(rendered)).not.toThrow();
-  rendered.canvas.surface.data.fill(Surface.far, Math.round(sitter.figure.legs.left[0].y) * frame.width);
+  rendered.canvas.surface.data.fill(Surface.far, Math.round(sitter.figure.legs.left[0].y) * sitter.body.regions.width);
   expect(() => checkFit(rendered)).toThrow('part of the body went missing');
 });
 
 test('a result in which the garment came out black is rejected', async () => {
-  const frame = await viewOf(photo, sitter.body.frame, sitter.body.regions);
-  const outfit = fitOutfit(sitter.body, sitter.figure, [shirt]);
-  const rendered = await render({ ...sitter, photo: frame, frame: structuredClone(frame), sharpness: 1 }, outfit, []);
+  const rendered = await renderShirt();
   rendered.canvas.picture.data.fill(0);
   expect(() => checkFit(rendered)).toThrow('lost its colour');
 });

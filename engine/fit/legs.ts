@@ -6,21 +6,19 @@ import {
   add,
   between,
   bothSides,
-  direction,
   distance,
   dot,
   middle,
   OTHER,
   OUTWARD,
-  scale,
   SIDES,
   subtract,
 } from '../geometry/point';
-import type { Pair, Point, Side } from '../geometry/point';
+import type { Pair, Point } from '../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../geometry/scalar';
 import { roomUnderTop, type Wearing } from './drape';
 import { seatedness } from './figure/figure';
-import { stationAt, straightened, type Limb } from './figure/limb';
+import { outwardOf, stationAt, straightened } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
 import { meshSteps, wrapRound, type Panel } from './panel';
@@ -43,10 +41,6 @@ const CROTCH_LEVEL = Level.crotch + 0.015;
 const FULL_LENGTH_FROM = 0.69;
 
 const MARGIN = 0.15;
-
-/** Across a long stretch of the leg. Rows that turned with each wobble of its outline would cross and fold the cloth. */
-const outwardOf = (leg: Limb, level: number, side: Side): Point =>
-  scale(across(direction(stationAt(leg, level - 0.045), stationAt(leg, level + 0.045))), OUTWARD[side]);
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
@@ -105,7 +99,9 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
         -belowRow,
       );
       const [station, other] = [side, OTHER[side]].map((leg) => straightened(figure.legs[leg], level, Level.knee, 0.7));
-      const outward = outwardOf(figure.legs[side], level, side);
+      // Rows that turned with each wobble of the leg would cross and fold the cloth, so they follow a long stretch.
+      const [above, below] = [-0.045, 0.045].map((reach) => stationAt(figure.legs[side], level + reach));
+      const outward = outwardOf(above, below, OUTWARD[side]);
       const snug = station.radius * 1.06 + ease * stature;
       const own = 0.44 * Math.abs(outerX - innerX) * perPixel * stature;
       // The larger of the two, rounded off so that the leg does not kink where they cross.

@@ -95,9 +95,9 @@ export function withLevelWaist(body: Body, figure: Figure): Body {
 export function withoutScraps(body: Body, { stature }: Figure): Body {
   const regions = { ...body.regions, data: body.regions.data.slice() };
   for (const scrap of components(body.regions)) {
-    const others = UPPER_WEAR.includes(scrap.value as Region) ? LOWER_WEAR : UPPER_WEAR;
-    if (![...UPPER_WEAR, ...LOWER_WEAR].includes(scrap.value as Region)) continue;
-    if (scrap.pixels.length > (0.025 * stature) ** 2) continue;
+    const own = [UPPER_WEAR, LOWER_WEAR].find((wear) => wear.includes(scrap.value as Region));
+    if (!own || scrap.pixels.length > (0.025 * stature) ** 2) continue;
+    const others = own === UPPER_WEAR ? LOWER_WEAR : UPPER_WEAR;
     const touching = contacts(regions, scrap);
     const heir = strongest(touching.map((count, region) => (CLOTHES.includes(region) ? count : 0)));
     if (others.includes(heir as Region)) for (const pixel of scrap.pixels) regions.data[pixel] = heir;

@@ -17,9 +17,9 @@ export function toMask({ width, height, data }: Field): Mask {
 /** 255 where the mask's value passes the test, else 0. */
 export function where({ width, height, data }: Mask, test: (value: number) => boolean): Mask {
   const answers = Uint8Array.from({ length: 256 }, (_, value) => (test(value) ? 255 : 0));
-  const passed = new Uint8Array(data.length);
-  for (let i = 0; i < data.length; i++) passed[i] = answers[data[i]];
-  return { width, height, data: passed };
+  const passed = newMask({ width, height });
+  for (let i = 0; i < data.length; i++) passed.data[i] = answers[data[i]];
+  return passed;
 }
 
 export const select = (labels: Mask, wanted: readonly number[]): Mask =>

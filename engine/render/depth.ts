@@ -59,6 +59,8 @@ export function overClothes({ figure, outfit, sleeved, emerges }: Stage, side: S
   // A short sleeve ends lower under the arm than over it.
   const from = Math.max(emerges[side], sleeved[side] < 0 ? 0 : Math.max(sleeved[side] - 0.008, ArmLevel.armpit + 0.02));
   const { outward, radius } = stationAt(limb, Math.max(clear - 0.04, from));
+  const clothAt = (x: number, y: number): number =>
+    Math.max(...garments.map(({ spread }) => valueAt(spread, x + CELL / 2, y + CELL / 2)));
   const clearanceAt = (x: number, y: number): number => {
     const { level, offX, offY } = locate(x + CELL / 2, y + CELL / 2);
     const atArmpit = level < clear ? mix(-1.3, 1.3, Math.min((clear - level) / 0.085, 1) ** 2.4) : -Infinity;
@@ -66,8 +68,7 @@ export function overClothes({ figure, outfit, sleeved, emerges }: Stage, side: S
     const crease = Math.max(atArmpit, level < ArmLevel.elbow ? -1 - 16 * (level - from) : -Infinity);
     const pastCrease = (offX * outward.x + offY * outward.y - crease) * radius;
     // Over bare skin there is nothing to come out of, and an edge would cut the cloth's shadow short.
-    const cloth = Math.max(...garments.map(({ spread }) => valueAt(spread, x + CELL / 2, y + CELL / 2)));
-    const crispness = level > clear ? 1 : mix(0.05, 1, smoothstep(0.15, 0.6, cloth));
+    const crispness = level > clear ? 1 : mix(0.05, 1, smoothstep(0.15, 0.6, clothAt(x, y)));
     return clamp(Math.min(crispness * pastCrease, (level - from) * figure.stature + 1), -2 * CELL, 2 * CELL);
   };
   return patchOf(box, clearanceAt, CELL);

@@ -57,9 +57,13 @@ export interface Section {
   inner?: number;
 }
 
+/** A Station's `outward` for the stretch of a limb between two points. */
+export const outwardOf = (upper: Point, lower: Point, outwardSign: number): Point =>
+  scale(across(direction(upper, lower)), outwardSign);
+
 function orient(centres: Curve, outwardSign: number): Point[] {
   const at = (index: number): Point => centres[clamp(index, 0, centres.length - 1)];
-  return centres.map((_, index) => scale(across(direction(at(index - 2), at(index + 2))), outwardSign));
+  return centres.map((_, index) => outwardOf(at(index - 2), at(index + 2), outwardSign));
 }
 
 export function sectionsOf(body: Body, plan: LimbPlan, eases: typeof ARM_EASE): Section[] {
