@@ -4,13 +4,13 @@ import { Level } from '../fit/figure/proportions';
 import { edgeOf, rowAt } from '../fit/figure/trunk';
 import { steps } from '../geometry/curve';
 import { across, add, between, direction, distance, OUTWARD, type Point, SIDES } from '../geometry/point';
-import { median } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { boundsOf } from '../picture/convert';
 import { dilate, erode } from '../picture/distance';
 import { type Box, newMask, newPicture, type Picture } from '../picture/raster';
 import { wholeOf } from '../picture/resize';
 import { sample } from '../picture/sample';
+import { type Colour, usualColour } from '../render/light';
 import type { Placement, Sticker } from '../render/placement';
 import { faded, outlineOf, roughOutlineOf, runInColumn, runInRow, stick, unclear } from './shape';
 
@@ -27,10 +27,8 @@ function pouchOf(cutout: Picture): Picture {
   return faded(cutout, ({ x, y }) => sample(pouch, x * zoom - 0.5, y * zoom - 0.5) / 255);
 }
 
-/** A strap in the bag's usual colour, darker at its edges. It bows a little, as it does over a body. */
-function strap({ data }: Picture, top: Point, bottom: Point, width: number, bow: number): Sticker {
-  const solid = steps(400, (share) => 4 * Math.floor(share * (data.length / 4 - 1))).filter((at) => data[at + 3] > 250);
-  const colour = [0, 1, 2].map((channel) => median(solid.map((at) => data[at + channel])));
+/** A strap, darker at its edges. It bows a little, as it does over a body. */
+function strap(colour: Colour, top: Point, bottom: Point, width: number, bow: number): Sticker {
   const picture = newPicture({ width: Math.ceil(2 * width) + 2, height: Math.ceil(2 * distance(top, bottom)) + 1 });
   for (let pixel = 0; pixel < picture.width * picture.height; pixel++) {
     const aside = Math.abs((2 * (pixel % picture.width)) / (picture.width - 1) - 1);
@@ -65,11 +63,17 @@ function slung(
   };
   const grip = { x: box.x + box.width / 2, y: box.y };
   const line = shoulders.lines[side];
-  const outline = outlineOf(pouch);
+  const [outline, colour] = [outlineOf(pouch), usualColour(pouch)];
   const straps = [-0.3, 0.3].map((share) => {
     const { start } = runInColumn(outline, grip.x + share * box.width);
     const end = add(rest, { x: share * box.width, y: start - box.y + 0.15 * box.height }, zoom);
-    return strap(pouch, line[Math.round(0.6 * (line.length - 1))], end, STRAP_WIDTH * stature, 0.015 * share * stature);
+    return strap(
+      colour,
+      line[Math.round(0.6 * (line.length - 1))],
+      end,
+      STRAP_WIDTH * stature,
+      0.015 * share * stature,
+    );
   });
   return [...straps, hang(pouch, grip, rest, zoom)];
 }

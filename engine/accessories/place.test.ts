@@ -65,6 +65,13 @@ test('a bag hangs from a hand, or from a strap where it would leave the photo', 
   expect(slung.bottom).toBeLessThan(half.regions.height);
 });
 
+test.each([398, 399, 400])('a strap has the colour of a bag whose picture is %i pixels tall', async (height) => {
+  const bag = newPicture({ width: 500, height });
+  for (let y = 4; y < height - 4; y++) bag.data.fill(255, 4 * (y * 500 + 4), 4 * (y * 500 + 496));
+  const [{ picture }] = (await place(half, 'bag', bag)).stickers;
+  expect(picture.data[4 * (picture.width >> 1)]).toBeGreaterThan(240);
+});
+
 test('a belt spans the body between the elbows and the hips', async () => {
   const box = extent((await place(full, 'belt', strip(600, 40))).stickers[0]);
   expect(box.right - box.left).toBeGreaterThan(span(full.pose.hip));

@@ -40,6 +40,11 @@ export function pixelsWhere(count: number, test: (index: number) => boolean, tri
   return found;
 }
 
+export function usualColour(cutout: Picture): Colour {
+  const picks = pixelsWhere(cutout.width * cutout.height, (index) => cutout.data[4 * index + 3] > 64, 1000);
+  return medianColour(picks.map((index) => colourAt(cutout, index)));
+}
+
 function lightSide(photo: Picture, { face, regions }: Body): number {
   const cheek = (from: number): number => {
     const levels: number[] = [];

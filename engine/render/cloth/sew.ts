@@ -7,7 +7,7 @@ import { toMask } from '../../picture/convert';
 import { newField, type Mask } from '../../picture/raster';
 import { fitWithin } from '../../picture/resize';
 import type { Sitter } from '../../sitter';
-import { colourAt, medianColour, pixelsWhere, type Colour } from '../light';
+import { usualColour, type Colour } from '../light';
 import { boxAround, cellAt, cornersOf, patchOf, soften, valueAt, type Patch } from '../patch';
 import { type BorrowedFolds } from './borrowedFolds';
 import { coverageOf, fabricOf, type Piece } from './fabric';
@@ -71,8 +71,7 @@ function foldsFor({ folds }: Sitter, { kind, bodice, wearer }: Clothing, { role 
 export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Promise<SewnGarment> {
   const { cutout } = fitted.clothing;
   const fabric = await fabricOf(cutout, fitted.scale * sharpness);
-  const picks = pixelsWhere(cutout.width * cutout.height, (index) => cutout.data[4 * index + 3] > 64, 1000);
-  const colour = medianColour(picks.map((index) => colourAt(cutout, index)));
+  const colour = usualColour(cutout);
   const panels = fitted.panels.map((panel): Sewn => {
     const borrowed = foldsFor(sitter, fitted.clothing, panel);
     const { rows, folds } = shadePanel(sitter, fitted, panel, colour, borrowed);
