@@ -4,10 +4,10 @@ import { checkFace, checkFit } from './check/check';
 import { fitOutfit } from './fit/outfit';
 import type { Accessory, Clothing, Garment } from './garment/garment';
 import type { Box, Picture } from './picture/raster';
-import { clipBox, crop, fitWithin, wholeOf } from './picture/resize';
+import { clipBox, crop, fitWithin, paste, wholeOf } from './picture/resize';
 import { changedBox, enlargeChanges } from './render/changes';
 import { render } from './render/render';
-import { paste, viewOf } from './render/view';
+import { viewOf } from './render/view';
 import type { Sitter } from './sitter';
 
 export interface Dressed {

@@ -6,11 +6,13 @@ import { withArmsFound } from './fit/figure/repose';
 import { withSleeveEnds } from './fit/sleeveEnds';
 import { asSeparates, withLevelWaist, withoutScraps } from './fit/worn';
 import { packing } from './picture/pack';
-import { headMatte, mapSkin, type SkinMap } from './render/bare/skinMap';
+import { crop, wholeOf } from './picture/resize';
+import { mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
+import { headMatte, locksOf, type Locks } from './render/head';
 import { readLight, type Light } from './render/light';
 import type { Patch } from './render/patch';
-import { unmixClothes, type Spill } from './render/spill';
+import { unmixClothes, withoutSpill, type Spill } from './render/spill';
 
 /** All that a try-on needs to know of a body photo, whatever the garment. It is worked out once, at upload. */
 export interface Sitter {
@@ -21,10 +23,11 @@ export interface Sitter {
   spill: Spill;
   /** Matte of the head and hair. */
   head?: Patch;
+  locks?: Locks;
   folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
-export const sitterPacking = packing<Sitter>('sitter 3');
+export const sitterPacking = packing<Sitter>('sitter 4');
 
 export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   const seen = withArmsFound(parsed);
@@ -38,7 +41,8 @@ export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
     light: readLight(frame, body),
     skin,
     spill,
-    head: headMatte(body.hair, skin, figure.stature),
+    head: headMatte(body.hair, skin),
+    locks: locksOf(withoutSpill(crop(frame, wholeOf(frame)), spill), body, figure.stature),
     folds: {
       upper: borrowFolds(frame, body, Region.top, figure.stature),
       lower: borrowFolds(frame, body, Region.trousers, figure.stature),

@@ -84,21 +84,20 @@ function tornShare({ figure }: Stage, { clothing: { cutout, parts }, panels }: S
   const lowest = seatedness(figure) > 0.5 ? Level.hip : Infinity;
   const stretches: number[] = [];
   for (const { rows } of panels.filter(({ role }) => role === 'front')) {
-    rows.slice(1).forEach((row, above) =>
-      row.slice(1).forEach((stitch, before) => {
+    // A tear spans many stitches, so every other one tells.
+    for (let row = 1; row < rows.length; row += 2) {
+      for (let column = 1; column < rows[row].length; column += 2) {
+        const [stitch, left, up] = [rows[row][column], rows[row][column - 1], rows[row - 1][column]];
         const { x, y } = stitch.from;
         const pixel = Math.floor(y) * cutout.width + Math.floor(x);
-        if (stitch.level > lowest || Math.abs(stitch.across) > 0.85) return;
-        if (!cutout.data[4 * pixel + 3] || parts.data[pixel] !== Part.front) return;
-        const [left, up] = [row[before], rows[above][before + 1]];
+        if (stitch.level > lowest || Math.abs(stitch.across) > 0.85) continue;
+        if (!cutout.data[4 * pixel + 3] || parts.data[pixel] !== Part.front) continue;
         const [along, down] = [subtract(stitch.to, left.to), subtract(stitch.to, up.to)];
-        const [wide, tall] = [
-          distance(stitch.to, left.to) / (x - left.from.x),
-          distance(stitch.to, up.to) / (y - up.from.y),
-        ];
+        const wide = distance(stitch.to, left.to) / (x - left.from.x);
+        const tall = distance(stitch.to, up.to) / (y - up.from.y);
         stretches.push(dot(along, across(down)) > 0 ? wide / tall : Infinity);
-      }),
-    );
+      }
+    }
   }
 
   // Someone seen from the side narrows all of it alike.

@@ -16,12 +16,12 @@ import {
 } from '../geometry/point';
 import type { Pair, Point, Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
-import { thinPlate, type Pin } from '../geometry/spline';
+import { thinPlate, type Pin, type Warp } from '../geometry/spline';
 import type { Drape, Wearing } from './drape';
 import { Level } from './figure/proportions';
 import { rowAt } from './figure/trunk';
 import type { Flanks } from './outline';
-import type { Panel } from './panel';
+import type { Panel, Stitch } from './panel';
 
 /** How far a point lies past the armhole's seam towards the sleeve, in lengths of that seam. */
 export function seamGauge({ shoulder, armpit }: Bodice, side: Side): (x: number, y: number) => number {
@@ -91,6 +91,13 @@ export function offShoulderPins({ figure }: Wearing, bodice: Bodice): Pin[] {
   });
 }
 
+/** The shift is whole down to one height in the cutout, and gone at another. */
+function shifted(drape: Drape, shift: Warp, wholeTo: number, goneAt: number, point: Point): Stitch {
+  const stitch = drape(point);
+  if (point.y <= goneAt) stitch.to = add(stitch.to, shift(point), smoothstep(goneAt, wholeTo, point.y));
+  return stitch;
+}
+
 /** Bends the top of a draped bodice to its pins, and leaves it be from the chest down. */
 export function pinUp(drape: Drape, bodice: Bodice, pins: Pin[]): Drape {
   if (!pins.length) return drape;
@@ -108,9 +115,5 @@ export function pinUp(drape: Drape, bodice: Bodice, pins: Pin[]): Drape {
     ],
     chest,
   );
-  return (point) => {
-    const stitch = drape(point);
-    if (point.y <= restY) stitch.to = add(stitch.to, shift(point), smoothstep(restY, armpitY, point.y));
-    return stitch;
-  };
+  return shifted.bind(null, drape, shift, armpitY, restY);
 }

@@ -1,10 +1,21 @@
 import { profile, steps } from '../geometry/curve';
-import { across as quarterTurn, add, bothSides, OTHER, OUTWARD, type Point, type Side } from '../geometry/point';
+import {
+  across as quarterTurn,
+  add,
+  bothSides,
+  OTHER,
+  scale as scaled,
+  between,
+  type Pair,
+  type Point,
+  type Side,
+} from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { trend } from '../geometry/trend';
 import type { Figure } from './figure/figure';
 import { Level } from './figure/proportions';
 import { isOverTrunk, levelOf, rowAt, type Row } from './figure/trunk';
+import type { Box } from '../picture/raster';
 import { meshSteps, wrapRound, type Stitch } from './panel';
 import type { Flanks } from './outline';
 
@@ -59,6 +70,21 @@ function bridged(rows: Row[], reachOf: (row: Row) => number): number[] {
   });
 }
 
+/** How a row of the cutout, with this centre and half width, lies round the body. */
+interface Line extends Record<'level' | 'centre' | 'half' | 'surplus' | 'sway', number> {
+  ends: Pair<Point>;
+  sag: Point;
+}
+
+function stitchAt(lineAt: (y: number) => Line, known: Map<number, Line>, { x, y }: Point): Stitch {
+  const { level, centre, half, surplus, sway, ends, sag } = known.get(y) ?? known.set(y, lineAt(y)).get(y)!;
+  const flat = wrapRound(surplus, (x - centre) / half);
+  const roundness = Math.max(0, 1 - flat * flat);
+  const across = flat + sway * roundness;
+  const to = add(between(ends.left, ends.right, (across + 1) / 2), sag, roundness - 0.6);
+  return { from: { x, y }, to, across, level };
+}
+
 /** Hangs a bodice or a skirt on the trunk. Width comes from the body, and flare from the garment. */
 export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
   const { figure, ease, beneath } = wearing;
@@ -89,30 +115,21 @@ export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn }:
   const leanAt = (y: number): number => (reachAt.right(y) - reachAt.left(y)) / 2;
   const [placketAt, midlineAt] = [centreAt, leanAt].map((at) => smoothed(heights.map(at), 0.09));
 
-  const lines = new Map<number, (x: number) => Stitch>();
-  const lineAt = (y: number): ((x: number) => Stitch) => {
+  const lineAt = (y: number): Line => {
     const level = levelAt(y);
     const row = rowAt(trunk, level);
     const [left, right] = [reachAt.left(y), reachAt.right(y)];
     const [half, centre] = [halfAt(y), centreAt(y)];
-    const wrap = wrapRound((2 * half * scale) / (left + right));
-    const straightening = (2 * (midlineAt(y) - leanAt(y))) / (left + right) - wrap((placketAt(y) - centre) / half);
+    const surplus = (2 * half * scale) / (left + right);
+    const placket = wrapRound(surplus, (placketAt(y) - centre) / half);
+    const straightening = (2 * (midlineAt(y) - leanAt(y))) / (left + right) - placket;
     const sway = clamp(0.6 * (figure.turn - turn), -0.22, 0.22) + clamp(straightening, -0.18, 0.18);
+    const ends = { left: add(row.centre, row.right, -left), right: add(row.centre, row.right, right) };
     // Seen from chest height, rings round the body curve down more the lower they are.
-    const sag = stature * 0.012 * smoothstep(Level.armpit, Level.crotch, level);
-    return (x) => {
-      const flat = wrap((x - centre) / half);
-      const roundness = Math.max(0, 1 - flat * flat);
-      const across = flat + sway * roundness;
-      const onRow = add(row.centre, row.right, mix(OUTWARD.left * left, right, (across + 1) / 2));
-      return { from: { x, y }, to: add(onRow, quarterTurn(row.right), -sag * (roundness - 0.6)), across, level };
-    };
+    const sag = scaled(quarterTurn(row.right), -stature * 0.012 * smoothstep(Level.armpit, Level.crotch, level));
+    return { level, centre, half, surplus, sway, ends, sag };
   };
-  return ({ x, y }) => {
-    const line = lines.get(y) ?? lineAt(y);
-    lines.set(y, line);
-    return line(x);
-  };
+  return stitchAt.bind(null, lineAt, new Map());
 }
 
 /** A hem further below a pocket than this is a coat's, whose own pocket the hand then seems to be in. */
@@ -142,8 +159,11 @@ export function hitchUp(
   return [hitched, hem - most];
 }
 
-/** A mesh over the cutout from `top` to `bottom`; `perPixel` is the share of stature that one of its pixels spans. */
-export const meshOver = (drape: Drape, width: number, top: number, bottom: number, perPixel: number): Stitch[][] =>
-  meshSteps((bottom - top) * perPixel, (down) =>
-    meshSteps(width * perPixel, (along) => drape({ x: along * width, y: mix(top, bottom, down) })),
+const stitchAlong = (drape: Drape, { x, width }: Box, y: number, along: number): Stitch =>
+  drape({ x: x + along * width, y });
+
+/** A mesh over a box of the cutout; `perPixel` is the share of stature that one of its pixels spans. */
+export const meshOver = (drape: Drape, box: Box, perPixel: number): Stitch[][] =>
+  meshSteps(box.height * perPixel, (down) =>
+    meshSteps(box.width * perPixel, stitchAlong.bind(null, drape, box, box.y + down * box.height)),
   );

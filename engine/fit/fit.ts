@@ -3,6 +3,8 @@ import { Part, type Bodice, type Clothing } from '../garment/garment';
 import { shrinkParts, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, span, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
+import { boundsOf } from '../picture/convert';
+import { growBox, wholeOf } from '../picture/resize';
 import { backOf, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
 import { drapeOn, hitchUp, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
@@ -10,7 +12,7 @@ import { Level } from './figure/proportions';
 import { levelOf } from './figure/trunk';
 import { regularised } from './landmarks';
 import { fitLegs } from './legs';
-import type { Panel } from './panel';
+import { heldCells, type Panel } from './panel';
 import { flanksOf } from './outline';
 import { passesElbow, statureFor } from './sizing';
 import { fitSleeve } from './sleeve';
@@ -92,7 +94,10 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const pinned = pinUp(drapeOn(fitting, hang), bodice, pins);
   const separate = clothing.kind === 'top' || clothing.kind === 'outerwear';
   const [drape, highestHem] = separate ? hitchUp(pinned, figure, hem, waistline) : [pinned, hem];
-  const rows = meshOver(drape, cutout.width, 0, legs ? mix(armpitY, bottom, 0.8) : cutout.height, perPixel);
+  const holds = frontOf(bodice, flanks);
+  const { x, width } = growBox(boundsOf(heldCells(sketch, holds)) ?? shapeless(), 3);
+  const height = legs ? mix(armpitY, bottom, 0.8) : cutout.height;
+  const rows = meshOver(drape, { x: x * sketch.step, y: 0, width: width * sketch.step, height }, perPixel);
   const long = wearer !== null && SIDES.some((side) => passesElbow(bodice.sleeves[side], wearer, side));
   const patterns = sleevePatterns(sketch, bodice);
   const sleeves = bothSides((side) => {
@@ -117,7 +122,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
     panels: [
       ...((sketch.data.includes(Part.hood) || collared) && back.rows.length > 2 ? [back] : []),
       ...(trousers?.panels ?? []),
-      { role: 'front', holds: frontOf(bodice, flanks), rows },
+      { role: 'front', holds, rows },
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),
     ],
     from: topLevel,
@@ -142,7 +147,7 @@ function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitte
   const hem = hemFor(clothing, waistline + (flanks.bottom - waistY) * perPixel, waistline);
   const levelAt = lineThrough([waistY, waistline], [flanks.bottom, hem]);
   const drape = drapeOn(fitting, { flanks, top: waistY, levelAt, scale, turn: 0 });
-  const rows = meshOver(drape, cutout.width, 0, cutout.height, perPixel);
+  const rows = meshOver(drape, wholeOf(cutout), perPixel);
   return { ...fitted, panels: [{ role: 'front', holds: isFront, rows }], hem };
 }
 

@@ -11,17 +11,18 @@ import {
   middle,
   OTHER,
   OUTWARD,
+  scale,
   SIDES,
   subtract,
 } from '../geometry/point';
-import type { Pair, Point } from '../geometry/point';
+import type { Pair, Point, Side } from '../geometry/point';
 import { bell, clamp, mix, smoothstep } from '../geometry/scalar';
 import { roomUnderTop, type Wearing } from './drape';
 import { seatedness } from './figure/figure';
 import { outwardOf, stationAt, straightened } from './figure/limb';
 import { Level } from './figure/proportions';
 import { edgeOf, rowAt } from './figure/trunk';
-import { meshSteps, wrapRound, type Panel } from './panel';
+import { meshSteps, wrapRound, type Panel, type Stitch } from './panel';
 import { flanksOf } from './outline';
 
 export interface LegsCut {
@@ -41,6 +42,22 @@ const CROTCH_LEVEL = Level.crotch + 0.015;
 const FULL_LENGTH_FROM = 0.69;
 
 const MARGIN = 0.15;
+
+/** A row of one half of the cutout, and where its ends lie on the body. */
+type Ring = Record<'y' | 'outerX' | 'innerX' | 'level' | 'parted' | 'surplus', number> &
+  Record<'outer' | 'inner' | 'sag', Point>;
+
+function stitchOn(side: Side, ring: Ring, column: number): Stitch {
+  const { y, outerX, innerX, level, parted, surplus, outer, inner, sag } = ring;
+  const inward = mix(-MARGIN, 1 + MARGIN, column);
+  // Above the crotch the two halves make one round; below it each leg makes its own.
+  const ofHips = wrapRound(surplus, inward - 1);
+  const ofLeg = wrapRound(surplus, 2 * inward - 1);
+  const round = mix(ofHips, ofLeg, parted);
+  const onBody = between(outer, inner, mix(ofHips + 1, (ofLeg + 1) / 2, parted));
+  const to = add(onBody, sag, clamp(1 - round * round, 0, 1) - 0.6);
+  return { from: { x: mix(outerX, innerX, inward), y }, to, across: -OUTWARD[side] * round, level };
+}
 
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
@@ -117,17 +134,10 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
       const overlap = 0.005 * stature * bell(level, CROTCH_LEVEL + 0.02, 0.025);
       const inner = add(between(fly, add(station, outward, -pressed), parted), outward, -overlap);
 
-      const wrap = wrapRound((Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner));
-      const sag = 0.007 * stature;
-      return meshSteps(0.12, (column) => {
-        const inward = mix(-MARGIN, 1 + MARGIN, column);
-        // Above the crotch the two halves make one round; below it each leg makes its own.
-        const [ofHips, ofLeg] = [wrap(inward - 1), wrap(2 * inward - 1)];
-        const round = mix(ofHips, ofLeg, parted);
-        const onBody = between(outer, inner, mix(ofHips + 1, (ofLeg + 1) / 2, parted));
-        const to = add(onBody, across(row.right), -sag * (clamp(1 - round * round, 0, 1) - 0.6));
-        return { from: { x: mix(outerX, innerX, inward), y }, to, across: -OUTWARD[side] * round, level };
-      });
+      const surplus = (Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner);
+      const sag = scale(across(row.right), -0.007 * stature);
+      const ring = { y, outerX, innerX, level, parted, surplus, outer, inner, sag };
+      return meshSteps(0.12, stitchOn.bind(null, side, ring));
     });
     return { role: 'leg', side, holds: holds[side], rows };
   });

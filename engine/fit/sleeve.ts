@@ -107,38 +107,59 @@ function moved([outer, inner]: Rung, side: Side, share: number): Rung {
   return [add(outer, step, by), add(inner, step, by)];
 }
 
+/** The armhole to which a sleeve is sewn. */
+interface Seam {
+  pastSeam: (x: number, y: number) => number;
+  /** Its top and bottom on the pattern's own side, and on that of the arm being dressed. */
+  own: [Point, Point];
+  dressed: [Point, Point];
+}
+
+/** The same place beside the seam of the arm being dressed. */
+function besideSeam({ pastSeam, own, dressed }: Seam, side: Side, point: Point): Point {
+  const down = dot(subtract(point, own[0]), direction(...own)) / distance(...own);
+  const outward = across(subtract(dressed[1], dressed[0]));
+  return add(between(...dressed, down), outward, OUTWARD[side] * pastSeam(point.x, point.y));
+}
+
+/** A rung of the pattern and its place on the arm. */
+interface Crossing extends Record<'surplus' | 'innerMargin' | 'nearArmpit', number> {
+  from: Rung;
+  to: Rung;
+  levels: [outer: number, inner: number];
+}
+
+function stitchOn({ side, drape }: SleeveCut, seam: Seam, crossing: Crossing, column: number): Stitch {
+  const { from, to, levels, surplus, innerMargin, nearArmpit } = crossing;
+  const inward = mix(-MARGIN, 1 + innerMargin, column);
+  const source = between(from[0], from[1], inward);
+  const round = wrapRound(surplus, 2 * inward - 1);
+  const free = between(to[0], to[1], (round + 1) / 2);
+  const sewn = nearArmpit && nearArmpit * smoothstep(0.13, 0, seam.pastSeam(source.x, source.y));
+  return {
+    from: source,
+    to: sewn ? between(free, drape(besideSeam(seam, side, source)).to, sewn) : free,
+    across: -OUTWARD[side] * round,
+    level: mix(levels[0], levels[1], clamp(inward, 0, 1)),
+  };
+}
+
 /** Lays a sleeve along the arm, and sews it to the bodice. */
 export function fitSleeve(wearing: Wearing, cut: SleeveCut): { panel: Panel; end: number } {
-  const { pattern, bodice, side, scale, drape } = cut;
+  const { pattern, bodice, side, scale } = cut;
   const onArm = layOnArm(wearing, cut);
-  const pastSeam = seamGauge(bodice, pattern.side);
-  const [ownTop, ownBottom] = [bodice.shoulder[pattern.side], bodice.armpit[pattern.side]];
-  const [top, bottom] = [bodice.shoulder[side], bodice.armpit[side]];
-  /** The same place beside the seam of the arm being dressed. */
-  const besideSeam = (point: Point): Point => {
-    const down = dot(subtract(point, ownTop), direction(ownTop, ownBottom)) / distance(ownTop, ownBottom);
-    return add(between(top, bottom, down), across(subtract(bottom, top)), OUTWARD[side] * pastSeam(point.x, point.y));
+  const seam: Seam = {
+    pastSeam: seamGauge(bodice, pattern.side),
+    own: [bodice.shoulder[pattern.side], bodice.armpit[pattern.side]],
+    dressed: [bodice.shoulder[side], bodice.armpit[side]],
   };
-
   const rowOf = (from: Rung, to: Rung, share: number): Stitch[] => {
-    const wrap = wrapRound((distance(...from) * scale) / distance(...to));
+    const surplus = (distance(...from) * scale) / distance(...to);
     const underarm = pattern.innerShare(share);
     const innerMargin = MARGIN * smoothstep(0, 0.25, underarm * (1 - pattern.fan));
     const nearArmpit = smoothstep(Math.min(0.12 / (1 - pattern.fan), 0.6), 0, underarm);
-    const levels = onArm.levelsAt(share);
-    return meshSteps(0.085, (column) => {
-      const inward = mix(-MARGIN, 1 + innerMargin, column);
-      const source = between(...from, inward);
-      const round = wrap(2 * inward - 1);
-      const free = between(...to, (round + 1) / 2);
-      const sewn = nearArmpit * smoothstep(0.13, 0, pastSeam(source.x, source.y));
-      return {
-        from: source,
-        to: sewn ? between(free, drape(besideSeam(source)).to, sewn) : free,
-        across: -OUTWARD[side] * round,
-        level: mix(...levels, clamp(inward, 0, 1)),
-      };
-    });
+    const crossing = { from, to, levels: onArm.levelsAt(share), surplus, innerMargin, nearArmpit };
+    return meshSteps(0.085, stitchOn.bind(null, cut, seam, crossing));
   };
   const [start, end] = [0, 1].map((share) => onArm.levelsAt(share)[0]);
   // The mesh runs on past the seam, which it laps, and past the cuff, which curves outward.

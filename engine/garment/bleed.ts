@@ -1,10 +1,9 @@
 import { fillPicture } from '../picture/fill';
+import { pixelsOf } from '../picture/pixel';
 import { type Field, newMask, newPicture, type Picture } from '../picture/raster';
 
 /** Far from the cloth, its colour is spread in blocks of this many pixels. */
 const BLOCK = 4;
-
-const pixelsOf = ({ data }: Picture): Uint32Array => new Uint32Array(data.buffer, data.byteOffset, data.length / 4);
 
 /** Sorts pixels into solid cloth, and the rim within `depth` of the outline on either side. */
 function survey({ width, height, data }: Field, depth: number): { solid: Uint8Array; rim: number[] } {

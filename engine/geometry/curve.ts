@@ -31,14 +31,16 @@ function segmentOf(keys: number[], key: number): number {
 const shareOf = (keys: number[], index: number, key: number): number =>
   (key - keys[index]) / (keys[index + 1] - keys[index] || 1);
 
+function valueOn(keys: number[], values: number[], key: number): number {
+  if (keys.length < 2) return values[0];
+  const index = segmentOf(keys, key);
+  return mix(values[index], values[index + 1], clamp(shareOf(keys, index, key), 0, 1));
+}
+
 /** A line through (key, value) knots that stays level past its ends. */
 export function profile(knots: [key: number, value: number][]): (key: number) => number {
-  const keys = knots.map(([key]) => key);
-  return (key) => {
-    if (knots.length < 2) return knots[0][1];
-    const index = segmentOf(keys, key);
-    return mix(knots[index][1], knots[index + 1][1], clamp(shareOf(keys, index, key), 0, 1));
-  };
+  const [keys, values] = [knots.map(([key]) => key), knots.map(([, value]) => value)];
+  return valueOn.bind(null, keys, values);
 }
 
 /** The same with its corners rounded off, over about a third of the way from knot to knot. */
@@ -48,14 +50,15 @@ export function smoothProfile(knots: [key: number, value: number][]): (key: numb
   return (key) => [-2, -1, 0, 1, 2].reduce((sum, offset) => sum + line(key + offset * step), 0) / 5;
 }
 
-/** A path through points at rising keys (by default their distance along it), running straight on past its ends. */
-export function pathThrough(curve: Curve, keys = mileage(curve)): (key: number) => Point {
-  return (key) => {
-    if (curve.length < 2) return curve[0];
-    const index = segmentOf(keys, key);
-    return between(curve[index], curve[index + 1], shareOf(keys, index, key));
-  };
+function pointOn(curve: Curve, keys: number[], key: number): Point {
+  if (curve.length < 2) return curve[0];
+  const index = segmentOf(keys, key);
+  return between(curve[index], curve[index + 1], shareOf(keys, index, key));
 }
+
+/** A path through points at rising keys (by default their distance along it), running straight on past its ends. */
+export const pathThrough = (curve: Curve, keys = mileage(curve)): ((key: number) => Point) =>
+  pointOn.bind(null, curve, keys);
 
 export function resample(curve: Curve, count: number): Curve {
   const [path, length] = [pathThrough(curve), lengthOf(curve)];
@@ -73,7 +76,13 @@ export function relax(curve: Curve, rounds: number): Curve {
   return points;
 }
 
-export function nearestIndex(curve: Curve, target: Point): number {
-  const distances = curve.map((point) => distance(point, target));
-  return distances.reduce((best, value, index) => (value < distances[best] ? index : best), 0);
+export function nearestIndex(curve: Curve, { x, y }: Point): number {
+  let nearest = 0;
+  for (let index = 0, least = Infinity; index < curve.length; index++) {
+    const squared = (curve[index].x - x) ** 2 + (curve[index].y - y) ** 2;
+    if (!(squared < least)) continue;
+    least = squared;
+    nearest = index;
+  }
+  return nearest;
 }

@@ -25,7 +25,10 @@ export const scale = (a: Point, factor: number): Point => ({ x: a.x * factor, y:
 export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
 // Math.hypot is several times slower.
 export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
-export const between = (a: Point, b: Point, share = 0.5): Point => add(a, subtract(b, a), share);
+export const between = ({ x, y }: Point, b: Point, share = 0.5): Point => ({
+  x: x + (b.x - x) * share,
+  y: y + (b.y - y) * share,
+});
 export const middle = ({ left, right }: Pair<Point>): Point => between(left, right);
 export const span = ({ left, right }: Pair<Point>): number => distance(left, right);
 export const direction = (from: Point, to: Point): Point => scale(subtract(to, from), 1 / (distance(from, to) || 1));

@@ -11,7 +11,7 @@ export function smoothstep(from: number, to: number, value: number): number {
 
 /** NaN for no values. */
 export function quantile(values: ArrayLike<number>, share: number): number {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   return sorted[Math.round(share * (sorted.length - 1))] ?? NaN;
 }
 

@@ -17,26 +17,32 @@ interface TrendOptions {
 
 const FALLBACK_WEIGHT = 0.04;
 
+function usualNear(readings: Reading[], key: number, reach: number): number {
+  const near: number[] = [];
+  for (const reading of readings) if (Math.abs(reading.key - key) < reach) near.push(reading.value);
+  return median(near);
+}
+
+function meanNear(readings: Reading[], reach: number, fallback: number, key: number): number {
+  let sum = fallback * FALLBACK_WEIGHT;
+  let total = FALLBACK_WEIGHT;
+  for (const reading of readings) {
+    // The heavy tail carries the nearest readings across a gap.
+    const falloff = 1 + ((reading.key - key) / reach) ** 2 / 2;
+    const weight = reading.weight / (falloff * falloff * falloff);
+    sum += reading.value * weight;
+    total += weight;
+  }
+  return sum / total;
+}
+
 /** A smooth function through noisy readings, which outliers barely move. */
 export function trend(readings: Reading[], { reach, fallback, tolerance }: TrendOptions): (key: number) => number {
-  const trusted = readings.map((reading) => {
-    const usual = median(
-      readings.filter(({ key }) => Math.abs(key - reading.key) < 2 * reach).map(({ value }) => value),
-    );
-    return { ...reading, weight: reading.weight / (1 + ((reading.value - usual) / tolerance) ** 2) };
+  const trusted = readings.map(({ key, value, weight }) => {
+    const usual = usualNear(readings, key, 2 * reach);
+    return { key, value, weight: weight / (1 + ((value - usual) / tolerance) ** 2) };
   });
-  return (key) => {
-    let sum = fallback * FALLBACK_WEIGHT;
-    let total = FALLBACK_WEIGHT;
-    for (const reading of trusted) {
-      // The heavy tail carries the nearest readings across a gap.
-      const falloff = 1 + ((reading.key - key) / reach) ** 2 / 2;
-      const weight = reading.weight / (falloff * falloff * falloff);
-      sum += reading.value * weight;
-      total += weight;
-    }
-    return sum / total;
-  };
+  return meanNear.bind(null, trusted, reach, fallback);
 }
 
 /** A trend that only sure readings, of weight 1 or more, may bend. The others just say how it runs broadly. */

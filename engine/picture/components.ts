@@ -1,4 +1,5 @@
 import type { Box, Mask } from './raster';
+import { boxOfRuns, type Run, runsOf } from './runs';
 
 export interface Component {
   /** The mask's value on it. */
@@ -8,38 +9,46 @@ export interface Component {
   box: Box;
 }
 
-/** Lists the seed's component in `queue`, nearest pixels first, and marks them as seen. */
-function flood({ width, height, data }: Mask, seed: number, seen: Uint8Array, queue: Int32Array): Component {
-  const value = data[seed];
-  const top = Math.floor(seed / width);
-  let [left, right, bottom, end] = [width, 0, top, 1];
-  seen[(queue[0] = seed)] = 1;
-  for (let next = 0; next < end; next++) {
-    const pixel = queue[next];
-    const y = (pixel / width) | 0;
-    const x = pixel - y * width;
-    if (x < left) left = x;
-    if (x > right) right = x;
-    if (y > bottom) bottom = y;
-    if (x > 0 && !seen[pixel - 1] && data[pixel - 1] === value) seen[(queue[end++] = pixel - 1)] = 1;
-    if (x < width - 1 && !seen[pixel + 1] && data[pixel + 1] === value) seen[(queue[end++] = pixel + 1)] = 1;
-    if (y > 0 && !seen[pixel - width] && data[pixel - width] === value) seen[(queue[end++] = pixel - width)] = 1;
-    if (y < height - 1 && !seen[pixel + width] && data[pixel + width] === value)
-      seen[(queue[end++] = pixel + width)] = 1;
-  }
-  const box = { x: left, y: top, width: right - left + 1, height: bottom - top + 1 };
-  return { value, pixels: queue.subarray(0, end), box };
+function rootOf(parents: Int32Array, run: number): number {
+  let root = run;
+  while (parents[root] !== root) root = parents[root] = parents[parents[root]];
+  return root;
 }
 
-/** Each run of equal values joined by their sides, zeros too, largest first. */
-export function components(mask: Mask): Component[] {
-  const seen = new Uint8Array(mask.data.length);
-  const queue = new Int32Array(mask.data.length);
-  const found: Component[] = [];
-  for (let seed = seen.indexOf(0), used = 0; seed >= 0; seed = seen.indexOf(0, seed)) {
-    const component = flood(mask, seed, seen, queue.subarray(used));
-    used += component.pixels.length;
-    found.push(component);
+/** The runs of each component, in the order of their first pixels. */
+function joinedRuns(mask: Mask): Run[][] {
+  const runs = runsOf(mask);
+  const parents = new Int32Array(runs.length);
+  for (let run = 0, above = 0; run < runs.length; run++) {
+    const { value, start, end } = runs[run];
+    parents[run] = run;
+    while (runs[above].end <= start - mask.width) above++;
+    for (let other = above; runs[other].start < end - mask.width; other++)
+      if (runs[other].value === value) parents[rootOf(parents, run)] = rootOf(parents, other);
   }
+  const joined = new Map<number, Run[]>();
+  for (let run = 0; run < runs.length; run++) {
+    const root = rootOf(parents, run);
+    if (!joined.get(root)?.push(runs[run])) joined.set(root, [runs[run]]);
+  }
+  return [...joined.values()];
+}
+
+/** Lists the pixels at the start of `room`. */
+function componentOf(runs: Run[], width: number, room: Int32Array): Component {
+  let count = 0;
+  for (const { start, end } of runs) for (let pixel = start; pixel < end; pixel++) room[count++] = pixel;
+  return { value: runs[0].value, pixels: room.subarray(0, count), box: boxOfRuns(runs, width)! };
+}
+
+/** Each patch of equal values joined by their sides, zeros too, largest first. */
+export function components(mask: Mask): Component[] {
+  const room = new Int32Array(mask.data.length);
+  let used = 0;
+  const found = joinedRuns(mask).map((runs) => {
+    const component = componentOf(runs, mask.width, room.subarray(used));
+    used += component.pixels.length;
+    return component;
+  });
   return found.sort((a, b) => b.pixels.length - a.pixels.length);
 }

@@ -1,5 +1,6 @@
 import { clamp } from '../geometry/scalar';
 import { type Box, type Field, type Mask, newField, newMask, type Picture } from './raster';
+import { boxOfRuns, runsOf } from './runs';
 
 /** From bytes to shares between 0 and 1. */
 export function toField({ width, height, data }: Mask): Field {
@@ -45,18 +46,9 @@ export function luma(picture: Picture): Field {
 }
 
 /** The box around the pixels of 128 or more. Null if there are none. */
-export function boundsOf({ width, height, data }: Mask): Box | null {
-  let [left, right, top, bottom] = [width, -1, height, -1];
-  for (let y = 0; y < height; y++) {
-    const row = y * width;
-    let [first, last] = [0, width - 1];
-    while (first < width && data[row + first] < 128) first++;
-    if (first === width) continue;
-    while (last > right && data[row + last] < 128) last--;
-    left = Math.min(left, first);
-    right = Math.max(right, last);
-    top = Math.min(top, y);
-    bottom = y;
-  }
-  return right < 0 ? null : { x: left, y: top, width: right - left + 1, height: bottom - top + 1 };
+export function boundsOf(mask: Mask): Box | null {
+  return boxOfRuns(
+    runsOf(mask).filter(({ value }) => value >= 128),
+    mask.width,
+  );
 }

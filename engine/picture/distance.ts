@@ -26,38 +26,46 @@ export interface Nearest {
   index: Int32Array;
 }
 
-/** The nearest pixel of 128 or more, exactly, in linear time (Felzenszwalb and Huttenlocher). */
-export function nearest(mask: Mask): Nearest {
-  const { width, height } = mask;
-  const rows = nearestRows(mask);
-  const distance = newField(mask);
-  const index = new Int32Array(width * height);
-  const columns = new Int32Array(width);
-  const lifts = new Float64Array(width);
-  const starts = new Float64Array(width);
+/** Felzenszwalb and Huttenlocher's transform. It turns `rows` into the indexes of the nearest pixels. */
+function settleRows(rows: Int32Array, { width, height, data: distances }: Field): void {
+  const [columns, sources] = [new Int32Array(width), new Int32Array(width)];
+  const [lifts, starts] = [new Float64Array(width), new Float64Array(width)];
   for (let y = 0; y < height; y++) {
     const first = y * width;
     let last = -1;
     for (let x = 0; x < width; x++) {
-      if (rows[first + x] < 0) continue;
-      const rise = rows[first + x] - y;
-      const lift = rise * rise + x * x;
+      const row = rows[first + x];
+      // A pixel between two others of the mask is nearest only to itself.
+      if (row < 0 || (row === y && x > 0 && x < width - 1 && rows[first + x - 1] === y && rows[first + x + 1] === y))
+        continue;
+      const lift = (row - y) * (row - y) + x * x;
       let start = -Infinity;
       for (; last >= 0; last--) {
         start = (lift - lifts[last]) / (2 * (x - columns[last]));
         if (start > starts[last]) break;
       }
       columns[++last] = x;
+      sources[last] = row * width + x;
       lifts[last] = lift;
       starts[last] = start;
     }
-    if (last < 0) return { distance: { width, height, data: distance.data.fill(FAR) }, index: index.fill(-1) };
     for (let x = 0, k = 0; x < width; x++) {
+      if (rows[first + x] === y) {
+        rows[first + x] = first + x;
+        continue;
+      }
       while (k < last && starts[k + 1] < x) k++;
-      distance.data[first + x] = Math.sqrt(lifts[k] - 2 * x * columns[k] + x * x);
-      index[first + x] = rows[first + columns[k]] * width + columns[k];
+      distances[first + x] = Math.sqrt(lifts[k] - 2 * x * columns[k] + x * x);
+      rows[first + x] = sources[k];
     }
   }
+}
+
+/** The nearest pixel of 128 or more, exactly, in linear time. */
+export function nearest(mask: Mask): Nearest {
+  const [index, distance] = [nearestRows(mask), newField(mask)];
+  if (index.subarray(0, mask.width).some((row) => row >= 0)) settleRows(index, distance);
+  else distance.data.fill(FAR);
   return { distance, index };
 }
 

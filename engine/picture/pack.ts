@@ -31,22 +31,25 @@ function fromRuns({ byteRuns, length }: Runs): Uint8Array {
   for (let i = 0, at = 0; i < byteRuns.length; i++) {
     const end = at + (byteRuns[i] >>> 8);
     if (end === at + 1) bytes[at] = byteRuns[i];
-    else bytes.fill(byteRuns[i] & 255, at, end);
+    else if (byteRuns[i] & 255) bytes.fill(byteRuns[i] & 255, at, end);
     at = end;
   }
   return bytes;
 }
 
+/** Arrays hold no rasters, and are left as they are. */
 function mapMembers(value: unknown, change: (member: unknown) => unknown): unknown {
-  if (Array.isArray(value)) return value.map(change);
-  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return value;
+  if (typeof value !== 'object' || value === null || Array.isArray(value) || ArrayBuffer.isView(value)) return value;
   return Object.fromEntries(Object.entries(value).map(([key, member]) => [key, change(member)]));
 }
 
 const shrink = (value: unknown): unknown => (value instanceof Uint8Array ? toRuns(value) : mapMembers(value, shrink));
 
-const expand = (value: unknown): unknown =>
-  (value as Partial<Runs> | null)?.byteRuns ? fromRuns(value as Runs) : mapMembers(value, expand);
+function expand(value: unknown): unknown {
+  // Pixels are read four bytes at a time.
+  if (value instanceof Uint8Array) return value.byteOffset % 4 ? new Uint8Array(value) : value;
+  return (value as Partial<Runs> | null)?.byteRuns ? fromRuns(value as Runs) : mapMembers(value, expand);
+}
 
 /** Change `version` whenever the value's shape or meaning changes. */
 export function packing<Value>(version: string): Packing<Value> {

@@ -52,6 +52,15 @@ export function crop(raster: Picture | Mask, { x, y, width, height }: Box): Pict
   return { width, height, data };
 }
 
+/** Undoes `crop`. */
+export function paste(raster: Picture | Mask, part: Picture | Mask, { x, y }: Box): void {
+  const depth = raster.data.length / (raster.width * raster.height);
+  for (let row = 0; row < part.height; row++) {
+    const start = row * part.width * depth;
+    raster.data.set(part.data.subarray(start, start + part.width * depth), ((y + row) * raster.width + x) * depth);
+  }
+}
+
 /** Stretches the picture, or a box of it, to a size. Colour under clear pixels is lost. */
 export function resize(picture: Picture, { width, height }: Size, box = wholeOf(picture)): Promise<Picture> {
   const part = toSharp(picture).extract({ left: box.x, top: box.y, width: box.width, height: box.height });

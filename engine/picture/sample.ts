@@ -4,7 +4,17 @@ import type { Field, Mask, Picture } from './raster';
 // Pixel centres lie on whole numbers. Beyond a raster's edge, the edge repeats.
 
 /** Bilinear, in the raster's own units. */
-export function sample({ width, height, data }: Field | Mask, atX: number, atY: number): number {
+export const sample = ({ width, height, data }: Field | Mask, x: number, y: number): number =>
+  interpolate(data, width, height, x, y);
+
+/** `sample` for inner loops, where taking the raster apart each time would cost more than the sum. */
+export function interpolate(
+  data: Float32Array | Uint8Array,
+  width: number,
+  height: number,
+  atX: number,
+  atY: number,
+): number {
   const x = clamp(atX, 0, width - 1);
   const y = clamp(atY, 0, height - 1);
   const across = x - (x | 0);

@@ -1,9 +1,9 @@
-import type { Point } from '../geometry/point';
-import { clamp } from '../geometry/scalar';
-import type { Box, Mask, Picture } from '../picture/raster';
-import { clipBox, growBox, scaleSize } from '../picture/resize';
+import { clamp, mix } from '../geometry/scalar';
+import { blend, OPAQUE, pixelOf, pixelsOf } from '../picture/pixel';
+import type { Box, Field, Mask, Picture, Size } from '../picture/raster';
+import { clipBox } from '../picture/resize';
 import { grainAt } from './noise';
-import { mapPatch, patchOf, soften, valueAt, type Patch } from './patch';
+import type { Patch } from './patch';
 
 /** The frame of the photo as it is being redrawn. */
 export interface Canvas {
@@ -21,52 +21,63 @@ export type Surface = (typeof Surface)[keyof typeof Surface];
 const zoomBox = ({ x, y, width, height }: Box, { zoom, picture }: Canvas): Box =>
   clipBox({ x: x * zoom, y: y * zoom, width: width * zoom, height: height * zoom }, picture);
 
-/** Part of a canvas row, whose first pixel has the index `start`, with a patch's values by x. */
-interface Run extends Record<'y' | 'start' | 'from' | 'to', number> {
-  pixels: Uint8ClampedArray;
+/** Part of a canvas row, whose first pixel has the index `start`, with a patch's values by x, from 0 to 256. */
+export interface Stroke extends Record<'y' | 'start' | 'from' | 'to', number> {
+  pixels: Int32Array;
   surfaces: Uint8Array;
-  values: Float32Array;
+  values: Int16Array;
 }
 
 const FAINT = 0.004;
 
-/** Visits the runs of canvas pixels where a patch is above zero. */
-function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: (run: Run) => void): void {
+/** For each row of a field, its first column that is not faint and the one after its last. */
+function extentsOf({ width, height, data }: Field): Int32Array {
+  const extents = new Int32Array(2 * height);
+  for (let y = 0; y < height; y++) {
+    let first = 0;
+    let end = width;
+    while (first < end && data[y * width + first] < FAINT) first++;
+    while (end > first && data[y * width + end - 1] < FAINT) end--;
+    extents[2 * y] = first;
+    extents[2 * y + 1] = first < end ? end : 0;
+  }
+  return extents;
+}
+
+/** Visits the stretches of canvas pixels where a patch is above zero. It refills one Stroke. */
+export function sweep(canvas: Canvas, { box, cell, field }: Patch, visit: (stroke: Stroke) => void): void {
   const area = zoomBox(box, canvas);
-  const pixels = writable(canvas.picture);
   const { width, height, data } = field;
   const step = 1 / (canvas.zoom * cell);
-  const placeOf = (pixel: number, origin: number): number => (pixel + 0.5) * step - origin / cell - 0.5;
-  const origin = placeOf(0, box.x);
-  const [line, values] = [new Float32Array(width + 1), new Float32Array(canvas.picture.width)];
-  for (let y = area.y; y < area.y + area.height; y++) {
-    const row = clamp(placeOf(y, box.y), 0, height - 1);
-    const upper = Math.floor(row) * width;
-    const lower = Math.ceil(row) * width;
-    const down = row - Math.floor(row);
-    line.set(data.subarray(upper, upper + width));
-    if (down) for (let x = 0; x < width; x++) line[x] += (data[lower + x] - line[x]) * down;
-    for (let first = 0; first < width; first++) {
-      while (first < width && line[first] < FAINT) first++;
-      if (first === width) break;
+  const originX = 0.5 * step - box.x / cell - 0.5;
+  const originY = 0.5 * step - box.y / cell - 0.5;
+  const extents = extentsOf(field);
+  const line = new Float32Array(width + 2);
+  const values = new Int16Array(canvas.picture.width);
+  const pixels = pixelsOf(canvas.picture);
+  const stroke = { pixels, surfaces: canvas.surface.data, values, y: 0, start: 0, from: 0, to: 0 };
+  for (let y = area.y | 0; y < area.y + area.height; y++) {
+    const row = clamp(originY + y * step, 0, height - 1);
+    const upper = row | 0;
+    const lower = Math.ceil(row) | 0;
+    const begin = Math.min(extents[2 * upper], extents[2 * lower]);
+    const end = Math.max(extents[2 * upper + 1], extents[2 * lower + 1]);
+    for (let x = Math.max(begin - 1, 0); x < Math.min(end + 2, width); x++)
+      line[x] = mix(data[upper * width + x], data[lower * width + x], row - upper);
+    stroke.y = y;
+    stroke.start = y * values.length;
+    for (let first = begin; first < end; first++) {
+      if (line[first] < FAINT) continue;
       let last = first;
       while (line[last + 1] >= FAINT || line[last + 2] >= FAINT) last++;
-      const from = Math.max(area.x, Math.ceil((first - 1 - origin) / step));
-      const to = Math.min(area.x + area.width, Math.ceil((last + 1 - origin) / step));
-      for (let x = from | 0; x < to; x++) {
-        const place = clamp(origin + x * step, 0, width - 1);
+      stroke.from = Math.max(area.x, Math.ceil((first - 1 - originX) / step)) | 0;
+      stroke.to = Math.min(area.x + area.width, Math.ceil((last + 1 - originX) / step)) | 0;
+      for (let x = stroke.from; x < stroke.to; x++) {
+        const place = clamp(originX + x * step, 0, width - 1);
         const left = place | 0;
-        values[x] = line[left] + (line[left + 1] - line[left]) * (place - left);
+        values[x] = 256 * mix(line[left], line[left + 1], place - left) + 0.5;
       }
-      visit({
-        pixels,
-        surfaces: canvas.surface.data,
-        y,
-        start: y * canvas.picture.width,
-        from: from | 0,
-        to: to | 0,
-        values,
-      });
+      visit(stroke);
       first = last + 1;
     }
   }
@@ -85,88 +96,50 @@ export interface Wash {
   surface?: Surface;
 }
 
-/** Where a wash's colours lie on the canvas, and room for one row of them. */
-interface Dye
-  extends Pick<Wash, 'colours' | 'grain'>, Record<'originX' | 'originY' | 'stepX' | 'stepY' | 'leaves', number> {
-  line: Float32Array;
+/** A wash's colours, where they lie on the canvas in 256ths of one, and room for one row of them. */
+interface Dye extends Size, Record<'originX' | 'originY' | 'stepX' | 'stepY' | 'grain' | 'leaves', number> {
+  colours: Int32Array;
+  line: Int32Array;
 }
 
-function paintRun({ colours, grain, leaves, originX, originY, stepX, stepY, line }: Dye, run: Run): void {
-  const { pixels, surfaces, y, start, from, to, values } = run;
-  const { width, height, data } = colours;
-  const row = clamp(originY + y * stepY, 0, height - 1);
-  const upper = 4 * Math.floor(row) * width;
-  const lower = 4 * Math.ceil(row) * width;
-  const down = row - Math.floor(row);
-  const end = 4 * clamp(Math.floor(originX + to * stepX) + 2, 1, width);
-  for (let at = 4 * clamp(Math.floor(originX + from * stepX), 0, width - 1); at < end; at++) {
-    line[at] = data[upper + at] + (data[lower + at] - data[upper + at]) * down;
-  }
+function paintStroke(dye: Dye, { pixels, surfaces, y, start, from, to, values }: Stroke): void {
+  const { width, height, colours, grain, leaves, originX, originY, stepX, stepY, line } = dye;
+  const lastPlace = 256 * (width - 1);
+  const row = Math.min(Math.max((originY + y * stepY) | 0, 0), 256 * (height - 1));
+  const upper = (row >> 8) * width;
+  const lower = ((row + 255) >> 8) * width;
+  const end = Math.min(Math.max(((originX + to * stepX) >> 8) + 2, 1), width);
+  for (let at = Math.min(Math.max((originX + from * stepX) >> 8, 0), width - 1); at < end; at++)
+    line[at] = blend(colours[upper + at], colours[lower + at], row & 255);
   for (let x = from, index = start + from; x < to; x++, index++) {
-    const place = clamp(originX + x * stepX, 0, width - 1);
-    const left = 4 * (place | 0);
-    const along = place - (place | 0);
-    const alpha = values[x];
-    const speck = grain * grainAt(x, y);
-    for (let c = 0; c < 3; c++) {
-      const colour = line[left + c] + (line[left + 4 + c] - line[left + c]) * along + speck;
-      pixels[4 * index + c] += (colour - pixels[4 * index + c]) * alpha;
+    const place = Math.min(Math.max((originX + x * stepX) | 0, 0), lastPlace);
+    let colour = blend(line[place >> 8], line[(place >> 8) + 1], place & 255) | OPAQUE;
+    if (grain > 0) {
+      const speck = grain * grainAt(x, y);
+      colour = pixelOf((colour & 255) + speck, ((colour >> 8) & 255) + speck, ((colour >> 16) & 255) + speck);
     }
-    if (leaves >= 0 && alpha > 0.5) surfaces[index] = leaves;
+    pixels[index] = values[x] >= 256 ? colour : blend(pixels[index], colour, values[x]);
+    if (leaves >= 0 && values[x] > 128) surfaces[index] = leaves;
   }
 }
 
 export function paint(canvas: Canvas, { matte, colours, grain, surface }: Wash): void {
   const { box } = matte;
-  const [stepX, stepY] = [colours.width / box.width / canvas.zoom, colours.height / box.height / canvas.zoom];
-  const [originX, originY] = [(0.5 - box.x * canvas.zoom) * stepX - 0.5, (0.5 - box.y * canvas.zoom) * stepY - 0.5];
-  const line = new Float32Array(4 * colours.width + 4);
-  sweep(
-    canvas,
-    matte,
-    paintRun.bind(null, { colours, grain, leaves: surface ?? -1, originX, originY, stepX, stepY, line }),
-  );
+  const { width, height } = colours;
+  const [stepX, stepY] = [(256 * width) / box.width / canvas.zoom, (256 * height) / box.height / canvas.zoom];
+  const [originX, originY] = [(0.5 - box.x * canvas.zoom) * stepX - 128, (0.5 - box.y * canvas.zoom) * stepY - 128];
+  const [line, leaves] = [new Int32Array(width + 1), surface ?? -1];
+  const dye = { width, height, colours: pixelsOf(colours), grain, leaves, originX, originY, stepX, stepY, line };
+  sweep(canvas, matte, paintStroke.bind(null, dye));
 }
 
-function restoreRun(source: Uint8Array, { pixels, surfaces, start, from, to, values }: Run): void {
+function restoreStroke(source: Int32Array, { pixels, surfaces, start, from, to, values }: Stroke): void {
   for (let x = from, index = start + from; x < to; x++, index++) {
-    for (let c = 4 * index; c < 4 * index + 3; c++) pixels[c] += (source[c] - pixels[c]) * values[x];
-    if (values[x] > 0.5) surfaces[index] = Surface.real;
+    pixels[index] = values[x] >= 256 ? source[index] : blend(pixels[index], source[index], values[x]);
+    if (values[x] > 128) surfaces[index] = Surface.real;
   }
 }
 
 /** Brings part of a picture of the canvas's size back to the front. */
-export const restore = (canvas: Canvas, { data }: Picture, matte: Patch): void =>
-  sweep(canvas, matte, restoreRun.bind(null, data));
-
-export interface Shadow {
-  /** In body pixels. */
-  offset: Point;
-  softness: number;
-  depth: number;
-  /** Real things already shade real surfaces in the photo, so they ask for `drawn`. */
-  fallsOn: Surface;
-}
-
-function shadeRun(fallsOn: Surface, { pixels, surfaces, start, from, to, values }: Run): void {
-  for (let x = from, index = start + from; x < to; x++, index++) {
-    if (surfaces[index] < fallsOn) continue;
-    // Light that bounces about in a shadow deepens the surface's own colour; without it, shaded skin turns grey.
-    const bounce = 1.25 / (Math.max(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2]) + 1);
-    for (let c = 4 * index; c < 4 * index + 3; c++)
-      pixels[c] *= 1 - values[x] * Math.min(1.4, 2.1 - bounce * pixels[c]);
-  }
-}
-
-/** Darkens what lies beside and beneath something that is about to be laid on the canvas. */
-export function castShadow(canvas: Canvas, caster: Patch, { offset, softness, depth, fallsOn }: Shadow): void {
-  const cell = Math.max(2, Math.round(softness / 1.5));
-  const box = clipBox(growBox(caster.box, 2 * softness), scaleSize(canvas.picture, 1 / canvas.zoom));
-  const moved = patchOf(box, (x, y) => valueAt(caster, x + cell / 2 - offset.x, y + cell / 2 - offset.y), cell);
-  const [near, wide] = [soften(moved, 0.4 * softness), soften(moved, 1.4 * softness)];
-  // Deep under the caster it would be painted over.
-  const shade = mapPatch(wide, (value, index) =>
-    value > 0.97 ? 0 : depth * value * (0.45 + 0.75 * near.field.data[index]),
-  );
-  sweep(canvas, shade, shadeRun.bind(null, fallsOn));
-}
+export const restore = (canvas: Canvas, picture: Picture, matte: Patch): void =>
+  sweep(canvas, matte, restoreStroke.bind(null, pixelsOf(picture)));

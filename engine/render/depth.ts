@@ -9,7 +9,7 @@ import { add, between, type Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import type { Box } from '../picture/raster';
 import { coverAt } from './cloth/sew';
-import { patchOf, valueAt, type Patch } from './patch';
+import { blankPatch, valueAt, type Patch } from './patch';
 import type { Stage } from './stage';
 
 const CELL = 5;
@@ -52,24 +52,37 @@ export function emergesAt(figure: Figure, outfit: Stage['outfit'], side: Side): 
 }
 
 /** In pixels, how far an arm has come out over the clothes on the trunk, which it leaves in a crease at the armpit. */
-export function overClothes({ figure, outfit, sleeved, emerges }: Stage, side: Side, box: Box): Patch {
+function clearanceOf({ figure, outfit, sleeved, emerges }: Stage, side: Side, box: Box): Patch {
   const { limb, far } = figure.arms[side];
   const [locate, garments] = [locator(limb), layersOf(outfit)];
   const clear = far ? ArmLevel.elbow + 0.05 : ArmLevel.armpit + 0.035;
   // A short sleeve ends lower under the arm than over it.
   const from = Math.max(emerges[side], sleeved[side] < 0 ? 0 : Math.max(sleeved[side] - 0.008, ArmLevel.armpit + 0.02));
   const { outward, radius } = stationAt(limb, Math.max(clear - 0.04, from));
-  const clothAt = (x: number, y: number): number =>
-    Math.max(...garments.map(({ spread }) => valueAt(spread, x + CELL / 2, y + CELL / 2)));
-  const clearanceAt = (x: number, y: number): number => {
-    const { level, offX, offY } = locate(x + CELL / 2, y + CELL / 2);
+  const clearance = blankPatch(box, CELL);
+  const { width, height, data } = clearance.field;
+  for (let at = 0; at < width * height; at++) {
+    const x = box.x + ((at % width) + 0.5) * CELL;
+    const y = box.y + (Math.floor(at / width) + 0.5) * CELL;
+    const { level, offX, offY } = locate(x, y);
     const atArmpit = level < clear ? mix(-1.3, 1.3, Math.min((clear - level) / 0.085, 1) ** 2.4) : -Infinity;
     // It comes out of a sleeve no wider than the sleeve is.
     const crease = Math.max(atArmpit, level < ArmLevel.elbow ? -1 - 16 * (level - from) : -Infinity);
     const pastCrease = (offX * outward.x + offY * outward.y - crease) * radius;
+    let cloth = 0;
+    for (const { spread } of garments) cloth = level > clear ? 1 : Math.max(cloth, valueAt(spread, x, y));
     // Over bare skin there is nothing to come out of, and an edge would cut the cloth's shadow short.
-    const crispness = level > clear ? 1 : mix(0.05, 1, smoothstep(0.15, 0.6, clothAt(x, y)));
-    return clamp(Math.min(crispness * pastCrease, (level - from) * figure.stature + 1), -2 * CELL, 2 * CELL);
-  };
-  return patchOf(box, clearanceAt, CELL);
+    const crispness = mix(0.05, 1, smoothstep(0.15, 0.6, cloth));
+    data[at] = clamp(Math.min(crispness * pastCrease, (level - from) * figure.stature + 1), -2 * CELL, 2 * CELL);
+  }
+  return clearance;
+}
+
+/** Keeps of an arm's matte, in place, what lies over the clothes on the trunk. */
+export function keepOverClothes(stage: Stage, side: Side, { box, field: { data } }: Patch): void {
+  const clearance = clearanceOf(stage, side, box);
+  for (let y = box.y, at = 0; y < box.y + box.height; y++) {
+    for (let x = box.x; x < box.x + box.width; x++, at++)
+      if (data[at] > 0) data[at] *= clamp(0.5 + 0.7 * valueAt(clearance, x + 0.5, y + 0.5), 0, 1);
+  }
 }

@@ -1,35 +1,36 @@
-import { Region } from '../body/body';
 import { smoothstep } from '../geometry/scalar';
-import { boundsOf } from '../picture/convert';
-import { clipBox, growBox } from '../picture/resize';
 import { paint, type Canvas } from './canvas';
-import { colourAt } from './light';
-import { mapPatch, overlapOf, patchOf, soften, valueAt, type Patch } from './patch';
-import { spread, type Stage } from './stage';
+import { blankPatch, isWithin, mapPatch, overlapOf, valueAt, type Patch } from './patch';
+import type { Stage } from './stage';
 
-const CELL = 3;
-/** How far hair is carried on, as a share of stature. */
-const REACH = 0.011;
+// `distance` is to the clothes that come off.
+
+/** Gives loose hair over the old clothes the colour of thick hair, so that their colour does not show through it. */
+export function cleanHair(canvas: Canvas, { body: { hair }, locks, figure }: Stage, distance: Patch): void {
+  const area = locks && overlapOf(locks.behind.box, distance.box);
+  if (!area) return;
+  const reach = 0.012 * figure.stature;
+  const matte = blankPatch(locks.behind.box);
+  const { box, field } = matte;
+  for (let y = area.y; y < area.y + area.height; y++) {
+    for (let x = area.x; x < area.x + area.width; x++) {
+      const cover = hair.data[y * hair.width + x];
+      if (!cover) continue;
+      const away = distance.field.data[(y - distance.box.y) * distance.box.width + x - distance.box.x];
+      const loose = Math.max(smoothstep(250, 170, cover), smoothstep(0.2 * reach, 0, away));
+      field.data[(y - box.y) * box.width + x - box.x] = smoothstep(reach, 0.7 * reach, away) * loose;
+    }
+  }
+  paint(canvas, { matte, colours: locks.colours, grain: 2 });
+}
 
 /** Hair hangs on behind a collar, so where one comes off between hair and neck, there is hair and not the wall. */
-export function continueHair(canvas: Canvas, { body: { hair, regions }, photo, figure }: Stage, distance: Patch): void {
-  const reach = REACH * figure.stature;
-  const bounds = boundsOf(hair);
-  const box = bounds && overlapOf(clipBox(growBox(bounds, 2 * reach), hair), distance.box);
-  if (!box) return;
-  const nearby = (region: Region): Patch =>
-    soften(
-      patchOf(box, (x, y) => Number(regions.data[y * photo.width + x] === region), CELL),
-      reach,
-    );
-  const [ofHair, ofScene] = [nearby(Region.hair), nearby(Region.background).field.data];
-  const colours = spread(box, CELL, (x, y) =>
-    hair.data[y * photo.width + x] > 245 ? colourAt(photo, y * photo.width + x) : undefined,
+export function continueHair(canvas: Canvas, { locks, figure: { stature } }: Stage, distance: Patch): void {
+  if (!locks) return;
+  const matte = mapPatch(locks.behind, (share, _, x, y) =>
+    share && isWithin(distance.box, x, y)
+      ? share * smoothstep(0.011 * stature, 0.008 * stature, valueAt(distance, x + 1, y + 1))
+      : 0,
   );
-  const matte = mapPatch(ofHair, (share, at, x, y) => {
-    const erased = smoothstep(0.011 * figure.stature, 0.008 * figure.stature, valueAt(distance, x + 1, y + 1));
-    if (regions.data[(y + 1) * photo.width + x + 1] === Region.skin) return 0;
-    return erased * smoothstep(0.45, 0.75, share / (share + ofScene[at] + 0.04));
-  });
-  if (colours) paint(canvas, { matte, colours, grain: 2 });
+  paint(canvas, { matte, colours: locks.colours, grain: 2 });
 }

@@ -6,14 +6,17 @@ import { hemOf, LOWER_WEAR, UPPER_WEAR } from '../fit/worn';
 import { SIDES, type Side } from '../geometry/point';
 import { clamp, smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
+import { runsWith, type Run } from '../picture/runs';
 import type { BareArms } from './bare/bare';
 import { ARM_OWNER, LEVEL_STEPS } from './bare/skinMap';
-import { castShadow, restore, Surface, type Canvas } from './canvas';
-import { drawPiece, type Piece } from './cloth/fabric';
+import { restore, Surface, type Canvas } from './canvas';
+import { drawPiece } from './cloth/draw';
+import type { Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
-import { overClothes, staysBehind } from './depth';
+import { keepOverClothes, staysBehind } from './depth';
 import { matteOf, smoothed, tableOf } from './matte';
-import { amend, boxAround, cornersOf, overlapOf, patchOf, unionOf, valueAt, type Patch } from './patch';
+import { boxAround, cornersOf, overlapOf, patchOf, unionOf, valueAt, type Patch } from './patch';
+import { castShadow, SHADOW_REACH } from './shadow';
 import type { Stage } from './stage';
 import type { Undressed } from './undress';
 
@@ -30,6 +33,8 @@ const STANDOFF = {
 
 /** Past this ArmLevel, skin is the hand's and no sleeve covers it. */
 const HAND = ArmLevel.wrist + 0.026;
+
+const UNLESS_SET = tableOf((byte) => Number(byte === 0));
 
 /** Lays things on the canvas one over another, each with its shadow. */
 export class Layers {
@@ -109,8 +114,7 @@ export class Layers {
     const parts = [real, this.arms.mattes[side]].filter((part) => part !== undefined);
     if (!parts.length) return;
     const matte = unionOf(parts, photo);
-    const clear = overClothes(this.stage, side, matte.box);
-    amend(matte, (cover, _, x, y) => cover * clamp(0.5 + 0.7 * valueAt(clear, x + 0.5, y + 0.5), 0, 1));
+    keepOverClothes(this.stage, side, matte);
     this.shade(matte, STANDOFF.arm, Surface.newCloth);
     restore(this.canvas, this.arms.picture, matte);
   }
@@ -121,7 +125,7 @@ export class Layers {
     const hem = rowAt(figure.trunk, (hemOf(body, figure, UPPER_WEAR) ?? 0) - 0.008).centre.y;
     const around = boxAround(
       bottoms.flatMap(({ coverage }) => cornersOf(coverage.box)),
-      0,
+      SHADOW_REACH * STANDOFF.hem[0] * figure.stature,
       photo,
     );
     const above = overlapOf(around, { ...around, height: Math.round(hem - around.y) });
@@ -148,18 +152,16 @@ export class Layers {
   }
 
   private realArm(side: Side, from: number): Patch | undefined {
-    const { owners, levels } = this.stage.skin;
     const shares = tableOf((step) => smoothstep(from - 0.008, from, step / LEVEL_STEPS));
-    return this.matte(levels, shares, { mask: owners, is: ARM_OWNER[side] });
+    return this.matte(runsWith(this.stage.runs.owners, [ARM_OWNER[side]]), this.stage.skin.levels, shares);
   }
 
   private kept(regions: Region[]): Patch | undefined {
-    const wanted = tableOf((region) => Number(regions.includes(region as Region)));
-    return this.matte(this.stage.body.regions, wanted, { mask: this.undressed.off, is: 0 });
+    return this.matte(runsWith(this.stage.runs.regions, regions), this.undressed.off, UNLESS_SET);
   }
 
-  private matte(values: Mask, shares: Float32Array, only?: Parameters<typeof matteOf>[3]): Patch | undefined {
-    const matte = matteOf(values, shares, 0.022 * this.stage.figure.stature, only);
+  private matte(runs: Run[], values: Mask, shares: Float32Array): Patch | undefined {
+    const matte = matteOf(runs, values, shares);
     return matte && smoothed(matte);
   }
 

@@ -1,38 +1,32 @@
 import { smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
-import { blankPatch, boxAround, soften, type Patch } from './patch';
+import { clipBox, growBox } from '../picture/resize';
+import { boxOfRuns, type Run } from '../picture/runs';
+import { blankPatch, soften, type Patch } from './patch';
 
 /** A value for each byte. */
 export const tableOf = (value: (byte: number) => number): Float32Array =>
   Float32Array.from({ length: 256 }, (_, byte) => value(byte));
 
-/**
- * A matte from a mask's bytes through a table, kept to where `only` holds.
- * It spans what is not zero, and a margin. Undefined if all is.
- */
-export function matteOf(
-  { width, height, data }: Mask,
-  shares: Float32Array,
-  margin: number,
-  only?: { mask: Mask; is: number },
-): Patch | undefined {
-  const [filter, wanted] = [only?.mask.data, only?.is];
-  const shareAt = (index: number): number => (!filter || filter[index] === wanted ? shares[data[index]] : 0);
-  const corners: { x: number; y: number }[] = [];
-  for (let y = 0; y < height; y += 2) {
-    let [left, right] = [0, width - 1];
-    while (left <= right && !shareAt(y * width + left)) left += 2;
-    if (left > right) continue;
-    while (!shareAt(y * width + right)) right--;
-    corners.push({ x: left, y }, { x: right, y });
-  }
-  if (!corners.length) return undefined;
+/** Room for a matte's edge to be softened. */
+const MARGIN = 4;
 
-  const matte = blankPatch(boxAround(corners, margin, { width, height }));
+function hasShare(data: Uint8Array, shares: Float32Array, { start, end }: Run): boolean {
+  for (let index = start; index < end; index++) if (shares[data[index]] > 0) return true;
+  return false;
+}
+
+/** A matte over some runs, from a mask's bytes through a table. Undefined if all of it would be zero. */
+export function matteOf(within: Run[], mask: Mask, shares: Float32Array): Patch | undefined {
+  const { width, data } = mask;
+  const runs = within.filter(hasShare.bind(null, data, shares));
+  const bounds = boxOfRuns(runs, width);
+  if (!bounds) return undefined;
+  const matte = blankPatch(clipBox(growBox(bounds, MARGIN), mask));
   const { box, field } = matte;
-  for (let y = box.y, at = 0; y < box.y + box.height; y++) {
-    for (let index = y * width + box.x, end = index + box.width; index < end; index++)
-      field.data[at++] = shareAt(index);
+  for (const { start, end } of runs) {
+    let at = (Math.floor(start / width) - box.y) * box.width + (start % width) - box.x;
+    for (let index = start; index < end; index++) field.data[at++] = shares[data[index]];
   }
   return matte;
 }

@@ -4,6 +4,13 @@ import { meshOf, rasterise } from './mesh';
 
 const SIDE = 24;
 
+const meshThrough = (rows) =>
+  meshOf(
+    rows.map((row) => row.map(([x, y]) => ({ to: { x, y }, from: { x: 2 * x, y: 3 * y } }))),
+    { origin: { x: 0, y: 0 }, zoom: 1, scale: 1 },
+    () => 1,
+  );
+
 const eachPixel =
   (visit) =>
   ({ y, from, to, u, v, uStep, vStep }) => {
@@ -20,7 +27,7 @@ test('a mesh visits each pixel once, however its inner vertices are moved', () =
       );
       const visits = new Array(SIDE * SIDE).fill(0);
       rasterise(
-        meshOf(rows, ([x, y]) => [x, y, 0, 0, 0]),
+        meshThrough(rows),
         { width: SIDE, height: SIDE },
         eachPixel((x, y) => visits[y * SIDE + x]++),
       );
@@ -34,7 +41,7 @@ test('texture points are those under each pixel centre, and pixels off the pictu
   const corners = [-10, 30].map((y) => [-10, 30].map((x) => [x, y]));
   const seen = [];
   rasterise(
-    meshOf(corners, ([x, y]) => [x, y, 2 * x, 3 * y, 1]),
+    meshThrough(corners),
     { width: 2, height: 1 },
     eachPixel((x, y, u, v) => seen.push([x, y, +u.toFixed(4), +v.toFixed(4)])),
   );

@@ -1,3 +1,6 @@
+import type { Point } from '../geometry/point';
+import { clamp } from '../geometry/scalar';
+import type { Pin } from '../geometry/spline';
 import type { Size } from '../picture/raster';
 
 /** A grid of vertices, row by row. Each has x and y in the target, u and v in the texture, and a shade. */
@@ -15,6 +18,9 @@ type Visit = (span: Span) => void;
 
 /** Refilled for each visit. */
 const span: Span = { y: 0, from: 0, to: 0, u: 0, v: 0, shade: 0, uStep: 0, vStep: 0, shadeStep: 0 };
+
+/** The first of `count` pixels whose centre lies at or past a place. */
+const firstPixelFrom = (place: number, count: number): number => Math.ceil(clamp(place - 0.5, 0, count)) | 0;
 
 /** Visits each pixel whose centre lies in the triangle. Neighbouring triangles share no pixel and miss none. */
 function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, size: Size, visit: Visit): void {
@@ -48,15 +54,15 @@ function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, s
   span.vStep = (v1 * y2 - v2 * y1) / area;
   span.shadeStep = (shade1 * y2 - shade2 * y1) / area;
 
-  const lastRow = Math.min(size.height, Math.ceil(vertices[bottom + 1] - 0.5));
-  for (let y = Math.max(0, Math.ceil(y0 - 0.5)); y < lastRow; y++) {
+  const lastRow = firstPixelFrom(vertices[bottom + 1], size.height);
+  for (let y = firstPixelFrom(y0, size.height); y < lastRow; y++) {
     const dy = y + 0.5 - y0;
     const down = dy / y2;
     const long = x0 + x2 * down;
     const short = dy < y1 ? x0 + (x1 * dy) / y1 : vertices[mid] + ((x2 - x1) * (dy - y1)) / (y2 - y1);
-    span.y = y | 0;
-    span.from = Math.max(0, Math.ceil(Math.min(long, short) - 0.5)) | 0;
-    span.to = Math.min(size.width, Math.ceil(Math.max(long, short) - 0.5)) | 0;
+    span.y = y;
+    span.from = firstPixelFrom(long < short ? long : short, size.width);
+    span.to = firstPixelFrom(long < short ? short : long, size.width);
     const along = span.from + 0.5 - long;
     span.u = vertices[top + 2] + u2 * down + span.uStep * along;
     span.v = vertices[top + 3] + v2 * down + span.vStep * along;
@@ -76,12 +82,30 @@ export function rasterise({ columns, vertices }: Mesh, size: Size, visit: Visit)
   }
 }
 
-export function meshOf<Vertex>(
+/** From pins to pixels: `to` is taken from `origin` and zoomed, and `from` is scaled. */
+export interface Projection {
+  origin: Point;
+  zoom: number;
+  scale: number;
+}
+
+export function meshOf<Vertex extends Pin>(
   rows: Vertex[][],
-  write: (vertex: Vertex) => [number, number, number, number, number],
+  { origin: { x, y }, zoom, scale }: Projection,
+  shadeOf: (vertex: Vertex) => number,
 ): Mesh {
   const columns = rows[0]?.length ?? 1;
   const vertices = new Float32Array(rows.length * columns * VERTEX_SIZE);
-  rows.forEach((row, y) => row.forEach((vertex, x) => vertices.set(write(vertex), (y * columns + x) * VERTEX_SIZE)));
+  let at = 0;
+  for (const row of rows) {
+    for (const vertex of row) {
+      const { from, to } = vertex;
+      vertices[at++] = (to.x - x) * zoom;
+      vertices[at++] = (to.y - y) * zoom;
+      vertices[at++] = from.x * scale;
+      vertices[at++] = from.y * scale;
+      vertices[at++] = shadeOf(vertex);
+    }
+  }
   return { columns, vertices };
 }

@@ -2,7 +2,7 @@ import type { Point } from '../geometry/point';
 import { blur } from '../picture/blur';
 import { newField, type Box, type Field, type Size } from '../picture/raster';
 import { clipBox, growBox } from '../picture/resize';
-import { sample } from '../picture/sample';
+import { interpolate } from '../picture/sample';
 
 /** A field over a box of the body's rasters. A coarse one has `cell` of their pixels to each of its own. */
 export interface Patch {
@@ -42,23 +42,14 @@ export function patchOf(box: Box, value: (x: number, y: number, index: number) =
 
 type Change = (value: number, index: number, x: number, y: number) => number;
 
-const changed = (data: Float32Array, change: Change, x: number, y: number, index: number): number =>
-  change(data[index], index, x, y);
-
-export const mapPatch = (patch: Patch, change: Change): Patch =>
-  patchOf(patch.box, changed.bind(null, patch.field.data, change), patch.cell);
-
-/** Changes the cells that are not zero, in place. Most of a matte is. */
-export function amend({ box, cell, field: { width, data } }: Patch, change: Change): void {
-  for (let index = 0; index < data.length; index++) {
-    if (data[index] !== 0)
-      data[index] = change(
-        data[index],
-        index,
-        (box.x + (index % width) * cell) | 0,
-        (box.y + ((index / width) | 0) * cell) | 0,
-      );
+export function mapPatch({ box, cell, field: { data: values } }: Patch, change: Change): Patch {
+  const patch = blankPatch(box, cell);
+  const { width, height, data } = patch.field;
+  for (let row = 0, index = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, index++)
+      data[index] = change(values[index], index, (box.x + column * cell) | 0, (box.y + row * cell) | 0);
   }
+  return patch;
 }
 
 /** The sum of full-size mattes, up to 1. */
@@ -80,9 +71,10 @@ export function unionOf(mattes: Patch[], within: Size): Patch {
   return union;
 }
 
-export const soften = (patch: Patch, sigma: number): Patch => ({
-  ...patch,
-  field: blur(patch.field, sigma / patch.cell),
+export const soften = ({ box, cell, field }: Patch, sigma: number): Patch => ({
+  box,
+  cell,
+  field: blur(field, sigma / cell),
 });
 
 /** Which way the lines of a patch run around each cell, and from 0 to 1 how much they agree. */
@@ -104,7 +96,9 @@ export function flowOf(patch: Patch, reach: number, weights?: Patch): Record<'an
 /** Zero outside its box. */
 export function valueAt({ box, cell, field }: Patch, x: number, y: number): number {
   const outside = x < box.x || y < box.y || x > box.x + box.width || y > box.y + box.height;
-  return outside ? 0 : sample(field, (x - box.x) / cell - 0.5, (y - box.y) / cell - 0.5);
+  return outside
+    ? 0
+    : interpolate(field.data, field.width, field.height, (x - box.x) / cell - 0.5, (y - box.y) / cell - 0.5);
 }
 
 export const isWithin = (box: Box, x: number, y: number): boolean =>

@@ -1,6 +1,5 @@
-import { steps } from '../geometry/curve';
 import { across, between, direction, distance, dot, OUTWARD, subtract, type Point, type Side } from '../geometry/point';
-import { bell } from '../geometry/scalar';
+import { bell, clamp } from '../geometry/scalar';
 import type { Box } from '../picture/raster';
 import type { Light } from './light';
 import { seededNoise } from './noise';
@@ -58,61 +57,79 @@ const noise = seededNoise(2);
 const ROUND = crossSection((off) => bell(off, 0, 1));
 const CREASED = crossSection((off) => 0.8 * bell(off, -0.15, 1.05) - 0.75 * bell(off, 0.75, off < 0.75 ? 0.5 : 0.85));
 
-function raise({ heights, shade }: Relief, { box, cell, stature, light, place }: Ground, ridge: Ridge): void {
+/** A ridge's chord, in the cells of a relief, with how far it bows from that and how wide it is at most. */
+interface Chord extends Record<'length' | 'bow' | 'width', number> {
+  from: Point;
+  along: Point;
+}
+
+/** A ridge at one place on its chord. `facing` is how much light falls across it. */
+type Station = Record<'off' | 'width' | 'rise' | 'facing', number>;
+
+function chordOf({ box, cell, stature, place }: Ground, ridge: Ridge): Chord {
   const [first, via, last] = ridge.through.map((spot) => {
     const { x, y } = place(spot);
     return { x: (x - box.x) / cell - 0.5, y: (y - box.y) / cell - 0.5 };
   });
   const [from, to] = first.x > last.x ? [first, last] : [last, first];
-  const length = distance(from, to);
   const along = direction(from, to);
-  const normal = across(along);
-  const bow = dot(subtract(via, between(from, to)), normal);
-  const width = Math.max((ridge.width * stature) / cell, 1.2);
-  const section = ridge.creased ? CREASED : ROUND;
+  const bow = dot(subtract(via, between(from, to)), across(along));
+  return { from, along, length: distance(from, to), bow, width: Math.max((ridge.width * stature) / cell, 1.2) };
+}
+
+function courseOf({ along, length, bow, width }: Chord, { through, rise, creased }: Ridge, light: Light): Station[] {
   // Light is never dead ahead, and it comes from above.
-  const [lightX, lightY] = [0.3 * light.side + 0.22 * (Math.sign(light.side) || 1), -0.5];
-  const [lightAcross, lightAlong] = [normal, along].map(({ x, y }) => x * lightX + y * lightY);
-
+  const ray = { x: 0.3 * light.side + 0.22 * (Math.sign(light.side) || 1), y: -0.5 };
+  const [lightAcross, lightAlong] = [dot(across(along), ray), dot(along, ray)];
   // A fold wanders and swells a little along its way.
-  const wander = (share: number, trait: number): number =>
-    ridge.creased
-      ? noise(share * Math.min(length / (16 * width), 1.3), 40 * ridge.through[1][1] + 9 * ridge.through[1][0] + trait)
-      : 0;
-  const course = steps(Math.ceil(length) + 2, (share) => {
+  const [pace, seed] = [Math.min(length / (16 * width), 1.3), 40 * through[1][1] + 9 * through[1][0]];
+  const course: Station[] = [];
+  for (let at = 0, last = Math.ceil(length) + 1; at <= last; at++) {
+    const share = at / last;
     const arch = 4 * share * (1 - share);
-    return {
-      off: bow * arch + 0.55 * width * wander(share, 0),
-      width: width * (0.5 + 0.5 * arch) * (0.85 + 0.25 * wander(share, 20)),
-      rise: ridge.rise * arch * arch * (2 - arch) * (1 + 0.45 * wander(share, 40)),
+    course.push({
+      off: bow * arch + (creased ? 0.55 * width * noise(share * pace, seed) : 0),
+      width: width * (0.5 + 0.5 * arch) * (0.85 + (creased ? 0.25 * noise(share * pace, seed + 20) : 0)),
+      rise: rise * arch * arch * (2 - arch) * (1 + (creased ? 0.45 * noise(share * pace, seed + 40) : 0)),
       facing: lightAcross - (lightAlong * bow * (4 - 8 * share)) / length,
-    };
-  });
+    });
+  }
+  return course;
+}
 
-  const { field } = shade;
-  const margin = (REACH + 0.5) * width + Math.abs(bow);
-  const left = Math.max(0, Math.ceil(to.x - margin * Math.abs(normal.x)));
-  const right = Math.min(field.width, from.x + margin * Math.abs(normal.x));
-  const top = Math.max(0, Math.ceil(Math.min(from.y, to.y) - margin * Math.abs(normal.y)));
-  const bottom = Math.min(field.height, Math.max(from.y, to.y) + margin * Math.abs(normal.y));
-  for (let y = top; y < bottom; y++) {
-    for (let x = left; x < right; x++) {
-      const share = ((x - from.x) * along.x + (y - from.y) * along.y) / length;
-      if (!(share > 0 && share < 1)) continue;
-      const here = course[(share * (course.length - 1) + 0.5) | 0];
-      const off = ((x - from.x) * normal.x + (y - from.y) * normal.y - here.off) / here.width;
+function raise({ heights, shade }: Relief, chord: Chord, course: Station[], section: typeof ROUND): void {
+  const { from, along, length, bow } = chord;
+  const { width, height, data: shades } = shade.field;
+  const margin = (REACH + 0.5) * chord.width + Math.abs(bow) / 2;
+  const [middleY, reachY] = [from.y + (length * along.y - bow * along.x) / 2, Math.abs(length * along.y) / 2];
+  const bottom = Math.min(height, middleY + reachY + margin * Math.abs(along.x));
+  const [density, tallness] = [(course.length - 1) / length, chord.width * heights.cell];
+  for (let y = Math.max(0, Math.ceil(middleY - reachY - margin * Math.abs(along.x))) | 0; y < bottom; y++) {
+    // The stretch of this row that lies within the margin of the ridge.
+    const middleX = from.x + (bow / 2 + (y - from.y) * along.x) / (along.y || 1e-9);
+    const reachX = margin / Math.abs(along.y || 1e-9);
+    const start = Math.max(middleX - reachX, from.x + length * along.x - 2 * margin);
+    const end = Math.min(width, middleX + reachX, from.x + 2 * margin);
+    for (let x = Math.ceil(clamp(start, 0, width)) | 0; x < end; x++) {
+      const way = (x - from.x) * along.x + (y - from.y) * along.y;
+      if (!(way > 0 && way < length)) continue;
+      const here = course[(way * density + 0.5) | 0];
+      const off = ((x - from.x) * along.y - (y - from.y) * along.x - here.off) / here.width;
       if (Math.abs(off) >= REACH) continue;
       const step = ((off + REACH) * STEPS + 0.5) | 0;
-      const height = here.rise * section.heights[step];
-      heights.field.data[y * field.width + x] += height * width * cell;
-      field.data[y * field.width + x] +=
-        height * (height < 0 ? AMBIENT.hollow : AMBIENT.crest) - here.rise * section.slopes[step] * here.facing;
+      const rise = here.rise * section.heights[step];
+      heights.field.data[y * width + x] += rise * tallness;
+      shades[y * width + x] +=
+        rise * (rise < 0 ? AMBIENT.hollow : AMBIENT.crest) - here.rise * section.slopes[step] * here.facing;
     }
   }
 }
 
 export function sculpt(ground: Ground, ridges: Ridge[]): Relief {
   const relief = { heights: blankPatch(ground.box, ground.cell), shade: blankPatch(ground.box, ground.cell) };
-  for (const ridge of ridges) raise(relief, ground, ridge);
+  for (const ridge of ridges) {
+    const chord = chordOf(ground, ridge);
+    raise(relief, chord, courseOf(chord, ridge, ground.light), ridge.creased ? CREASED : ROUND);
+  }
   return relief;
 }

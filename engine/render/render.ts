@@ -3,12 +3,13 @@ import type { Fitted } from '../fit/fit';
 import { layersOf, type Outfit } from '../fit/outfit';
 import { bothSides, distance } from '../geometry/point';
 import { newMask, type Picture } from '../picture/raster';
+import { runsOf } from '../picture/runs';
 import type { Sitter } from '../sitter';
 import { paintBareBody } from './bare/bare';
 import { Surface, type Canvas } from './canvas';
 import { paintCreases } from './cloth/creases';
 import { coverageOf, fabricOf, type Piece } from './cloth/fabric';
-import { sew, SHADOW_ROOM, type SewnGarment } from './cloth/sew';
+import { sew, type SewnGarment } from './cloth/sew';
 import { emergesAt } from './depth';
 import { Layers } from './layers';
 import type { Patch } from './patch';
@@ -18,7 +19,7 @@ import type { Stage } from './stage';
 import { undress } from './undress';
 
 export interface Sitting extends Sitter {
-  /** The frame at the size of the body's rasters. */
+  /** The frame at the size of the body's rasters. It is changed. */
   photo: Picture;
   /** The frame at the size to draw at. It is drawn on. */
   frame: Picture;
@@ -40,6 +41,7 @@ async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[
   return {
     ...sitting,
     photo: withoutSpill(sitting.photo, sitting.spill),
+    runs: { regions: runsOf(sitting.body.regions), owners: runsOf(sitting.skin.owners) },
     outfit,
     emerges: bothSides((side) => emergesAt(sitting.figure, outfit, side)),
     replaced: [...fitted.takesOff, ...placements.flatMap(({ replaces }) => replaces)],
@@ -48,24 +50,23 @@ async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[
   };
 }
 
-async function pieceOf(
-  { picture, rows }: Sticker,
-  { body, figure, sharpness }: Sitting,
-): Promise<Piece & { coverage: Patch }> {
+async function pieceOf({ picture, rows }: Sticker, { body, sharpness }: Sitting): Promise<Piece & { coverage: Patch }> {
   const [first, last] = [rows[0][0], rows[rows.length - 1][rows[0].length - 1]];
   const fabric = await fabricOf(picture, (sharpness * distance(first.to, last.to)) / distance(first.from, last.from));
   const piece = { fabric, rows: rows.map((row) => row.map((pin) => ({ ...pin, shade: 1 }))) };
-  return { ...piece, coverage: coverageOf(piece, SHADOW_ROOM * figure.stature, body.regions) };
+  return { ...piece, coverage: coverageOf(piece, body.regions) };
 }
 
 function canvasOn(frame: Picture, { person }: Body): Canvas {
   const zoom = frame.width / person.width;
   const surface = newMask(frame);
-  const columns = Int32Array.from({ length: frame.width }, (_, x) => x / zoom);
-  for (let y = 0, index = 0; y < frame.height; y++) {
-    const row = Math.min(Math.floor(y / zoom), person.height - 1) * person.width;
-    for (let x = 0; x < frame.width; x++, index++)
-      if (person.data[row + columns[x]] > 235) surface.data[index] = Surface.real;
+  for (const { value, start, end } of runsOf(person)) {
+    if (value <= 235) continue;
+    const row = Math.floor(start / person.width);
+    const from = Math.ceil((start - row * person.width) * zoom);
+    const to = Math.min(Math.ceil((end - row * person.width) * zoom), frame.width);
+    for (let y = Math.ceil(row * zoom); y < (row + 1) * zoom; y++)
+      surface.data.fill(Surface.real, y * frame.width + from, y * frame.width + to);
   }
   return { picture: frame, zoom, surface };
 }

@@ -150,9 +150,8 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
   };
 }
 
-/** A copy of the photo, at the size of the body's rasters, with the spill taken out. */
+/** Takes the spill out of the photo, in place. It has the size of the body's rasters. */
 export function withoutSpill(photo: Picture, { pixels, colours }: Spill): Picture {
-  const data = photo.data.slice();
-  for (let at = 0; at < colours.length; at++) data[4 * pixels[at >> 2] + (at & 3)] = colours[at];
-  return { ...photo, data };
+  for (let at = 0; at < colours.length; at++) photo.data[4 * pixels[at >> 2] + (at & 3)] = colours[at];
+  return photo;
 }

@@ -3,6 +3,7 @@ import { layersOf, type Outfit } from '../fit/outfit';
 import type { Pair } from '../geometry/point';
 import { fillPicture } from '../picture/fill';
 import { newMask, newPicture, type Box, type Picture } from '../picture/raster';
+import type { Run } from '../picture/runs';
 import type { Sitter } from '../sitter';
 import type { Sewn, SewnGarment } from './cloth/sew';
 
@@ -10,7 +11,8 @@ import type { Sewn, SewnGarment } from './cloth/sew';
 export interface Stage extends Sitter {
   /** The frame, at the size of the body's rasters. */
   photo: Picture;
-
+  /** Of the body's regions, and of the owners of its skin. */
+  runs: Record<'regions' | 'owners', Run[]>;
   outfit: Outfit<SewnGarment>;
   /** Regions that new clothes or accessories take the place of. */
   replaced: Region[];

@@ -18,12 +18,3 @@ export async function viewOf(picture: Picture, box: Box, size: Size): Promise<Pi
   const part = crop(picture, box);
   return size.width === box.width && size.height === box.height ? part : enlarge(part, size);
 }
-
-export function paste(picture: Picture, part: Picture, { x, y }: Box): void {
-  for (let row = 0; row < part.height; row++) {
-    picture.data.set(
-      part.data.subarray(4 * row * part.width, 4 * (row + 1) * part.width),
-      4 * ((y + row) * picture.width + x),
-    );
-  }
-}

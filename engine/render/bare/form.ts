@@ -1,5 +1,4 @@
 import type { Point } from '../../geometry/point';
-import { smoothstep } from '../../geometry/scalar';
 import { shadeOf, type Light } from '../light';
 import type { Ridge, Spot } from '../relief';
 
@@ -25,10 +24,8 @@ export interface Form {
   /** Its bones and muscles. */
   ridges: Ridge[];
   place: (spot: Spot) => Point;
-  /** Gives the depth alone. */
-  at(x: number, y: number): Touch;
-  /** Fills in the rest, for the point last asked about. */
-  light(touch: Touch): void;
+  /** Gives only the depth where that is under `least`. */
+  at: (x: number, y: number, least: number) => Touch;
 }
 
 export const newTouch = (): Touch => ({ depth: 0, share: 1, distinct: 1, shade: 1 });
@@ -36,6 +33,3 @@ export const newTouch = (): Touch => ({ depth: 0, share: 1, distinct: 1, shade: 
 /** The light on skin whose normal has these slopes. */
 export const skinShade = (light: Light, slopeX: number, slopeY: number): number =>
   shadeOf(light, slopeX, slopeY, 0.4) + 0.02 - 0.07 * slopeX * slopeX;
-
-/** From 0 to 1: how much skin at a shade mirrors the light. */
-export const sheenAt = (shade: number): number => 0.1 * smoothstep(0.96, 1.18, shade);

@@ -14,22 +14,49 @@ import { newTouch, skinShade, type Form, type Touch } from './form';
 /** A limb runs on this far past its last joint, to take its colour from the hand or the foot and fade into it. */
 const OVERRUN = 0.06;
 
-type Finish = (touch: Touch, level: number, position: number) => void;
-
 interface Anatomy {
   ridges: Ridge[];
   blend: number;
   /** Where it ends. Without one, it runs on and fades out. */
   tip?: Station;
-  finish?: Finish;
+  /** For an arm: the depth in pixels over which its inner side melts into the chest. */
+  melts?: number;
 }
 
-function limbForm(limb: Limb, from: number, light: Light, { ridges, blend, tip, finish }: Anatomy): Form {
+interface BareLimb extends Pick<Anatomy, 'tip' | 'melts'> {
+  limb: Limb;
+  from: number;
+  light: Light;
+  locate: (x: number, y: number) => Place;
+  touch: Touch;
+}
+
+function touchLimb(
+  { limb, from, light, locate, tip, melts, touch }: BareLimb,
+  x: number,
+  y: number,
+  least: number,
+): Touch {
+  const { depth, level, offX, offY } = locate(x, y);
+  touch.depth = depth;
+  if (depth < least) return touch;
   const end = limb[limb.length - 1].level;
-  const knots = [...limb, tip ?? stationAt(limb, end + OVERRUN)];
-  const locate = locator(knots);
-  const touch = newTouch();
-  let place: Place;
+  const nearest = Math.round((level - limb[0].level) / (limb[1].level - limb[0].level));
+  const { outward } = limb[Math.min(nearest, limb.length - 1)];
+  const position = offX * outward.x + offY * outward.y;
+  const inside = 0.96 / Math.max(1, Math.sqrt(offX * offX + offY * offY));
+  // The body, or the other leg, takes light from the inner side.
+  touch.shade = skinShade(light, inside * offX, inside * offY) - 0.08 * smoothstep(0, -1, position);
+  touch.share = level < from ? 0 : tip ? 1 : smoothstep(end + 0.75 * OVERRUN, end + 0.35 * OVERRUN, level);
+  if (!melts) return touch;
+  // From the armpit down it comes clear of the chest.
+  const clear = smoothstep(0.025, ArmLevel.armpit + 0.01, level);
+  touch.distinct = mix(1, mix(smoothstep(0, melts, depth), 1, clear), clamp(-3 * position + 0.6, 0, 1));
+  return touch;
+}
+
+function limbForm(limb: Limb, from: number, light: Light, { ridges, blend, tip, melts }: Anatomy): Form {
+  const knots = [...limb, tip ?? stationAt(limb, limb[limb.length - 1].level + OVERRUN)];
   return {
     outline: knots.filter(({ level }, at) => level >= from || at === limb.length),
     margin: 1.1 * Math.max(...limb.map(({ radius }) => radius)) + 2,
@@ -39,22 +66,7 @@ function limbForm(limb: Limb, from: number, light: Light, { ridges, blend, tip, 
       const station = stationAt(limb, level);
       return add(station, station.outward, position * station.radius);
     },
-    at(x, y) {
-      place = locate(x, y);
-      touch.depth = place.depth;
-      return touch;
-    },
-    light() {
-      const { level, offX, offY } = place;
-      const nearest = Math.round((level - limb[0].level) / (limb[1].level - limb[0].level));
-      const { outward } = limb[Math.min(nearest, limb.length - 1)];
-      const position = offX * outward.x + offY * outward.y;
-      const inside = 0.96 / Math.max(1, Math.sqrt(offX * offX + offY * offY));
-      // The body, or the other leg, takes light from the inner side.
-      touch.shade = skinShade(light, inside * offX, inside * offY) - 0.08 * smoothstep(0, -1, position);
-      touch.share = level < from ? 0 : tip ? 1 : smoothstep(end + 0.75 * OVERRUN, end + 0.35 * OVERRUN, level);
-      finish?.(touch, level, position);
-    },
+    at: touchLimb.bind(null, { limb, from, light, locate: locator(knots), tip, melts, touch: newTouch() }),
   };
 }
 
@@ -78,11 +90,5 @@ export function armForm(figure: Figure, side: Side, light: Light, from: number):
   const tip = endsBehind(figure, side)
     ? { ...knuckles, ...between(knuckles, rowAt(trunk, levelOf(trunk, knuckles)).centre, 0.35) }
     : undefined;
-  const finish: Finish = (touch, level, position) => {
-    // At the shoulder, the arm's inner side melts into the chest; from the armpit down it comes clear of it.
-    const clear = smoothstep(0.025, ArmLevel.armpit + 0.01, level);
-    const melting = smoothstep(0, 0.028 * stature, touch.depth);
-    touch.distinct = mix(1, mix(melting, 1, clear), clamp(-3 * position + 0.6, 0, 1));
-  };
-  return limbForm(arms[side].limb, from, light, { ridges: ARM, blend: 0.008, tip, finish });
+  return limbForm(arms[side].limb, from, light, { ridges: ARM, blend: 0.008, tip, melts: 0.028 * stature });
 }

@@ -14,8 +14,6 @@ import { components } from '../../picture/components';
 import { select } from '../../picture/convert';
 import { newMask, type Mask, type Picture } from '../../picture/raster';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from '../light';
-import { matteOf, tableOf } from '../matte';
-import { soften, unionOf, type Patch } from '../patch';
 
 export const Owner = { none: 0, head: 1, trunk: 2, leftArm: 3, rightArm: 4, legs: 5 } as const;
 export const ARM_OWNER = { left: Owner.leftArm, right: Owner.rightArm } as const;
@@ -177,19 +175,4 @@ export function mapSkin(photo: Picture, body: Body, figure: Figure): SkinMap {
   for (const pixel of doubtful)
     levels.data[pixel] = owners.data[pixel] === Owner.legs ? legLevelAt(pixel) : armLevels[pixel];
   return { owners, levels, tone: toneOf(photo, owners) };
-}
-
-export function headMatte(hair: Mask, { owners }: SkinMap, stature: number): Patch | undefined {
-  const face = matteOf(
-    owners,
-    tableOf((owner) => Number(owner === Owner.head)),
-    0.022 * stature,
-  );
-  const strands = matteOf(
-    hair,
-    tableOf((cover) => cover / 255),
-    0.022 * stature,
-  );
-  const parts = [face && soften(face, 1), strands].filter((part) => part !== undefined);
-  return parts.length ? unionOf(parts, hair) : undefined;
 }

@@ -8,12 +8,15 @@ import { edgeOfWear, hemOf, levelsOf, LOWER_WEAR, UPPER_WEAR } from '../../fit/w
 import { steps } from '../../geometry/curve';
 import { between, bothSides, SIDES, type Pair, type Point } from '../../geometry/point';
 import { mix, smoothstep } from '../../geometry/scalar';
+import type { Pin } from '../../geometry/spline';
+import { pixelOf, pixelsOf } from '../../picture/pixel';
+import type { Field } from '../../picture/raster';
 import { crop } from '../../picture/resize';
-import { paint, Surface, writable, type Canvas } from '../canvas';
+import { paint, Surface, type Canvas } from '../canvas';
 import { coverAt, isBuried } from '../cloth/sew';
-import { shadeOf, type Colour } from '../light';
-import { meshOf, rasterise } from '../mesh';
-import { blankPatch, boxAround, mapPatch, overlapOf, patchOf, soften, valueAt, type Patch } from '../patch';
+import { eachChannel, shadeOf, type Colour, type Light } from '../light';
+import { meshOf, rasterise, type Span } from '../mesh';
+import { blankPatch, boxAround, cellAt, mapPatch, overlapOf, soften, valueAt, type Patch } from '../patch';
 import type { Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
 import { continuation, OLD_SHADOW } from './continuation';
@@ -89,82 +92,90 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
   return underlays;
 }
 
-/** The light on an underlay's round shape; 0 outside it, and where it will not be seen. */
-function shapeOf(stage: Stage, undressed: Undressed, { from, to, width, widest, legged, continues }: Underlay): Patch {
-  const { photo, figure, light, outfit } = stage;
-  const rowsDownTo = (last: number): (Point & { across: number })[][] =>
+function lightSpan(light: Light, { width, data }: Field, { y, from, to, shade: across, shadeStep }: Span): void {
+  for (let x = from; x < to; x++)
+    data[y * width + x] = shadeOf(light, 0.9 * (across + (x - from) * shadeStep), 0, 0.25);
+}
+
+/** The light on an underlay's round shape over the trunk, and 0 beside it. */
+function shapeOf({ photo, figure, light }: Stage, undressed: Undressed, underlay: Underlay): Patch {
+  const { from, to, width, widest, legged, continues } = underlay;
+  const rowsDownTo = (last: number): (Pin & { across: number })[][] =>
     steps(20, (down) => {
       const whole = rowAt(figure.trunk, mix(from, last, down));
       const row = { ...whole, reach: bothSides((side) => Math.min(whole.reach[side], widest?.[side] ?? Infinity)) };
       return steps(9, (along) => {
         const across = 2 * along - 1;
-        const { x, y } = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + (width * across) / 2);
-        return { x, y: y + 0.008 * figure.stature * (1 - across * across), across };
+        const place = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + (width * across) / 2);
+        place.y += 0.008 * figure.stature * (1 - across * across);
+        return { from: place, to: place, across };
       });
     });
-  const around = boxAround(rowsDownTo(to).flat(), 0.02 * figure.stature, photo);
+  const places = rowsDownTo(to).flatMap((row) => row.map((pin) => pin.to));
+  const around = boxAround(places, 0.02 * figure.stature, photo);
   const trunk = blankPatch(overlapOf(around, undressed.distance.box) ?? around, CELL);
-  const { box, field } = trunk;
   const legsPart = continues.length
     ? Level.crotch + 0.045
     : mix(Level.crotch + 0.01, Level.hip + 0.015, seatedness(figure));
-  const mesh = meshOf(rowsDownTo(legged ? Math.min(to, legsPart) : to), ({ x, y, across }) => [
-    (x - box.x) / CELL,
-    (y - box.y) / CELL,
-    0,
-    0,
-    across,
-  ]);
-  rasterise(mesh, field, ({ y, from, to, shade: across, shadeStep }) => {
-    for (let x = from; x < to; x++)
-      field.data[y * field.width + x] = shadeOf(light, 0.9 * (across + (x - from) * shadeStep), 0, 0.25);
-  });
+  const rows = rowsDownTo(legged ? Math.min(to, legsPart) : to);
+  const mesh = meshOf(rows, { origin: trunk.box, zoom: 1 / CELL, scale: 0 }, ({ across }) => across);
+  rasterise(mesh, trunk.field, lightSpan.bind(null, light, trunk.field));
+  return trunk;
+}
 
-  const onLeg = bothSides((side) =>
-    locator(figure.legs[side].map((station) => ({ ...station, radius: 1.12 * width * station.radius }))),
+/** Carries a shape on down the legs, and clears it where it is not needed. Gives the places that new clothes leave in view. */
+function settle({ box, field }: Patch, stage: Stage, undressed: Undressed, { to, width, legged }: Underlay): Point[] {
+  const { figure, light, outfit } = stage;
+  const onLegs = SIDES.map((side) =>
+    locator(figure.legs[side].map(({ x, y, level, radius }) => ({ x, y, level, radius: 1.12 * width * radius }))),
   );
   const garments = layersOf(outfit);
+  const panels = garments.flatMap((garment) => garment.panels);
   const shadow = Math.round(OLD_SHADOW * figure.stature);
-  return mapPatch(trunk, (shade, _, x, y) => {
-    if (
-      !(shade || legged) ||
-      !(isErased(undressed, x, y) || isErased(undressed, x, y - shadow)) ||
-      isBuried(garments, x, y)
-    )
-      return 0;
-    if (shade) return shade;
-    const place = SIDES.map((side) => onLeg[side](x, y)).find(
-      ({ depth, level }) => depth > 0 && level > Level.hip + 0.01 && level < to,
-    );
-    return place ? shadeOf(light, 0.9 * place.offX, 0, 0.25) : 0;
-  });
+  const seen: Point[] = [];
+  for (let y = box.y, at = 0; y < box.y + box.height; y += CELL) {
+    for (let x = box.x; x < box.x + box.width; x += CELL, at++) {
+      if (!field.data[at] && !legged) continue;
+      if (isBuried(garments, x, y) || !(isErased(undressed, x, y) || isErased(undressed, x, y - shadow))) {
+        field.data[at] = 0;
+        continue;
+      }
+      for (let leg = 0; leg < onLegs.length && !field.data[at]; leg++) {
+        const { depth, level, offX } = onLegs[leg](x, y);
+        if (depth > 0 && level > Level.hip + 0.01 && level < to) field.data[at] = shadeOf(light, 0.9 * offX, 0, 0.25);
+      }
+      if (field.data[at] && coverAt(panels, x + 1, y + 1) < 0.9) seen.push({ x, y });
+    }
+  }
+  return seen;
 }
 
 function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, underlay: Underlay): void {
-  const { photo, figure, light } = stage;
+  const { body, photo, figure, light } = stage;
   const { continues, plain } = underlay;
   const shades = shapeOf(stage, undressed, underlay);
-  const panels = layersOf(stage.outfit).flatMap((garment) => garment.panels);
-  const seen: Point[] = [];
-  mapPatch(shades, (shade, _, x, y) => (shade && coverAt(panels, x + 1, y + 1) < 0.9 ? seen.push({ x, y }) : 0));
+  const seen = settle(shades, stage, undressed, underlay);
   if (!seen.length) return;
 
   const continued = continues.length
     ? continuation(stage, undressed, boxAround(seen, 0.05 * figure.stature, photo), continues)
     : undefined;
   const box = boxAround(seen, 4 * CELL, photo);
-  const colours = crop(photo, box);
-  const pixels = writable(colours);
-  const [inside, lit] = [mapPatch(shades, (shade) => Number(shade > 0)), shades].map((patch) => soften(patch, CELL));
-  const matte = patchOf(box, (x, y, at) => {
-    const share = valueAt(inside, x + 0.5, y + 0.5);
-    if (share < 0.02) return 0;
-    const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
-    const colour = continued?.(x, y);
-    for (let c = 0; c < 3; c++) pixels[4 * at + c] = colour ? colour[c] : plain[c] * light.white[c] * shade;
-    const shadowed = continued && continues.includes(stage.body.regions.data[y * photo.width + x] as Region);
-    return isErased(undressed, x, y) ? smoothstep(0.1, 0.45, share) : shadowed ? smoothstep(0.2, 1, share) : 0;
-  });
+  const [matte, colours] = [blankPatch(box), crop(photo, box)];
+  const pixels = pixelsOf(colours);
+  const [inside, lit] = [mapPatch(shades, Math.sign), shades].map((patch) => soften(patch, CELL));
+  const [red, green, blue] = eachChannel((c) => plain[c] * light.white[c]);
+  for (let y = box.y, at = 0; y < box.y + box.height; y++) {
+    for (let x = box.x; x < box.x + box.width; x++, at++) {
+      const share = cellAt(inside, x, y) > 1e-3 ? valueAt(inside, x + 0.5, y + 0.5) : 0;
+      if (share < 0.02) continue;
+      const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
+      pixels[at] = continued ? continued(x, y) : pixelOf(red * shade, green * shade, blue * shade);
+      if (isErased(undressed, x, y)) matte.field.data[at] = smoothstep(0.1, 0.45, share);
+      else if (continued && continues.includes(body.regions.data[y * photo.width + x] as Region))
+        matte.field.data[at] = smoothstep(0.2, 1, share);
+    }
+  }
   paint(canvas, { matte, colours, grain: light.grain, surface: Surface.drawn });
 }
 

@@ -1,11 +1,13 @@
 import type { Fitted } from '../../fit/fit';
-import type { Panel } from '../../fit/panel';
-import type { Clothing, Part } from '../../garment/garment';
+import { heldCells, type Panel } from '../../fit/panel';
+import type { Clothing } from '../../garment/garment';
+import type { Sketch } from '../../garment/sketch';
+import { scale } from '../../geometry/point';
 import { smoothstep } from '../../geometry/scalar';
 import { blur } from '../../picture/blur';
-import { toMask } from '../../picture/convert';
-import { newField, type Mask } from '../../picture/raster';
-import { fitWithin } from '../../picture/resize';
+import { toField, toMask } from '../../picture/convert';
+import { newMask, type Mask } from '../../picture/raster';
+import { fitWithin, paste } from '../../picture/resize';
 import type { Sitter } from '../../sitter';
 import { usualColour, type Colour } from '../light';
 import { boxAround, cellAt, cornersOf, patchOf, soften, valueAt, type Patch } from '../patch';
@@ -34,31 +36,24 @@ const STENCIL_SIDE = 300;
 const CELL = 4;
 /** As a share of stature. */
 const SURROUNDINGS = 0.005;
-/** Room round a coverage for its shadow, as a share of stature. */
-export const SHADOW_ROOM = 0.035;
 
-function stencilFor({ parts }: Clothing, { holds, rows }: Panel): Mask {
-  const {
-    x: from,
-    y: top,
-    width,
-    height,
-  } = boxAround(
-    rows.flatMap((row) => [row[0].from, row[row.length - 1].from]),
-    0.02 * parts.width,
-    parts,
-  );
-  const to = from + width;
-  const field = newField(fitWithin(parts, STENCIL_SIDE));
-  const [stepX, stepY] = [parts.width / field.width, parts.height / field.height];
-  for (let row = Math.floor(top / stepY); row < Math.min((top + height) / stepY, field.height); row++) {
-    const y = Math.floor((row + 0.5) * stepY);
-    for (let column = Math.floor(from / stepX); column < Math.min(to / stepX, field.width); column++) {
-      const x = Math.floor((column + 0.5) * stepX);
-      if (holds(parts.data[y * parts.width + x] as Part, x, y)) field.data[row * field.width + column] = 1;
-    }
+/** The parts at a stencil's size. They run on beyond the outline, which the cutout's own alpha draws. */
+function smallParts(parts: Mask): Sketch {
+  const { width, height, data } = newMask(fitWithin(parts, STENCIL_SIDE));
+  const [stepX, stepY] = [parts.width / width, parts.height / height];
+  for (let row = 0, at = 0; row < height; row++) {
+    const first = Math.floor((row + 0.5) * stepY) * parts.width;
+    for (let column = 0; column < width; column++) data[at++] = parts.data[first + (((column + 0.5) * stepX) | 0)];
   }
-  return toMask(blur(field, 1.15));
+  return { width, height, data, step: stepX };
+}
+
+function stencilFor(parts: Sketch, { holds, rows }: Panel): Mask {
+  const ends = rows.flatMap((row) => [row[0], row[row.length - 1]].map(({ from }) => scale(from, 1 / parts.step)));
+  const box = boxAround(ends, 0.02 * STENCIL_SIDE, parts);
+  const stencil = newMask(parts);
+  paste(stencil, toMask(blur(toField(heldCells(parts, holds, box)), 1.15)), box);
+  return stencil;
 }
 
 /** A jacket or a skirt does not fall as a top or trousers did, and a worn garment brings folds of its own. */
@@ -67,32 +62,32 @@ function foldsFor({ folds }: Sitter, { kind, bodice, wearer }: Clothing, { role 
   return role === 'leg' ? folds.lower : bodice && kind !== 'outerwear' ? folds.upper : undefined;
 }
 
+const pastSeam = ({ level }: LitStitch): number => smoothstep(0.015, 0.07, level);
+
+const coverOfCell = (panels: Sewn[], x: number, y: number): number => coverAt(panels, x + CELL / 2, y + CELL / 2);
+
 /** `sharpness` is the texture pixels wanted to a body pixel. */
 export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Promise<SewnGarment> {
+  const { regions } = sitter.body;
   const { cutout } = fitted.clothing;
-  const fabric = await fabricOf(cutout, fitted.scale * sharpness);
-  const colour = usualColour(cutout);
-  const panels = fitted.panels.map((panel): Sewn => {
-    const borrowed = foldsFor(sitter, fitted.clothing, panel);
-    const { rows, folds } = shadePanel(sitter, fitted, panel, colour, borrowed);
-    const piece = { fabric, rows, folds, stencil: stencilFor(fitted.clothing, panel) };
-    const cover = (weightAt: (level: number) => number): Patch => {
-      const weighted = rows.map((row) => row.map(({ from, to, level }) => ({ from, to, shade: weightAt(level) })));
-      return coverageOf({ ...piece, rows: weighted }, SHADOW_ROOM * sitter.figure.stature, sitter.body.regions);
-    };
-    const coverage = cover(() => 1);
-    const caster = panel.role === 'sleeve' ? cover((level) => smoothstep(0.015, 0.07, level)) : coverage;
-    return { ...piece, role: panel.role, side: panel.side, coverage, caster };
+  const [colour, parts] = [usualColour(cutout), smallParts(fitted.clothing.parts)];
+  // The panels are shaded while another core resizes the cutout.
+  const [fabric, ...cuts] = await Promise.all([
+    fabricOf(cutout, fitted.scale * sharpness),
+    ...fitted.panels.map(async (panel) => {
+      const { rows, folds } = shadePanel(sitter, fitted, panel, colour, foldsFor(sitter, fitted.clothing, panel));
+      return { role: panel.role, side: panel.side, rows, folds, stencil: stencilFor(parts, panel) };
+    }),
+  ]);
+  const panels = cuts.map(({ role, side, rows, folds, stencil }): Sewn => {
+    const coverage = coverageOf({ fabric, rows, stencil }, regions);
+    const caster = role === 'sleeve' ? coverageOf({ fabric, rows, stencil }, regions, pastSeam) : coverage;
+    return { role, side, fabric, rows, folds, stencil, coverage, caster };
   });
-  const box = boxAround(
-    panels.flatMap(({ coverage }) => cornersOf(coverage.box)),
-    0,
-    sitter.body.regions,
-  );
-  const spread = soften(
-    patchOf(box, (x, y) => coverAt(panels, x + CELL / 2, y + CELL / 2), CELL),
-    SURROUNDINGS * sitter.figure.stature,
-  );
+  const surroundings = SURROUNDINGS * sitter.figure.stature;
+  const corners = panels.flatMap(({ coverage }) => cornersOf(coverage.box));
+  const box = boxAround(corners, 3 * surroundings, regions);
+  const spread = soften(patchOf(box, coverOfCell.bind(null, panels), CELL), surroundings);
   return { ...fitted, panels, spread, colour };
 }
 

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { newMask, newPicture } from '../picture/raster';
-import { castShadow, Surface } from './canvas';
+import { Surface } from './canvas';
 import { patchOf } from './patch';
+import { castShadow } from './shadow';
 
 test("a shadow fades out past its caster's box, with no edge", () => {
   const size = { width: 100, height: 100 };
