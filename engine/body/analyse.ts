@@ -2,7 +2,7 @@ import { Refusal } from '@tryon/contract';
 import { bothSides, SIDES } from '../geometry/point';
 import type { Models } from '../models/models';
 import { type Box, type Mask, newMask, type Picture, type Size } from '../picture/raster';
-import { clipBox, fitWithin, growBox, resize, wholeOf } from '../picture/resize';
+import { clipBox, fitWithin, growBox, resizeOpaque, wholeOf } from '../picture/resize';
 import { labelAt } from '../picture/sample';
 import type { Body } from './body';
 import { lookAtPerson, parsePerson } from './parse';
@@ -49,9 +49,12 @@ export async function analyseBody(models: Models, photo: Picture, sighting?: Sig
   if (!figure) throw new Refusal('body_part_not_visible', 'No person can be seen in the photo.');
 
   const unit = bodyUnit(figure.pose);
-  const frame = clipBox(boxWithin(growBox(figure.box, 0.8 * unit, 0.35 * unit), wholeOf(overview), photo), photo);
-  const picture = await resize(photo, fitWithin(frame, RASTER_SIDE), frame);
-  const view = boxWithin(frame, wholeOf(photo), overview);
+  const view = clipBox(growBox(figure.box, 0.8 * unit, 0.35 * unit), overview);
+  const frame = clipBox(boxWithin(view, wholeOf(overview), photo), photo);
+  const raster = fitWithin(frame, RASTER_SIDE);
+  // Shrinking a large photo is slow, and the overview has done most of it.
+  const fromOverview = view.height >= raster.height && frame.height > 2 * view.height;
+  const picture = await (fromOverview ? resizeOpaque(overview, raster, view) : resizeOpaque(photo, raster, frame));
 
   // The face detector places the eyes better than the pose does.
   const eyes = face?.points.toSorted((a, b) => a.x - b.x) ?? [];

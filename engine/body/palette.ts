@@ -36,7 +36,8 @@ export const resemblance = (data: Uint8Array, a: number, b: number): number =>
 
 /** The same, with the swatch dimmed as far as suits the pixel: cloth under a hand or hair lies in their shadow. */
 function resemblanceInShade(data: Uint8Array, pixel: number, swatch: number): number {
-  const [at, to] = [4 * pixel, 4 * swatch];
+  const at = 4 * pixel;
+  const to = 4 * swatch;
   const light = data[to] ** 2 + data[to + 1] ** 2 + data[to + 2] ** 2 + 1;
   const shade = clamp(
     (data[at] * data[to] + data[at + 1] * data[to + 1] + data[at + 2] * data[to + 2]) / light,
@@ -69,26 +70,24 @@ function swatchesOf(sure: Mask, nearCloth: (pixel: number) => boolean): Int32Arr
 /** How much a pixel resembles the sure pixels of a region, all over the picture. */
 export type Palette = (pixel: number, region: number) => number;
 
+/** `known` remembers the answers, by region and by colour in 15 bits. */
+function fitOf(data: Uint8Array, swatches: Int32Array[], known: Float32Array, pixel: number, region: number): number {
+  const colour = ((data[4 * pixel] >> 3) << 10) | ((data[4 * pixel + 1] >> 3) << 5) | (data[4 * pixel + 2] >> 3);
+  if (known[(region << 15) | colour]) return known[(region << 15) | colour];
+  const shadowed = region === Region.skin || CLOTHES.includes(region);
+  let total = 0;
+  for (const swatch of swatches[region])
+    total += resemblance(data, pixel, swatch) + (shadowed ? resemblanceInShade(data, pixel, swatch) : 0);
+  // A region with no sure pixel could be any colour.
+  return (known[(region << 15) | colour] = total / SWATCHES || 0.01);
+}
+
 export function paletteOf({ width, data }: Picture, sure: Mask, tintReach: number): Palette {
   const around = spiral(20, tintReach);
   const steps = Array.from({ length: around.length / 2 }, (_, k) => around[2 * k + 1] * width + around[2 * k]);
   const nearCloth = (pixel: number): boolean =>
     steps.some((step) => sure.data[pixel + step] !== sure.data[pixel] && CLOTHES.includes(sure.data[pixel + step]));
-  const swatches = swatchesOf(sure, nearCloth);
-  const known = new Float32Array(REGION_COUNT << 15);
-  const measure = (pixel: number, region: number): number => {
-    const shadowed = region === Region.skin || CLOTHES.includes(region);
-    let total = 0;
-    for (const swatch of swatches[region]) {
-      total += resemblance(data, pixel, swatch) + (shadowed ? resemblanceInShade(data, pixel, swatch) : 0);
-    }
-    // A region with no sure pixel could be any colour.
-    return total / SWATCHES || 0.01;
-  };
-  return (pixel, region) => {
-    const colour = ((data[4 * pixel] >> 3) << 10) | ((data[4 * pixel + 1] >> 3) << 5) | (data[4 * pixel + 2] >> 3);
-    return (known[(region << 15) | colour] ||= measure(pixel, region));
-  };
+  return fitOf.bind(null, data, swatchesOf(sure, nearCloth), new Float32Array(REGION_COUNT << 15));
 }
 
 /**

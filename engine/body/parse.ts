@@ -2,7 +2,7 @@ import type { Models } from '../models/models';
 import { backboneSize } from '../models/onnx';
 import { select, where } from '../picture/convert';
 import type { Box, Picture } from '../picture/raster';
-import { resize, wholeOf } from '../picture/resize';
+import { resizeOpaque, wholeOf } from '../picture/resize';
 import { type Body, type Pose, Region } from './body';
 import { type Chances, regionChances } from './chances';
 import { doubtDress } from './dress';
@@ -18,7 +18,7 @@ const PATCHES = 860;
 
 /** Runs the backbone and the parser on a box of the picture, in whole pixels. */
 export async function lookAtPerson(models: Models, picture: Picture, box: Box, patches = PATCHES): Promise<Chances> {
-  return regionChances(models, await models.backbone(await resize(picture, backboneSize(box, patches), box)));
+  return regionChances(models, await models.backbone(await resizeOpaque(picture, backboneSize(box, patches), box)));
 }
 
 /**
@@ -31,7 +31,7 @@ export async function parsePerson(
   pose: Pose | null,
   box = wholeOf(picture),
 ): Promise<Parse> {
-  const small = await resize(picture, chances, box);
+  const small = await resizeOpaque(picture, chances, box);
   voteOnGarments(chances, small);
   if (pose) {
     const poseInCells = poseWithin(pose, box, chances);

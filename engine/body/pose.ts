@@ -1,4 +1,5 @@
 import { bothSides, distance, middle, type Point, span } from '../geometry/point';
+import { sumOf } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { boundsOf } from '../picture/convert';
 import { type Box, type Mask, newMask, type Picture, type Size } from '../picture/raster';
@@ -98,7 +99,7 @@ export const torsoLength = (pose: Pose): number => distance(middle(pose.shoulder
 /** The width of the shoulders, or what it would be if they were not turned away. */
 export const bodyUnit = (pose: Pose): number => Math.max(span(pose.shoulder), 0.55 * torsoLength(pose));
 
-const areaOf = ({ silhouette }: Figure): number => silhouette.data.reduce((sum, value) => sum + value, 0);
+const areaOf = ({ silhouette }: Figure): number => sumOf(silhouette.data);
 
 /** The largest of the people detected, so not one printed on a shirt. */
 export async function findFigure(models: Models, picture: Picture, people: Detection[]): Promise<Figure | null> {

@@ -1,7 +1,7 @@
 import { between, distance, middle, span } from '../geometry/point';
 import type { Models } from '../models/models';
 import type { Picture } from '../picture/raster';
-import { fitWithin, resize } from '../picture/resize';
+import { fitWithin, resizeOpaque } from '../picture/resize';
 import type { Pose } from './body';
 import { type Detection, detectFaces, detectPeople } from './detect';
 import { bodyUnit, type Figure, findFigure } from './pose';
@@ -35,7 +35,7 @@ async function faceOf(models: Models, overview: Picture, pose: Pose, faces: Dete
 }
 
 export async function sight(models: Models, photo: Picture): Promise<Sighting> {
-  const overview = await resize(photo, fitWithin(photo, OVERVIEW_SIDE));
+  const overview = await resizeOpaque(photo, fitWithin(photo, OVERVIEW_SIDE));
   const [faces, people] = await Promise.all([detectFaces(models, overview), detectPeople(models, overview)]);
   const figure = await findFigure(models, overview, people);
   return { overview, faces, figure, face: figure && (await faceOf(models, overview, figure.pose, faces)) };

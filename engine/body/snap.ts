@@ -22,16 +22,18 @@ const SPECK = 12;
 function surePixels({ regions, pixels, chances }: Contest, margin: number): Mask {
   const toBorder = distanceToBorder(regions).data;
   const sure = { ...regions, data: regions.data.slice() };
-  pixels.forEach((pixel, index) => {
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
     if (toBorder[pixel] <= margin * STEPS_PER_PIXEL || chances[RIVALS * index] < SURE) sure.data[pixel] = UNSURE;
-  });
+  }
   return sure;
 }
 
 /** The places in the contest that the palettes leave open. A pixel whose colour belies its region stops being sure. */
 function stillOpen({ pixels, rivals, chances }: Contest, palette: Palette, sure: Mask): number[] {
   const open: number[] = [];
-  pixels.forEach((pixel, index) => {
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
     const first = RIVALS * index;
     const own = evidence(palette(pixel, rivals[first]), rivals[first], rivals[first]);
     let lead = Infinity;
@@ -45,7 +47,7 @@ function stillOpen({ pixels, rivals, chances }: Contest, palette: Palette, sure:
     }
     if (lead < 1) sure.data[pixel] = UNSURE;
     if (lead < CLEAR_LEAD || sure.data[pixel] === UNSURE) open.push(index);
-  });
+  }
   return open;
 }
 
@@ -78,6 +80,8 @@ function scoreRivals(
     }
     for (let k = RIVALS * index; k < RIVALS * (index + 1); k++) {
       const region = rivals[k];
+      scores[k] = -Infinity;
+      if (chances[k] === 0) continue;
       const fit = (sums[region] + PALETTE_WEIGHT * palette(pixel, region)) / (counts[region] + PALETTE_WEIGHT);
       scores[k] = TRUST * Math.log(chances[k]) + Math.log(evidence(fit, region, rivals[RIVALS * index]));
     }
@@ -114,15 +118,15 @@ function elect(
   for (const index of open) {
     const pixel = pixels[index];
     const first = RIVALS * index;
-    for (let k = first; k < first + RIVALS; k++) pull[rivals[k]] = 0;
     if (cohesion > 0 && pixel >= 2 * width && pixel < old.length - 2 * width) {
       let inside = true;
       for (let k = 0; k < steps.length && inside; k++) inside = old[pixel + steps[k]] === old[pixel];
       if (inside) continue;
+      for (let k = first; k < first + RIVALS; k++) pull[rivals[k]] = 0;
       for (let k = 0; k < steps.length; k++) {
         pull[old[pixel + steps[k]]] += cohesion * (0.35 + Math.sqrt(resemblance(data, pixel, pixel + steps[k])));
       }
-    }
+    } else if (cohesion > 0) continue;
     let best = first;
     for (let k = first + 1; k < first + RIVALS; k++)
       if (scores[k] + pull[rivals[k]] > scores[best] + pull[rivals[best]]) best = k;

@@ -1,6 +1,6 @@
 import type { Point } from '../geometry/point';
 import type { Picture } from '../picture/raster';
-import { clipBox, resize, scaleSize } from '../picture/resize';
+import { clipBox, resizeOpaque, scaleSize } from '../picture/resize';
 import { samplePicture } from '../picture/sample';
 
 /** The turned square of a picture that a MediaPipe model looks at. */
@@ -40,13 +40,18 @@ export async function lookThrough(
   const reach = 0.71 * window.side;
   const { x, y } = window.centre;
   const box = clipBox({ x: x - reach, y: y - reach, width: 2 * reach, height: 2 * reach }, picture);
-  const small = await resize(picture, scaleSize(box, Math.min(1, size / window.side)), box);
+  const small = await resizeOpaque(picture, scaleSize(box, Math.min(1, size / window.side)), box);
   const rgb = new Float32Array(size * size * 3).fill(black);
   const colour = new Float32Array(4);
+  // prettier-ignore
+  const [first, right, below] = [[0.5, 0.5], [1.5, 0.5], [0.5, 1.5]].map(([column, row]) => {
+    const point = fromWindow(window, column / size, row / size);
+    return { x: (point.x - box.x) / box.width, y: (point.y - box.y) / box.height };
+  });
   for (let row = 0; row < size; row++) {
     for (let column = 0; column < size; column++) {
-      const point = fromWindow(window, (column + 0.5) / size, (row + 0.5) / size);
-      const [u, v] = [(point.x - box.x) / box.width, (point.y - box.y) / box.height];
+      const u = first.x + column * (right.x - first.x) + row * (below.x - first.x);
+      const v = first.y + column * (right.y - first.y) + row * (below.y - first.y);
       if (u < 0 || u > 1 || v < 0 || v > 1) continue;
       samplePicture(small, u * small.width - 0.5, v * small.height - 0.5, colour);
       for (let c = 0; c < 3; c++) rgb[3 * (row * size + column) + c] += (colour[c] / 255) * (1 - black);

@@ -11,7 +11,7 @@ import { toMask } from '../picture/convert';
 import { decodeUpload } from '../picture/decode';
 import { thumbnailOf } from '../picture/encode';
 import type { Box, Field, Picture, Size } from '../picture/raster';
-import { fitWithin, resize, resizeField, wholeOf } from '../picture/resize';
+import { fitWithin, resizeOpaque, resizeField, wholeOf } from '../picture/resize';
 import { colourSignature, mainColour, type Swatch } from './colour';
 
 const READ_SIDE = 1024;
@@ -51,7 +51,7 @@ const isLoose = (box: Box | null, frame: Size): box is Box => !!box && longSide(
 
 /** Leaves out a studio's empty margins, which spares most packshots a second run of the backbone. */
 async function withoutMargins(picture: Picture): Promise<Box> {
-  const small = await resize(picture, fitWithin(picture, GLANCE));
+  const small = await resizeOpaque(picture, fitWithin(picture, GLANCE));
   const ground = plainGround(small);
   const box = ground && boxOver(toMask(unlikeGround(small, ground, 1, FAINTEST_SHADING)), wholeOf(picture));
   return isLoose(box, picture) ? withMargin(box, CLOSE_MARGIN, picture) : wholeOf(picture);

@@ -5,6 +5,7 @@ import { steps } from '../geometry/curve';
 import { across, add, between, dot, OUTWARD, scale, subtract, type Side } from '../geometry/point';
 import { median, mix } from '../geometry/scalar';
 import { components } from '../picture/components';
+import { runsOf, runsWith } from '../picture/runs';
 import type { Figure } from './figure/figure';
 import { stationAt } from './figure/limb';
 import { locator } from './figure/locate';
@@ -80,13 +81,14 @@ export function withLevelWaist(body: Body, figure: Figure): Body {
   const onLeg = Object.values(figure.legs).map(locator);
   const { width } = body.regions;
   const data = body.regions.data.slice();
-  for (let index = data.indexOf(Region.trousers); index >= 0 && index < data.length; index++) {
-    if (data[index] !== Region.trousers) continue;
-    const x = index % width;
-    const y = (index - x) / width;
-    const above = (y - centre.y) * right.x < (x - centre.x) * right.y;
-    // Someone seated may have a knee up there.
-    if (above && onLeg.every((locate) => locate(x, y).depth < -0.02 * figure.stature)) data[index] = Region.top;
+  for (const { start, end } of runsWith(runsOf(body.regions), [Region.trousers])) {
+    const y = Math.floor(start / width);
+    for (let x = start - y * width; x < end - y * width; x++) {
+      if ((y - centre.y) * right.x >= (x - centre.x) * right.y) continue;
+      // Someone seated may have a knee up there.
+      if (Math.max(onLeg[0](x, y).depth, onLeg[1](x, y).depth) < -0.02 * figure.stature)
+        data[y * width + x] = Region.top;
+    }
   }
   return { ...body, regions: { ...body.regions, data } };
 }

@@ -1,6 +1,7 @@
 import type { Category } from '@tryon/contract';
 import { poseWithin } from '../body/pose';
 import { SIDES } from '../geometry/point';
+import { sumOf } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { type Mask, newMask, type Picture } from '../picture/raster';
 import { type Garment, Part } from './garment';
@@ -74,7 +75,7 @@ export async function analyseGarment(models: Models, upload: Picture, category?:
   if (!category && glance.odds.other > SURE_OF_NONE) noGarment();
   const subject = await (glance.worn > 0.5 ? takeOff : pickUp)(models, glance, category);
   if (!category && subject.kind === 'other') noGarment();
-  if (subject.matte.data.reduce((sum, share) => sum + share, 0) < LEAST_AREA) noGarment();
+  if (sumOf(subject.matte.data) < LEAST_AREA) noGarment();
   const garment = measure(subject, category ?? CATEGORY_OF[subject.kind]);
   const alternatives = [...new Set([...subject.alternatives, ...others])].filter((other) => other !== garment.category);
   return { garment, alternatives, picture: glance.picture };

@@ -1,4 +1,4 @@
-import { median, smoothstep } from '../geometry/scalar';
+import { clamp, median, smoothstep } from '../geometry/scalar';
 import { type Field, newField, type Picture } from '../picture/raster';
 
 export type Colour = number[];
@@ -15,12 +15,14 @@ export function rimColour(picture: Picture): Colour {
   return [0, 1, 2].map((channel) => median(rim.map((pixel) => picture.data[4 * pixel + channel])));
 }
 
-const gap = ({ data }: Picture, pixel: number, [red, green, blue]: Colour, shade = 1): number =>
-  Math.max(
-    Math.abs(data[4 * pixel] - red * shade),
-    Math.abs(data[4 * pixel + 1] - green * shade),
-    Math.abs(data[4 * pixel + 2] - blue * shade),
-  );
+function gap({ data }: Picture, pixel: number, colour: Colour, shade = 1): number {
+  let most = 0;
+  for (let c = 0; c < 3; c++) {
+    const off = Math.abs(data[4 * pixel + c] - colour[c] * shade);
+    if (off > most) most = off;
+  }
+  return most;
+}
 
 /** The colour of a studio's even ground. Null for a floor, a bed or a street. */
 export function plainGround(picture: Picture): Colour | null {
@@ -52,7 +54,7 @@ export function unlikeGround(
   const field = newField(picture);
   for (let pixel = 0; pixel < field.data.length; pixel++) {
     const shade = (data[4 * pixel] + data[4 * pixel + 1] + data[4 * pixel + 2] + 1) / light;
-    field.data[pixel] = smoothstep(least, most, gap(picture, pixel, ground, Math.min(Math.max(shade, darkest), 1)));
+    field.data[pixel] = smoothstep(least, most, gap(picture, pixel, ground, clamp(shade, darkest, 1)));
   }
   return field;
 }

@@ -2,9 +2,8 @@ import { Tensor } from 'onnxruntime-node';
 import { bothSides, type Pair, type Point } from '../geometry/point';
 import type { Models } from '../models/models';
 import type { Features } from '../models/onnx';
-import { type Box, type Field, newField, newPicture, type Picture, type Size } from '../picture/raster';
-import { resize, scaleSize, wholeOf } from '../picture/resize';
-import { sample } from '../picture/sample';
+import { type Box, type Field, newPicture, type Picture, type Size } from '../picture/raster';
+import { resizeOpaque, resizeField, scaleSize, wholeOf } from '../picture/resize';
 import { rimColour } from './ground';
 import { type Odds, oddsFrom } from './kinds';
 
@@ -47,7 +46,7 @@ export interface Look {
 
 async function squared(picture: Picture, box: Box, side: number): Promise<{ view: Picture; square: Box }> {
   const step = Math.max(box.width, box.height) / side;
-  const small = await resize(picture, scaleSize(box, 1 / step), box);
+  const small = await resizeOpaque(picture, scaleSize(box, 1 / step), box);
   const [left, top] = [(side - small.width) >> 1, (side - small.height) >> 1];
   const view = newPicture({ width: side, height: side });
   new Uint32Array(view.data.buffer).fill(new Uint32Array(Uint8Array.of(...rimColour(small), 255).buffer)[0]);
@@ -60,7 +59,8 @@ async function squared(picture: Picture, box: Box, side: number): Promise<{ view
 /** The middle of the highest peak of a square map of chances. */
 function peakOf(chances: Float32Array, square: Box): Mark {
   const side = Math.sqrt(chances.length);
-  const best = chances.reduce((top, chance, index) => (chance > chances[top] ? index : top), 0);
+  let best = 0;
+  for (let index = 1; index < chances.length; index++) if (chances[index] > chances[best]) best = index;
   const [column, row] = [best % side, Math.floor(best / side)];
   let [belief, sumX, sumY] = [1e-30, 0, 0];
   for (let y = Math.max(row - 3, 0); y <= Math.min(row + 3, side - 1); y++) {
@@ -106,15 +106,9 @@ export async function lookAt(models: Models, picture: Picture, side: number, box
 
 /** A field that covers a look's square, resampled over a box of the picture. */
 export function spread(field: Field, square: Box, box: Box, size: Size): Field {
-  const result = newField(size);
   const zoom = field.width / square.width;
-  const [stepX, stepY] = [(zoom * box.width) / size.width, (zoom * box.height) / size.height];
-  const [left, top] = [zoom * (box.x - square.x) - 0.5, zoom * (box.y - square.y) - 0.5];
-  for (let y = 0, i = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++)
-      result.data[i++] = sample(field, left + (x + 0.5) * stepX, top + (y + 0.5) * stepY);
-  }
-  return result;
+  const [x, y] = [zoom * (box.x - square.x), zoom * (box.y - square.y)];
+  return resizeField(field, size, { x, y, width: zoom * box.width, height: zoom * box.height });
 }
 
 export function moveMarks(marks: Marks, move: (point: Point) => Point): Marks {

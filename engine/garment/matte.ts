@@ -4,7 +4,7 @@ import type { Models } from '../models/models';
 import { imageTensor } from '../models/onnx';
 import { components } from '../picture/components';
 import { type Field, newField, newMask, type Picture, type Size } from '../picture/raster';
-import { resize } from '../picture/resize';
+import { resizeOpaque } from '../picture/resize';
 
 /** On a larger garment, the head's outline would stray by more pixels than the edge network was trained on. */
 const LARGEST = 840;
@@ -49,7 +49,7 @@ export async function sharpenOutline(
   const zoom = Math.min(1, LARGEST / long);
   const strides = (length: number): number => Math.max(2, Math.round((length * zoom) / STRIDE)) * STRIDE;
   const size = { width: strides(picture.width), height: strides(picture.height) };
-  const [view, network] = await Promise.all([resize(picture, size), models.head('garment-edges')]);
+  const [view, network] = await Promise.all([resizeOpaque(picture, size), models.head('garment-edges')]);
   const coarse = new Tensor(coarseAt(size).data, [1, 1, size.height, size.width]);
   const { logits } = await network.run({ image: imageTensor(view), coarse });
   return despeckle({ ...size, data: logits.data as Float32Array });

@@ -5,7 +5,7 @@ import { voteOnGarments } from '../body/vote';
 import type { Models } from '../models/models';
 import { select } from '../picture/convert';
 import { type Box, type Field, newField } from '../picture/raster';
-import { resize } from '../picture/resize';
+import { resizeOpaque } from '../picture/resize';
 import { boxOver, type Glance, mainPieces } from './glance';
 import { CATEGORY_OF, type Kind, type Odds, oddsFrom } from './kinds';
 import type { Look } from './look';
@@ -46,7 +46,7 @@ export function chanceOf(chances: Chances, regions: readonly number[]): Field {
 /** The person parser's reading of a look. */
 export async function parseLook(models: Models, look: Look): Promise<Chances> {
   const chances = await regionChances(models, look.features);
-  voteOnGarments(chances, await resize(look.view, chances));
+  voteOnGarments(chances, await resizeOpaque(look.view, chances));
   return chances;
 }
 

@@ -1,7 +1,7 @@
 import { components } from '../picture/components';
 import { boundsOf, toMask, where } from '../picture/convert';
 import type { Box, Picture } from '../picture/raster';
-import { fitWithin, resize } from '../picture/resize';
+import { fitWithin, resizeOpaque } from '../picture/resize';
 import { plainGround, unlikeGround } from './ground';
 
 const SIDE = 128;
@@ -15,7 +15,7 @@ function mayBeSkin({ data }: Picture, pixel: number): boolean {
 
 /** Around the one thing on a studio's ground, found by colour alone. Null if there is more, or it may be a person. */
 export async function packshotBox(picture: Picture): Promise<Box | null> {
-  const small = await resize(picture, fitWithin(picture, SIDE));
+  const small = await resizeOpaque(picture, fitWithin(picture, SIDE));
   const ground = plainGround(small);
   if (!ground) return null;
   const things = where(toMask(unlikeGround(small, ground, 0.98, [3, 9])), (value) => value > 127);

@@ -18,12 +18,8 @@ export async function readGarment(models: Models, upload: Uint8Array, category?:
     await decodeUpload(upload, LONG_SIDE),
     category,
   );
-  return {
-    ...(await withThumbnail(picture)),
-    category: garment.category,
-    alternatives,
-    analysis: garmentPacking.pack(garment),
-  };
+  const [stored, analysis] = await Promise.all([withThumbnail(picture), garmentPacking.pack(garment)]);
+  return { ...stored, category: garment.category, alternatives, analysis };
 }
 
 /** The garment that was stored, or a fresh analysis if that is of another version or category. */

@@ -175,6 +175,16 @@ export function shrinkParts(parts: Mask, cutout: Picture, side = SKETCH_SIDE): S
   return { ...small, step };
 }
 
+function largestAt(shares: Field[], x: number, y: number): number {
+  let largest = 0;
+  for (let n = 0, most = 0; n < shares.length; n++) {
+    const share = sample(shares[n], x, y);
+    if (share > most) largest = n;
+    most = Math.max(most, share);
+  }
+  return largest;
+}
+
 /** The parts at full size, with smooth borders, running on beyond the outline. */
 export function enlargeParts(sketch: Mask, size: Size): Mask {
   const small = withoutGaps(sketch);
@@ -183,17 +193,13 @@ export function enlargeParts(sketch: Mask, size: Size): Mask {
   const settled = small.data.map((part, cell) => Number(shares[present.indexOf(part as Part)].data[cell] > 0.8));
   const parts = newMask(size);
   const [stepX, stepY] = [small.width / size.width, small.height / size.height];
-  for (let y = 0, i = 0; y < size.height; y++) {
+  for (let y = 0; y < parts.height; y++) {
     const row = Math.floor((y + 0.5) * stepY) * small.width;
-    for (let x = 0; x < size.width; x++, i++) {
-      const cell = row + Math.floor((x + 0.5) * stepX);
-      parts.data[i] = small.data[cell];
-      for (let n = 0, most = 0; !settled[cell] && n < present.length; n++) {
-        const share = sample(shares[n], (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5);
-        if (share <= most) continue;
-        most = share;
-        parts.data[i] = present[n];
-      }
+    for (let x = 0, i = y * parts.width; x < parts.width; x++, i++) {
+      const cell = row + (((x + 0.5) * stepX) | 0);
+      parts.data[i] = settled[cell]
+        ? small.data[cell]
+        : present[largestAt(shares, (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5)];
     }
   }
   return parts;

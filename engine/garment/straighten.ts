@@ -2,7 +2,7 @@ import { steps } from '../geometry/curve';
 import type { Point } from '../geometry/point';
 import { type Box, type Field, type Mask, newMask, newPicture, type Picture } from '../picture/raster';
 import { crop, fitWithin, resizeField } from '../picture/resize';
-import { labelAt, sample, samplePicture } from '../picture/sample';
+import { interpolate, labelAt, samplePicture } from '../picture/sample';
 import { centreOf } from './sketch';
 
 export interface Straightened {
@@ -17,23 +17,27 @@ const LEAST_TILT = 0.03;
 const MOST_TILT = 0.5;
 const BORDER = 4;
 
+/** The share of the points whose mirror image, in a tilted line through the centre, lies on the matte. */
+function symmetryOf({ width, height, data }: Field, points: Point[], centre: Point, tilt: number): number {
+  const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+  let matched = 0;
+  for (const { x, y } of points) {
+    const off = 2 * ((x - centre.x) * cos + (y - centre.y) * sin);
+    const mirrorX = x - off * cos;
+    const mirrorY = y - off * sin;
+    if (mirrorX >= 0 && mirrorY >= 0 && mirrorX < width && mirrorY < height)
+      matched += interpolate(data, width, height, mirrorX, mirrorY);
+  }
+  return matched / points.length;
+}
+
 /** How far clockwise a garment leans: the angle of the line that best mirrors it, if that beats upright clearly. */
 export function tiltOf(matte: Field): number {
   const small = resizeField(matte, fitWithin(matte, 72));
   const cells = [...small.data.keys()].filter((cell) => small.data[cell] > 0.5);
   const points = cells.map((cell) => ({ x: cell % small.width, y: Math.floor(cell / small.width) }));
   const centre = centreOf(points);
-  const symmetry = (tilt: number): number => {
-    const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
-    let matched = 0;
-    for (const { x, y } of points) {
-      const off = 2 * ((x - centre.x) * cos + (y - centre.y) * sin);
-      const [mirrorX, mirrorY] = [x - off * cos, y - off * sin];
-      const within = mirrorX >= 0 && mirrorY >= 0 && mirrorX < small.width && mirrorY < small.height;
-      if (within) matched += sample(small, mirrorX, mirrorY);
-    }
-    return matched / points.length;
-  };
+  const symmetry = (tilt: number): number => symmetryOf(small, points, centre, tilt);
   const tried = steps(61, (share) => (2 * share - 1) * MOST_TILT).map((tilt) => ({ tilt, score: symmetry(tilt) }));
   const best = tried.reduce((top, other) => (other.score > top.score ? other : top));
   // The larger the turn, the surer it must be: one sleeve folded in also makes a garment lopsided.

@@ -5,7 +5,7 @@ import { across, add, direction, type Point } from '../geometry/point';
 import { blur } from '../picture/blur';
 import { toField } from '../picture/convert';
 import type { Field, Picture, Size } from '../picture/raster';
-import { resize, resizeField, scaleSize } from '../picture/resize';
+import { resizeOpaque, resizeField, scaleSize } from '../picture/resize';
 import { sample, samplePicture } from '../picture/sample';
 import { colourEvidence } from './evidence';
 
@@ -124,7 +124,7 @@ export async function traceOutline(
 ): Promise<Field> {
   const size = scaleSize(picture, SIDE / Math.max(picture.width, picture.height));
   const [cloth, slits] = [coarseAt(size), slitsAt(size).data];
-  const colours = colourEvidence(await resize(picture, size), cloth).data;
+  const colours = colourEvidence(await resizeOpaque(picture, size), cloth).data;
   const evidence = resizeField(edges, size);
   const { data } = evidence;
   for (let i = 0; i < data.length; i++) {

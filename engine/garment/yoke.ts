@@ -1,7 +1,7 @@
 import type { Pose } from '../body/body';
 import type { Curve } from '../geometry/curve';
 import { bothSides, distance, middle, OTHER, OUTWARD, type Pair, type Point, SIDES, span } from '../geometry/point';
-import { clamp, median, mix } from '../geometry/scalar';
+import { clamp, median, mix, sumOf } from '../geometry/scalar';
 import { CREDIBLE, type Front, snap, twinned } from './front';
 import { Part } from './garment';
 import type { Mark, Marks } from './look';
@@ -31,8 +31,6 @@ const [OVERRULING, CREDULITY] = [2.5, 6];
 const excess = (value: number, low: number, high: number, slack: number): number =>
   3 * Math.log1p((Math.max(low - value, value - high, 0) / slack) ** 2 / 2.5);
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
 /** How unlike a real garment's yoke this is. */
 function oddness({ neck, shoulder, armpit }: Yoke, { axis, chest, top, sleeved, wearer }: Build): number {
   const widthOf = ({ left, right }: Pair<Point>): number => (right.x - left.x) / chest;
@@ -50,7 +48,7 @@ function oddness({ neck, shoulder, armpit }: Yoke, { axis, chest, top, sleeved, 
       sleeved && wearer ? excess(distance(shoulder[side], wearer.shoulder[side]) / chest, 0, 0.22, 0.05) : 0,
     ];
   });
-  return sum([
+  return sumOf([
     ...lopsided,
     ...sides,
     excess(widthOf(neck), 0.33, 1.1, 0.03),

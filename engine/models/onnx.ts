@@ -23,10 +23,12 @@ export function backboneSize({ width, height }: Size, patches: number): Size {
   return { width: pairs(width / height) * 2 * PATCH, height: pairs(height / width) * 2 * PATCH };
 }
 
+const SHARES = Float32Array.from({ length: 256 }, (_, level) => level / 255);
+
 export function imageTensor({ width, height, data }: Picture): Tensor {
   const area = width * height;
   const planes = new Float32Array(3 * area);
-  for (let c = 0; c < 3; c++) for (let i = 0; i < area; i++) planes[c * area + i] = data[4 * i + c] / 255;
+  for (let c = 0; c < 3; c++) for (let i = 0; i < area; i++) planes[c * area + i] = SHARES[data[4 * i + c]];
   return new Tensor(planes, [1, 3, height, width]);
 }
 

@@ -98,6 +98,7 @@ function sweepBorders(data: Uint8Array, steps: Uint8Array, width: number, forwar
       const ahead = left ? steps[pixel + above + forward] : 255;
       const own = data[pixel];
       if (own !== value || own !== data[pixel + above]) last = STEPS_PER_PIXEL;
+      else if ((last & over & behind & ahead) === 255) last = steps[pixel];
       else last = Math.min(steps[pixel], Math.min(last, over, behind + 1, ahead + 1) + STEPS_PER_PIXEL);
       steps[pixel] = last;
       value = own;

@@ -1,3 +1,4 @@
+import { pixelOf, pixelsOf } from './pixel';
 import { type Mask, newPicture, type Picture, type Size } from './raster';
 
 /** Red, green and blue, each multiplied by the pixel's weight, then that weight. */
@@ -63,6 +64,7 @@ export function fillPicture(picture: Picture, known: Mask): Picture {
   }
   complete({ ...picture, data });
   const result = newPicture(picture);
-  for (let i = 0; i < data.length; i++) result.data[i] = (i & 3) === 3 ? 255 : data[i] + 0.5;
+  const pixels = pixelsOf(result);
+  for (let i = 0; i < pixels.length; i++) pixels[i] = pixelOf(data[4 * i], data[4 * i + 1], data[4 * i + 2]);
   return result;
 }

@@ -1,7 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
-import { clamp } from '../geometry/scalar';
+import { clamp, mix } from '../geometry/scalar';
 import { type Box, type Field, type Mask, newField, type Picture, type Size } from './raster';
-import { sample } from './sample';
 
 export const toSharp = ({ width, height, data }: Picture): Sharp =>
   sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false });
@@ -61,19 +60,34 @@ export function paste(raster: Picture | Mask, part: Picture | Mask, { x, y }: Bo
   }
 }
 
-/** Stretches the picture, or a box of it, to a size. Colour under clear pixels is lost. */
-export function resize(picture: Picture, { width, height }: Size, box = wholeOf(picture)): Promise<Picture> {
-  const part = toSharp(picture).extract({ left: box.x, top: box.y, width: box.width, height: box.height });
+function stretched(image: Sharp, { width, height }: Size, box: Box): Promise<Picture> {
+  const part = image.extract({ left: box.x, top: box.y, width: box.width, height: box.height });
   return fromSharp(part.resize(width, height, { fit: 'fill' }));
 }
 
-/** Bilinear, so for enlarging or for smooth fields. A mask's values stay from 0 to 255. */
-export function resizeField(field: Field | Mask, size: Size): Field {
+/** Stretches an opaque picture, or a box of it, to a size. Leaving out its alpha halves the time. */
+export const resizeOpaque = (picture: Picture, size: Size, box = wholeOf(picture)): Promise<Picture> =>
+  stretched(toSharp(picture).flatten(), size, box);
+
+/** For a picture with clear parts. Colour under them is lost. */
+export const resize = (picture: Picture, size: Size, box = wholeOf(picture)): Promise<Picture> =>
+  stretched(toSharp(picture), size, box);
+
+/** Bilinear, so for enlarging or for smooth fields. A mask's values stay from 0 to 255. The box may be any. */
+export function resizeField(field: Field | Mask, size: Size, box = wholeOf(field)): Field {
+  const { width, height, data } = field;
   const result = newField(size);
-  const [stepX, stepY] = [field.width / size.width, field.height / size.height];
-  for (let y = 0, i = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++) {
-      result.data[i++] = sample(field, (x + 0.5) * stepX - 0.5, (y + 0.5) * stepY - 0.5);
+  const [stepX, stepY] = [box.width / size.width, box.height / size.height];
+  const [firstX, firstY] = [box.x + stepX / 2 - 0.5, box.y + stepY / 2 - 0.5];
+  const line = new Float32Array(width + 1);
+  for (let y = 0, i = 0; y < result.height; y++) {
+    const row = clamp(firstY + y * stepY, 0, height - 1);
+    const upper = (row | 0) * width;
+    const lower = (Math.ceil(row) | 0) * width;
+    for (let x = 0; x < width; x++) line[x] = mix(data[upper + x], data[lower + x], row - (row | 0));
+    for (let x = 0; x < result.width; x++) {
+      const place = clamp(firstX + x * stepX, 0, width - 1);
+      result.data[i++] = mix(line[place | 0], line[(place | 0) + 1], place - (place | 0));
     }
   }
   return result;

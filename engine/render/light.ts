@@ -21,7 +21,7 @@ export const colourAt = ({ data }: Picture, index: number): Colour => [
   data[4 * index + 1],
   data[4 * index + 2],
 ];
-export const brightness = ([red, green, blue]: Colour): number => 0.299 * red + 0.587 * green + 0.114 * blue;
+export const brightness = (colour: Colour): number => 0.299 * colour[0] + 0.587 * colour[1] + 0.114 * colour[2];
 export const eachChannel = (value: (channel: number) => number): Colour => [value(0), value(1), value(2)];
 export const medianColour = (colours: Colour[]): Colour =>
   eachChannel((c) => median(colours.map((colour) => colour[c])));

@@ -80,7 +80,8 @@ export const soften = ({ box, cell, field }: Patch, sigma: number): Patch => ({
 /** Which way the lines of a patch run around each cell, and from 0 to 1 how much they agree. */
 export function flowOf(patch: Patch, reach: number, weights?: Patch): Record<'angle' | 'agreement', Patch> {
   const { width, data } = patch.field;
-  const slope = (index: number, step: number): number => data[index + step] - data[index - step] || 0;
+  const slope = (index: number, step: number): number =>
+    index < step || index + step >= data.length ? 0 : data[index + step] - data[index - step];
   const moment = (a: number, b: number): Float32Array =>
     soften(
       mapPatch(patch, (_, at) => slope(at, a) * slope(at, b) * (weights ? weights.field.data[at] ** 8 : 1)),

@@ -29,11 +29,15 @@ const FINGERS = (ArmLevel.wrist + 0.035) * LEVEL_STEPS;
 const SHADES = 8;
 const CELL = 6;
 
-function hueOf(colour: Colour): Colour {
-  const level = brightness(colour);
-  return eachChannel((c) => colour[c] - level);
-}
+const GREY: Colour = [1, 1, 1];
 
+/** One colour plus a multiple of another. */
+const plus = (a: Colour, b: Colour, times: number): Colour => [
+  a[0] + b[0] * times,
+  a[1] + b[1] * times,
+  a[2] + b[2] * times,
+];
+const hueOf = (colour: Colour): Colour => plus(colour, GREY, -brightness(colour));
 const inner = (a: Colour, b: Colour): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
 /** The hue that some pixels have at each brightness. */
@@ -78,6 +82,7 @@ function weedHair(body: Body, toClothes: Nearest, stature: number): void {
 export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature: number): { body: Body; spill: Spill } {
   const { width } = photo;
   const [regions, hair] = [body.regions.data.slice(), body.hair.data.slice()];
+  const owners = skin.owners.data;
   const clothes = select(body.regions, [...UPPER_WEAR, ...LOWER_WEAR]);
   const toClothes = nearest(clothes);
   const { distance, index: closest } = toClothes;
@@ -98,20 +103,20 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
   const [pixels, colours]: number[][] = [[], []];
   for (let index = 0; cloth && index < regions.length; index++) {
     const isHair = regions[index] === Region.hair || (hair[index] > 0 && clothes.data[index] > 0);
-    const onFingers = skin.levels.data[index] > FINGERS && skin.owners.data[index] !== Owner.legs;
-    if (!isHair && skin.owners.data[index] <= Owner.head) continue;
+    if (!isHair && owners[index] <= Owner.head) continue;
+    const onFingers = skin.levels.data[index] > FINGERS && owners[index] !== Owner.legs;
     const reach = stature * SPILL_REACH[isHair ? 'hair' : 'skin'];
     if (distance.data[index] >= reach) continue;
     const colour = colourAt(photo, index);
-    const [level, hue] = [brightness(colour), hueOf(colour)];
+    const level = brightness(colour);
+    const hue = hueOf(colour);
     const own = (isHair ? hairHue : skinHue)(level);
     const beside = colourAt(cloth, Math.floor(index / width / CELL) * cloth.width + Math.floor((index % width) / CELL));
     // Cloth that shows between fingers lies in their shadow.
     const inShade = onFingers && level < 0.72 * brightness(skin.tone);
-    const clothHue = hueOf(
-      eachChannel((c) => beside[c] * (inShade ? Math.min(1, level / (brightness(beside) + 1)) : 1)),
-    );
-    const [towards, off] = [clothHue, hue].map((other) => eachChannel((c) => other[c] - own[c]));
+    const clothHue = hueOf(plus(beside, beside, inShade ? Math.min(0, level / (brightness(beside) + 1) - 1) : 0));
+    const towards = plus(clothHue, own, -1);
+    const off = plus(hue, own, -1);
     // Black, white and grey cloth tint nothing, though highlights lean their way.
     const tints = inShade
       ? inner(towards, own) < -DISTINCT.inShade * Math.sqrt(inner(own, own))
@@ -126,11 +131,10 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
     const atEdge = isHair || onFingers || distance.data[index] < 0.012 * stature;
     if (atEdge && tint > (inShade ? 0.55 : 0.7)) regions[index] = body.regions.data[closest[index]];
     pixels.push(index);
-    const untinted = (c: number): number =>
-      isHair
-        ? mix(colour[c] - Math.min(1, 5 * tint) * off[c], usualHair[c], Math.min(1, 1.5 * tint))
-        : colour[c] - tint * towards[c];
-    colours.push(...eachChannel(untinted), 255);
+    const untinted = isHair ? plus(colour, off, -Math.min(1, 5 * tint)) : plus(colour, towards, -tint);
+    for (let c = 0; c < 3; c++)
+      colours.push(isHair ? mix(untinted[c], usualHair[c], Math.min(1, 1.5 * tint)) : untinted[c]);
+    colours.push(255);
   }
   const unmixed = { ...body, regions: { ...body.regions, data: regions }, hair: { ...body.hair, data: hair } };
   weedHair(unmixed, toClothes, stature);

@@ -1,5 +1,5 @@
 import type { Box, Picture, Size } from '../picture/raster';
-import { crop, fromSharp, resize, toSharp, wholeOf } from '../picture/resize';
+import { crop, fromSharp, resizeOpaque, toSharp, wholeOf } from '../picture/resize';
 
 const PADDING = 2;
 
@@ -14,7 +14,7 @@ async function enlarge(picture: Picture, size: Size): Promise<Picture> {
 
 /** A copy of part of a picture at a size. */
 export async function viewOf(picture: Picture, box: Box, size: Size): Promise<Picture> {
-  if (size.width < box.width) return resize(picture, size, box);
+  if (size.width < box.width) return resizeOpaque(picture, size, box);
   const part = crop(picture, box);
   return size.width === box.width && size.height === box.height ? part : enlarge(part, size);
 }

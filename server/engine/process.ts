@@ -1,4 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import { Refusal } from '@tryon/contract';
 import type { WorkerEntry } from '../paths';
 import type { Answer, Call } from './protocol';
@@ -19,6 +20,8 @@ export class EngineProcess {
       env: { MALLOC_ARENA_MAX: '2', ...process.env },
       serialization: 'advanced',
     });
+    // Calls that only need the database go ahead of drawing.
+    if (this.child.pid) setPriority(this.child.pid, Math.min(getPriority() + 5, constants.priority.PRIORITY_LOW));
     this.loaded = this.nextAnswer();
     this.child.on('message', (answer: Answer) => this.receive(answer));
     this.ended = new Promise((resolve) => {

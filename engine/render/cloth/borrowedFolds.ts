@@ -1,5 +1,5 @@
 import type { Body, Region } from '../../body/body';
-import { clamp, mix, quantile, smoothstep } from '../../geometry/scalar';
+import { clamp, mix, quantile, smoothstep, sumOf } from '../../geometry/scalar';
 import type { Picture } from '../../picture/raster';
 import { wholeOf } from '../../picture/resize';
 import { brightness, colourAt, medianColour, pixelsWhere } from '../light';
@@ -51,21 +51,19 @@ export function borrowFolds(photo: Picture, body: Body, worn: Region, stature: n
     0.5,
   );
   const deepestFold = clamp(3.2 * usualFold, 0.24, 0.55);
+  const offHue = 12 + 0.3 * (Math.max(...usual) - Math.min(...usual));
   const printed = mapPatch(gain, (ratio, _, x, y) => {
     if (!ratio) return 0;
     const colour = colourAt(photo, y * width + x);
-    const offHue = Math.max(...colour.map((value, c) => Math.abs(value + FLOOR - ratio * (usual[c] + FLOOR))));
-    return Number(
-      offHue > 12 + 0.3 * (Math.max(...usual) - Math.min(...usual)) || Math.abs(Math.log(ratio)) > deepestFold,
-    );
+    for (let c = 0; c < 3; c++) if (Math.abs(colour[c] + FLOOR - ratio * (usual[c] + FLOOR)) > offHue) return 1;
+    return Number(Math.abs(Math.log(ratio)) > deepestFold);
   });
   const [core, nearPrint] = [soften(cloth, 0.003 * stature), soften(printed, 0.007 * stature)];
   const plain = mapPatch(
     core,
     (inside, index) => smoothstep(0.8, 1, inside) * smoothstep(0.06, 0.01, nearPrint.field.data[index]),
   );
-  const total = ({ field }: Patch): number => field.data.reduce((sum, value) => sum + value, 0);
-  if (total(plain) < 0.4 * total(cloth)) return undefined;
+  if (sumOf(plain.field.data) < 0.4 * sumOf(cloth.field.data)) return undefined;
 
   const weighted = mapPatch(plain, (weight, index) => weight && weight * Math.log(gain.field.data[index] || 1));
   const averaged = (sigma: number): Patch => {
