@@ -1,4 +1,5 @@
 import { Part, type Bodice } from '../garment/garment';
+import { hasThinStrap } from '../garment/straps';
 import { lengthOf, pathThrough, type Curve } from '../geometry/curve';
 import {
   across,
@@ -18,7 +19,8 @@ import type { Pair, Point, Side } from '../geometry/point';
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { thinPlate, type Pin, type Warp } from '../geometry/spline';
 import type { Drape, Wearing } from './drape';
-import { Level } from './figure/proportions';
+import { stationAt } from './figure/limb';
+import { ArmLevel, Level } from './figure/proportions';
 import { rowAt } from './figure/trunk';
 import type { Flanks } from './outline';
 import type { Panel, Stitch } from './panel';
@@ -30,16 +32,27 @@ export function seamGauge({ shoulder, armpit }: Bodice, side: Side): (x: number,
   return (x, y) => (x - top.x) * normal.x + (y - top.y) * normal.y;
 }
 
+/** How far a sleeveless garment's collar may stand above its neck, in chest widths. Anything higher is a tie or a loop. */
+const TALLEST_COLLAR = 0.13;
+
 /** The front runs a little way under each sleeve, and takes in a sleeve that lies across it rather than show a hole. */
-export function frontOf(bodice: Bodice, flanks: Flanks): Panel['holds'] {
+export function frontOf(bodice: Bodice, flanks: Flanks, rough: boolean): Panel['holds'] {
+  const { neck, shoulder, armpit, sleeves } = bodice;
   const pastSeam = bothSides((side) => seamGauge(bodice, side));
-  const centre = middle(bodice.armpit).x;
+  const centre = middle(armpit).x;
+  const tops = bothSides((side) =>
+    neck
+      ? Math.min(neck[side].y, shoulder[side].y) - (hasThinStrap(bodice, side) ? 0 : TALLEST_COLLAR * span(armpit))
+      : 0,
+  );
   return (part, x, y) => {
     if (part === Part.inside || part === Part.hood) return false;
     const side = x < centre ? 'left' : 'right';
-    if (!bodice.sleeves[side]) return true;
-    if (y < bodice.armpit[side].y) return pastSeam[side](x, y) < 0.03;
-    return part === Part.front || OUTWARD[side] * (x - flanks.at[side](y)) < 0;
+    if (!sleeves[side]) return y >= tops[side];
+    if (y < armpit[side].y) return pastSeam[side](x, y) < 0.03;
+    if (part === Part.front && !rough) return true;
+    if (part !== Part.front && (y > flanks.corner || !flanks.covered[side](y))) return false;
+    return OUTWARD[side] * (x - flanks.at[side](y)) < 0;
   };
 }
 
@@ -61,7 +74,7 @@ function restingLine({ figure, ease }: Wearing, side: Side): Curve {
 export function shoulderPins(wearing: Wearing, bodice: Bodice, scale: number): Pin[] {
   const { neck, shoulder, sleeves } = bodice;
   if (!neck) return [];
-  const lines = bothSides((side) => restingLine(wearing, side));
+  const lines = bothSides((side) => restingLine(hasThinStrap(bodice, side) ? { ...wearing, ease: 0 } : wearing, side));
   const neckSpan = distance(lines.left[0], lines.right[0]);
   const bodySpan = neckSpan + lengthOf(lines.left) + lengthOf(lines.right);
   const sleeved = SIDES.some((side) => sleeves[side]);
@@ -91,6 +104,17 @@ export function offShoulderPins({ figure }: Wearing, bodice: Bodice): Pin[] {
   });
 }
 
+/** A bare arm comes out of its armhole, so on a turned body that must not lie across the arm. */
+export function armholePins({ figure }: Wearing, { armpit, sleeves }: Bodice, drape: Drape): Pin[] {
+  return SIDES.map((side) => {
+    const [from, { limb, far }] = [armpit[side], figure.arms[side]];
+    const [{ to }, root] = [drape(from), stationAt(limb, ArmLevel.armpit)];
+    const overArm = OUTWARD[side] * (to.x - root.x) + 0.6 * root.radius;
+    const hangs = !sleeves[side] && !far && Math.abs(root.outward.x) > 0.7;
+    return { from, to: { x: to.x - (hangs ? OUTWARD[side] * clamp(overArm, 0, root.radius) : 0), y: to.y } };
+  });
+}
+
 /** The shift is whole down to one height in the cutout, and gone at another. */
 function shifted(drape: Drape, shift: Warp, wholeTo: number, goneAt: number, point: Point): Stitch {
   const stitch = drape(point);
@@ -100,7 +124,6 @@ function shifted(drape: Drape, shift: Warp, wholeTo: number, goneAt: number, poi
 
 /** Bends the top of a draped bodice to its pins, and leaves it be from the chest down. */
 export function pinUp(drape: Drape, bodice: Bodice, pins: Pin[]): Drape {
-  if (!pins.length) return drape;
   const chest = span(bodice.armpit);
   const [armpitY, restY] = [middle(bodice.armpit).y, middle(bodice.armpit).y + 0.3 * chest];
   const still = { x: 0, y: 0 };
@@ -111,7 +134,7 @@ export function pinUp(drape: Drape, bodice: Bodice, pins: Pin[]): Drape {
   const shift = thinPlate(
     [
       ...pins.map(({ from, to }) => ({ from, to: subtract(to, drape(from).to) })),
-      ...[...anchors, bodice.armpit.left, bodice.armpit.right].map((from) => ({ from, to: still })),
+      ...anchors.map((from) => ({ from, to: still })),
     ],
     chest,
   );

@@ -41,6 +41,8 @@ export interface Hang {
   scale: number;
   /** How far the garment's own picture is turned, as in Figure. */
   turn: number;
+  /** The share of its flare that is its own. */
+  flare: number;
 }
 
 /** Each call makes a new stitch, which the caller may change. */
@@ -86,7 +88,7 @@ function stitchAt(lineAt: (y: number) => Line, known: Map<number, Line>, { x, y 
 }
 
 /** Hangs a bodice or a skirt on the trunk. Width comes from the body, and flare from the garment. */
-export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn }: Hang): Drape {
+export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn, flare }: Hang): Drape {
   const { figure, ease, beneath } = wearing;
   const { stature, trunk } = figure;
   const halfAt = (y: number): number => (flanks.at.right(y) - flanks.at.left(y)) / 2;
@@ -105,8 +107,8 @@ export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn }:
     const reaches = rows.map((row, at) => {
       const lean = ((row.reach[side] - row.reach[OTHER[side]]) / 2) * 0.7;
       const spare = Math.max(0, halfAt(heights[at]) * widthScale + lean - body[at]);
-      const flare = mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level));
-      return Math.min(body[at] + flare * spare, roomUnderTop(wearing, row, side));
+      const standsOut = flare * mix(FLARE.atWaist, FLARE.atKnee, smoothstep(Level.waist, Level.knee, row.level));
+      return Math.min(body[at] + standsOut * spare, roomUnderTop(wearing, row, side));
     });
     return smoothed(reaches, 0.016);
   });

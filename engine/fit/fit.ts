@@ -5,7 +5,7 @@ import { bothSides, middle, SIDES, span, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import { growBox, wholeOf } from '../picture/resize';
-import { backOf, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
+import { armholePins, backOf, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
 import { drapeOn, hitchUp, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
@@ -13,7 +13,7 @@ import { levelOf } from './figure/trunk';
 import { regularised } from './landmarks';
 import { fitLegs } from './legs';
 import { heldCells, type Panel } from './panel';
-import { flanksOf } from './outline';
+import { drawnIn, flanksOf } from './outline';
 import { passesElbow, statureFor } from './sizing';
 import { fitSleeve } from './sleeve';
 import { sleevePatterns } from './sleevePattern';
@@ -47,6 +47,9 @@ const CROPPED = 0.25;
 /** Cloth takes the long way over the chest, so it reaches this share of its flat length. */
 const OVER_CHEST = 0.93;
 
+/** This share of the chest's width, at each side of a front that was not shot in a studio, may be shadow or floor. */
+const ROUGH_EDGE = 0.02;
+
 const shapeless = (): never => {
   throw new Refusal(
     'garment_not_supported',
@@ -68,9 +71,14 @@ function hemFor({ kind }: Clothing, natural: number, waistline: number): number 
 
 function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice: Bodice): Fitted {
   const { figure, waistline } = fitting;
-  const { cutout, legs, wearer } = clothing;
+  const { cutout, legs, wearer, rough } = clothing;
   const armpitY = Math.max(bodice.armpit.left.y, bodice.armpit.right.y);
-  const flanks = flanksOf(sketch, isFront, armpitY) ?? shapeless();
+  const separate = clothing.kind === 'top' || clothing.kind === 'outerwear';
+  const sleeved = SIDES.some((side) => bodice.sleeves[side]);
+  const flanks = drawnIn(
+    flanksOf(sketch, isFront, armpitY) ?? shapeless(),
+    rough && sleeved ? ROUGH_EDGE * span(bodice.armpit) : 0,
+  );
   const perPixel = 1 / statureFor({ ...clothing, bodice }, flanks.bottom);
   const scale = figure.stature * perPixel;
 
@@ -83,30 +91,32 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   // A jumpsuit's bodice ends at its crotch, where the legs take over.
   const bottom = legs ? legs.crotch.y : flanks.bottom;
   const hem = legs ? Level.crotch + 0.015 : hemFor(clothing, naturalAt(bottom), waistline);
-  const deepest = (bodice.sleeves.left ?? bodice.sleeves.right) ? 0.132 : 0.16;
+  const deepest = sleeved ? 0.132 : 0.16;
   const armpitLevel = clamp(lineThrough([topY, topLevel], [bottom, hem])(armpitY), Level.armpit - 0.005, deepest);
   const [above, below] = [topY < armpitY - sketch.step, bottom > armpitY + sketch.step];
   const lower = below ? lineThrough([armpitY, armpitLevel], [bottom, hem]) : shapeless();
   const upper = above && bodice.neck ? lineThrough([topY, topLevel], [armpitY, armpitLevel]) : lower;
   const levelAt = (y: number): number => (y < armpitY ? upper(y) : lower(y));
 
-  const hang = { flanks, top: armpitY, levelAt, scale: scale * OVER_CHEST, turn: wearer ? turnOf(wearer) : 0 };
-  const pinned = pinUp(drapeOn(fitting, hang), bodice, pins);
-  const separate = clothing.kind === 'top' || clothing.kind === 'outerwear';
+  // A top that is photographed from its hem seems to widen towards it.
+  const flare = rough && separate && !wearer ? 0.25 : 1;
+  const hang = { flanks, top: armpitY, levelAt, scale: scale * OVER_CHEST, turn: wearer ? turnOf(wearer) : 0, flare };
+  const hung = drapeOn(fitting, hang);
+  const pinned = pins.length ? pinUp(hung, bodice, [...pins, ...armholePins(fitting, bodice, hung)]) : hung;
   const [drape, highestHem] = separate ? hitchUp(pinned, figure, hem, waistline) : [pinned, hem];
-  const holds = frontOf(bodice, flanks);
+  const holds = frontOf(bodice, flanks, rough);
   const { x, width } = growBox(boundsOf(heldCells(sketch, holds)) ?? shapeless(), 3);
   const height = legs ? mix(armpitY, bottom, 0.8) : cutout.height;
   const rows = meshOver(drape, { x: x * sketch.step, y: 0, width: width * sketch.step, height }, perPixel);
   const long = wearer !== null && SIDES.some((side) => passesElbow(bodice.sleeves[side], wearer, side));
-  const patterns = sleevePatterns(sketch, bodice);
+  const patterns = sleevePatterns(sketch, bodice, rough);
   const sleeves = bothSides((side) => {
     const pattern = patterns[side];
     return pattern && fitSleeve(fitting, { pattern, bodice, side, scale, drape, long });
   });
   const waistY = mix(armpitY, bottom, 0.6);
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
-  const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
+  const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY, rough });
 
   const neckWidth = span(figure.shoulders.neckTop);
   const collared =
@@ -133,7 +143,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
 
 function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitted {
   const { figure, waistline } = fitting;
-  const { cutout, legs } = clothing;
+  const { cutout, legs, rough } = clothing;
   const waist = clothing.waist ?? shapeless();
   const waistY = Math.max(waist.left.y, waist.right.y);
   const flanks = flanksOf(sketch, isFront, waistY + sketch.step) ?? shapeless();
@@ -141,12 +151,13 @@ function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitte
   const scale = figure.stature * perPixel;
   const fitted = { clothing, scale, from: waistline, cuffs: { left: null, right: null } };
   if (legs) {
-    const { panels, end } = fitLegs(fitting, { sketch, legs, waist, waistLevel: waistline, top: 0 }) ?? shapeless();
+    const { panels, end } =
+      fitLegs(fitting, { sketch, legs, waist, waistLevel: waistline, top: 0, rough }) ?? shapeless();
     return { ...fitted, panels, hem: end };
   }
   const hem = hemFor(clothing, waistline + (flanks.bottom - waistY) * perPixel, waistline);
   const levelAt = lineThrough([waistY, waistline], [flanks.bottom, hem]);
-  const drape = drapeOn(fitting, { flanks, top: waistY, levelAt, scale, turn: 0 });
+  const drape = drapeOn(fitting, { flanks, top: waistY, levelAt, scale, turn: 0, flare: 1 });
   const rows = meshOver(drape, wholeOf(cutout), perPixel);
   return { ...fitted, panels: [{ role: 'front', holds: isFront, rows }], hem };
 }

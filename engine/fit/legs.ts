@@ -13,6 +13,7 @@ import {
   OUTWARD,
   scale,
   SIDES,
+  span,
   subtract,
 } from '../geometry/point';
 import type { Pair, Point, Side } from '../geometry/point';
@@ -33,6 +34,7 @@ export interface LegsCut {
   waistLevel: number;
   /** The height in the cutout where the mesh starts. */
   top: number;
+  rough: boolean;
 }
 
 /** Across the hips, trousers measure about this share of their wearer's stature. */
@@ -62,7 +64,7 @@ function stitchOn(side: Side, ring: Ring, column: number): Stitch {
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
   const { figure, ease, shoeline } = wearing;
-  const { sketch, legs, waist, waistLevel, top } = cut;
+  const { sketch, legs, waist, waistLevel, top, rough } = cut;
   const { stature, trunk } = figure;
   const waistY = middle(waist).y;
   const cuffsMiddle = between(legs.cuffs.left.inner, legs.cuffs.right.inner);
@@ -72,12 +74,14 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
     [crotchY, legs.crotch.x],
     [Math.max(cuffsMiddle.y, crotchY + 1), cuffsMiddle.x],
   ]);
+  // The floor shows in the fork, where the legs lie too close to be cut apart.
+  const clearOfSeam = (y: number): number => (rough ? Math.min(0.035 * span(waist), (y - crotchY) / 4) : 0);
   const holds = bothSides(
     (side): Panel['holds'] =>
       // The halves overlap above the crotch, so no crack shows down the fly.
       (part, x, y) =>
         (part === Part.front || y > (waistY + crotchY) / 2) &&
-        OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * sketch.step : 0),
+        OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * sketch.step : clearOfSeam(y)),
   );
   const { left, right } = bothSides((side) => flanksOf(sketch, holds[side], waistY + 2 * sketch.step));
   if (!left || !right) return undefined;
@@ -89,6 +93,8 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
   const natural = CROTCH_LEVEL + inseam * perPixel;
   const end = natural > FULL_LENGTH_FROM ? shoeline : Math.max(natural, CROTCH_LEVEL + 0.025);
 
+  /** Under 1 for legs so short that they must part sooner. */
+  const length = Math.min(1, (end - CROTCH_LEVEL) / 0.1);
   const seated = seatedness(figure);
   const panels = SIDES.map((side): Panel => {
     const { at, bottom } = flanks[side];
@@ -104,7 +110,7 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
     const rows = meshSteps(end - levelAt(top), (down) => {
       const y = mix(top, sketch.height * sketch.step, down);
       const level = levelAt(y);
-      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065, level);
+      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065 * length, level);
       const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];
 
       const row = rowAt(trunk, Math.min(level, mix(Level.crotch + 0.04, Level.hip, seated)));
@@ -127,11 +133,13 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
       const standsOut = OUTWARD[side] * dot(subtract(free, row.centre), row.right);
       const heldIn = (1 - seated) * Math.max(0, standsOut - roomUnderTop(wearing, { ...row, level }, side));
       const outer = add(free, row.right, -OUTWARD[side] * heldIn * smoothstep(Level.knee, Level.crotch + 0.04, level));
+      // Short legs that met at their hems would pass for a skirt.
+      const notch = end < Level.knee ? 0.008 * stature * smoothstep(end - 0.06 * length, end, level) : 0;
       // Legs that touch press each other flat instead of overlapping.
       const apart = dot(subtract(station, other), outward) / 2;
-      const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature) : radius;
+      const pressed = apart > 0.4 * station.radius ? Math.min(radius, apart + 0.003 * stature - notch) : radius;
       // Just under the crotch the legs overlap, so that no slit opens between them.
-      const overlap = 0.005 * stature * bell(level, CROTCH_LEVEL + 0.02, 0.025);
+      const overlap = 0.005 * stature * bell(level, CROTCH_LEVEL + 0.02 * length, 0.025 * length);
       const inner = add(between(fly, add(station, outward, -pressed), parted), outward, -overlap);
 
       const surplus = (Math.abs(outerX - innerX) * perPixel * stature) / distance(outer, inner);

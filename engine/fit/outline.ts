@@ -1,12 +1,16 @@
 import { contours } from 'd3-contour';
+import type { Flanks } from '../garment/flanks';
 import type { Sketch } from '../garment/sketch';
 import { lengthOf, nearestIndex, relax, resample, type Curve } from '../geometry/curve';
-import type { Point } from '../geometry/point';
+import { bothSides, OUTWARD, type Point } from '../geometry/point';
 import { boundsOf } from '../picture/convert';
 import { crop } from '../picture/resize';
 import { heldCells, type Panel } from './panel';
 
 export { type Flanks, flanksOf } from '../garment/flanks';
+
+export const drawnIn = (flanks: Flanks, by: number): Flanks =>
+  by ? { ...flanks, at: bothSides((side) => (y: number) => flanks.at[side](y) - OUTWARD[side] * by) } : flanks;
 
 /** The outline of a panel's largest piece. */
 export function outlineOf(sketch: Sketch, holds: Panel['holds']): Curve {

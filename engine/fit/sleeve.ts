@@ -7,7 +7,7 @@ import { seamGauge } from './bodice';
 import type { Drape, Wearing } from './drape';
 import { CAP_END } from './figure/arms';
 import { stationAt, straightened } from './figure/limb';
-import { ArmLevel } from './figure/proportions';
+import { ArmLevel, armRadius } from './figure/proportions';
 import { meshSteps, wrapRound, type Panel, type Stitch } from './panel';
 import type { Rung, SleevePattern } from './sleevePattern';
 
@@ -69,15 +69,18 @@ function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, dra
     }),
   );
   const short = smoothstep(ArmLevel.elbow, ArmLevel.elbow - 0.03, end);
+  // A close sleeve follows the arm's curves.
+  const slack = ownRadius(ArmLevel.elbow) / (armRadius(ArmLevel.elbow) * stature);
+  const stiffness = mix(0.25, 0.75, Math.max(short, smoothstep(0.8, 1.15, slack)));
   const edgeAt = (level: number, sign: number): Point => {
     // A cuff has to meet the real arm.
-    const station = straightened(limb, level, ArmLevel.elbow, 0.75 * smoothstep(end, end - 0.06, level));
+    const station = straightened(limb, level, ArmLevel.elbow, stiffness * smoothstep(end, end - 0.06, level));
     // A short sleeve hangs straight from the shoulder's muscle, and stands clear of the arm at its hem.
     const hanging = sign > 0 ? short * clamp((level - WIDEST) / 0.05, 0, 1.3) : 0;
     const fromMuscle = Math.max(0, stationAt(limb, WIDEST).radius - station.radius);
     const radius = station.radius + Math.min(1, hanging) * fromMuscle + hanging * 0.003 * stature;
-    const snug = radius * 1.03 + 0.6 * ease * stature;
-    const roomiest = stature * mix(0.018, 0.01, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level));
+    const snug = radius * 1.03 + mix(0.6, 0.3, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level)) * ease * stature;
+    const roomiest = stature * mix(0.018, 0.007, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level));
     // A cuff is pushed in with the hand that goes into a pocket.
     const pushedIn = behind || pocket ? smoothstep(ArmLevel.wrist, ArmLevel.wrist - 0.06, level) : 1;
     const spare = clamp(ownRadius(level) - snug, 0, roomiest) * clamp((level + 0.01) / 0.13, 0, 1) * pushedIn;

@@ -60,22 +60,28 @@ function squaredOff([outer, inner]: Edges, seamLength: number): Edges | null {
   return null;
 }
 
-/** A rough sleeve's inner edge takes in bits of the front and of the ground, so a smooth one is drawn inside it. */
+/** A rough sleeve's edges take in bits of the front and of the ground, so smooth ones are drawn inside them. */
 function ironed([outer, inner]: Edges): Edges {
-  const drawnIn = (point: Point, at: number): Point =>
-    between(point, outer[nearestIndex(outer, point)], 0.1 * smoothstep(0, 0.2, at / inner.length));
-  return [outer, relax(inner, 14).map(drawnIn)];
+  const drawnIn = (edge: Curve, facing: Curve, share: number): Curve =>
+    relax(edge, 14).map((point, at) =>
+      between(point, facing[nearestIndex(facing, point)], share * smoothstep(0, 0.2, at / edge.length)),
+    );
+  return [drawnIn(outer, inner, 0.08), drawnIn(inner, outer, 0.1)];
 }
 
-/** Whether a point lies between a sleeve's edges, up to `beyond` past their end and `room` widths past the outer one. */
-function tubeOf([outer, inner]: Edges, beyond: number, room: number): (x: number, y: number) => boolean {
+/** Whether a point lies between a sleeve's edges, up to `beyond` past their end and `room` widths past the outer one, by the share of the way along it. */
+function tubeOf(
+  [outer, inner]: Edges,
+  beyond: number,
+  room: (share: number) => number,
+): (x: number, y: number) => boolean {
   const onward = direction(outer[Math.max(0, outer.length - 4)], outer[outer.length - 1]);
-  const roomy = outer.map((point) => between(point, inner[nearestIndex(inner, point)], -room));
+  const roomy = outer.map((point, at) => between(point, inner[nearestIndex(inner, point)], -room(at / outer.length)));
   const [outerTip, innerTip] = [roomy, inner].map((edge) => add(edge[edge.length - 1], onward, beyond));
   return enclosure([...roomy, outerTip, innerTip, ...inner.toReversed()]);
 }
 
-function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): SleevePattern {
+function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve, rough: boolean): SleevePattern {
   const [shoulder, armpit] = [bodice.shoulder[side], bodice.armpit[side]];
   const seamLength = distance(shoulder, armpit);
   // Down to the armpit the seam decides what is sleeve, since the parts' own border is rough there.
@@ -99,15 +105,20 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
       ? [between(armpit, shoulder, 0.22), cuff.inner]
       : edgeBetween(outline, armpit, cuff.inner, shoulder);
   const long = lengthOf(innerSeen) > 0.9 * seamLength;
-  const dense: Edges = [resample(outerSeen, 32), resample(innerSeen, 32)];
-  const edges = long && sleeve.rough ? ironed(dense) : dense;
+  // Tiers and ruffles stand out from an edge that does not follow them.
+  const dense: Edges = [relax(resample(outerSeen, 32), long && !rough ? 8 : 0), resample(innerSeen, 32)];
+  const edges = long && rough ? ironed(dense) : dense;
   const shortened = long ? squaredOff(edges, seamLength) : null;
   const [outerEdge, innerEdge] = shortened ?? edges;
-  const [inCore, inTube] = [0, 0.5].map((room) =>
+  // At the seam the outline has to meet the front's. Below it, only a studio's is trusted with ruffles.
+  const forRuffles = (share: number): number => (rough ? 0.1 * smoothstep(0.3, 0, share) : 0.5);
+  const [inCore, inTube] = [(): number => 0, forRuffles].map((room) =>
     tubeOf([outerEdge, innerEdge], shortened ? 0 : 0.05 * seamLength, room),
   );
   const trimmed: Panel['holds'] = (part, x, y) =>
-    y < armpit.y ? holds(part, x, y) : (part === SLEEVE_OF[side] ? inTube : inCore)(x, y);
+    y < armpit.y
+      ? holds(part, x, y) && (!rough || pastSeam(x, y) < 0.05 || inTube(x, y))
+      : (part === SLEEVE_OF[side] ? inTube : inCore)(x, y);
   const [length, innerLength] = [lengthOf(outerEdge), lengthOf(innerEdge)];
   const [outerAt, innerAt] = [pathThrough(outerEdge), pathThrough(innerEdge)];
   // A bent sleeve is longer outside because of its elbow, so its rungs stop fanning once they are level with the armpit.
@@ -133,15 +144,15 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve): 
  * The pattern for each arm. Sleeves come in pairs, so one that is folded, hidden or misread gives way to its twin,
  * unless that would mirror lettering.
  */
-export function sleevePatterns(sketch: Sketch, bodice: Bodice): Pair<SleevePattern | null> {
+export function sleevePatterns(sketch: Sketch, bodice: Bodice, rough: boolean): Pair<SleevePattern | null> {
   const own = bothSides((side) => {
     const sleeve = bodice.sleeves[side];
-    return sleeve && patternOf(sketch, bodice, side, sleeve);
+    return sleeve && patternOf(sketch, bodice, side, sleeve, rough);
   });
   return bothSides((side) => {
     const [mine, twin] = [own[side], own[OTHER[side]]];
     if (!twin) return mine;
-    const { rough, lettered } = bodice.sleeves[twin.side]!;
+    const { lettered } = bodice.sleeves[twin.side]!;
     const spoilt = mine
       ? !mine.sound || mine.length < FOLDED * twin.length || mine.width < EDGE_ON * twin.width
       : rough;

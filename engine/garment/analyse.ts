@@ -15,8 +15,11 @@ import { lowerHood, smoothNeckline } from './neckline';
 import { chooseAmong } from './neighbours';
 import { withFullRise } from './rise';
 import { enlargeParts, shrinkParts, sketchOf, SLEEVE_OF } from './sketch';
+import { partAtSlits } from './slits';
 import { straighten, tiltOf } from './straighten';
+import { mendStraps } from './straps';
 import { noGarment, pickUp, type Subject } from './subject';
+import { withFrontUncovered } from './twin';
 import { takeOff } from './worn';
 
 export interface GarmentAnalysis {
@@ -52,17 +55,21 @@ function measure(subject: Subject, category: Category): Garment {
   const frame = { x: -corner.x, y: -corner.y, width: cutout.width, height: cutout.height };
   const pose = wearer && poseWithin(wearer, frame, cutout);
   const landmarks = landmarksOf(kind, sketch, moveMarks(look.marks, move), { worn, wearer: pose });
-  if (landmarks.bodice) smoothNeckline(cutout, parts, sketch, landmarks.bodice);
-  if (landmarks.bodice) lowerHood(parts, landmarks.bodice);
+  if (landmarks.bodice) {
+    smoothNeckline(cutout, parts, sketch, landmarks.bodice);
+    lowerHood(parts, landmarks.bodice);
+    partAtSlits(cutout, parts, landmarks.bodice);
+  }
   for (const side of SIDES) {
     const sleeve = landmarks.bodice?.sleeves[side];
     if (!sleeve) continue;
-    sleeve.rough = !subject.packshot;
     sleeve.lettered = mayBeLettered(cutout, sketch, SLEEVE_OF[side]);
     sleeve.toWrist = subject.arms === 'whole';
   }
-  const clothing = { kind, category, cutout, parts, ...landmarks, wearer: pose };
-  if (!subject.packshot) mend(clothing);
+  const seen = { kind, category, cutout, parts, ...landmarks, rough: !subject.packshot, wearer: pose };
+  const clothing = seen.rough ? withFrontUncovered(seen) : seen;
+  mendStraps(clothing);
+  if (clothing.rough) mend(clothing);
   return worn ? withFullRise(clothing) : clothing;
 }
 

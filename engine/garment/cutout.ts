@@ -10,6 +10,7 @@ import { isStudio, plainGround, rimColour, unlikeGround } from './ground';
 import { isClothing, type Kind } from './kinds';
 import { type Look, spread } from './look';
 import { crispMatte, sharpenOutline } from './matte';
+import { openSlits, slitsOf } from './slits';
 import type { CloseUp } from './subject';
 import { traceOutline } from './trace';
 
@@ -87,15 +88,6 @@ function ownMatte(picture: Picture, look: Look): Field | null {
 export const isPackshot = (opaque: Picture, look: Look): boolean =>
   look.worn < 0.5 && isStudio(opaque, spread(clothOf(look), look.square, wholeOf(opaque), { width: 48, height: 48 }));
 
-/** Up to 1 where a sleeve meets the front. The ground may show there in a slit too fine for the head. */
-function slitsOf({ layers: { front, sleeve }, worn }: Look): Field {
-  const [fronts, sleeves] = [front, sleeve].map((layer) => blur(layer, 2.5).data);
-  return {
-    ...front,
-    data: fronts.map((share, cell) => (worn < 0.5 ? smoothstep(0.04, 0.16, share * sleeves[cell]) : 0)),
-  };
-}
-
 /** The garment's matte, at the picture's size. */
 export async function matteOf(
   models: Models,
@@ -111,9 +103,14 @@ export async function matteOf(
   const coarseAt = (size: Size): Field => spread(cloth, look.square, box, size);
   const edges = await sharpenOutline(models, opaque, coarseAt);
   const crisp = (): Field => crispMatte(resizeField(edges, picture));
-  // In a packshot every frill can be trusted, and accessories are all fine detail.
-  if (!isClothing(kind) || isPackshot(opaque, look)) return crisp();
-  const traced = await traceOutline(opaque, edges, coarseAt, (size) => spread(slitsOf(look), look.square, box, size));
+  const slitsAt = (size: Size): Field => spread(slitsOf(look), look.square, box, size);
+  // Accessories are all fine detail, and in a packshot every frill can be trusted.
+  if (!isClothing(kind)) return crisp();
+  if (isPackshot(opaque, look)) {
+    openSlits(edges, slitsAt(edges), opaque);
+    return crisp();
+  }
+  const traced = await traceOutline(opaque, edges, coarseAt, slitsAt);
   if (look.worn < 0.5 || !plainGround(opaque)) return traced;
   // The ground shows under a wearer's arm in slits too fine to trace.
   const { data } = crisp();

@@ -7,6 +7,10 @@ import { NO_CLOTH, type Sketch, SLEEVE_OF } from './sketch';
 export interface Flanks {
   /** The x of each side at a height. Beside a curved or slanted hem, the side runs straight on. */
   at: Pair<(y: number) => number>;
+  /** Whether a sleeve lies against that side at a height, with no gap between. */
+  covered: Pair<(y: number) => boolean>;
+  /** The height of the lower of the hem's two corners. */
+  corner: number;
   bottom: number;
 }
 
@@ -71,6 +75,11 @@ export function flanksOf(parts: Sketch, holds: Holds, top: number, even = false)
   const close = bothSides((side) => sideAt(side, NEAR));
   const bumpAt = (side: Side, y: number): number => OUTWARD[side] * (close[side](y) - broad[side](y));
   return {
+    corner: Math.max(flanks.left.at(-1)!.y, flanks.right.at(-1)!.y),
+    covered: bothSides((side) => {
+      const open = new Set(rows.flatMap(({ y, covered }) => (covered[side] ? [] : Math.floor(y / parts.step))));
+      return (y: number) => !open.has(Math.floor(y / parts.step));
+    }),
     bottom: hem.y + parts.step / 2,
     at: bothSides((side) => {
       const clear = flanks[side].filter(({ covered }) => covered[side]).length < 0.2 * flanks[side].length;

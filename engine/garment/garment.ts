@@ -25,8 +25,6 @@ export interface Sleeve {
   cuff: Cuff;
   /** The sleeve's middle line, from the middle of the armhole to the middle of the cuff. */
   spine: Point[];
-  /** Cut from a wearer, a floor or a hanger, so that bumps in its outline are not its own. */
-  rough?: boolean;
   /** It may carry lettering, so it must not be mirrored. */
   lettered?: boolean;
   /** Its wearer's forearm is covered, though that part may have been read as front. */
@@ -66,6 +64,8 @@ export interface Clothing extends Cutout {
   waist: Pair<Point> | null;
   /** For trousers, shorts and jumpsuits. */
   legs: Legs | null;
+  /** Cut from a wearer, a floor or a hanger, so that bumps in its outline are not its own. */
+  rough: boolean;
   /** The pose of whoever wears it in the picture. What they hid of it is filled in. */
   wearer: Pose | null;
 }

@@ -15,7 +15,7 @@ export function rimColour(picture: Picture): Colour {
   return [0, 1, 2].map((channel) => median(rim.map((pixel) => picture.data[4 * pixel + channel])));
 }
 
-function gap({ data }: Picture, pixel: number, colour: Colour, shade = 1): number {
+export function gap({ data }: Picture, pixel: number, colour: Colour, shade = 1): number {
   let most = 0;
   for (let c = 0; c < 3; c++) {
     const off = Math.abs(data[4 * pixel + c] - colour[c] * shade);

@@ -1,8 +1,8 @@
-import { median } from '../geometry/scalar';
+import { median, sumOf } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { boundsOf, select } from '../picture/convert';
 import { erode } from '../picture/distance';
-import type { Picture } from '../picture/raster';
+import type { Mask, Picture } from '../picture/raster';
 import { clipBox, crop, growBox } from '../picture/resize';
 import type { Part } from './garment';
 import type { Sketch } from './sketch';
@@ -11,11 +11,10 @@ import type { Sketch } from './sketch';
 const [LEAST_CONTRAST, OVER_TEXTURE] = [28, 7];
 const FEWEST_LETTERS = 3;
 
-/** Whether a part may carry lettering: several small marks that stand clear of its edges, on cloth that is mostly plain. */
-export function mayBeLettered(cutout: Picture, sketch: Sketch, part: Part): boolean {
-  const whole = select(sketch, [part]);
+/** How many small marks stand clear of the edges of some mostly plain cloth, and the share of it that is not plain. */
+function marksOn(cutout: Picture, sketch: Sketch, whole: Mask): Record<'count' | 'inked', number> {
   const bounds = boundsOf(whole);
-  if (!bounds) return false;
+  if (!bounds) return { count: 0, inked: 0 };
   const around = clipBox(growBox(bounds, 1), sketch);
   const own = crop(whole, around);
   const lightAt = (cell: number): number => {
@@ -30,7 +29,8 @@ export function mayBeLettered(cutout: Picture, sketch: Sketch, part: Part): bool
   const contrast = Math.max(LEAST_CONTRAST, OVER_TEXTURE * median(cloth.map((light) => Math.abs(light - usual))));
   const ink = { ...own, data: own.data.map((_, cell) => Number(Math.abs(lights[cell] - usual) > contrast)) };
   const marks = components(ink).filter(({ value }) => value);
-  if (marks.reduce((sum, { pixels }) => sum + pixels.length, 0) > 0.25 * cloth.length) return false;
+  const inked = sumOf(ink.data) / cloth.length;
+  if (inked > 0.25) return { count: 0, inked };
   const interior = erode(own, 2).data;
   const letters = marks.filter(
     ({ pixels, box }) =>
@@ -38,5 +38,14 @@ export function mayBeLettered(cutout: Picture, sketch: Sketch, part: Part): bool
       pixels.length > 0.25 * Math.max(box.width, box.height) ** 2 &&
       pixels.filter((cell) => interior[cell]).length > 0.7 * pixels.length,
   );
-  return letters.length >= FEWEST_LETTERS;
+  return { count: letters.length, inked };
+}
+
+export const mayBeLettered = (cutout: Picture, sketch: Sketch, part: Part): boolean =>
+  marksOn(cutout, sketch, select(sketch, [part])).count >= FEWEST_LETTERS;
+
+/** Lettering, or even one mark on cloth that has no pattern. */
+export function mayBeBranded(cutout: Picture, sketch: Sketch, within: Mask): boolean {
+  const { count, inked } = marksOn(cutout, sketch, within);
+  return count >= (inked < 0.04 ? 1 : FEWEST_LETTERS);
 }

@@ -10,7 +10,8 @@ import { resizeOpaque } from '../picture/resize';
 const LARGEST = 840;
 const STRIDE = 8;
 
-const SURE = 8;
+/** In the network's logits. */
+export const SURE = 8;
 
 /** Removes specks of ground in the cloth, and of cloth on the ground. It finds them in cells of two by two pixels. */
 function despeckle(outline: Field): Field {

@@ -12,20 +12,11 @@ import {
   span,
   subtract,
 } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
-import { components } from '../picture/components';
-import { boundsOf, invert } from '../picture/convert';
-import { dilate, distanceTo } from '../picture/distance';
-import { quilt } from '../picture/quilt';
-import { type Mask, newMask } from '../picture/raster';
-import { clipBox, crop, growBox } from '../picture/resize';
-import { sample } from '../picture/sample';
+import { mix, quantile } from '../geometry/scalar';
 import { type Flanks, flanksOf } from './flanks';
+import { type Cut, darn, flawsIn, trim } from './flaws';
 import { type Bodice, type Clothing, Part } from './garment';
 import { NO_CLOTH, shrinkParts, type Sketch } from './sketch';
-
-/** How far a point lies inside the outline that a garment should have. NaN where that is not known. */
-type Cut = (x: number, y: number) => number;
 
 const SKETCH_SIDE = 200;
 /** A notch or a tab shallower than this share of the front's width is the garment's own. */
@@ -53,60 +44,15 @@ function hemOf(
     }),
   );
   const { low, rise, miss } = hems.reduce((best, hem) => (hem.miss < best.miss ? hem : best));
-  return (x) => (miss < 0.55 * tolerance * edge.length ? low - rise * asideOf(x) : NaN);
-}
-
-/** The pieces of a map of depths that are somewhere deeper than `least`, and nowhere infinitely so. */
-function flawsIn(sketch: Sketch, depthAt: (part: number, x: number, y: number) => number, least: number): Mask {
-  const { width, step } = sketch;
-  const depths = Float32Array.from(sketch.data, (part, cell) =>
-    depthAt(part, ((cell % width) + 0.5) * step, (Math.floor(cell / width) + 0.5) * step),
+  if (miss < 0.55 * tolerance * edge.length) return (x) => low - rise * asideOf(x);
+  // A hem that only ripples is cut level above its ripples. One that strays farther is meant to be uneven.
+  const [high, lowest] = [0.25, 0.9].map((share) =>
+    quantile(
+      edge.map(({ y }) => y),
+      share,
+    ),
   );
-  const flaws = { ...sketch, data: Uint8Array.from(depths, (depth) => (depth > 0 ? 255 : 0)) };
-  for (const { value, pixels } of components(flaws)) {
-    const deepest = value ? pixels.reduce((most, cell) => Math.max(most, depths[cell]), 0) : least;
-    if (deepest < least || deepest === Infinity) for (const cell of pixels) flaws.data[cell] = 0;
-  }
-  return dilate(flaws, 2.5);
-}
-
-function eachPixelOf(flaws: Mask, step: number, { cutout }: Clothing, visit: (x: number, y: number) => void): void {
-  const cells = boundsOf(flaws);
-  if (!cells) return;
-  const box = clipBox(
-    { x: cells.x * step, y: cells.y * step, width: cells.width * step, height: cells.height * step },
-    cutout,
-  );
-  for (let y = box.y; y < box.y + box.height; y++)
-    for (let x = box.x; x < box.x + box.width; x++)
-      if (sample(flaws, x / step - 0.5, y / step - 0.5) > 127) visit(x, y);
-}
-
-/** Fills the flaws with patches of the front's own cloth, out to the cut. */
-function darn(clothing: Clothing, flaws: Mask, step: number, cut: Cut): void {
-  const { cutout, parts } = clothing;
-  const gaps = newMask(cutout);
-  eachPixelOf(flaws, step, clothing, (x, y) => {
-    const pixel = y * cutout.width + x;
-    const isSleeve = parts.data[pixel] !== Part.front && cutout.data[4 * pixel + 3] > 250;
-    if (isSleeve || !(cut(x, y) > 0)) return;
-    gaps.data[pixel] = 255;
-    parts.data[pixel] = Part.front;
-    cutout.data[4 * pixel + 3] = Math.max(cutout.data[4 * pixel + 3], 255 * Math.min(cut(x, y), 1));
-  });
-  const bounds = boundsOf(gaps);
-  if (!bounds) return;
-  const box = clipBox(growBox(bounds, 30 * step), cutout);
-  const [cloth, holes, labels] = [crop(cutout, box), crop(gaps, box), crop(parts, box).data];
-  const unfit = holes.data.map((hole, at) =>
-    hole || labels[at] !== Part.front || cloth.data[4 * at + 3] < 250 ? 255 : 0,
-  );
-  const { data } = quilt(cloth, invert(holes), distanceTo({ ...holes, data: unfit }).data, Infinity);
-  for (let y = 0; y < box.height; y++)
-    cutout.data.set(
-      data.subarray(4 * y * box.width, 4 * (y + 1) * box.width),
-      4 * ((box.y + y) * cutout.width + box.x),
-    );
+  return () => (lowest - high < 4 * tolerance ? high : NaN);
 }
 
 /** Whether a point lies on a sleeved forearm that its wearer holds across the body. */
@@ -131,6 +77,15 @@ function yokeDepth({ neck, shoulder, armpit, sleeves }: Bodice, x: number, y: nu
   return (
     Math.max(0, Math.min(fromNeck, within(neck[side], shoulder[side]), within(shoulder[side], armpit[side]))) || NaN
   );
+}
+
+/** How far a point lies under the highest that cloth gets on a sleeved shoulder. A collar may stand beside the neck. */
+function underShoulder({ neck, shoulder, armpit, sleeves }: Bodice, x: number, y: number): number {
+  if (!neck || !(sleeves.left ?? sleeves.right)) return NaN;
+  const side = x < middle(shoulder).x ? 'left' : 'right';
+  const out = (x - neck[side].x) / (shoulder[side].x - neck[side].x);
+  const room = span(armpit) * (0.015 + 0.35 * (1 - out) ** 2);
+  return out > 0 && out < 1.1 ? y - mix(neck[side].y, shoulder[side].y, out) + room : NaN;
 }
 
 /**
@@ -162,10 +117,6 @@ export function mend(clothing: Clothing): void {
     return central && cut(x, y) > 0.2 * wide ? Infinity : cut(x, y);
   };
 
-  const tabs = flawsIn(sketch, (part, x, y) => (part === Part.front ? -cut(x, y) : 0), FLAW * wide);
-  eachPixelOf(tabs, sketch.step, clothing, (x, y) => {
-    const pixel = y * cutout.width + x;
-    if (parts.data[pixel] === Part.front && cut(x, y) < 1) cutout.data[4 * pixel + 3] *= clamp(cut(x, y), 0, 1);
-  });
+  trim(clothing, sketch, (x, y) => (bodice && y < top ? underShoulder(bodice, x, y) : cut(x, y)), FLAW * wide);
   darn(clothing, flawsIn(sketch, lackAt, FLAW * wide), sketch.step, cut);
 }

@@ -10,7 +10,7 @@ import type { Garment } from './garment';
 /** An HD result shows the garment smaller than this. */
 const LONG_SIDE = 2048;
 
-const garmentPacking = packing<Garment>('garment-5');
+const garmentPacking = packing<Garment>('garment-6');
 
 export async function readGarment(models: Models, upload: Uint8Array, category?: Category): Promise<GarmentReading> {
   const { garment, alternatives, picture } = await analyseGarment(

@@ -70,12 +70,10 @@ function opensOut({ width, height, data }: Sketch, { pixels, box }: Component, m
 
 /** Between straps the back shows evenly, and through an armhole amply. Anything else is a drape or a trimming. */
 function showsBack({ width, data, step }: Sketch, { pixels, box }: Component, { armpit }: Marks): boolean {
-  const cloth = [...data.keys()].filter((pixel) => data[pixel] !== NO_CLOTH);
-  const axis = cloth.reduce((sum, pixel) => sum + (pixel % width), 0) / cloth.length;
-  const chest = span(armpit) / step;
+  const [axis, chest] = [middle(armpit).x / step - 0.5, span(armpit) / step];
   if (Math.abs(box.x + box.width / 2 - axis) > 0.33 * chest) return pixels.length > 0.05 * chest * box.height;
   const mirrored = pixels.filter((pixel) => data[pixel + Math.round(2 * (axis - (pixel % width)))] !== Part.front);
-  return mirrored.length > 0.55 * pixels.length;
+  return mirrored.length > 0.68 * pixels.length;
 }
 
 /** Below the neck, a narrow strip of another colour is a zip or a placket, not the lining. */
@@ -112,7 +110,7 @@ function tidy(sketch: Sketch, { marks, odds }: Look): Sketch {
       value === Part.inside &&
       (!opensOut(sketch, piece, odds.outerwear > 0.5) ||
         (sleeved && offCentre(box)) ||
-        (sleeveShare < SURE_SLEEVES && !showsBack(sketch, piece, marks)));
+        (sleeveShare < 2 * SURE_SLEEVES && !showsBack(sketch, piece, marks)));
     const unreal = sealed || (isSleeve && !sleeved) || (value === Part.hood && !hooded);
     const stray = seen.has(value) && pixels.length < least * area;
     seen.add(value);

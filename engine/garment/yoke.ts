@@ -2,6 +2,7 @@ import type { Pose } from '../body/body';
 import type { Curve } from '../geometry/curve';
 import { bothSides, distance, middle, OTHER, OUTWARD, type Pair, type Point, SIDES, span } from '../geometry/point';
 import { clamp, median, mix, sumOf } from '../geometry/scalar';
+import { boundsOf, select } from '../picture/convert';
 import { CREDIBLE, type Front, snap, twinned } from './front';
 import { Part } from './garment';
 import type { Mark, Marks } from './look';
@@ -15,6 +16,8 @@ interface Build {
   chest: number;
   top: number;
   sleeved: boolean;
+  /** How wide the inside shows at the neck. Infinity if it does not. */
+  opening: number;
   wearer: Pose | null;
 }
 
@@ -32,7 +35,7 @@ const excess = (value: number, low: number, high: number, slack: number): number
   3 * Math.log1p((Math.max(low - value, value - high, 0) / slack) ** 2 / 2.5);
 
 /** How unlike a real garment's yoke this is. */
-function oddness({ neck, shoulder, armpit }: Yoke, { axis, chest, top, sleeved, wearer }: Build): number {
+function oddness({ neck, shoulder, armpit }: Yoke, { axis, chest, top, sleeved, opening, wearer }: Build): number {
   const widthOf = ({ left, right }: Pair<Point>): number => (right.x - left.x) / chest;
   const lopsided = [neck, shoulder, armpit].flatMap((pair) => [
     excess((pair.left.y - pair.right.y) / chest, -0.06, 0.06, 0.04),
@@ -51,7 +54,7 @@ function oddness({ neck, shoulder, armpit }: Yoke, { axis, chest, top, sleeved, 
   return sumOf([
     ...lopsided,
     ...sides,
-    excess(widthOf(neck), 0.33, 1.1, 0.03),
+    excess(widthOf(neck), 0.33, sleeved ? clamp(opening / chest + 0.15, 0.6, 1.1) : 1.1, 0.03),
     excess(Math.abs(middle(neck).x - middle(shoulder).x) / chest, 0, wearer ? 0.1 : 0.05, 0.03),
     excess(widthOf(armpit), 0.8, 1.2, 0.1),
     excess((middle(neck).y - top) / chest, 0, sleeved ? 0.4 : 0.14, 0.03),
@@ -94,7 +97,9 @@ export function yokeOf(sketch: Sketch, marks: Marks, front: Front, wearer: Pose 
     front.axis,
     ...[...pairs, front.sidesAt(front.top + 0.1 * chest)].map((pair) => middle(pair).x),
   ]);
-  const build = { axis, chest, top: front.top, sleeved, wearer };
+  const inside = boundsOf(select(sketch, [Part.inside]));
+  const opening = inside && inside.height * sketch.step > 0.15 * chest ? inside.width * sketch.step : Infinity;
+  const build = { axis, chest, top: front.top, sleeved, opening, wearer };
 
   const strapTops = bothSides((side) => front.rim.find(({ x }) => OUTWARD[side] * (x - axis) > 0) ?? front.rim[0]);
   const seamTops = bothSides((side) => topAt(sketch, axis + 0.47 * OUTWARD[side] * chest));

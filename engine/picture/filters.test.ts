@@ -54,6 +54,19 @@ test('components share out every pixel once, largest first', () =>
     expect(found[0].pixels.length).toBeGreaterThanOrEqual(found.at(-1).pixels.length);
   }));
 
+test('two pixels of one value side by side are in one component, and corners do not join', () => {
+  forMasks((mask) => {
+    const owners = [];
+    components(mask).forEach(({ pixels }, owner) => pixels.forEach((pixel) => (owners[pixel] = owner)));
+    owners.forEach((owner, pixel) => {
+      for (const other of [pixel + 1, pixel + mask.width])
+        if (gap(mask.width, pixel, other) === 1 && mask.data[other] === mask.data[pixel])
+          expect(owners[other]).toBe(owner);
+    });
+  });
+  expect(components(drawn(newMask, 4, 3, (x, y) => (x + y) % 2))).toHaveLength(12);
+});
+
 test('a square grows and shrinks by the radius', () => {
   const square = drawn(newMask, 30, 30, (x, y) => (x >= 10 && x < 20 && y >= 10 && y < 20 ? 255 : 0));
   expect(boundsOf(dilate(square, 3))).toEqual({ x: 7, y: 7, width: 16, height: 16 });

@@ -72,7 +72,7 @@ export function readLight(photo: Picture, body: Body): Light {
     (colour, at) => levels[at] >= light && Math.min(...colour) > 0.7 * Math.max(...colour),
   );
   const tint = neutrals.length > 50 ? medianColour(neutrals) : eachChannel(() => 1);
-  const exposure = clamp(mix(top / 235, 1, 0.5), 0.62, 1);
+  const exposure = clamp(mix(top / 222, 1, 0.5), 0.62, 1);
 
   const specks = pixelsWhere(regions.data.length - 2, (index) => regions.data[index + 1] === Region.skin).map(
     (index) => {

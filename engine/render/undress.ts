@@ -4,7 +4,8 @@ import { Level } from '../fit/figure/proportions';
 import { rowAt } from '../fit/figure/trunk';
 import { layersOf } from '../fit/outfit';
 import { LOWER_WEAR } from '../fit/worn';
-import { bothSides } from '../geometry/point';
+import { profile } from '../geometry/curve';
+import { bothSides, OUTWARD } from '../geometry/point';
 import { clamp, smoothstep } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import { distanceTo } from '../picture/distance';
@@ -43,12 +44,18 @@ const pixelAtLevel = ({ figure, photo }: Stage, level: number): number =>
 
 /** Of a top under new outerwear, only the middle can show; the rest would poke out. */
 function trimOldTop({ width, data: off }: Mask, { figure, runs }: Stage, outerHem: number): void {
+  const { trunk, shoulders, stature } = figure;
+  const underShoulder = bothSides((side) => profile(shoulders.lines[side].map(({ x, y }) => [y + 0.008 * stature, x])));
   for (const { start, end } of runsWith(runs.regions, [Region.top])) {
     const y = Math.floor(start / width);
-    const { centre, reach, level } = figure.trunk.find((row) => row.centre.y > y) ?? figure.trunk[0];
-    const share = level > outerHem - 0.015 ? 1.12 : level < Level.neck ? 0.4 : level < Level.shoulder ? 0.5 : 0.7;
-    off.fill(255, start, clamp(y * width + Math.ceil(centre.x - share * reach.left), start, end));
-    off.fill(255, clamp(y * width + Math.ceil(centre.x + share * reach.right), start, end), end);
+    const { centre, reach, level } = trunk.find((row) => row.centre.y > y) ?? trunk[0];
+    const edges = bothSides((side) => {
+      const onChest = (level > outerHem - 0.015 ? 1.12 : 0.7) * reach[side];
+      const onShoulder = level < Level.shoulder ? OUTWARD[side] * (underShoulder[side](y) - centre.x) : Infinity;
+      const x = centre.x + OUTWARD[side] * Math.min(onChest, onShoulder);
+      return clamp(y * width + Math.ceil(x), start, end);
+    });
+    off.fill(255, start, edges.left).fill(255, edges.right, end);
   }
 }
 

@@ -1,4 +1,5 @@
 import { Region, type Body } from '../../body/body';
+import { CLOTHES } from '../../body/chances';
 import { steps } from '../../geometry/curve';
 import {
   across,
@@ -18,6 +19,7 @@ import { ArmLevel } from './proportions';
 import { OUTSIDE, regionAt, walk, type Ground } from './survey';
 
 const HAND_LENGTH = 0.095;
+const GUESSED = 0.5;
 const POCKETED: Ground[] = [Region.skin, Region.trousers, Region.skirt];
 
 /** The pose's own finger points are rough, so the hand takes the nearby heading that holds the most skin. */
@@ -41,6 +43,14 @@ export function findHand(body: Body, side: Side, limb: Limb, stature: number): {
 export function findWrist(body: Body, side: Side, stature: number): Point {
   const { elbow, wrist } = body.pose;
   const heading = direction(elbow[side], wrist[side]);
+  if (wrist[side].visibility < GUESSED) {
+    // A hand behind the back leaves the pose to guess, and it takes the end of the forearm for the hand.
+    const onward = steps(40, (share) => add(wrist[side], heading, share * HAND_LENGTH * stature));
+    const grounds = onward.map((point) => regionAt(body, point));
+    const last = grounds.lastIndexOf(Region.skin);
+    if (grounds[0] === Region.skin && last < 0.75 * grounds.length && CLOTHES.includes(grounds.at(-1)!))
+      return onward[last];
+  }
   const cuts = steps(14, (share) => {
     const centre = add(wrist[side], heading, mix(-0.02, 0.055, share) * stature);
     const line = steps(41, (along) => add(centre, across(heading), mix(-0.026, 0.026, along) * stature));

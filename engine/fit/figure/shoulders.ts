@@ -15,9 +15,9 @@ import {
   subtract,
 } from '../../geometry/point';
 import type { Pair, Point, Side } from '../../geometry/point';
-import { clamp, median, mix } from '../../geometry/scalar';
+import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
 import { trend, type Reading } from '../../geometry/trend';
-import { isOverlay, regionAt, walk } from './survey';
+import { isOverlay, regionAt, walk, type Stop } from './survey';
 
 export interface Shoulders {
   /** The neck's sides, level with the mouth. */
@@ -35,6 +35,9 @@ const PADDING: Partial<Record<number, number>> = {
   [Region.top]: 0.0015,
   [Region.dress]: 0.0015,
 };
+
+/** How much higher still cloth stands beside the neck. */
+const NECKBAND = 0.004;
 
 /** The neck's middle and half width, from its skin where both sides show. */
 function findNeck(body: Body, stature: number, right: Point): { centre: Point; half: number } {
@@ -68,13 +71,18 @@ export function findShoulders(body: Body, stature: number): Shoulders {
   // The slope is steepest beside the neck.
   const usualRise = (share: number): number => mix(RISE.atJoint, RISE.atNeck, (1 - share) ** 1.35);
 
+  /** How far above the usual the outline lies, and what is beyond it. */
+  const outlineAt = (side: Side, share: number): { excess: number; stop: Stop } => {
+    const start = add(footAt(side, share), up, -0.01 * stature);
+    const stop = walk(body, start, up, 0.1 * stature, (ground) => ground !== Region.background && !isOverlay(ground));
+    const cover = regionAt(body, add(start, up, stop.distance - 2));
+    const padding = PADDING[cover] ? PADDING[cover] + NECKBAND * smoothstep(0.5, 0.1, share) : 0;
+    return { excess: stop.distance / stature - 0.01 - padding - usualRise(share), stop };
+  };
   const readings = bothSides((side) =>
     steps(12, (step): Reading[] => {
       const share = mix(0.15, 1, step);
-      const start = add(footAt(side, share), up, -0.01 * stature);
-      const stop = walk(body, start, up, 0.1 * stature, (ground) => ground !== Region.background && !isOverlay(ground));
-      const cover = regionAt(body, add(start, up, stop.distance - 2));
-      const excess = stop.distance / stature - 0.01 - (PADDING[cover] ?? 0) - usualRise(share);
+      const { excess, stop } = outlineAt(side, share);
       // Collars and hoods stand high, and hair in front makes the shoulder seem low.
       const believable = excess < 0.016 && excess > (stop.at === Region.background ? -0.024 : -0.008);
       const weight = share * (stop.at === Region.background ? 1 : 0.3);
@@ -91,7 +99,12 @@ export function findShoulders(body: Body, stature: number): Shoulders {
     neckTop: bothSides((side) => add(add(neck.centre, up, 0.025 * stature), right, OUTWARD[side] * neck.half)),
     lines: bothSides((side) => {
       const excessAt = trend([underCollar, ...readings[side]], { reach: 0.3, fallback, tolerance: 0.006 });
-      return steps(9, (share) => add(footAt(side, share), up, (usualRise(share) + excessAt(share)) * stature));
+      return steps(9, (share) => {
+        const { excess, stop } = outlineAt(side, share);
+        // A shoulder cannot lie in the open air, or collars would float beside the neck.
+        const afloat = stop.at === Region.background && share < 0.8 ? clamp(excessAt(share) - excess, 0, 0.014) : 0;
+        return add(footAt(side, share), up, (usualRise(share) + excessAt(share) - afloat) * stature);
+      });
     }),
   };
 }

@@ -38,13 +38,25 @@ export const LEG: Ridge[] = [
 /** One half. Spots are in shares of stature, out from the breastbone and down from the notch above it. */
 // prettier-ignore
 export const CHEST: Ridge[] = [
-  ridge([[-0.002, 0.005], [0.04, 0], [0.105, -0.007]], 0.0055, 0.15), // the collarbone
+  ridge([[-0.002, 0.005], [0.04, 0], [0.105, -0.007]], 0.0052, 0.17), // the collarbone
   ridge([[0.003, 0.005], [0.013, 0.003], [0.026, 0]], 0.0045, 0.07), // and its knob
-  ridge([[0.012, -0.006], [0.036, -0.011], [0.072, -0.014]], 0.0065, -0.09), // the hollow above it
+  ridge([[0.012, -0.006], [0.036, -0.011], [0.072, -0.014]], 0.006, -0.14), // the hollow above it
   ridge([[0.03, 0.012], [0.058, 0.011], [0.08, 0.012]], 0.008, -0.06), // and below it
-  ridge([[0, -0.018], [0, -0.004], [0, 0.007]], 0.006, -0.08), // the notch
+  ridge([[0, -0.018], [0, -0.004], [0, 0.007]], 0.0055, -0.13), // the notch
   ridge([[0.005, 0.006], [0.014, -0.022], [0.03, -0.062]], 0.006, 0.16), // the neck's tendon
   ridge([[0.022, -0.004], [0.028, -0.022], [0.034, -0.045]], 0.005, -0.1), // and the hollow behind it
-  ridge([[0.058, 0.005], [0.074, 0.04], [0.088, 0.09]], 0.007, -0.09), // between chest and shoulder
+  ridge([[0.058, 0.005], [0.074, 0.04], [0.088, 0.09]], 0.0065, -0.14), // between chest and shoulder
   ridge([[0, 0.04], [0, 0.105], [0, 0.15]], 0.009, -0.06), // the breastbone
+];
+
+// Trousers that a top hid. Spots run across the trunk from -1 to 1, and down by Level.
+
+// prettier-ignore
+export const FLY = ridge([[0, 0.17], [0, 0.33], [0, 0.49]], 0.0016, -0.3);
+
+// prettier-ignore
+export const LAP: Ridge[] = [
+  ridge([[0.95, 0.3], [0.4, 0.37], [-0.15, 0.42]], 0.011, -0.14), // the fold of the hip
+  { ...ridge([[0.85, 0.325], [0.4, 0.352], [-0.05, 0.372]], 0.004, 0.16), creased: true }, // pulls from the crotch
+  { ...ridge([[0.9, 0.365], [0.4, 0.383], [-0.1, 0.392]], 0.0045, 0.18), creased: true },
 ];

@@ -62,7 +62,7 @@ function keptIn({ body, figure, runs }: Stage, undressed: Undressed, box: Box, r
   return kept;
 }
 
-function continuedAt(cloth: Cloth, { toKept, strip, plainness }: Repeat, x: number, y: number): number {
+function continuedAt(cloth: Cloth, { toKept, strip, plainness }: Repeat, x: number, y: number, shade: number): number {
   const { photo, kept } = cloth;
   const { box } = kept;
   const at = (y - box.y) * box.width + x - box.x;
@@ -78,7 +78,8 @@ function continuedAt(cloth: Cloth, { toKept, strip, plainness }: Repeat, x: numb
     const mirrored = 4 * (fromY * photo.width + fromX);
     for (let c = 0; c < 3; c++) here[c] += mix(photo.data[mirrored + c] - there[c], weave, fading);
   }
-  return pixelOf(here[0], here[1], here[2]);
+  const gain = mix(1, shade, smoothstep(0, strip, gap));
+  return pixelOf(gain * here[0], gain * here[1], gain * here[2]);
 }
 
 /** The pixels of kept clothes carried on over a box: their spread colour, with the weave of the strip beside it mirrored to and fro. */
@@ -87,7 +88,7 @@ export function continuation(
   undressed: Undressed,
   box: Box,
   regions: Region[],
-): ((x: number, y: number) => number) | undefined {
+): ((x: number, y: number, shade: number) => number) | undefined {
   const { photo, figure } = stage;
   const kept = keptIn(stage, undressed, box, regions);
   const smooth = spread(box, Math.ceil(0.008 * figure.stature), (x, y) =>

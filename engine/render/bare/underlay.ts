@@ -10,15 +10,17 @@ import { between, bothSides, SIDES, type Pair, type Point } from '../../geometry
 import { mix, smoothstep } from '../../geometry/scalar';
 import type { Pin } from '../../geometry/spline';
 import { pixelOf, pixelsOf } from '../../picture/pixel';
-import type { Field } from '../../picture/raster';
+import type { Box, Field } from '../../picture/raster';
 import { crop } from '../../picture/resize';
 import { paint, Surface, type Canvas } from '../canvas';
 import { coverAt, isBuried } from '../cloth/sew';
 import { eachChannel, shadeOf, type Colour, type Light } from '../light';
 import { meshOf, rasterise, type Span } from '../mesh';
 import { blankPatch, boxAround, cellAt, mapPatch, overlapOf, soften, valueAt, type Patch } from '../patch';
+import { onSide, sculpt, type Spot } from '../relief';
 import type { Stage } from '../stage';
 import { isErased, type Undressed } from '../undress';
+import { FLY, LAP } from './anatomy';
 import { continuation, OLD_SHADOW } from './continuation';
 
 /** Cloth drawn on the body where old clothes came off, under the new ones. */
@@ -40,6 +42,8 @@ interface Underlay {
 const BASE_TOP: Colour = [226, 224, 220];
 const BASE_BOTTOM: Colour = [44, 46, 54];
 const WAISTBAND = 0.262;
+/** Below a hem as low as this, the legs say nothing of the hips' width. */
+const COAT = Level.crotch + 0.06;
 const CELL = 3;
 
 function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
@@ -67,7 +71,7 @@ function underlaysFor({ body, figure, outfit, replaced }: Stage): Underlay[] {
       to,
       width: 1,
       // The trunk was measured over the old top, which stood off the hips.
-      widest: bothSides((side) => edgeOfWear(body, LOWER_WEAR, belowHem, side)),
+      widest: bothSides((side) => (oldHem < COAT ? edgeOfWear(body, LOWER_WEAR, belowHem, side) : undefined)),
       continues: [Region.trousers, Region.skirt],
       plain: BASE_BOTTOM,
       legged,
@@ -150,6 +154,16 @@ function settle({ box, field }: Patch, stage: Stage, undressed: Undressed, { to,
   return seen;
 }
 
+/** Without its seam and creases, a pair of trousers would look like a board. */
+function creasesOver({ figure: { trunk, stature }, light }: Stage, box: Box): Patch {
+  const place = ([across, level]: Spot): Point => {
+    const row = rowAt(trunk, level);
+    return between(edgeOf(row, 'left'), edgeOf(row, 'right'), (across + 1) / 2);
+  };
+  const ridges = [FLY, ...SIDES.flatMap((side) => onSide(LAP, side))];
+  return sculpt({ box, cell: Math.ceil(stature / 900), stature, light, place }, ridges).shade;
+}
+
 function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, underlay: Underlay): void {
   const { body, photo, figure, light } = stage;
   const { continues, plain } = underlay;
@@ -164,13 +178,16 @@ function paintUnderlay(canvas: Canvas, stage: Stage, undressed: Undressed, under
   const [matte, colours] = [blankPatch(box), crop(photo, box)];
   const pixels = pixelsOf(colours);
   const [inside, lit] = [mapPatch(shades, Math.sign), shades].map((patch) => soften(patch, CELL));
+  const creases = continued && underlay.legged ? creasesOver(stage, box) : undefined;
   const [red, green, blue] = eachChannel((c) => plain[c] * light.white[c]);
   for (let y = box.y, at = 0; y < box.y + box.height; y++) {
     for (let x = box.x; x < box.x + box.width; x++, at++) {
       const share = cellAt(inside, x, y) > 1e-3 ? valueAt(inside, x + 0.5, y + 0.5) : 0;
       if (share < 0.02) continue;
       const shade = valueAt(lit, x + 0.5, y + 0.5) / share;
-      pixels[at] = continued ? continued(x, y) : pixelOf(red * shade, green * shade, blue * shade);
+      pixels[at] = continued
+        ? continued(x, y, shade + (creases ? valueAt(creases, x, y) : 0))
+        : pixelOf(red * shade, green * shade, blue * shade);
       if (isErased(undressed, x, y)) matte.field.data[at] = smoothstep(0.1, 0.45, share);
       else if (continued && continues.includes(body.regions.data[y * photo.width + x] as Region))
         matte.field.data[at] = smoothstep(0.2, 1, share);

@@ -48,11 +48,11 @@ function smallParts(parts: Mask): Sketch {
   return { width, height, data, step: stepX };
 }
 
-function stencilFor(parts: Sketch, { holds, rows }: Panel): Mask {
+function stencilFor(parts: Sketch, { holds, rows }: Panel, softness: number): Mask {
   const ends = rows.flatMap((row) => [row[0], row[row.length - 1]].map(({ from }) => scale(from, 1 / parts.step)));
   const box = boxAround(ends, 0.02 * STENCIL_SIDE, parts);
   const stencil = newMask(parts);
-  paste(stencil, toMask(blur(toField(heldCells(parts, holds, box)), 1.15)), box);
+  paste(stencil, toMask(blur(toField(heldCells(parts, holds, box)), softness)), box);
   return stencil;
 }
 
@@ -76,7 +76,9 @@ export async function sew(sitter: Sitter, fitted: Fitted, sharpness: number): Pr
     fabricOf(cutout, fitted.scale * sharpness),
     ...fitted.panels.map(async (panel) => {
       const { rows, folds } = shadePanel(sitter, fitted, panel, colour, foldsFor(sitter, fitted.clothing, panel));
-      return { role: panel.role, side: panel.side, rows, folds, stencil: stencilFor(parts, panel) };
+      // A sleeve that hung edge on is stretched wide, and the stencil's steps with it.
+      const softness = panel.role === 'sleeve' && fitted.clothing.rough ? 2.2 : 1.15;
+      return { role: panel.role, side: panel.side, rows, folds, stencil: stencilFor(parts, panel, softness) };
     }),
   ]);
   const panels = cuts.map(({ role, side, rows, folds, stencil }): Sewn => {

@@ -106,7 +106,9 @@ function lightRow({ role, side, light, heights, contrast, lift }: Lighting, row:
     const parted = role === 'sleeve' ? apart : smoothstep(Level.crotch, Level.crotch + 0.04, level);
     const inner = parted * smoothstep(0.35, 1.05, inward * across);
     const height = 1.4 * valueAt(heights, to.x, to.y);
-    const moved = { x: to.x + height * turned * rightward.x, y: to.y + height * (turned * rightward.y + 0.55) };
+    // Folds ring a sleeve, so they show most in its outline.
+    const aside = (role === 'sleeve' ? 1.9 : 1) * height * turned;
+    const moved = { x: to.x + aside * rightward.x, y: to.y + aside * rightward.y + 0.55 * height };
     lit.push({ from, to: moved, across, level, shade: round + lift - 0.14 * inner });
   }
   return lit;
