@@ -51,17 +51,9 @@ export function frontOf(bodice: Bodice, flanks: Flanks, rough: boolean): Panel['
     if (!sleeves[side]) return y >= tops[side];
     if (y < armpit[side].y) return pastSeam[side](x, y) < 0.03;
     if (part === Part.front && !rough) return true;
-    if (part !== Part.front && (y > flanks.corner || !flanks.covered[side](y))) return false;
+    if (part !== Part.front && OUTWARD[side] * x > flanks.underSleeve[side](y)) return false;
     return OUTWARD[side] * (x - flanks.at[side](y)) < 0;
   };
-}
-
-/** What shows behind the neck: the inside of the collar, and a hood, which is worn down and so is low and rounded. */
-export function backOf({ shoulder, neck }: Bodice): Panel['holds'] {
-  const [centre, width] = [middle(neck ?? shoulder), span(shoulder)];
-  return (part, x, y) =>
-    (part === Part.hood || part === Part.inside) &&
-    ((x - centre.x) / 0.36) ** 2 + (Math.min(0, y - centre.y) / 0.13) ** 2 < width ** 2;
 }
 
 /** The body's top outline, from the base of the neck to the sleeve seam, lifted by the cloth's thickness. */

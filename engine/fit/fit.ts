@@ -5,7 +5,8 @@ import { bothSides, middle, SIDES, span, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import { growBox, wholeOf } from '../picture/resize';
-import { armholePins, backOf, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
+import { backOf } from './back';
+import { armholePins, frontOf, offShoulderPins, pinUp, shoulderPins } from './bodice';
 import { drapeOn, hitchUp, meshOver, type Wearing } from './drape';
 import { turnOf } from './figure/figure';
 import { Level } from './figure/proportions';
@@ -39,8 +40,6 @@ export interface Fitting extends Wearing {
 
 const isFront: Panel['holds'] = (part) => part === Part.front;
 const SKETCH_SIDE = 200;
-/** A neckline wider than this many necks lies low on the back, where the shoulders hide it. */
-const CLOSE_COLLAR = 1.3;
 const SHORTEST_SKIRT = Level.crotch + 0.045;
 /** A top that ends above this is meant to show the waist. */
 const CROPPED = 0.25;
@@ -118,19 +117,11 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
   const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY, rough });
 
-  const neckWidth = span(figure.shoulders.neckTop);
-  const collared =
-    bodice.neck !== null && span(bothSides((side) => drape(bodice.neck![side]).to)) < CLOSE_COLLAR * neckWidth;
-  const back: Panel = {
-    role: 'back',
-    holds: backOf(bodice),
-    rows: rows.filter(([{ level }]) => level < Level.shoulder),
-  };
   return {
     clothing: { ...clothing, bodice },
     scale,
     panels: [
-      ...((sketch.data.includes(Part.hood) || collared) && back.rows.length > 2 ? [back] : []),
+      ...backOf(figure, sketch, bodice, drape, rows),
       ...(trousers?.panels ?? []),
       { role: 'front', holds, rows },
       ...SIDES.flatMap((side) => sleeves[side]?.panel ?? []),

@@ -63,9 +63,11 @@ function squaredOff([outer, inner]: Edges, seamLength: number): Edges | null {
 /** A rough sleeve's edges take in bits of the front and of the ground, so smooth ones are drawn inside them. */
 function ironed([outer, inner]: Edges): Edges {
   const drawnIn = (edge: Curve, facing: Curve, share: number): Curve =>
-    relax(edge, 14).map((point, at) =>
-      between(point, facing[nearestIndex(facing, point)], share * smoothstep(0, 0.2, at / edge.length)),
-    );
+    relax(edge, 14).map((smooth, at) => {
+      // Round the shoulder, a smooth line would cut corners or leave the cloth.
+      const point = between(edge[at], smooth, smoothstep(0.1, 0.4, at / edge.length));
+      return between(point, facing[nearestIndex(facing, point)], share * smoothstep(0, 0.2, at / edge.length));
+    });
   return [drawnIn(outer, inner, 0.08), drawnIn(inner, outer, 0.1)];
 }
 
@@ -111,7 +113,7 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve, r
   const shortened = long ? squaredOff(edges, seamLength) : null;
   const [outerEdge, innerEdge] = shortened ?? edges;
   // At the seam the outline has to meet the front's. Below it, only a studio's is trusted with ruffles.
-  const forRuffles = (share: number): number => (rough ? 0.1 * smoothstep(0.3, 0, share) : 0.5);
+  const forRuffles = (share: number): number => (rough ? 0.03 * smoothstep(0.3, 0, share) : 0.5);
   const [inCore, inTube] = [(): number => 0, forRuffles].map((room) =>
     tubeOf([outerEdge, innerEdge], shortened ? 0 : 0.05 * seamLength, room),
   );

@@ -7,10 +7,8 @@ import { NO_CLOTH, type Sketch, SLEEVE_OF } from './sketch';
 export interface Flanks {
   /** The x of each side at a height. Beside a curved or slanted hem, the side runs straight on. */
   at: Pair<(y: number) => number>;
-  /** Whether a sleeve lies against that side at a height, with no gap between. */
-  covered: Pair<(y: number) => boolean>;
-  /** The height of the lower of the hem's two corners. */
-  corner: number;
+  /** How far out, at a height, the piece may run on under a sleeve: less, the nearer its own edge shows. */
+  underSleeve: Pair<(y: number) => number>;
   bottom: number;
 }
 
@@ -51,6 +49,16 @@ function smoothed(knots: [y: number, x: number][], reach: number, tolerance: num
   return profile(knots.map(([y]) => [y, line(y) + bulge(y)]));
 }
 
+/** The steepest that a hidden side may run out. */
+const STEEPEST = 0.4;
+
+/** Gives x times the side's outward sign. */
+function reachUnderSleeve(rows: Row[], side: Side, step: number): (y: number) => number {
+  const reaches = rows.map((row) => (row.covered[side] ? Infinity : OUTWARD[side] * row[side]));
+  for (let at = 1; at < rows.length; at++) reaches[at] = Math.min(reaches[at], reaches[at - 1] + STEEPEST * step);
+  return (y) => reaches[Math.max(0, Math.round((y - rows[0].y) / step))] ?? -Infinity;
+}
+
 /** The smoothed sides of a piece that hangs down from `top`. `even` ones have only the bumps that both share. */
 export function flanksOf(parts: Sketch, holds: Holds, top: number, even = false): Flanks | undefined {
   const rows = rowsOf(parts, holds, top);
@@ -75,11 +83,7 @@ export function flanksOf(parts: Sketch, holds: Holds, top: number, even = false)
   const close = bothSides((side) => sideAt(side, NEAR));
   const bumpAt = (side: Side, y: number): number => OUTWARD[side] * (close[side](y) - broad[side](y));
   return {
-    corner: Math.max(flanks.left.at(-1)!.y, flanks.right.at(-1)!.y),
-    covered: bothSides((side) => {
-      const open = new Set(rows.flatMap(({ y, covered }) => (covered[side] ? [] : Math.floor(y / parts.step))));
-      return (y: number) => !open.has(Math.floor(y / parts.step));
-    }),
+    underSleeve: bothSides((side) => reachUnderSleeve(rows, side, parts.step)),
     bottom: hem.y + parts.step / 2,
     at: bothSides((side) => {
       const clear = flanks[side].filter(({ covered }) => covered[side]).length < 0.2 * flanks[side].length;

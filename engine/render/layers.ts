@@ -14,7 +14,7 @@ import { drawPiece } from './cloth/draw';
 import type { Piece } from './cloth/fabric';
 import type { Sewn } from './cloth/sew';
 import { keepOverClothes, staysBehind } from './depth';
-import { matteOf, smoothed, tableOf } from './matte';
+import { evenHem, matteOf, smoothed, tableOf } from './matte';
 import { boxAround, cornersOf, overlapOf, patchOf, unionOf, valueAt, type Patch } from './patch';
 import { castShadow, SHADOW_REACH } from './shadow';
 import type { Stage } from './stage';
@@ -138,7 +138,9 @@ export class Layers {
         this.undressed.real,
         patchOf(above, (x, y) => Number(isScene(x, y))),
       );
-    this.bringForward(this.kept(UPPER_WEAR), STANDOFF.hem);
+    const top = this.kept(UPPER_WEAR);
+    if (top) evenHem(top, this.undressed.distance, figure.stature);
+    this.bringForward(top, STANDOFF.hem);
   }
 
   /** Only the outermost sleeve is drawn, unless the one inside it is longer. */

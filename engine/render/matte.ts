@@ -2,7 +2,7 @@ import { smoothstep } from '../geometry/scalar';
 import type { Mask } from '../picture/raster';
 import { clipBox, growBox } from '../picture/resize';
 import { boxOfRuns, type Run } from '../picture/runs';
-import { blankPatch, soften, type Patch } from './patch';
+import { blankPatch, overlapOf, patchOf, soften, valueAt, type Patch } from './patch';
 
 /** A value for each byte. */
 export const tableOf = (value: (byte: number) => number): Float32Array =>
@@ -37,4 +37,20 @@ export function smoothed(matte: Patch): Patch {
   const { data } = soft.field;
   for (let at = 0; at < data.length; at++) data[at] = smoothstep(0.12, 0.85, data[at]);
   return soft;
+}
+
+/** The shadow under a hem passes for the top in patches. This trims them off its matte, in place. `gone` is the distance to what came off. */
+export function evenHem({ box, field }: Patch, gone: Patch, stature: number): void {
+  const area = overlapOf(box, gone.box);
+  if (!area) return;
+  const reach = 0.007 * stature;
+  const near = overlapOf(growBox(area, Math.ceil(3 * reach)), gone.box) ?? area;
+  const around = soften(
+    patchOf(near, (x, y) => Number(valueAt(gone, x + 1, y + 1) < 0.5), 2),
+    reach,
+  );
+  for (let y = area.y; y < area.y + area.height; y++) {
+    for (let x = area.x, at = (y - box.y) * box.width + x - box.x; x < area.x + area.width; x++, at++)
+      if (field.data[at] > 0) field.data[at] *= smoothstep(0.44, 0.32, valueAt(around, x + 0.5, y + 0.5));
+  }
 }
