@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mixStores } from './product-index';
-import { closestOn } from './shelf';
+import { closestOn, entryOf } from './shelf';
 
 test("a large store leaves room for another's best, and keeps its own", () => {
   const store = (name, top) => Array.from({ length: 24 }, (_, rank) => ({ lookId: name, score: top - rank / 1000 }));
@@ -19,17 +19,14 @@ test("a scan gives what sorting every product's best colour gives", async () => 
   );
   await fc.assert(
     fc.asyncProperty(entries, async (list) => {
-      const shelf = list.map(({ product, value }) => ({
-        id: String(value),
-        product,
-        embedding: Int8Array.of(value),
-        length: 127,
-      }));
+      const shelf = list.map(({ product, value }) =>
+        entryOf({ id: String(value), product, embedding: Int8Array.of(value, 100) }),
+      );
       const sorted = list.filter(({ value }) => value >= 0).sort((a, b) => b.value - a.value);
       const expected = sorted
         .filter((entry) => sorted.find(({ product }) => product === entry.product) === entry)
         .slice(0, 3);
-      const found = await closestOn(shelf, Float32Array.of(1), 0, 3);
+      const found = await closestOn(shelf, Float32Array.of(1, 0), -0.001, 3);
       expect(found.map(({ lookId }) => Number(lookId))).toEqual(expected.map(({ value }) => value));
     }),
     { seed: 1 },

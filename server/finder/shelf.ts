@@ -44,13 +44,16 @@ export async function loadShelf(db: Db, store: string): Promise<Shelf> {
   return shelf;
 }
 
-/** Four at a step, which spares the processor waiting on one long chain of additions. */
-function dotProduct(a: Float32Array, b: Int8Array): number {
-  let sum = 0;
-  let i = b.length;
-  for (; i >= 4; i -= 4) sum += a[i - 1] * b[i - 1] + a[i - 2] * b[i - 2] + (a[i - 3] * b[i - 3] + a[i - 4] * b[i - 4]);
-  for (; i > 0; i--) sum += a[i - 1] * b[i - 1];
-  return sum;
+/** The cosine with a query of unit length, from their distance. It gives up, with less than `bar`, once that is out of reach. */
+function likeness(query: Float32Array, { embedding, length }: Entry, bar: number): number {
+  const scale = 1 / length;
+  const farthest = 2 * (1 - bar);
+  let squares = 0;
+  for (let i = 0; i < embedding.length && squares <= farthest; i++) {
+    const gap = query[i] - scale * embedding[i];
+    squares += gap * gap;
+  }
+  return 1 - squares / 2;
 }
 
 /** The best products that score at least `floor`, each in its closest colour. It compares every one, so none is missed. */
@@ -59,8 +62,8 @@ export async function closestOn(shelf: Shelf, query: Float32Array, floor: number
   let bar = floor;
   for (let i = 0; i < shelf.length; i++) {
     if (i % ENTRIES_A_TURN === 0) await yieldToOthers();
-    const { id, product, embedding, length } = shelf[i];
-    const score = dotProduct(query, embedding) / length;
+    const { id, product } = shelf[i];
+    const score = likeness(query, shelf[i], bar);
     if (!(score >= bar) || best.some((match) => match.product === product && match.score >= score)) continue;
     best = [...best.filter((match) => match.product !== product), { lookId: id, product, score }]
       .sort((a, b) => b.score - a.score)
