@@ -11,7 +11,7 @@ export function prepareInLull(context: Context): () => void {
     clearInterval(timer);
     // Whatever fails here is tried again, and reported, when a shopper asks for it.
     rehearse(context.engine)
-      .finally(() => offerSamples(context))
+      .then(() => offerSamples(context))
       .catch(() => {});
   }, 1000);
   return () => clearInterval(timer);

@@ -3,6 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { drawFigure } from '../engine/samples/figure';
 import { drawGarment } from '../engine/samples/garments';
 import { EnginePool } from './engine/pool';
+import { rehearse } from './engine/rehearsal';
 import { workerEntry } from './paths';
 import { readSettings } from './settings';
 import { useTestServer } from './test/harness';
@@ -20,6 +21,8 @@ describe.skipIf(onPostgres)('with the real engine in its own process', () => {
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
       .jpeg()
       .toBuffer();
+
+  test('the rehearsal gets through every step', () => expect(rehearse(pool)).resolves.toBeUndefined());
 
   test('pictures from a phone give an upright result, and nothing served carries metadata', async () => {
     const shopper = await server.signIn();

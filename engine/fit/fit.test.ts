@@ -8,12 +8,14 @@ import { distance, SIDES } from '../geometry/point';
 import { bell } from '../geometry/scalar';
 import { loadModels } from '../models/models';
 import { decodeUpload } from '../picture/decode';
+import { crop } from '../picture/resize';
 import { Surface } from '../render/canvas';
 import { render } from '../render/render';
 import { viewOf } from '../render/view';
 import { drawFigure } from '../samples/figure';
 import { drawGarment } from '../samples/garments';
 import { studySitter } from '../sitter';
+import { findWrist } from './figure/hands';
 import { stationAt } from './figure/limb';
 import { locator } from './figure/locate';
 import { Level } from './figure/proportions';
@@ -116,6 +118,32 @@ test('trousers do not fold over where the line of a leg wobbles', () => {
   const { panels } = fitOutfit(body, { ...figure, legs: { ...figure.legs, left } }, [jeans]).lower;
   const seam = panels.find(({ side }) => side === 'left').rows.map(([{ to }]) => to.y);
   expect(seam).toEqual(seam.toSorted((a, b) => a - b));
+});
+
+test('the legs of very short shorts part before their hems', () => {
+  const { cutout, parts, legs } = jeans;
+  const box = { x: 0, y: 0, width: cutout.width, height: Math.round(1.25 * legs.crotch.y) };
+  const shorts = { ...jeans, cutout: crop(cutout, box), parts: crop(parts, box) };
+  const { panels } = fitOutfit(sitter.body, sitter.figure, [shorts]).lower;
+  const [left, right] = SIDES.map((side) => panels.find((panel) => panel.side === side).rows.at(-1));
+  const innerEnd = (hem) => hem.findLast(({ across }) => Math.abs(across) <= 1).to.x;
+  expect(innerEnd(right) - innerEnd(left)).toBeGreaterThan(0.008 * sitter.figure.stature);
+});
+
+test('a wrist that the pose guessed too high moves to where the arm goes behind the body', () => {
+  const { body, figure } = sitter;
+  const { width } = body.regions;
+  const edge = Math.round(0.1 * figure.stature);
+  const regions = {
+    ...body.regions,
+    data: body.regions.data.map((_, at) => (at % width < edge ? Region.skin : Region.top)),
+  };
+  const wristAt = (visibility) => {
+    const pose = { elbow: { left: { x: 0, y: 200 } }, wrist: { left: { x: edge / 2, y: 200, visibility } } };
+    return findWrist({ ...body, regions, pose }, 'left', figure.stature).x;
+  };
+  expect(wristAt(0.3)).toBeGreaterThan(0.95 * edge);
+  expect(wristAt(1)).toBe(edge / 2);
 });
 
 test('a skirt covers both thighs of someone who sits with one turned out', () => {

@@ -115,7 +115,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   });
   const waistY = mix(armpitY, bottom, 0.6);
   const waist = bothSides((side) => ({ x: flanks.at[side](waistY), y: waistY }));
-  const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY, rough });
+  const trousers = legs && fitLegs(fitting, { sketch, legs, waist, waistLevel: levelAt(waistY), top: waistY });
 
   return {
     clothing: { ...clothing, bodice },
@@ -134,7 +134,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
 
 function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitted {
   const { figure, waistline } = fitting;
-  const { cutout, legs, rough } = clothing;
+  const { cutout, legs } = clothing;
   const waist = clothing.waist ?? shapeless();
   const waistY = Math.max(waist.left.y, waist.right.y);
   const flanks = flanksOf(sketch, isFront, waistY + sketch.step) ?? shapeless();
@@ -142,8 +142,7 @@ function fitBottoms(fitting: Fitting, clothing: Clothing, sketch: Sketch): Fitte
   const scale = figure.stature * perPixel;
   const fitted = { clothing, scale, from: waistline, cuffs: { left: null, right: null } };
   if (legs) {
-    const { panels, end } =
-      fitLegs(fitting, { sketch, legs, waist, waistLevel: waistline, top: 0, rough }) ?? shapeless();
+    const { panels, end } = fitLegs(fitting, { sketch, legs, waist, waistLevel: waistline, top: 0 }) ?? shapeless();
     return { ...fitted, panels, hem: end };
   }
   const hem = hemFor(clothing, waistline + (flanks.bottom - waistY) * perPixel, waistline);

@@ -12,12 +12,15 @@ import {
   type Point,
   type Side,
 } from '../geometry/point';
-import { mix } from '../geometry/scalar';
+import { clamp, mix } from '../geometry/scalar';
+import { boundsOf, select } from '../picture/convert';
 
 /** An armhole is at most this deep, as a share of the width across the shoulders. */
 const DEEPEST_ARMHOLE = 0.52;
 /** A sleeve shorter than this share of that width only caps the shoulder. */
 const CAP_SLEEVE = 0.17;
+/** As a share of the chest's width. */
+const NECKBAND = 0.03;
 
 /** The outline's corners, the points that lie farthest out and, by the weight `upward`, highest. */
 function cornersOf(sketch: Sketch, upward: number): Pair<Point> {
@@ -86,9 +89,23 @@ function withTrueArmpits(bodice: Bodice): Bodice {
   return { ...bodice, armpit };
 }
 
+/** A neck point may lie at a collar's far corner. It moves in to the opening, which must go round the neck. */
+function withRoomForNeck(bodice: Bodice, sketch: Sketch): Bodice {
+  const { neck, armpit, sleeves } = bodice;
+  const inside = boundsOf(select(sketch, [Part.inside]));
+  if (!neck || !inside || !(sleeves.left ?? sleeves.right) || inside.width * sketch.step < 0.45 * span(neck))
+    return bodice;
+  const edges = { left: inside.x * sketch.step, right: (inside.x + inside.width) * sketch.step };
+  const moved = bothSides((side) => {
+    const beyond = (OUTWARD[side] * (neck[side].x - edges[side])) / span(armpit) - NECKBAND;
+    return { x: neck[side].x - OUTWARD[side] * clamp(beyond, 0, 0.08) * span(armpit), y: neck[side].y };
+  });
+  return { ...bodice, neck: moved };
+}
+
 /** A bodice's landmarks as a tailor would have them. */
 export const regularised = (bodice: Bodice, sketch: Sketch): Bodice =>
-  [withoutFrills, offShoulder, withRoomForArms, withoutCaps, withTrueArmpits].reduce(
+  [withoutFrills, offShoulder, withRoomForArms, withoutCaps, withTrueArmpits, withRoomForNeck].reduce(
     (mended, mend) => mend(mended, sketch),
     bodice,
   );

@@ -34,7 +34,6 @@ export interface LegsCut {
   waistLevel: number;
   /** The height in the cutout where the mesh starts. */
   top: number;
-  rough: boolean;
 }
 
 /** Across the hips, trousers measure about this share of their wearer's stature. */
@@ -64,7 +63,7 @@ function stitchOn(side: Side, ring: Ring, column: number): Stitch {
 /** Lays each half of a pair of trousers over its hip and down its leg. */
 export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end: number } | undefined {
   const { figure, ease, shoeline } = wearing;
-  const { sketch, legs, waist, waistLevel, top, rough } = cut;
+  const { sketch, legs, waist, waistLevel, top } = cut;
   const { stature, trunk } = figure;
   const waistY = middle(waist).y;
   const cuffsMiddle = between(legs.cuffs.left.inner, legs.cuffs.right.inner);
@@ -74,8 +73,8 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
     [crotchY, legs.crotch.x],
     [Math.max(cuffsMiddle.y, crotchY + 1), cuffsMiddle.x],
   ]);
-  // The floor shows in the fork, where the legs lie too close to be cut apart.
-  const clearOfSeam = (y: number): number => (rough ? Math.min(0.035 * span(waist), (y - crotchY) / 4) : 0);
+  // The ground shows in the fork, where the legs lie too close to be cut apart.
+  const clearOfSeam = (y: number): number => Math.min(0.03 * span(waist), (y - crotchY) / 3);
   const holds = bothSides(
     (side): Panel['holds'] =>
       // The halves overlap above the crotch, so no crack shows down the fly.
@@ -110,7 +109,7 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
     const rows = meshSteps(end - levelAt(top), (down) => {
       const y = mix(top, sketch.height * sketch.step, down);
       const level = levelAt(y);
-      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.065 * length, level);
+      const parted = smoothstep(CROTCH_LEVEL - 0.015, CROTCH_LEVEL + 0.08 * length, level);
       const [outerX, innerX] = [at[side](y), y < crotchY ? seamAt(y) : inseamAt(y)];
 
       const row = rowAt(trunk, Math.min(level, mix(Level.crotch + 0.04, Level.hip, seated)));

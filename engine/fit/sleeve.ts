@@ -80,7 +80,8 @@ function layOnArm({ figure, ease }: Wearing, { pattern, bodice, side, scale, dra
     const fromMuscle = Math.max(0, stationAt(limb, WIDEST).radius - station.radius);
     const radius = station.radius + Math.min(1, hanging) * fromMuscle + hanging * 0.003 * stature;
     const snug = radius * 1.03 + mix(0.6, 0.3, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level)) * ease * stature;
-    const roomiest = stature * mix(0.018, 0.007, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level));
+    const roomiest =
+      stature * (mix(0.018, 0.007, smoothstep(ArmLevel.elbow, ArmLevel.wrist, level)) + 0.012 * pattern.billow);
     // A cuff is pushed in with the hand that goes into a pocket.
     const pushedIn = behind || pocket ? smoothstep(ArmLevel.wrist, ArmLevel.wrist - 0.06, level) : 1;
     const spare = clamp(ownRadius(level) - snug, 0, roomiest) * clamp((level + 0.01) / 0.13, 0, 1) * pushedIn;

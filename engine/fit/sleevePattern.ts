@@ -28,6 +28,8 @@ export interface SleevePattern {
   length: number;
   /** Past its middle, in lengths of its seam. */
   width: number;
+  /** From 0 to 1: how surely it is cut wide, and does not merely lie spread out. */
+  billow: number;
   /** The share of the length over which the rungs fan out. */
   fan: number;
   /** From 0 at the seam to 1 at the cuff. */
@@ -127,14 +129,15 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve, r
   const abreast = nearestIndex(outerEdge.slice(0, outerEdge.length >> 1), armpit) / outerEdge.length + 0.12;
   const fan = clamp(Math.min(1 - innerLength / length, length > 2.2 * seamLength ? abreast : 1), 0.1, 0.97);
   const innerShare = (share: number): number => clamp((share - fan) / (1 - fan), 0, 1);
-  const cuffWidth = distance(cuff.outer, cuff.inner) / seamLength;
   const rungAt = (share: number): Rung => [outerAt(share * length), innerAt(innerShare(share) * innerLength)];
+  const cuffWidth = distance(...rungAt(1)) / seamLength;
   const width = distance(...rungAt(mix(fan, 1, 0.6))) / seamLength;
   return {
     side,
     holds: (shortened ?? edges) === dense ? holds : trimmed,
     length: Math.min(lengthOf(outerSeen), 1.04 * lengthOf(resample(outerSeen, 3))),
     width,
+    billow: long && !rough ? smoothstep(0.6, 0.9, width) : 0,
     fan,
     innerShare,
     rungAt,

@@ -11,7 +11,7 @@ import { stationAt } from './figure/limb';
 import { locator } from './figure/locate';
 import { ArmLevel, Level } from './figure/proportions';
 import { regionAt, walk } from './figure/survey';
-import { edgeOf, rowAt, type Row } from './figure/trunk';
+import { edgeOf, isOverTrunk, rowAt, type Row } from './figure/trunk';
 
 export const UPPER_WEAR: Region[] = [Region.top, Region.outerwear];
 export const LOWER_WEAR: Region[] = [Region.trousers, Region.skirt, Region.belt];
@@ -55,11 +55,12 @@ export function asSeparates(body: Body, figure: Figure): Body {
     const point = { x: index % width, y: Math.floor(index / width) };
     const offset = subtract(point, waist.centre);
     if (dot(offset, up) > 0) return Region.top;
-    const onSleeve = Object.values(figure.arms).some(({ limb }) =>
-      [...limb, stationAt(limb, ArmLevel.wrist + 0.015)].some(
-        ({ x, y, clothedRadius }) =>
-          (x - point.x) ** 2 + (y - point.y) ** 2 < Math.max(1.3 * clothedRadius, 0.03 * figure.stature) ** 2,
-      ),
+    const onSleeve = Object.values(figure.arms).some(
+      ({ limb, far }) =>
+        [...limb, stationAt(limb, ArmLevel.wrist + 0.015)].some(
+          ({ x, y, clothedRadius }) =>
+            (x - point.x) ** 2 + (y - point.y) ** 2 < Math.max(1.3 * clothedRadius, 0.03 * figure.stature) ** 2,
+        ) && !(far && isOverTrunk(figure.trunk, point)),
     );
     return onSleeve ? Region.top : Region.skirt;
   });

@@ -53,9 +53,11 @@ function smoothed(knots: [y: number, x: number][], reach: number, tolerance: num
 const STEEPEST = 0.4;
 
 /** Gives x times the side's outward sign. */
-function reachUnderSleeve(rows: Row[], side: Side, step: number): (y: number) => number {
+function reachUnderSleeve(rows: Row[], side: Side, step: number, corner: Row): (y: number) => number {
   const reaches = rows.map((row) => (row.covered[side] ? Infinity : OUTWARD[side] * row[side]));
   for (let at = 1; at < rows.length; at++) reaches[at] = Math.min(reaches[at], reaches[at - 1] + STEEPEST * step);
+  for (let at = rows.indexOf(corner) - 1; at >= 0; at--)
+    reaches[at] = Math.min(reaches[at], reaches[at + 1] + STEEPEST * step);
   return (y) => reaches[Math.max(0, Math.round((y - rows[0].y) / step))] ?? -Infinity;
 }
 
@@ -83,7 +85,7 @@ export function flanksOf(parts: Sketch, holds: Holds, top: number, even = false)
   const close = bothSides((side) => sideAt(side, NEAR));
   const bumpAt = (side: Side, y: number): number => OUTWARD[side] * (close[side](y) - broad[side](y));
   return {
-    underSleeve: bothSides((side) => reachUnderSleeve(rows, side, parts.step)),
+    underSleeve: bothSides((side) => reachUnderSleeve(rows, side, parts.step, flanks[side].at(-1)!)),
     bottom: hem.y + parts.step / 2,
     at: bothSides((side) => {
       const clear = flanks[side].filter(({ covered }) => covered[side]).length < 0.2 * flanks[side].length;

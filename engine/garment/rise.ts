@@ -1,6 +1,6 @@
 import { poseWithin } from '../body/pose';
 import { bothSides, middle, OUTWARD, type Pair, type Point, span } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
+import { bell, clamp, mix } from '../geometry/scalar';
 import { newMask, newPicture, type Picture } from '../picture/raster';
 import { samplePicture } from '../picture/sample';
 import type { Clothing } from './garment';
@@ -9,6 +9,7 @@ import type { Clothing } from './garment';
 const [LEAST_RISE, USUAL_RISE] = [0.42, 0.7];
 /** How much narrower the new waist is than the cloth that shows, on each side. */
 const NARROWING = 0.05;
+const BAND = 0.09;
 
 /** The x of each leg's edges on a row. */
 function thighsAt({ width, height, data }: Picture, y: number, fork: number): Pair<{ outer: number; inner: number }> {
@@ -18,6 +19,15 @@ function thighsAt({ width, height, data }: Picture, y: number, fork: number): Pa
     left: { outer: left[0] ?? fork, inner: left.at(-1) ?? fork },
     right: { outer: right.at(-1) ?? fork, inner: right[0] ?? fork },
   };
+}
+
+/** The light on a waistband, a fly and two pockets. The place is in widths of the waist, from the middle of its top. */
+function seamShade(across: number, down: number): number {
+  const seam = (off: number): number => 0.22 * bell(off, 0.014, 0.007) - 0.45 * bell(off, 0, 0.008);
+  if (down < BAND) return 1 + seam(BAND - down) + seam(across);
+  const fly = down < 0.38 ? across - 0.075 : Math.hypot(across, down - 0.38) - 0.075;
+  const pocket = Math.hypot(0.46 - Math.abs(across), 1.3 * (down - BAND)) - 0.2;
+  return 1 + seam(BAND - down) + seam(across) + (across > 0 ? 0.6 * seam(fly) : 0) + seam(pocket);
 }
 
 /** Continues trousers upward with a reflection of their thighs, where their wearer's top hid them down to near the crotch. */
@@ -46,7 +56,8 @@ export function withFullRise(clothing: Clothing): Clothing {
       const inner = mix(shown[side].inner, legs.crotch.x, Math.min(up / (join - legs.crotch.y), 1));
       const share = clamp((x - inner) / (outer - inner || 1), 0, 1);
       samplePicture(cutout, mix(thighs[side].inner, thighs[side].outer, share), from, colour);
-      taller.data.set(colour, at);
+      const shade = seamShade((x - legs.crotch.x) / wide, (y - corners[side].y) / wide);
+      for (let c = 0; c < 3; c++) taller.data[at + c] = Math.min(255, colour[c] * shade);
       const within = Math.min(OUTWARD[side] * (outer - x), OUTWARD[side] * (x - inner) + 1);
       taller.data[at + 3] = y < corners[side].y ? 0 : 255 * clamp(within, 0, 1);
     }

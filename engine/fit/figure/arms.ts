@@ -96,6 +96,8 @@ export function findArms(
     // A hidden hand that has crossed the chest is tucked into folded arms, which stay in front.
     const behind = seen < 0.25 && (low || (wristOut > 0.04 * stature && pose.wrist[side].y > pose.elbow[side].y));
     const lastSeen = between(limb[limb.length - 1], fingertips, mix(-0.15, 0.8, seen));
+    // Curled fingers make a hand in plain view seem short.
+    const clear = pose.wrist[side].visibility > 0.95;
     const pocketed = regionAt(body, between(lastSeen, fingertips, 0.3)) !== Region.background;
     return {
       limb: !behind
@@ -110,7 +112,7 @@ export function findArms(
       ),
       behind,
       far: far[side],
-      pocket: low && !behind && seen < 0.7 && pocketed ? lastSeen : undefined,
+      pocket: low && !behind && seen < (clear ? 0.45 : 0.7) && pocketed ? lastSeen : undefined,
     };
   });
   return { arms, build };

@@ -128,10 +128,23 @@ function shapeOf({ photo, figure, light }: Stage, undressed: Undressed, underlay
 }
 
 /** Carries a shape on down the legs, and clears it where it is not needed. Gives the places that new clothes leave in view. */
-function settle({ box, field }: Patch, stage: Stage, undressed: Undressed, { to, width, legged }: Underlay): Point[] {
+function settle(
+  { box, field }: Patch,
+  stage: Stage,
+  undressed: Undressed,
+  { to, width, legged, continues }: Underlay,
+): Point[] {
   const { figure, light, outfit } = stage;
   const onLegs = SIDES.map((side) =>
-    locator(figure.legs[side].map(({ x, y, level, radius }) => ({ x, y, level, radius: 1.12 * width * radius }))),
+    locator(
+      figure.legs[side].map(({ x, y, level, radius }) => ({
+        x,
+        y,
+        level,
+        radius:
+          (1.12 - 0.2 * smoothstep(Level.crotch, Level.knee, level) * Number(continues.length > 0)) * width * radius,
+      })),
+    ),
   );
   const garments = layersOf(outfit);
   const panels = garments.flatMap((garment) => garment.panels);

@@ -3,9 +3,9 @@ import type { Fitted } from '../../fit/fit';
 import type { Panel, Stitch } from '../../fit/panel';
 import { pathThrough, smoothProfile } from '../../geometry/curve';
 import { between, direction, OUTWARD, type Point } from '../../geometry/point';
-import { clamp, smoothstep } from '../../geometry/scalar';
+import { clamp, mix, smoothstep } from '../../geometry/scalar';
 import type { Sitter } from '../../sitter';
-import { shadeOf, type Colour, type Light } from '../light';
+import { brightness, shadeOf, type Colour, type Light } from '../light';
 import { boxAround, cellAt, valueAt, type Patch } from '../patch';
 import { sculpt, type Relief, type Spot } from '../relief';
 import type { BorrowedFolds } from './borrowedFolds';
@@ -52,17 +52,23 @@ function placer({ rows }: Panel): (spot: Spot) => Point {
 }
 
 /** Adds real folds to made-up ones, in place, and dulls their crests, which would make any cloth look like satin. */
-function finish({ box, cell, field: { width, height, data } }: Patch, real?: Patch): void {
+function finish({ box, cell, field: { width, height, data } }: Patch, real: Patch | undefined, share: number): void {
   for (let row = 0, at = 0; row < height; row++) {
     for (let column = 0; column < width; column++, at++) {
-      const fold = data[at] + (real ? cellAt(real, box.x + column * cell, box.y + row * cell) : 0);
+      const fold = data[at] + (real ? share * cellAt(real, box.x + column * cell, box.y + row * cell) : 0);
       data[at] = fold > 0 ? fold / (1 + fold / BRIGHTEST_CREST) : fold;
     }
   }
 }
 
 /** Made-up folds, which give way to the old garment's real ones. */
-function reliefOf({ body, figure, light }: Sitter, fitted: Fitted, panel: Panel, real?: BorrowedFolds): Relief {
+function reliefOf(
+  { body, figure, light }: Sitter,
+  fitted: Fitted,
+  panel: Panel,
+  colour: Colour,
+  real?: BorrowedFolds,
+): Relief {
   const { stature } = figure;
   const { kind, wearer } = fitted.clothing;
   const place = placer(panel);
@@ -79,7 +85,8 @@ function reliefOf({ body, figure, light }: Sitter, fitted: Fitted, panel: Panel,
   );
   const cell = Math.max(1, Math.round(stature / 700));
   const relief = sculpt({ box, cell, stature, light, place }, ridges);
-  finish(relief.shade, real?.shade);
+  // On pale cloth, an old garment's seams and glints would pass for stains.
+  finish(relief.shade, real?.shade, mix(1, 0.55, smoothstep(150, 230, brightness(colour))));
   return relief;
 }
 
@@ -123,7 +130,7 @@ export function shadePanel(
   real?: BorrowedFolds,
 ): { rows: LitStitch[][]; folds: Patch } {
   const { role, side } = panel;
-  const { heights, shade: folds } = reliefOf(sitter, fitted, panel, real);
+  const { heights, shade: folds } = reliefOf(sitter, fitted, panel, colour, real);
   const contrast = fitted.clothing.wearer ? 0.2 : 0.34;
   // A packshot's white is as bright as a picture gets. On a person it is dimmer, which leaves room for highlights.
   const lift = role === 'back' ? -0.25 : 0.035 - 0.09 * smoothstep(170, 255, Math.min(...colour));
