@@ -79,7 +79,7 @@ export function fitLegs(wearing: Wearing, cut: LegsCut): { panels: Panel[]; end:
     (side): Panel['holds'] =>
       // The halves overlap above the crotch, so no crack shows down the fly.
       (part, x, y) =>
-        (part === Part.front || y > (waistY + crotchY) / 2) &&
+        (part === Part.front || (part === Part.inside && y > (waistY + crotchY) / 2)) &&
         OUTWARD[side] * (x - seamAt(y)) > (y < crotchY ? -2 * sketch.step : clearOfSeam(y)),
   );
   const { left, right } = bothSides((side) => flanksOf(sketch, holds[side], waistY + 2 * sketch.step));

@@ -74,6 +74,7 @@ export class EnginePool implements StoppableEngine {
 
   private async run<Result>(call: Call, signal: AbortSignal): Promise<Result> {
     signal.throwIfAborted();
+    if (this.closed) throw new Refusal('unavailable', 'The server is stopping.');
     this.lastCallAt = performance.now();
     const process = this.idle.pop() ?? (await this.nextFree(signal));
     try {
