@@ -6,7 +6,7 @@ import type { DressRequest, DressResult, Engine } from './engine';
 import { garmentOf, readGarment } from './garment/read';
 import { loadModels, type Models } from './models/models';
 import { decodePicture } from './picture/decode';
-import { encodePicture, thumbnailOf } from './picture/encode';
+import { withThumbnail } from './picture/encode';
 import { sitterPacking, studySitter } from './sitter';
 
 export type * from './engine';
@@ -21,8 +21,7 @@ async function dressStored(models: Models, request: DressRequest): Promise<Dress
   ]);
   const sitter = stored ?? studySitter(await analyseBody(models, photo));
   const { picture, changedArea } = await dress(photo, sitter, garments, request.quality);
-  const [encoded, thumbnail] = await Promise.all([encodePicture(picture, 'image/jpeg'), thumbnailOf(picture)]);
-  return { picture: encoded, thumbnail, changedArea };
+  return { ...(await withThumbnail(picture, 'image/jpeg')), changedArea };
 }
 
 export async function loadEngine(modelsDir?: string): Promise<Engine> {

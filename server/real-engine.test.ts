@@ -22,7 +22,12 @@ describe.skipIf(onPostgres)('with the real engine in its own process', () => {
       .jpeg()
       .toBuffer();
 
-  test('the rehearsal gets through every step', () => expect(rehearse(pool)).resolves.toBeUndefined());
+  test('the rehearsal dresses four garments, but not on an engine that is in use', async () => {
+    await rehearse(pool);
+    expect(pool.callsSoFar).toBe(9);
+    await rehearse(pool);
+    expect(pool.callsSoFar).toBe(9);
+  });
 
   test('pictures from a phone give an upright result, and nothing served carries metadata', async () => {
     const shopper = await server.signIn();

@@ -78,3 +78,16 @@ export function offerSamples(context: Context): Promise<void> {
   work.catch(() => stocking.delete(context));
   return work;
 }
+
+const LULL_MS = 10_000;
+
+/** Has the samples ready before anyone searches, in the first lull, so as not to slow start-up or a try-on. Answers the way to call that off. */
+export function offerSamplesSoon(context: Context): () => void {
+  const timer = setInterval(() => {
+    if (context.engine.idleFor() < LULL_MS) return;
+    clearInterval(timer);
+    // After a failure the first search tries again, and reports it.
+    offerSamples(context).catch(() => {});
+  }, 1000);
+  return () => clearInterval(timer);
+}

@@ -1,8 +1,9 @@
 import type { AddressInfo } from 'node:net';
+import { offerSamplesSoon } from '../catalogue/samples';
 import type { Context } from '../context';
+import { rehearseSoon } from '../engine/rehearsal';
 import { startHousekeeping } from '../housekeeping';
 import { createServer } from '../http/server';
-import { prepareInLull } from '../lull';
 import { isLoopback, type Settings } from '../settings';
 import { startWorker } from '../tryons/worker';
 import { untilStopped } from './runtime';
@@ -15,12 +16,14 @@ export async function serve(context: Context, withWorker: boolean): Promise<void
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${PORT} is taken. Set PORT to another.`) : error;
   });
   const stopHousekeeping = startHousekeeping(context);
-  const cancelPreparing = prepareInLull(context);
+  const cancelSamples = offerSamplesSoon(context);
+  const cancelRehearsal = rehearseSoon(context.engine);
   const stopped = untilStopped();
   console.log(greeting(context.settings, api.server.address() as AddressInfo));
 
   await stopped;
-  cancelPreparing();
+  cancelSamples();
+  cancelRehearsal();
   await Promise.all([api.close(), stopWorker?.(), stopHousekeeping()]);
 }
 

@@ -15,17 +15,19 @@ const READ_TIMEOUT_MS = 90_000;
 const RESTART_DELAY_MS = 1000;
 const HUGE_PIXELS = 30_000_000;
 const MAX_HELD_UPLOAD_BYTES = 256 * 1024 * 1024;
-const RESIDENT_BYTES_EACH = 540 * 1024 * 1024;
+const RESIDENT_BYTES_EACH = 505 * 1024 * 1024;
 
 export interface StoppableEngine extends Engine {
   /** Aborting stops the work, and rejects with the signal's reason. */
   dress(request: DressRequest, signal?: AbortSignal): Promise<DressResult>;
-  /** The milliseconds since a call last began, or since start-up. */
+  /** The milliseconds since a call last began or ended, or since start-up. */
   idleFor(): number;
+  readonly callsSoFar: number;
 }
 
 /** The engine, in child processes that are kept loaded and are replaced when they end. */
 export class EnginePool implements StoppableEngine {
+  callsSoFar = 0;
   private readonly processes = new Set<EngineProcess>();
   private readonly idle: EngineProcess[] = [];
   private readonly waiting: ((process: EngineProcess) => void)[] = [];
@@ -75,11 +77,13 @@ export class EnginePool implements StoppableEngine {
   private async run<Result>(call: Call, signal: AbortSignal): Promise<Result> {
     signal.throwIfAborted();
     if (this.closed) throw new Refusal('unavailable', 'The server is stopping.');
+    this.callsSoFar++;
     this.lastCallAt = performance.now();
     const process = this.idle.pop() ?? (await this.nextFree(signal));
     try {
       return (await process.call(call, signal)) as Result;
     } finally {
+      this.lastCallAt = performance.now();
       if (this.isSwollen(process)) process.kill();
       this.release(process);
     }

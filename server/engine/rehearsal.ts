@@ -1,16 +1,29 @@
-import type { Engine } from '../../engine/engine';
 import { drawFigure } from '../../engine/samples/figure';
 import { drawGarment, type SampleKind } from '../../engine/samples/garments';
+import type { StoppableEngine } from './pool';
 
 const KINDS: SampleKind[] = ['tShirt', 'jacket', 'dress', 'jeans'];
+const DELAY_MS = 3000;
 
-/** Dresses a drawn figure, so that the first shopper finds the models loaded and the engine's loops compiled. */
-export async function rehearse(engine: Engine): Promise<void> {
-  const verdict = await engine.checkPhoto(await drawFigure({ view: 'half', width: 768 }));
-  if (verdict.status === 'rejected') throw new Error(`The drawn figure was rejected: ${verdict.reason}`);
+/**
+ * Dresses a drawn figure, so that the first shopper finds the models loaded and the engine's loops compiled.
+ * It stops once anyone else has called the engine.
+ */
+export async function rehearse(engine: StoppableEngine): Promise<void> {
+  let ownCalls = 0;
+  const takeTurn = (): boolean => engine.callsSoFar === ownCalls++;
+  const verdict = takeTurn() && (await engine.checkPhoto(await drawFigure({ view: 'half', width: 768 })));
+  if (!verdict || verdict.status === 'rejected') return;
   const photo = { picture: verdict.picture.bytes, analysis: verdict.analysis };
   for (const kind of KINDS) {
-    const { picture, analysis, category } = await engine.readGarment(await drawGarment(kind, { width: 720 }));
-    await engine.dress({ photo, garments: [{ picture: picture.bytes, analysis, category }], quality: 'fast' });
+    const garment = takeTurn() && (await engine.readGarment(await drawGarment(kind, { width: 720 })));
+    if (!garment || !takeTurn()) return;
+    await engine.dress({ photo, garments: [{ ...garment, picture: garment.picture.bytes }], quality: 'fast' });
   }
+}
+
+/** Answers the way to call it off. Whatever fails here is reported when a shopper meets it. */
+export function rehearseSoon(engine: StoppableEngine): () => void {
+  const timer = setTimeout(() => rehearse(engine).catch(() => {}), DELAY_MS);
+  return () => clearTimeout(timer);
 }
