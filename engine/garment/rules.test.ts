@@ -78,8 +78,8 @@ describe('trousers hidden down to the crotch', () => {
     const whole = withFullRise({ kind: 'trousers', cutout, wearer: null, ...(await measured()) } as Clothing);
     const colourAt = (x: number, y: number) => [...whole.cutout.data.subarray(4 * (200 * y + x)).slice(0, 4)];
     expect(whole.legs.crotch.y - whole.waist.left.y).toBeGreaterThan(48);
-    expect(colourAt(100, 20)[2]).toBeLessThan(0.9 * 0xc0);
-    for (const x of [70, 90, 130]) expect(colourAt(x, 32)).toEqual([0x20, 0x40, 0xc0, 255]);
+    expect(colourAt(Math.floor(whole.legs.crotch.x), 20)[2]).toBeLessThan(0.9 * 0xc0);
+    for (const x of [70, 85, 130]) expect(colourAt(x, 32)).toEqual([0x20, 0x40, 0xc0, 255]);
     expect(colourAt(100, 120)[3]).toBe(0);
     expect(withFullRise(whole)).toBe(whole);
   });
