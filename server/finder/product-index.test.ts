@@ -26,7 +26,7 @@ test("a scan gives what sorting every product's best colour gives", async () => 
       const expected = sorted
         .filter((entry) => sorted.find(({ product }) => product === entry.product) === entry)
         .slice(0, 3);
-      const found = await closestOn(shelf, Float32Array.of(1, 0), -0.001, 3);
+      const found = await closestOn(shelf, Float32Array.of(1, 0), 0, 3);
       expect(found.map(({ lookId }) => Number(lookId))).toEqual(expected.map(({ value }) => value));
     }),
     { seed: 1 },
