@@ -1,4 +1,4 @@
-import { Part, type Bodice } from '../garment/garment';
+import { isSleeved, Part, type Bodice } from '../garment/garment';
 import { hasThinStrap } from '../garment/straps';
 import { lengthOf, pathThrough, type Curve } from '../geometry/curve';
 import {
@@ -69,8 +69,7 @@ export function shoulderPins(wearing: Wearing, bodice: Bodice, scale: number): P
   const lines = bothSides((side) => restingLine(hasThinStrap(bodice, side) ? { ...wearing, ease: 0 } : wearing, side));
   const neckSpan = distance(lines.left[0], lines.right[0]);
   const bodySpan = neckSpan + lengthOf(lines.left) + lengthOf(lines.right);
-  const sleeved = SIDES.some((side) => sleeves[side]);
-  const widthScale = sleeved
+  const widthScale = isSleeved(bodice)
     ? mix(scale, bodySpan / span(shoulder), 0.5)
     : (scale * bodySpan) / (0.215 * wearing.figure.stature);
   /** How far out along the shoulder a pair of points falls, from 0 at the neck to 1 at the seam. */

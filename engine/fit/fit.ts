@@ -1,5 +1,5 @@
 import { Refusal } from '@tryon/contract';
-import { Part, type Bodice, type Clothing } from '../garment/garment';
+import { isSleeved, Part, type Bodice, type Clothing } from '../garment/garment';
 import { shrinkParts, type Sketch } from '../garment/sketch';
 import { bothSides, middle, SIDES, span, type Pair } from '../geometry/point';
 import { clamp, mix } from '../geometry/scalar';
@@ -73,7 +73,7 @@ function fitBodice(fitting: Fitting, clothing: Clothing, sketch: Sketch, bodice:
   const { cutout, legs, wearer, rough } = clothing;
   const armpitY = Math.max(bodice.armpit.left.y, bodice.armpit.right.y);
   const separate = clothing.kind === 'top' || clothing.kind === 'outerwear';
-  const sleeved = SIDES.some((side) => bodice.sleeves[side]);
+  const sleeved = isSleeved(bodice);
   const flanks = drawnIn(
     flanksOf(sketch, isFront, armpitY) ?? shapeless(),
     rough && sleeved ? ROUGH_EDGE * span(bodice.armpit) : 0,

@@ -1,4 +1,4 @@
-import { type Bodice, Part } from '../garment/garment';
+import { type Bodice, isSleeved, Part } from '../garment/garment';
 import { NO_CLOTH, pointsOf, type Sketch } from '../garment/sketch';
 import {
   between,
@@ -91,10 +91,9 @@ function withTrueArmpits(bodice: Bodice): Bodice {
 
 /** A neck point may lie at a collar's far corner. It moves in to the opening, which must go round the neck. */
 function withRoomForNeck(bodice: Bodice, sketch: Sketch): Bodice {
-  const { neck, armpit, sleeves } = bodice;
+  const { neck, armpit } = bodice;
   const inside = boundsOf(select(sketch, [Part.inside]));
-  if (!neck || !inside || !(sleeves.left ?? sleeves.right) || inside.width * sketch.step < 0.45 * span(neck))
-    return bodice;
+  if (!neck || !inside || !isSleeved(bodice) || inside.width * sketch.step < 0.45 * span(neck)) return bodice;
   const edges = { left: inside.x * sketch.step, right: (inside.x + inside.width) * sketch.step };
   const moved = bothSides((side) => {
     const beyond = (OUTWARD[side] * (neck[side].x - edges[side])) / span(armpit) - NECKBAND;

@@ -42,6 +42,8 @@ export interface Bodice {
   sleeves: Pair<Sleeve | null>;
 }
 
+export const isSleeved = ({ sleeves }: Bodice): boolean => Boolean(sleeves.left ?? sleeves.right);
+
 export interface Legs {
   crotch: Point;
   cuffs: Pair<Cuff>;

@@ -10,9 +10,11 @@ function rimOf({ width, height }: Picture): number[] {
   return rim;
 }
 
+export const usualColour = ({ data }: Picture, pixels: number[]): Colour =>
+  [0, 1, 2].map((channel) => median(pixels.map((pixel) => data[4 * pixel + channel])));
+
 export function rimColour(picture: Picture): Colour {
-  const rim = rimOf(picture);
-  return [0, 1, 2].map((channel) => median(rim.map((pixel) => picture.data[4 * pixel + channel])));
+  return usualColour(picture, rimOf(picture));
 }
 
 export function gap({ data }: Picture, pixel: number, colour: Colour, shade = 1): number {

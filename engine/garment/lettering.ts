@@ -28,9 +28,9 @@ function marksOn(cutout: Picture, sketch: Sketch, whole: Mask): Record<'count' |
   const usual = median(cloth);
   const contrast = Math.max(LEAST_CONTRAST, OVER_TEXTURE * median(cloth.map((light) => Math.abs(light - usual))));
   const ink = { ...own, data: own.data.map((_, cell) => Number(Math.abs(lights[cell] - usual) > contrast)) };
-  const marks = components(ink).filter(({ value }) => value);
   const inked = sumOf(ink.data) / cloth.length;
   if (inked > 0.25) return { count: 0, inked };
+  const marks = components(ink).filter(({ value }) => value);
   const interior = erode(own, 2).data;
   const letters = marks.filter(
     ({ pixels, box }) =>

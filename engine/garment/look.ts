@@ -3,7 +3,7 @@ import { bothSides, type Pair, type Point } from '../geometry/point';
 import type { Models } from '../models/models';
 import type { Features } from '../models/onnx';
 import { type Box, type Field, newPicture, type Picture, type Size } from '../picture/raster';
-import { resizeOpaque, resizeField, scaleSize, wholeOf } from '../picture/resize';
+import { paste, resizeOpaque, resizeField, scaleSize, wholeOf } from '../picture/resize';
 import { rimColour } from './ground';
 import { type Odds, oddsFrom } from './kinds';
 
@@ -50,9 +50,7 @@ async function squared(picture: Picture, box: Box, side: number): Promise<{ view
   const [left, top] = [(side - small.width) >> 1, (side - small.height) >> 1];
   const view = newPicture({ width: side, height: side });
   new Uint32Array(view.data.buffer).fill(new Uint32Array(Uint8Array.of(...rimColour(small), 255).buffer)[0]);
-  for (let y = 0; y < small.height; y++) {
-    view.data.set(small.data.subarray(4 * y * small.width, 4 * (y + 1) * small.width), 4 * ((top + y) * side + left));
-  }
+  paste(view, small, { ...wholeOf(small), x: left, y: top });
   return { view, square: { x: box.x - left * step, y: box.y - top * step, width: side * step, height: side * step } };
 }
 

@@ -15,7 +15,7 @@ import {
 import { mix, quantile } from '../geometry/scalar';
 import { type Flanks, flanksOf } from './flanks';
 import { type Cut, darn, flawsIn, trim } from './flaws';
-import { type Bodice, type Clothing, Part } from './garment';
+import { type Bodice, type Clothing, isSleeved, Part } from './garment';
 import { NO_CLOTH, shrinkParts, type Sketch } from './sketch';
 
 const SKETCH_SIDE = 200;
@@ -80,8 +80,9 @@ function yokeDepth({ neck, shoulder, armpit, sleeves }: Bodice, x: number, y: nu
 }
 
 /** How far a point lies under the highest that cloth gets on a sleeved shoulder. A collar may stand beside the neck. */
-function underShoulder({ neck, shoulder, armpit, sleeves }: Bodice, x: number, y: number): number {
-  if (!neck || !(sleeves.left ?? sleeves.right)) return NaN;
+function underShoulder(bodice: Bodice, x: number, y: number): number {
+  const { neck, shoulder, armpit } = bodice;
+  if (!neck || !isSleeved(bodice)) return NaN;
   const side = x < middle(shoulder).x ? 'left' : 'right';
   const out = (x - neck[side].x) / (shoulder[side].x - neck[side].x);
   const room = span(armpit) * (0.015 + 0.35 * (1 - out) ** 2);

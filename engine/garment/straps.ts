@@ -1,7 +1,7 @@
 import { between, distance, type Point, type Side, SIDES, span } from '../geometry/point';
 import { clamp, median, mix } from '../geometry/scalar';
-import type { Picture } from '../picture/raster';
 import { type Bodice, type Clothing, Part } from './garment';
+import { usualColour } from './ground';
 
 // Lengths are shares of the chest's width.
 const [THINNEST, THIN] = [0.028, 0.07];
@@ -26,9 +26,6 @@ function rowsOf({ cutout, parts }: Clothing, top: Point, armpit: Point, chest: n
   }
   return [];
 }
-
-const colourOf = ({ data }: Picture, pixels: number[]): number[] =>
-  [0, 1, 2].map((c) => median(pixels.map((pixel) => data[4 * pixel + c])));
 
 /** Replaces all that lies round its course with a plain band. */
 function redraw({ cutout, parts }: Clothing, top: Point, root: Point, colour: number[], chest: number): void {
@@ -62,7 +59,7 @@ export function mendStraps(clothing: Clothing): void {
   const below = straps.flatMap(({ rows }) =>
     rows.flatMap((_, down) => rows.at(-1)!.map((pixel) => pixel + down * cutout.width)),
   );
-  const colour = colourOf(
+  const colour = usualColour(
     cutout,
     below.filter((pixel) => cutout.data[4 * pixel + 3] > 127),
   );

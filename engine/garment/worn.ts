@@ -3,7 +3,7 @@ import type { Pose } from '../body/body';
 import { likeliestRegions, regionChances } from '../body/chances';
 import { findPose, poseWithin } from '../body/pose';
 import { middle, span } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
+import { clamp, mix, sumOf } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { boundsOf, toMask } from '../picture/convert';
 import type { Field } from '../picture/raster';
@@ -36,7 +36,7 @@ function fitsInside({ shoulder }: Pose, matte: Field, kind: Kind): boolean {
   const box = boundsOf(toMask(matte));
   if (!box || CATEGORY_OF[kind] === 'bottoms') return true;
   const row = clamp(Math.round(middle(shoulder).y + 0.3 * span(shoulder)), 0, matte.height - 1) * matte.width;
-  const across = matte.data.subarray(row, row + matte.width).reduce((sum, share) => sum + share);
+  const across = sumOf(matte.data.subarray(row, row + matte.width));
   return span(shoulder) > 0.55 * across && Math.abs(middle(shoulder).y - box.y) < 0.9 * span(shoulder);
 }
 
