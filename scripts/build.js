@@ -4,9 +4,15 @@ import { writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { install, readJson, root, run } from './project.js';
+import { licencesOf } from './licences.js';
+import { install, root, run } from './project.js';
 
 const NOT_SOURCE = /^(\..*|node_modules|dist|test|ios|android)$|\.test\.tsx?$/;
+/** These load files of their own: native code, WebAssembly or a thread's script. */
+const UNBUNDLED = ['@electric-sql/pglite', '@litertjs/core', 'onnxruntime-common', 'pg-native', 'piscina', 'sharp'];
+/** The CommonJS packages in the bundle load Node's modules with this. */
+const REQUIRE =
+  "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);";
 const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf|svg)$/;
 
 /** @type {(path: string) => string[]} */
@@ -35,31 +41,38 @@ async function unlessUnchanged(output, sources, build) {
 }
 
 /**
- * Bundles server, engine and contract into dist/. Packages stay outside the bundle.
+ * Bundles server, engine and contract into dist/, with their packages: a thousand small files take seconds to load.
  * @type {() => Promise<void>}
  */
 export async function buildServer() {
   install();
   await unlessUnchanged('dist/onnxruntime', ['node_modules/onnxruntime-node/package.json'], copyOnnxRuntime);
-  await unlessUnchanged('dist/cli.js', ['server', 'engine', 'contract', 'scripts', 'package.json'], async () => {
-    const { build, stop } = await import('esbuild');
-    await build({
-      absWorkingDir: root,
-      entryPoints: ['server/cli.ts', ...sourceFiles('server').filter((file) => file.endsWith('-worker.ts'))],
-      entryNames: '[name]',
-      outdir: 'dist',
-      bundle: true,
-      splitting: true,
-      format: 'esm',
-      platform: 'node',
-      target: 'node20',
-      // Node 20 gives each spread object a shape of its own, which keeps throwing away the engine's optimised loops.
-      supported: { 'object-rest-spread': false },
-      external: Object.keys(readJson('package.json').dependencies),
-      plugins: [useCopiedOnnxRuntime],
-    }).catch(() => process.exit(1));
-    await stop();
-  });
+  await unlessUnchanged(
+    'dist/cli.js',
+    ['server', 'engine', 'contract', 'scripts', 'package.json', 'package-lock.json'],
+    async () => {
+      const { build, stop } = await import('esbuild');
+      const { metafile } = await build({
+        absWorkingDir: root,
+        entryPoints: ['server/cli.ts', ...sourceFiles('server').filter((file) => file.endsWith('-worker.ts'))],
+        entryNames: '[name]',
+        outdir: 'dist',
+        bundle: true,
+        splitting: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+        // Node 20 gives each spread object a shape of its own, which keeps throwing away the engine's optimised loops.
+        supported: { 'object-rest-spread': false },
+        external: UNBUNDLED,
+        banner: { js: REQUIRE },
+        metafile: true,
+        plugins: [useCopiedOnnxRuntime],
+      }).catch(() => process.exit(1));
+      await stop();
+      writeFileSync(join(root, 'dist/LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)));
+    },
+  );
 }
 
 /**

@@ -38,7 +38,7 @@ export async function openContext(
     db: database.db,
     storage,
     queue,
-    mailer: createMailer(settings, terminal),
+    mailer: await createMailer(settings, terminal),
     engine,
     async close() {
       await queue.close();

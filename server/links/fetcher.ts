@@ -1,4 +1,4 @@
-import got, { type Response } from 'got';
+import type { Response } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { withTimeout } from '../timeout';
 
@@ -47,6 +47,7 @@ export function createFetcher(allowedIps: string[]): Fetcher {
   const agent = { http: new RequestFilteringHttpAgent(filter), https: new RequestFilteringHttpsAgent(filter) };
 
   async function download(url: string, { maxBytes, headers }: FetchOptions, signal: AbortSignal): Promise<Download> {
+    const { got } = await import('got');
     const stream = got.stream(url, {
       agent,
       signal,

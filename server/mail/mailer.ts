@@ -1,5 +1,4 @@
 import { Refusal } from '@tryon/contract';
-import { createTransport } from 'nodemailer';
 import type { Terminal } from '../context';
 import { isLoopback, type Settings } from '../settings';
 
@@ -9,10 +8,11 @@ export interface Mailer {
   sendSignInCode(email: string, code: string, validMinutes: number): Promise<void>;
 }
 
-export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, terminal: Terminal): Mailer {
+export async function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings, terminal: Terminal): Promise<Mailer> {
   if (!SMTP_URL)
     return { sendSignInCode: async (email, code) => terminal.write(`Sign-in code for ${email}: ${code}\n`) };
 
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: SMTP_URL,
     requireTLS: !isLoopback(new URL(SMTP_URL).hostname),

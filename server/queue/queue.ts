@@ -37,13 +37,15 @@ export async function openQueue({ queueOptions }: Database, log: Logger): Promis
   });
   boss.on('error', (err) => log.warn({ err }, 'The queue cannot reach the database'));
   await boss.start();
-  await boss.createQueue(TRY_ONS, {
-    notify: true,
-    heartbeatSeconds: HEARTBEAT_SECONDS,
-    retryLimit: 3,
-    retryDelay: 1,
-    deleteAfterSeconds: 3600,
-  });
+  // Creating it again would do nothing, but slowly.
+  if (!(await boss.getQueue(TRY_ONS)))
+    await boss.createQueue(TRY_ONS, {
+      notify: true,
+      heartbeatSeconds: HEARTBEAT_SECONDS,
+      retryLimit: 3,
+      retryDelay: 1,
+      deleteAfterSeconds: 3600,
+    });
 
   const endings = new EventEmitter().setMaxListeners(0);
   const listener = await boss.getDb().listen?.(
