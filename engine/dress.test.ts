@@ -32,9 +32,11 @@ let engine, shopper;
 const readings = new Map();
 
 async function shopperIn(style) {
-  const { picture, analysis } = await engine.checkPhoto(await drawFigure(style));
+  const { picture, analysis: begun } = await engine.checkPhoto(await drawFigure(style));
+  const analysis = await engine.studyPhoto({ picture: picture.bytes, analysis: begun });
   return {
     stored: { picture: picture.bytes, analysis },
+    begun,
     photo: await decodePicture(picture.bytes),
     ...sitterPacking.unpack(analysis),
   };
@@ -215,4 +217,13 @@ test('an analysis from another version is worked out again', async () => {
   const on = { ...shopper, stored: { ...shopper.stored, analysis: stale } };
   const result = await tryOn([{ ...(await item('tShirt')), analysis: stale }], { on });
   expect(result.trunk(Level.bust)).toBe('green');
+});
+
+test('a try-on finishes an analysis that was only begun, to the same picture, and hands it back', async () => {
+  const request = { garments: [await item('tShirt')], quality: 'fast' };
+  const unstudied = await engine.dress({ ...request, photo: { ...shopper.stored, analysis: shopper.begun } });
+  const studied = await engine.dress({ ...request, photo: shopper.stored });
+  expect(Buffer.compare(unstudied.picture.bytes, studied.picture.bytes)).toBe(0);
+  expect(sitterPacking.unpack(unstudied.photoAnalysis).figure).toEqual(shopper.figure);
+  expect(studied.photoAnalysis).toBeUndefined();
 });

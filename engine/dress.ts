@@ -1,10 +1,11 @@
 import { outfitConflict, Refusal, resultSize, type Area, type Quality } from '@tryon/contract';
 import { placeAccessory } from './accessories/place';
 import { checkFace, checkFit } from './check/check';
-import { fitOutfit } from './fit/outfit';
+import { fitOutfit, type Outfit } from './fit/outfit';
 import type { Accessory, Clothing, Garment } from './garment/garment';
-import type { Box, Picture } from './picture/raster';
-import { clipBox, crop, fitWithin, paste, wholeOf } from './picture/resize';
+import { decodePicture } from './picture/decode';
+import { type Box, type Picture, copyOf } from './picture/raster';
+import { clipBox, fitWithin, paste, wholeOf } from './picture/resize';
 import { changedBox, enlargeChanges } from './render/changes';
 import { render } from './render/render';
 import { viewOf } from './render/view';
@@ -37,11 +38,22 @@ const scaleBox = ({ x, y, width, height }: Box, factor: number): Box => ({
 });
 
 /** Puts garments on the person in a photo. Pixels that the clothes do not touch stay exactly as they were. */
-export async function dress(photo: Picture, sitter: Sitter, garments: Garment[], quality: Quality): Promise<Dressed> {
+export async function dress(
+  stored: Uint8Array,
+  sitter: Sitter,
+  garments: Garment[],
+  quality: Quality,
+): Promise<Dressed> {
   const { body, figure } = sitter;
   if (outfitConflict(garments))
     throw new Refusal('outfit_conflict', 'Two of the garments go on the same part of the body.');
   const items = garments.map(wearable);
+  const fitClothes = async (): Promise<Outfit> => fitOutfit(body, figure, items.filter(isClothing));
+  // Another core decodes the photo meanwhile.
+  const [photo, outfit] = await Promise.all([decodePicture(stored), fitClothes()]);
+  const placements = await Promise.all(
+    items.flatMap((item) => (isClothing(item) ? [] : placeAccessory(body, figure, item))),
+  );
   const size = resultSize(photo, quality);
   const picture = await viewOf(photo, wholeOf(photo), size);
   const frameBox = clipBox(scaleBox(body.frame, size.width / photo.width), size);
@@ -51,22 +63,18 @@ export async function dress(photo: Picture, sitter: Sitter, garments: Garment[],
   const small = await (size.width > photo.width
     ? viewOf(photo, body.frame, body.regions)
     : viewOf(before, wholeOf(before), body.regions));
-  const outfit = fitOutfit(body, figure, items.filter(isClothing));
-  const placements = await Promise.all(
-    items.flatMap((item) => (isClothing(item) ? [] : placeAccessory(body, figure, item))),
-  );
-  const frame = { ...before, data: before.data.slice() };
+  const frame = copyOf(before);
   const sharpness = Math.min(1.15 * frame.width, FINEST[quality] * body.frame.width) / small.width;
-  checkFit(await render({ ...sitter, photo: small, frame, sharpness }, outfit, placements));
+  checkFit(await render({ ...sitter, photo: copyOf(small), frame, sharpness }, outfit, placements));
   // Hats and glasses are meant to cover part of the face.
   if (placements.every(({ layer }) => layer !== 'overAll')) checkFace(body, before, frame);
 
   if (frame.width === frameBox.width) {
     paste(picture, frame, frameBox);
   } else {
-    const large = crop(picture, frameBox);
+    const large = await viewOf(picture, frameBox, frameBox);
     enlargeChanges(before, frame, large);
-    paste(picture, large, frameBox);
+    if (large !== picture) paste(picture, large, frameBox);
   }
   const changed = scaleBox(changedBox(before, frame), frameBox.width / frame.width);
   return {

@@ -42,6 +42,8 @@ export interface DressRequest {
 
 export interface DressResult extends WithThumbnail {
   changedArea: Area;
+  /** To store in place of the photo's, if that was unfinished or of another version. */
+  photoAnalysis?: Uint8Array;
 }
 
 export interface Description {
@@ -54,6 +56,8 @@ export interface Description {
 /** Bytes in, bytes out, so that a call can cross a process boundary. Bad input throws a Refusal. */
 export interface Engine {
   checkPhoto(upload: Uint8Array): Promise<PhotoVerdict>;
+  /** Finishes the analysis that the check began, so that a try-on need not. */
+  studyPhoto(photo: Analysed): Promise<Uint8Array>;
   readGarment(upload: Uint8Array, category?: Category): Promise<GarmentReading>;
   dress(request: DressRequest): Promise<DressResult>;
   describe(upload: Uint8Array): Promise<Description>;

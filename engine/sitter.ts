@@ -5,6 +5,7 @@ import { measureFigure, type Figure } from './fit/figure/figure';
 import { withArmsFound } from './fit/figure/repose';
 import { withSleeveEnds } from './fit/sleeveEnds';
 import { asSeparates, withLevelWaist, withoutScraps } from './fit/worn';
+import { encodePicture } from './picture/encode';
 import { packing } from './picture/pack';
 import { crop, wholeOf } from './picture/resize';
 import { mapSkin, type SkinMap } from './render/bare/skinMap';
@@ -18,6 +19,8 @@ import { unmixClothes, withoutSpill, type Spill } from './render/spill';
 export interface Sitter {
   body: Body;
   figure: Figure;
+  /** The frame with the person painted out. */
+  sceneJpeg: Uint8Array;
   light: Light;
   skin: SkinMap;
   spill: Spill;
@@ -27,9 +30,10 @@ export interface Sitter {
   folds: Partial<Record<'upper' | 'lower', BorrowedFolds>>;
 }
 
-export const sitterPacking = packing<Sitter>('sitter 4');
+export const sitterPacking = packing<Sitter>('sitter 5');
 
-export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
+export async function studySitter({ picture: frame, scene, ...parsed }: SeenBody): Promise<Sitter> {
+  const { bytes: sceneJpeg } = await encodePicture(scene, 'image/jpeg');
   const seen = withArmsFound(parsed);
   const figure = measureFigure(seen);
   const skin = mapSkin(frame, seen, figure);
@@ -38,6 +42,7 @@ export function studySitter({ picture: frame, ...parsed }: SeenBody): Sitter {
   return {
     body: withoutScraps(body, figure),
     figure,
+    sceneJpeg,
     light: readLight(frame, body),
     skin,
     spill,

@@ -24,5 +24,6 @@ class Backbone:
     def __call__(self, rgb: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
         """From 8-bit RGB whose sides are multiples of 14: features (1152, rows, columns) and the class token (384)."""
         image = rgb.transpose(2, 0, 1)[None].astype(np.float32) / 255
-        features, token = self.session.run(["features", "token"], {"image": image})
+        groups = np.arange(1 + image[0, 0].size // PATCH**2)
+        features, token = self.session.run(["features", "token"], {"image": image, "groups": groups})
         return features[0], token[0]

@@ -4,7 +4,7 @@ import { across, direction, distance, dot, type Point, subtract } from '../geome
 import { components } from '../picture/components';
 import { where } from '../picture/convert';
 import { erode, nearest } from '../picture/distance';
-import { type Mask, newMask, type Picture } from '../picture/raster';
+import { type Mask, newMask, type Picture, rasterOf } from '../picture/raster';
 import { labelAt } from '../picture/sample';
 import { pointsIn, roughOutlineOf } from './shape';
 
@@ -51,7 +51,12 @@ function notchesOf(outline: Mask, points: Point[]): Point[] {
       : hull.reduce((least, { outward, reach }) => Math.min(least, reach - dot(point, outward)), Infinity);
     return { ...point, depth };
   });
-  return components({ ...outline, data: Uint8Array.from(places, ({ depth }) => Number(depth > 1)) })
+  return components(
+    rasterOf(
+      outline,
+      Uint8Array.from(places, ({ depth }) => Number(depth > 1)),
+    ),
+  )
     .filter(({ value, pixels }) => value && pixels.some((at) => places[at].depth < 2.5))
     .map(({ pixels }) => places[pixels.reduce((best, at) => (places[at].depth > places[best].depth ? at : best))])
     .filter(({ depth }) => depth > LEAST_NOTCH * Math.max(width, height));
@@ -90,13 +95,16 @@ export function singleShoes(cutout: Picture): Picture[] {
   const seeds = newMask(outline);
   for (const [number, points] of shoes.entries())
     for (const { x, y } of points) seeds.data[y * seeds.width + x] = number + 1;
-  const owners = { ...seeds, data: Uint8Array.from(nearest(where(seeds, Boolean)).index, (at) => seeds.data[at]) };
+  const owners = rasterOf(
+    seeds,
+    Uint8Array.from(nearest(where(seeds, Boolean)).index, (at) => seeds.data[at]),
+  );
   const zoom = outline.width / cutout.width;
   return shoes.map((_, number) => {
     const data = cutout.data.slice();
     for (let y = 0, at = 3; y < cutout.height; y++)
       for (let x = 0; x < cutout.width; x++, at += 4)
         if (labelAt(owners, x * zoom - 0.5, y * zoom - 0.5) !== number + 1) data[at] = 0;
-    return { ...cutout, data };
+    return rasterOf(cutout, data);
   });
 }

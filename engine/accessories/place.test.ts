@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { analyseBody } from '../body/analyse';
+import { findBody } from '../body/framing';
 import { measureFigure } from '../fit/figure/figure';
 import { middle, span } from '../geometry/point';
 import { loadModels } from '../models/models';
@@ -15,8 +16,8 @@ let full;
 let half;
 beforeAll(async () => {
   const models = await loadModels();
-  full = await analyseBody(models, await decodeUpload(await drawFigure()));
-  half = await analyseBody(models, await decodeUpload(await drawFigure({ view: 'half' })));
+  full = await analyseBody(models, await findBody(models, await decodeUpload(await drawFigure())));
+  half = await analyseBody(models, await findBody(models, await decodeUpload(await drawFigure({ view: 'half' }))));
 });
 
 async function drawn(sample) {

@@ -18,7 +18,7 @@ import { median, mix, smoothstep } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { invert, luma, where } from '../picture/convert';
 import { dilate, distanceTo, erode } from '../picture/distance';
-import type { Field, Mask, Picture } from '../picture/raster';
+import { type Field, type Mask, type Picture, rasterOf } from '../picture/raster';
 import { fitWithin, fromSharp, resize, toSharp } from '../picture/resize';
 import { sample, samplePicture } from '../picture/sample';
 import { outlineOf, unclear } from './shape';
@@ -80,7 +80,10 @@ function findLenses({ width, data }: Field): Pair<Lens> {
 function frontOf(picture: Picture, depth: Field, lenses: Pair<Lens>): Picture {
   const { width, height } = picture;
   const { radius } = lenses.left;
-  const cores = { width, height, data: Uint8Array.from(depth.data, (deep) => (deep > 0.55 * radius ? 255 : 0)) };
+  const cores = rasterOf(
+    { width, height },
+    Uint8Array.from(depth.data, (deep) => (deep > 0.55 * radius ? 255 : 0)),
+  );
   const near = dilate(cores, 0.85 * radius).data;
   const light = luma(picture);
   const glass = sample(light, lenses.left.x, lenses.left.y);
@@ -96,7 +99,7 @@ function frontOf(picture: Picture, depth: Field, lenses: Pair<Lens>): Picture {
     const kept = onFront && dot(subtract(point, lenses.left), up) < 1.3 * radius;
     data[4 * pixel + 3] *= kept ? 1 - 0.92 * clear * smoothstep(rim, rim + 0.06 * radius, depth.data[pixel]) : 0;
   }
-  return { width, height, data };
+  return rasterOf({ width, height }, data);
 }
 
 /** The top of the notch for the nose. */
@@ -130,7 +133,7 @@ function evened(front: Picture, depth: Field, lenses: Pair<Lens>): { front: Pict
     data.set(onGlass && colour[1] > tint[1] + 60 ? tint : colour, 4 * pixel);
   }
   return {
-    front: { ...front, data },
+    front: rasterOf(front, data),
     lenses: bothSides((side) => (side === near ? lens : { ...lens, ...twinOf(lens) })),
   };
 }

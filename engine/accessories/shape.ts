@@ -2,7 +2,7 @@ import { Refusal } from '@tryon/contract';
 import type { Point } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
 import { channel, toMask, where } from '../picture/convert';
-import type { Box, Mask, Picture } from '../picture/raster';
+import { type Box, type Mask, type Picture, rasterOf } from '../picture/raster';
 import { fitWithin, resizeField } from '../picture/resize';
 import type { Sticker } from '../render/placement';
 
@@ -28,7 +28,7 @@ export function faded(picture: Picture, shareAt: (point: Point) => number): Pict
   const data = picture.data.slice();
   for (let y = 0, at = 3; y < picture.height; y++)
     for (let x = 0; x < picture.width; x++, at += 4) if (data[at]) data[at] *= shareAt({ x, y });
-  return { ...picture, data };
+  return rasterOf(picture, data);
 }
 
 function longestRun(count: number, isSet: (place: number) => boolean): Run {

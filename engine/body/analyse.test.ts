@@ -10,6 +10,7 @@ import { analyseBody } from './analyse';
 import { Region } from './body';
 import { likeliestRegions, REGION_COUNT } from './chances';
 import { doubtDress } from './dress';
+import { findBody } from './framing';
 import { matteOf } from './matte';
 import { paintOut } from './scene';
 import { snapToEdges } from './snap';
@@ -19,7 +20,7 @@ let frame;
 beforeAll(async () => {
   const [models, bytes] = await Promise.all([loadModels(), drawFigure({ top: '#2050e0', width: 1000 })]);
   const photo = await decodeUpload(bytes);
-  body = await analyseBody(models, photo);
+  body = await analyseBody(models, await findBody(models, photo));
   frame = await resize(photo, body.regions, body.frame);
 });
 

@@ -1,5 +1,5 @@
 import type { Pair, Point } from '../geometry/point';
-import type { Box, Mask, Picture } from '../picture/raster';
+import type { Box, Mask } from '../picture/raster';
 
 export interface Joint extends Point {
   /** Depth in pixels from the hips; nearer the camera is negative. */
@@ -52,6 +52,4 @@ export interface Body {
   person: Mask;
   /** Matte of the hair, with its loose strands. */
   hair: Mask;
-  /** The frame with the person painted out. */
-  scene: Picture;
 }

@@ -1,6 +1,6 @@
 import type { Models } from '../models/models';
-import type { Features } from '../models/onnx';
-import { type Mask, newMask, type Size } from '../picture/raster';
+import type { Features } from '../models/backbone';
+import { type Mask, newMask, type Size, rasterOf } from '../picture/raster';
 import { Region } from './body';
 
 export const REGION_COUNT = Object.keys(Region).length;
@@ -25,7 +25,7 @@ export async function regionChances(models: Models, { features, image }: Feature
     }
     for (let region = 0; region < REGION_COUNT; region++) data[first + region] /= total;
   }
-  return { width, height, data };
+  return rasterOf({ width, height }, data);
 }
 
 /** The index of the largest of a Region's worth of values. */

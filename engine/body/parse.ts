@@ -1,5 +1,5 @@
 import type { Models } from '../models/models';
-import { backboneSize } from '../models/onnx';
+import { backboneSize } from '../models/patches';
 import { select, where } from '../picture/convert';
 import type { Box, Picture } from '../picture/raster';
 import { resizeOpaque, wholeOf } from '../picture/resize';

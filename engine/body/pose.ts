@@ -2,7 +2,7 @@ import { bothSides, distance, middle, type Point, span } from '../geometry/point
 import { sumOf } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { boundsOf } from '../picture/convert';
-import { type Box, type Mask, newMask, type Picture, type Size } from '../picture/raster';
+import { type Box, type Mask, newMask, type Picture, type Size, rasterOf } from '../picture/raster';
 import { fitWithin, wholeOf } from '../picture/resize';
 import { sample } from '../picture/sample';
 import type { Joint, PairedJoint, Pose } from './body';
@@ -54,7 +54,7 @@ function sharpen(heatmaps: Float32Array, landmark: number, u: number, v: number)
 
 function silhouetteOf(logits: Float32Array, window: Window, picture: Size): Mask {
   const mask = newMask(fitWithin(picture, INPUT));
-  const field = { width: INPUT, height: INPUT, data: logits };
+  const field = rasterOf({ width: INPUT, height: INPUT }, logits);
   const step = picture.width / mask.width;
   for (let y = 0; y < mask.height; y++) {
     for (let x = 0; x < mask.width; x++) {

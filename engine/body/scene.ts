@@ -4,7 +4,7 @@ import { where } from '../picture/convert';
 import { distanceToBorder, STEPS_PER_PIXEL } from '../picture/distance';
 import { fillPicture } from '../picture/fill';
 import { quilt } from '../picture/quilt';
-import { type Field, type Mask, newField, newMask, type Picture } from '../picture/raster';
+import { type Field, type Mask, newField, newMask, type Picture, rasterOf } from '../picture/raster';
 import { sample } from '../picture/sample';
 
 const BLOCK = 8;
@@ -27,7 +27,10 @@ function busyness({ width, height, data }: Picture, real: Mask, radius: number):
     }
   }
   const [amount, count] = [edges, seen].map((field) => boxBlur(field, radius / BLOCK).data);
-  return { ...size, data: amount.map((value, block) => smoothstep(0.25, 0.8, value / (count[block] + 2))) };
+  return rasterOf(
+    size,
+    amount.map((value, block) => smoothstep(0.25, 0.8, value / (count[block] + 2))),
+  );
 }
 
 /** The picture with the person painted out: smoothly on a plain wall, and with patches of the scene elsewhere. */

@@ -1,7 +1,7 @@
 import { clamp } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { distanceToBorder, STEPS_PER_PIXEL } from '../picture/distance';
-import { type Box, type Mask, type Picture } from '../picture/raster';
+import { type Box, type Mask, type Picture, copyOf, rasterOf } from '../picture/raster';
 import { Region } from './body';
 import { type Chances, CLOTHES, REGION_COUNT, strongest } from './chances';
 import { type Contest, contestOf, RIVALS } from './contest';
@@ -21,7 +21,7 @@ const SPECK = 12;
 /** The regions, less the pixels near a border or that the parser doubts. */
 function surePixels({ regions, pixels, chances }: Contest, margin: number): Mask {
   const toBorder = distanceToBorder(regions).data;
-  const sure = { ...regions, data: regions.data.slice() };
+  const sure = copyOf(regions);
   for (let index = 0; index < pixels.length; index++) {
     const pixel = pixels[index];
     if (toBorder[pixel] <= margin * STEPS_PER_PIXEL || chances[RIVALS * index] < SURE) sure.data[pixel] = UNSURE;
@@ -132,7 +132,7 @@ function elect(
       if (scores[k] + pull[rivals[k]] > scores[best] + pull[rivals[best]]) best = k;
     elected[pixel] = rivals[best];
   }
-  return { ...before, data: elected };
+  return rasterOf(before, elected);
 }
 
 /** Islands that colour alone made are look-alikes, unless they are cloth seen through hair or fingers, or a midriff. */

@@ -5,7 +5,7 @@ import { loadModels } from '../models/models';
 import { decodeUpload } from '../picture/decode';
 import { drawFigure } from '../samples/figure';
 import { drawGarment } from '../samples/garments';
-import { sitterPacking } from '../sitter';
+import { framingPacking } from './framing';
 import { sight } from './sighting';
 import { checkPhoto, findFault } from './verdict';
 
@@ -25,7 +25,7 @@ test('a photo stored sideways is kept upright, with its analysis', async () => {
     await sharp(figure).rotate(-90).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   );
   expect(verdict).toMatchObject({ status: 'ready', picture: { type: 'image/jpeg', width: 900, height: 1200 } });
-  const { pose } = sitterPacking.unpack(verdict.analysis).body;
+  const { pose } = framingPacking.unpack(verdict.analysis);
   expect(pose.nose.y).toBeLessThan(pose.shoulder.left.y);
 });
 

@@ -5,15 +5,14 @@ import type { Models } from '../models/models';
 import { components } from '../picture/components';
 import { select } from '../picture/convert';
 import { decodeUpload } from '../picture/decode';
-import { isOpaque, withThumbnail } from '../picture/encode';
+import { isOpaque, encodePicture, thumbnailOf } from '../picture/encode';
 import type { Mask, Picture } from '../picture/raster';
 import { flatten, wholeOf } from '../picture/resize';
 import { labelAt } from '../picture/sample';
-import { sitterPacking, studySitter } from '../sitter';
-import { analyseBody } from './analyse';
 import { Region } from './body';
 import { CLOTHES, likeliestRegions } from './chances';
 import type { Detection } from './detect';
+import { frameBody, framingPacking } from './framing';
 import { lookAtPerson } from './parse';
 import { type Figure, torsoLength } from './pose';
 import { sight, type Sighting } from './sighting';
@@ -80,17 +79,17 @@ export async function findFault(
   return face && middle(pose.eye).y > 0 ? null : 'no_face';
 }
 
-/** Checks an uploaded body photo and, if it will do, analyses it. */
+/** Checks an uploaded body photo and, if it will do, frames its person. */
 export async function checkPhoto(models: Models, upload: Uint8Array): Promise<PhotoVerdict> {
   const decoded = await decodeUpload(upload);
   const { width, height } = decoded;
   const photo = isOpaque(decoded) ? decoded : await flatten(decoded);
   // The pose keeps one core busy, so the other encodes meanwhile.
-  const [sighting, stored] = await Promise.all([sight(models, photo), withThumbnail(photo, 'image/jpeg')]);
+  const [sighting, picture] = await Promise.all([sight(models, photo), encodePicture(photo, 'image/jpeg')]);
   const fault = await findFault(models, sighting);
   // A larger copy of a group photo would be refused too, so the shopper is not sent to look for one.
   const reason = Math.min(width, height) < MIN_PHOTO_SIDE && fault !== 'multiple_people' ? 'too_small' : fault;
   if (reason) return { status: 'rejected', reason, width, height };
-  const body = await analyseBody(models, photo, sighting);
-  return { status: 'ready', analysis: sitterPacking.pack(studySitter(body)), ...stored };
+  const [framing, thumbnail] = await Promise.all([frameBody(photo, sighting), thumbnailOf(sighting.overview)]);
+  return { status: 'ready', picture, thumbnail, analysis: framingPacking.pack(framing) };
 }

@@ -6,11 +6,11 @@ import { plainGround, unlikeGround } from '../garment/ground';
 import { CATEGORY_OF, jointOdds, KINDS, likeliestKind } from '../garment/kinds';
 import { GLANCE, lookAt, type Look } from '../garment/look';
 import type { Models } from '../models/models';
-import { PATCH } from '../models/onnx';
+import { PATCH } from '../models/patches';
 import { toMask } from '../picture/convert';
 import { decodeUpload } from '../picture/decode';
 import { thumbnailOf } from '../picture/encode';
-import type { Box, Field, Picture, Size } from '../picture/raster';
+import { type Box, type Field, type Picture, type Size, rasterOf } from '../picture/raster';
 import { fitWithin, resizeOpaque, resizeField, wholeOf } from '../picture/resize';
 import { colourSignature, mainColour, type Swatch } from './colour';
 
@@ -38,7 +38,10 @@ async function viewOf(models: Models, picture: Picture, box: Box): Promise<View>
     (name) => answer[name].data as Float32Array,
   );
   const surest = Math.max(...patches);
-  const shares = { width: GLANCE / PATCH, height: GLANCE / PATCH, data: patches.map((share) => share / surest) };
+  const shares = rasterOf(
+    { width: GLANCE / PATCH, height: GLANCE / PATCH },
+    patches.map((share) => share / surest),
+  );
   return {
     ...look,
     cloth: resizeField(shares, { width: GLANCE, height: GLANCE }),

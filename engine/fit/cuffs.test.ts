@@ -10,7 +10,8 @@ import { withTrimmedCuffs } from './cuffs';
 import { regionAt } from './figure/survey';
 
 test('a spur of skin beside a cuff goes with the sleeve, and the arm stays whole', async () => {
-  const { analysis } = await (await loadEngine()).checkPhoto(await drawFigure());
+  const engine = await loadEngine();
+  const analysis = await engine.studyPhoto(await engine.checkPhoto(await drawFigure()));
   const { body, figure, skin } = sitterPacking.unpack(analysis);
   const pixelAt = ({ x, y }) => Math.floor(y) * body.regions.width + Math.floor(x);
   const bare = figure.arms.left.limb.filter((station) => regionAt(body, station) === Region.skin);

@@ -1,5 +1,6 @@
 import { Region, type Body } from '../body/body';
 import { dot, SIDES } from '../geometry/point';
+import { rasterOf } from '../picture/raster';
 import { ARM_OWNER, Owner, type SkinMap } from '../render/bare/skinMap';
 import { boxAround } from '../render/patch';
 import type { Figure } from './figure/figure';
@@ -51,5 +52,5 @@ export function withTrimmedCuffs(body: Body, { arms, trunk, stature }: Figure, {
       }
     }
   }
-  return { ...body, regions: { ...body.regions, data } };
+  return { ...body, regions: rasterOf(body.regions, data) };
 }

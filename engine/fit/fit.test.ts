@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { analyseBody } from '../body/analyse';
 import { Region } from '../body/body';
+import { findBody } from '../body/framing';
 import { checkFace, checkFit } from '../check/check';
 import { dress } from '../dress';
 import { analyseGarment } from '../garment/analyse';
@@ -25,12 +26,13 @@ import { fitOutfit } from './outfit';
 import { withSleeveEnds } from './sleeveEnds';
 import { withoutScraps } from './worn';
 
-let photo, sitter, shirt, jeans;
+let drawn, photo, sitter, shirt, jeans;
 
 beforeAll(async () => {
   const models = await loadModels();
-  photo = await decodeUpload(await drawFigure({ view: 'half' }));
-  sitter = studySitter(await analyseBody(models, photo));
+  drawn = await drawFigure({ view: 'half' });
+  photo = await decodeUpload(drawn);
+  sitter = await studySitter(await analyseBody(models, await findBody(models, photo)));
   shirt = (await analyseGarment(models, await decodeUpload(await drawGarment('tShirt')), 'tops')).garment;
   jeans = (await analyseGarment(models, await decodeUpload(await drawGarment('jeans')), 'bottoms')).garment;
 });
@@ -181,7 +183,7 @@ test.each([
   ['white and slightly sheer', (value, channel) => (channel < 3 ? 255 : 0.9 * value), 230],
 ])('a garment that is %s keeps its colour', async (_, change, level) => {
   const cutout = { ...shirt.cutout, data: shirt.cutout.data.map((value, at) => change(value, at % 4)) };
-  const { picture, changedArea } = await dress(photo, sitter, [{ ...shirt, cutout }], 'fast');
+  const { picture, changedArea } = await dress(drawn, sitter, [{ ...shirt, cutout }], 'fast');
   const x = Math.round((changedArea.x + changedArea.width / 2) * picture.width);
   const y = Math.round((changedArea.y + changedArea.height / 2) * picture.height);
   expect(Math.abs(picture.data[4 * (y * picture.width + x) + 1] - level)).toBeLessThan(25);
@@ -193,7 +195,7 @@ test('a garment that does not cover the body is rejected', async () => {
     at % 4 === 3 && Math.abs(((at >> 2) % width) / width - 0.5) < 0.2 && at / 4 / width < 0.9 * height ? 0 : value,
   );
   await expect(
-    dress(photo, sitter, [{ ...shirt, cutout: { width, height, data: holed } }], 'fast'),
+    dress(drawn, sitter, [{ ...shirt, cutout: { width, height, data: holed } }], 'fast'),
   ).rejects.toMatchObject({ code: 'result_rejected' });
 });
 
@@ -207,5 +209,5 @@ test('a changed face is rejected', async () => {
 
 test('underwear is refused', async () => {
   const briefs = { kind: 'underwear', category: 'other', cutout: shirt.cutout };
-  await expect(dress(photo, sitter, [briefs], 'fast')).rejects.toMatchObject({ code: 'garment_not_supported' });
+  await expect(dress(drawn, sitter, [briefs], 'fast')).rejects.toMatchObject({ code: 'garment_not_supported' });
 });

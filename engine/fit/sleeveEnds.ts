@@ -3,7 +3,7 @@ import { binOf, coloursOf } from '../body/colours';
 import { add, SIDES } from '../geometry/point';
 import { components } from '../picture/components';
 import { toMask } from '../picture/convert';
-import type { Picture } from '../picture/raster';
+import { type Picture, rasterOf } from '../picture/raster';
 import { pixelsWhere } from '../render/light';
 import { boxAround, mapPatch, patchOf, soften } from '../render/patch';
 import type { Figure } from './figure/figure';
@@ -49,5 +49,5 @@ export function withSleeveEnds(photo: Picture, body: Body, { arms, stature }: Fi
       if (pixels.some((pixel) => data[pixel] === sleeve)) for (const pixel of pixels) data[pixel] = sleeve;
     }
   }
-  return { ...body, regions: { ...body.regions, data } };
+  return { ...body, regions: rasterOf(body.regions, data) };
 }

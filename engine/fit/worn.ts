@@ -5,6 +5,7 @@ import { steps } from '../geometry/curve';
 import { across, add, between, dot, OUTWARD, scale, subtract, type Side } from '../geometry/point';
 import { median, mix } from '../geometry/scalar';
 import { components } from '../picture/components';
+import { copyOf, rasterOf } from '../picture/raster';
 import { runsOf, runsWith } from '../picture/runs';
 import type { Figure } from './figure/figure';
 import { stationAt } from './figure/limb';
@@ -64,7 +65,7 @@ export function asSeparates(body: Body, figure: Figure): Body {
     );
     return onSleeve ? Region.top : Region.skirt;
   });
-  const regions = { ...body.regions, data };
+  const regions = rasterOf(body.regions, data);
   // What the arms cut off from the skirt is the rim of a sleeve.
   for (const { pixels } of components(regions)
     .filter(({ value }) => value === Region.skirt)
@@ -91,12 +92,12 @@ export function withLevelWaist(body: Body, figure: Figure): Body {
         data[y * width + x] = Region.top;
     }
   }
-  return { ...body, regions: { ...body.regions, data } };
+  return { ...body, regions: rasterOf(body.regions, data) };
 }
 
 /** A logo on the trousers can be read as a scrap of the top, and the other way round. It would stay when they come off. */
 export function withoutScraps(body: Body, { stature }: Figure): Body {
-  const regions = { ...body.regions, data: body.regions.data.slice() };
+  const regions = copyOf(body.regions);
   for (const scrap of components(body.regions)) {
     const own = [UPPER_WEAR, LOWER_WEAR].find((wear) => wear.includes(scrap.value as Region));
     if (!own || scrap.pixels.length > (0.025 * stature) ** 2) continue;

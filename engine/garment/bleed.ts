@@ -1,6 +1,6 @@
 import { fillPicture } from '../picture/fill';
 import { pixelsOf } from '../picture/pixel';
-import { type Field, newMask, newPicture, type Picture } from '../picture/raster';
+import { type Field, newMask, newPicture, type Picture, rasterOf } from '../picture/raster';
 
 /** Far from the cloth, its colour is spread in blocks of this many pixels. */
 const BLOCK = 4;
@@ -44,7 +44,7 @@ function fillGround(cutout: Picture, matte: Field, solid: Uint8Array): void {
  */
 export function cutOut(picture: Picture, matte: Field): Picture {
   const { width, height } = picture;
-  const cutout = { width, height, data: new Uint8Array(picture.data) };
+  const cutout = rasterOf({ width, height }, new Uint8Array(picture.data));
   const depth = Math.max(1, Math.round(Math.max(width, height) / 700));
   const { solid, rim } = survey(matte, depth);
   fillGround(cutout, matte, solid);

@@ -3,7 +3,7 @@ import type { Models } from '../models/models';
 import { blur } from '../picture/blur';
 import { type Component, components } from '../picture/components';
 import { channel, toMask, where } from '../picture/convert';
-import { type Field, type Picture, type Size } from '../picture/raster';
+import { type Field, type Picture, type Size, rasterOf } from '../picture/raster';
 import { resizeField, wholeOf } from '../picture/resize';
 import { clothOf, isPaired, mainPieces } from './glance';
 import { isStudio, plainGround, rimColour, unlikeGround } from './ground';
@@ -33,13 +33,19 @@ function withColourEvidence(cloth: Field, { view, worn }: Look): Field {
   // A wearer's skin is no more like the ground than their clothes are.
   const inFavour = worn < 0.5 ? COLOUR_EVIDENCE : 0;
   const evidence = (cell: number): number => mix(against, 1, different[cell]) + inFavour * coloured[cell] ** 4;
-  return { ...cloth, data: cloth.data.map((chance, cell) => weighed(chance, evidence(cell))) };
+  return rasterOf(
+    cloth,
+    cloth.data.map((chance, cell) => weighed(chance, evidence(cell))),
+  );
 }
 
 /** Between two garments the chances fall off slowly, and the edge network would follow the pattern there. */
 function decided(cloth: Field): Field {
   const around = blur(cloth, 1).data;
-  return { ...cloth, data: cloth.data.map((chance, cell) => smoothstep(0.25, 0.75, (chance + around[cell]) / 2)) };
+  return rasterOf(
+    cloth,
+    cloth.data.map((chance, cell) => smoothstep(0.25, 0.75, (chance + around[cell]) / 2)),
+  );
 }
 
 /** Closes holes that lie wholly in the front, where the head took a print for ground. Gaps under sleeves stay. */

@@ -3,7 +3,7 @@ import { components } from '../picture/components';
 import { boundsOf, invert } from '../picture/convert';
 import { dilate, distanceTo } from '../picture/distance';
 import { quilt } from '../picture/quilt';
-import { type Mask, newMask } from '../picture/raster';
+import { type Mask, newMask, rasterOf } from '../picture/raster';
 import { clipBox, crop, growBox, paste } from '../picture/resize';
 import { sample } from '../picture/sample';
 import { type Clothing, Part } from './garment';
@@ -18,7 +18,10 @@ export function flawsIn(sketch: Sketch, depthAt: (part: number, x: number, y: nu
   const depths = Float32Array.from(sketch.data, (part, cell) =>
     depthAt(part, ((cell % width) + 0.5) * step, (Math.floor(cell / width) + 0.5) * step),
   );
-  const flaws = { ...sketch, data: Uint8Array.from(depths, (depth) => (depth > 0 ? 255 : 0)) };
+  const flaws = rasterOf(
+    sketch,
+    Uint8Array.from(depths, (depth) => (depth > 0 ? 255 : 0)),
+  );
   for (const { value, pixels } of components(flaws)) {
     const deepest = value ? pixels.reduce((most, cell) => Math.max(most, depths[cell]), 0) : least;
     if (deepest < least || deepest === Infinity) for (const cell of pixels) flaws.data[cell] = 0;
@@ -57,7 +60,7 @@ export function darn(clothing: Clothing, flaws: Mask, step: number, cut: Cut): v
   const unfit = holes.data.map((hole, at) =>
     hole || labels[at] !== Part.front || cloth.data[4 * at + 3] < 250 ? 255 : 0,
   );
-  paste(cutout, quilt(cloth, invert(holes), distanceTo({ ...holes, data: unfit }).data, Infinity), box);
+  paste(cutout, quilt(cloth, invert(holes), distanceTo(rasterOf(holes, unfit)).data, Infinity), box);
 }
 
 /** Cuts off the tabs of the front that reach farther than `least` beyond the cut. */

@@ -2,7 +2,7 @@ import type { Models } from '../models/models';
 import { type Component, components } from '../picture/components';
 import { boundsOf, channel, luma, toMask, where } from '../picture/convert';
 import { isOpaque } from '../picture/encode';
-import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
+import { type Box, type Field, type Mask, newMask, type Picture, rasterOf } from '../picture/raster';
 import { clipBox, flatten, fromSharp, growBox, toSharp } from '../picture/resize';
 import { isClothing, likeliestKind } from './kinds';
 import { CLOSE, GLANCE, type Look, lookAt } from './look';
@@ -55,10 +55,11 @@ export function mainPieces(mask: Mask, paired: boolean): Mask {
   return main;
 }
 
-export const clothOf = ({ layers: { ground } }: Look): Field => ({
-  ...ground,
-  data: ground.data.map((chance) => 1 - chance),
-});
+export const clothOf = ({ layers: { ground } }: Look): Field =>
+  rasterOf(
+    ground,
+    ground.data.map((chance) => 1 - chance),
+  );
 
 const onPicture = ({ x, y, width, height }: Box, step: number, square: Box): Box => ({
   x: square.x + x * step,
@@ -101,7 +102,10 @@ const glanceOf = (look: Look, picture: Picture, opaque: Picture): Glance => ({
 function neighboursOf(glance: Glance): Box[] {
   const { cloth, square, box: main } = glance;
   const taken = mainPieces(toMask(cloth), isPaired(glance)).data;
-  const rest = { ...cloth, data: taken.map((own, cell) => Number(!own && cloth.data[cell] > 0.4)) };
+  const rest = rasterOf(
+    cloth,
+    taken.map((own, cell) => Number(!own && cloth.data[cell] > 0.4)),
+  );
   const least = 0.1 * taken.filter(Boolean).length;
   const boxes = components(rest).flatMap(({ value, pixels, box }) =>
     value && pixels.length > least ? onPicture(box, square.width / cloth.width, square) : [],

@@ -6,7 +6,7 @@ import { components } from '../picture/components';
 import { boundsOf, invert, select, toField, toMask } from '../picture/convert';
 import { dilate, distanceTo, nearest } from '../picture/distance';
 import { quilt } from '../picture/quilt';
-import { type Box, type Field, type Mask, newMask, type Picture } from '../picture/raster';
+import { type Box, type Field, type Mask, newMask, type Picture, rasterOf } from '../picture/raster';
 import { fitWithin, resizeField, wholeOf } from '../picture/resize';
 import { labelAt } from '../picture/sample';
 import { cutOut } from './bleed';
@@ -131,8 +131,22 @@ export function restoreHidden(picture: Picture, shown: Field, around: Surroundin
   if (!boundsOf(gaps)) return { cutout: cutOut(picture, shown), matte: shown };
 
   const replaced = resizeField(blur(toField(gaps), 1.2), shown).data;
-  const outline = crispMatte(resizeField({ ...whole, data: whole.data.map((share) => 14 * share - 7) }, shown)).data;
-  const real = { ...shown, data: shown.data.map((share, i) => (replaced[i] > 0.5 ? 0 : share)) };
-  const matte = { ...shown, data: shown.data.map((share, i) => share + (outline[i] - share) * replaced[i]) };
+  const outline = crispMatte(
+    resizeField(
+      rasterOf(
+        whole,
+        whole.data.map((share) => 14 * share - 7),
+      ),
+      shown,
+    ),
+  ).data;
+  const real = rasterOf(
+    shown,
+    shown.data.map((share, i) => (replaced[i] > 0.5 ? 0 : share)),
+  );
+  const matte = rasterOf(
+    shown,
+    shown.data.map((share, i) => share + (outline[i] - share) * replaced[i]),
+  );
   return { cutout: patchUp(picture, real, matte), matte };
 }

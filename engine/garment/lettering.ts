@@ -2,7 +2,7 @@ import { median, sumOf } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { boundsOf, select } from '../picture/convert';
 import { erode } from '../picture/distance';
-import type { Mask, Picture } from '../picture/raster';
+import { type Mask, type Picture, rasterOf } from '../picture/raster';
 import { clipBox, crop, growBox } from '../picture/resize';
 import type { Part } from './garment';
 import type { Sketch } from './sketch';
@@ -27,7 +27,10 @@ function marksOn(cutout: Picture, sketch: Sketch, whole: Mask): Record<'count' |
   const cloth = lights.filter((light) => light >= 0);
   const usual = median(cloth);
   const contrast = Math.max(LEAST_CONTRAST, OVER_TEXTURE * median(cloth.map((light) => Math.abs(light - usual))));
-  const ink = { ...own, data: own.data.map((_, cell) => Number(Math.abs(lights[cell] - usual) > contrast)) };
+  const ink = rasterOf(
+    own,
+    own.data.map((_, cell) => Number(Math.abs(lights[cell] - usual) > contrast)),
+  );
   const inked = sumOf(ink.data) / cloth.length;
   if (inked > 0.25) return { count: 0, inked };
   const marks = components(ink).filter(({ value }) => value);

@@ -1,8 +1,8 @@
 import { Tensor } from 'onnxruntime-node';
 import { bothSides, type Pair, type Point } from '../geometry/point';
 import type { Models } from '../models/models';
-import type { Features } from '../models/onnx';
-import { type Box, type Field, newPicture, type Picture, type Size } from '../picture/raster';
+import type { Features } from '../models/backbone';
+import { type Box, type Field, newPicture, type Picture, type Size, rasterOf } from '../picture/raster';
 import { paste, resizeOpaque, resizeField, scaleSize, wholeOf } from '../picture/resize';
 import { rimColour } from './ground';
 import { type Odds, oddsFrom } from './kinds';
@@ -80,11 +80,8 @@ export async function lookAt(models: Models, picture: Picture, side: number, box
     const values = outputs[name].data as Float32Array;
     return values.subarray((index * values.length) / count, ((index + 1) * values.length) / count);
   };
-  const layerOf = (index: number): Field => ({
-    width: side / 2,
-    height: side / 2,
-    data: read('parts', index, LAYERS.length),
-  });
+  const layerOf = (index: number): Field =>
+    rasterOf({ width: side / 2, height: side / 2 }, read('parts', index, LAYERS.length));
   // A map's last value is the chance that the garment has no such landmark.
   const markOf = (index: number): Pair<Mark> =>
     bothSides((hand) =>

@@ -5,7 +5,7 @@ import { clamp } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { toMask } from '../picture/convert';
 import { dilate, erode } from '../picture/distance';
-import type { Field } from '../picture/raster';
+import { type Field, rasterOf } from '../picture/raster';
 import { weighed } from './cutout';
 import type { Clothing } from './garment';
 import { clothOf } from './glance';
@@ -51,7 +51,10 @@ function skinEvidence({ view }: Look, chances: Chances): (cell: number) => numbe
 
 /** A printed face or photograph can pass for the wearer or the scene, but the garment encloses it, and it is too central for a hand. */
 function withoutPrints(foreign: Field, cloth: Field): Field {
-  const likely = { ...foreign, data: Uint8Array.from(foreign.data, (chance) => Number(chance > 0.3)) };
+  const likely = rasterOf(
+    foreign,
+    Uint8Array.from(foreign.data, (chance) => Number(chance > 0.3)),
+  );
   for (const { value, pixels, box } of components(likely)) {
     const central = Math.abs((box.x + box.width / 2) / cloth.width - 0.5) < 0.1;
     if (value && central && pixels.every((cell) => cloth.data[cell] > 0.3))
@@ -66,7 +69,13 @@ function withZip(cloth: Field, bare: Field): Field {
   const shown = toMask(cloth);
   const closed = erode(dilate(shown, ZIP), ZIP).data;
   // The tip of a V neck is narrow too, but the wide opening is near.
-  const open = dilate({ ...shown, data: closed.map((value) => 255 - value) }, 2 * ZIP).data;
+  const open = dilate(
+    rasterOf(
+      shown,
+      closed.map((value) => 255 - value),
+    ),
+    2 * ZIP,
+  ).data;
   for (let cell = 0; cell < data.length; cell++) {
     const central = Math.abs((cell % width) / width - 0.5) < 0.1;
     const belowOpening = open[cell] && !closed[cell - 2 * ZIP * width];
@@ -85,10 +94,13 @@ export function mainCloth(look: Look, chances: Chances, kind: Clothing['kind']):
   const likeSkin = skinEvidence(look, chances);
   const parsed = chanceOf(chances, [Region.background, ...BODY, ...rivals]);
   const foreign = withoutPrints(
-    { ...parsed, data: parsed.data.map((chance, cell) => weighed(Math.min(chance, 1), likeSkin(cell))) },
+    rasterOf(
+      parsed,
+      parsed.data.map((chance, cell) => weighed(Math.min(chance, 1), likeSkin(cell))),
+    ),
     cloth,
   ).data;
   // However sure the head is, a sure parser outweighs it.
   const joint = cloth.data.map((chance, cell) => weighed(Math.min(chance, 0.87), 3 * (1.01 - foreign[cell]) ** 2));
-  return withZip({ ...cloth, data: joint }, bare);
+  return withZip(rasterOf(cloth, joint), bare);
 }

@@ -3,7 +3,7 @@ import { smoothstep } from '../geometry/scalar';
 import type { Models } from '../models/models';
 import { imageTensor } from '../models/onnx';
 import { components } from '../picture/components';
-import { type Field, newField, newMask, type Picture, type Size } from '../picture/raster';
+import { type Field, newField, newMask, type Picture, type Size, rasterOf } from '../picture/raster';
 import { resizeOpaque } from '../picture/resize';
 
 /** On a larger garment, the head's outline would stray by more pixels than the edge network was trained on. */
@@ -53,7 +53,7 @@ export async function sharpenOutline(
   const [view, network] = await Promise.all([resizeOpaque(picture, size), models.head('garment-edges')]);
   const coarse = new Tensor(coarseAt(size).data, [1, 1, size.height, size.width]);
   const { logits } = await network.run({ image: imageTensor(view), coarse });
-  return despeckle({ ...size, data: logits.data as Float32Array });
+  return despeckle(rasterOf(size, logits.data as Float32Array));
 }
 
 /** An edge about a pixel wide, however sure the network was, and drawn in a little so that no ground clings to it. */

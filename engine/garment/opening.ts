@@ -4,7 +4,7 @@ import { middle, span } from '../geometry/point';
 import { median } from '../geometry/scalar';
 import { blur } from '../picture/blur';
 import { boundsOf, toMask } from '../picture/convert';
-import { type Field, newField } from '../picture/raster';
+import { type Field, newField, rasterOf } from '../picture/raster';
 import { clothOf } from './glance';
 import type { Look } from './look';
 import { chanceOf } from './outfit';
@@ -71,7 +71,7 @@ export function wornOpening(look: Look, chances: Chances): Field {
   const beneath = topBeneath(chances, cloth);
   const other = chanceOf(chances, [Region.skin, Region.trousers, Region.skirt, Region.belt]).data;
   const data = beneath.map((chance, cell) => chance + other[cell] * (1 - cloth.data[cell]) - 0.45);
-  return followGap({ ...cloth, data }, cloth);
+  return followGap(rasterOf(cloth, data), cloth);
 }
 
 /** The look of a jacket that nobody wears, with all the lining between its fronts as inside. */
@@ -80,15 +80,21 @@ export function withLining(look: Look, chances: Chances): Look {
   const cloth = clothOf(look);
   const beneath = topBeneath(chances, cloth);
   const data = beneath.map((chance, cell) => 0.8 * chance + inside.data[cell] ** 0.7 - 0.45);
-  const gap = followGap({ ...cloth, data }, cloth).data;
+  const gap = followGap(rasterOf(cloth, data), cloth).data;
   // A mere neckline is better seen by the head alone.
   const chest = middle(look.marks.shoulder).y + 0.1 * span(look.marks.shoulder);
   const neckCells = Math.round(((chest - look.square.y) / look.square.height) * cloth.height) * cloth.width;
   if (gap.findLastIndex((share) => share > 0.5) < neckCells + 0.3 * gap.length) return look;
   const layers = {
     ...look.layers,
-    inside: { ...inside, data: inside.data.map((chance, cell) => chance + gap[cell] * front.data[cell]) },
-    front: { ...front, data: front.data.map((chance, cell) => chance * (1 - gap[cell])) },
+    inside: rasterOf(
+      inside,
+      inside.data.map((chance, cell) => chance + gap[cell] * front.data[cell]),
+    ),
+    front: rasterOf(
+      front,
+      front.data.map((chance, cell) => chance * (1 - gap[cell])),
+    ),
   };
   return { ...look, layers };
 }

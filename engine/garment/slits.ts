@@ -2,7 +2,7 @@ import { middle, span } from '../geometry/point';
 import { smoothstep } from '../geometry/scalar';
 import { blur } from '../picture/blur';
 import { components } from '../picture/components';
-import { type Field, type Mask, newMask, type Picture } from '../picture/raster';
+import { type Field, type Mask, newMask, type Picture, rasterOf } from '../picture/raster';
 import { type Bodice, Part } from './garment';
 import { gap, rimColour } from './ground';
 import type { Look } from './look';
@@ -17,10 +17,10 @@ const [SHORTEST_SLIT, GROUND_TOLERANCE] = [0.025, 5];
 /** Up to 1 where a sleeve meets the front. The ground may show there in a slit too fine for the head. */
 export function slitsOf({ layers: { front, sleeve }, worn }: Look): Field {
   const [fronts, sleeves] = [front, sleeve].map((layer) => blur(layer, 2.5).data);
-  return {
-    ...front,
-    data: fronts.map((share, cell) => (worn < 0.5 ? smoothstep(0.04, 0.16, share * sleeves[cell]) : 0)),
-  };
+  return rasterOf(
+    front,
+    fronts.map((share, cell) => (worn < 0.5 ? smoothstep(0.04, 0.16, share * sleeves[cell]) : 0)),
+  );
 }
 
 /** Clears from a packshot's outline, in place, the slits where its ground shows between sleeve and front. */

@@ -4,7 +4,7 @@ import { type Curve, lengthOf, relax, resample } from '../geometry/curve';
 import { across, add, direction, type Point } from '../geometry/point';
 import { blur } from '../picture/blur';
 import { toField } from '../picture/convert';
-import type { Field, Picture, Size } from '../picture/raster';
+import { type Field, type Picture, type Size, rasterOf } from '../picture/raster';
 import { resizeOpaque, resizeField, scaleSize } from '../picture/resize';
 import { sample, samplePicture } from '../picture/sample';
 import { colourEvidence } from './evidence';
@@ -109,7 +109,7 @@ async function filled(rings: Curve[], view: Size, { width, height }: Size): Prom
   const path = rings.map((ring) => `M${ring.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join(' ')}Z`).join('');
   const frame = `width="${width}" height="${height}" viewBox="-0.5 -0.5 ${view.width} ${view.height}"`;
   const drawing = Buffer.from(`<svg ${frame} preserveAspectRatio="none"><path d="${path}"/></svg>`);
-  return toField({ width, height, data: await sharp(drawing).extractChannel('alpha').raw().toBuffer() });
+  return toField(rasterOf({ width, height }, await sharp(drawing).extractChannel('alpha').raw().toBuffer()));
 }
 
 /**
@@ -134,7 +134,10 @@ export async function traceOutline(
     data[i] += 1.2 * slits[i] * Math.min(colours[i] + 0.3, 0);
   }
   // Near the outline the head is too coarse to know, so colour counts for more there, and doubt counts against.
-  const close = { ...size, data: data.map((value, i) => value + 0.3 * colours[i] - 0.3) };
+  const close = rasterOf(
+    size,
+    data.map((value, i) => value + 0.3 * colours[i] - 0.3),
+  );
   const rings = ringsOf(blur(evidence, 1.2)).map((ring) => snapped(ring, close, picture));
   return filled(rings, size, picture);
 }

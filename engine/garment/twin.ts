@@ -3,7 +3,7 @@ import { middle, OTHER, OUTWARD, type Pair, type Point, type Side, SIDES, span }
 import { clamp, median, mix } from '../geometry/scalar';
 import { blur } from '../picture/blur';
 import { blend, pixelsOf } from '../picture/pixel';
-import { newField } from '../picture/raster';
+import { newField, rasterOf } from '../picture/raster';
 import { flanksOf } from './flanks';
 import { type Bodice, type Clothing, Part } from './garment';
 import { mayBeBranded } from './lettering';
@@ -41,7 +41,7 @@ function isEven(
     (Math.floor(cell / width) + 0.5) * step,
   ];
   const copied = sketch.data.map((part, cell) => (part === Part.front && isCopied(...placeOf(cell)) ? 255 : 0));
-  if (mayBeBranded(cutout, sketch, { ...sketch, data: copied })) return false;
+  if (mayBeBranded(cutout, sketch, rasterOf(sketch, copied))) return false;
   const cells = [...copied.keys()].filter((cell) => copied[cell]);
   return [0, 1, 2].every((c) => {
     const levelAt = (x: number, y: number): number =>

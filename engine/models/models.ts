@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { InferenceSession } from 'onnxruntime-node';
+import { type Backbone, loadBackbone } from './backbone';
 import { type LiteModel, loadLiteModel } from './litert';
-import { type Backbone, loadBackbone, loadGraph } from './onnx';
-import { defaultModelsDir, downloadWeights, locate } from './weights';
+import { loadGraph } from './onnx';
+import { defaultModelsDir, downloadWeights, graphFile, locate } from './weights';
 
 export interface Models {
   backbone: Backbone;
@@ -26,7 +27,7 @@ export async function loadModels(dir = defaultModelsDir(), { threads = 2 } = {})
   await downloadWeights(weightsDir);
   const heads = new Map<string, Promise<InferenceSession>>();
   const head = (name: string): Promise<InferenceSession> => {
-    const session = heads.get(name) ?? loadGraph(name, weightsDir, threads);
+    const session = heads.get(name) ?? loadGraph(graphFile(name), threads);
     heads.set(name, session);
     return session;
   };

@@ -1,4 +1,4 @@
-import { type Field, newField } from './raster';
+import { type Field, newField, rasterOf } from './raster';
 
 function averageRows({ width, height, data }: Field, radius: number, target: Float32Array): void {
   const share = 1 / (2 * radius + 1);
@@ -53,5 +53,5 @@ export function blur(field: Field, sigma: number): Field {
     variance -= (radius * (radius + 1)) / 3;
     if (radius > 0) radii.push(radius);
   }
-  return radii.length > 0 ? boxPasses(field, radii) : { ...field, data: field.data.slice() };
+  return radii.length > 0 ? boxPasses(field, radii) : rasterOf(field, field.data.slice());
 }

@@ -1,5 +1,5 @@
 import { invert } from './convert';
-import { type Field, type Mask, newField, newMask } from './raster';
+import { type Field, type Mask, newField, newMask, rasterOf } from './raster';
 
 /** For each pixel, the row of the nearest set pixel in its column, or -1. */
 function nearestRows({ width, height, data }: Mask): Int32Array {
@@ -113,5 +113,5 @@ export function distanceToBorder({ width, height, data }: Mask): Mask {
   const steps = new Uint8Array(data.length).fill(255);
   sweepBorders(data, steps, width, 1);
   sweepBorders(data, steps, width, -1);
-  return { width, height, data: steps };
+  return rasterOf({ width, height }, steps);
 }

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import type { EncodedPicture, WithThumbnail } from '../engine';
-import { type Picture, type Size } from './raster';
+import { pixelsOf } from './pixel';
+import { type Picture } from './raster';
 import { fitWithin, toSharp } from './resize';
 
 const THUMBNAIL_SIDE = 512;
@@ -12,8 +13,9 @@ const ENCODERS: Record<EncodedPicture['type'], (image: Sharp) => Sharp> = {
   'image/webp': (image) => image.webp({ quality: 92, effort: 1 }),
 };
 
-export function isOpaque({ data }: Picture): boolean {
-  for (let i = 3; i < data.length; i += 4) if (data[i] < 255) return false;
+export function isOpaque(picture: Picture): boolean {
+  const pixels = pixelsOf(picture);
+  for (let i = 0; i < pixels.length; i++) if (pixels[i] >> 24 !== -1) return false;
   return true;
 }
 
@@ -26,15 +28,15 @@ export async function encodePicture(
   return { bytes: await ENCODERS[type](image).toBuffer(), type, width: picture.width, height: picture.height };
 }
 
-const shrunk = (image: Sharp, size: Size, longSide: number): Promise<Uint8Array> =>
-  image.flatten({ background: 'white' }).resize(fitWithin(size, longSide)).jpeg({ quality: 82 }).toBuffer();
-
 /** JPEG, on white. */
-export const thumbnailOf = (picture: Picture, longSide = THUMBNAIL_SIDE): Promise<Uint8Array> =>
-  shrunk(toSharp(picture), picture, longSide);
+export const thumbnailOf = (picture: Picture): Promise<Uint8Array> =>
+  toSharp(picture)
+    .flatten({ background: 'white' })
+    .resize(fitWithin(picture, THUMBNAIL_SIDE))
+    .jpeg({ quality: 82 })
+    .toBuffer();
 
-export async function withThumbnail(picture: Picture, type?: EncodedPicture['type']): Promise<WithThumbnail> {
-  const encoded = await encodePicture(picture, type);
-  // A JPEG can be decoded straight to a fraction of its size, which is far quicker than shrinking its pixels.
-  return { picture: encoded, thumbnail: await shrunk(sharp(encoded.bytes), picture, THUMBNAIL_SIDE) };
+export async function withThumbnail(whole: Picture, type?: EncodedPicture['type']): Promise<WithThumbnail> {
+  const [picture, thumbnail] = await Promise.all([encodePicture(whole, type), thumbnailOf(whole)]);
+  return { picture, thumbnail };
 }

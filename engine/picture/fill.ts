@@ -1,5 +1,5 @@
 import { pixelOf, pixelsOf } from './pixel';
-import { type Mask, newPicture, type Picture, type Size } from './raster';
+import { type Mask, newPicture, type Picture, type Size, rasterOf } from './raster';
 
 /** Red, green and blue, each multiplied by the pixel's weight, then that weight. */
 interface Level extends Size {
@@ -21,7 +21,7 @@ function halve({ width, height, data }: Level): Level {
     const weight = sums[i + STRIDE - 1];
     if (weight > 1) for (let c = 0; c < STRIDE; c++) sums[i + c] /= weight;
   }
-  return { ...size, data: sums };
+  return rasterOf(size, sums);
 }
 
 /** Push-pull: tops up each pixel's weight to 1 from ever coarser copies. */
@@ -62,7 +62,7 @@ export function fillPicture(picture: Picture, known: Mask): Picture {
     for (let c = 4 * i; c < 4 * i + 3; c++) data[c] = picture.data[c] * weight;
     data[4 * i + 3] = weight;
   }
-  complete({ ...picture, data });
+  complete(rasterOf(picture, data));
   const result = newPicture(picture);
   const pixels = pixelsOf(result);
   for (let i = 0; i < pixels.length; i++) pixels[i] = pixelOf(data[4 * i], data[4 * i + 1], data[4 * i + 2]);

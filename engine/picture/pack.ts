@@ -1,4 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
+import { type Mask, rasterOf } from './raster';
 
 /** Stores plain objects and typed arrays. */
 export interface Packing<Value> {
@@ -48,7 +49,9 @@ const shrink = (value: unknown): unknown => (value instanceof Uint8Array ? toRun
 function expand(value: unknown): unknown {
   // Pixels are read four bytes at a time.
   if (value instanceof Uint8Array) return value.byteOffset % 4 ? new Uint8Array(value) : value;
-  return (value as Partial<Runs> | null)?.byteRuns ? fromRuns(value as Runs) : mapMembers(value, expand);
+  if ((value as Partial<Runs> | null)?.byteRuns) return fromRuns(value as Runs);
+  const raster = value as Mask | null;
+  return raster?.data ? rasterOf(raster, expand(raster.data)) : mapMembers(value, expand);
 }
 
 /** Change `version` whenever the value's shape or meaning changes. */

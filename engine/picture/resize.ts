@@ -1,16 +1,16 @@
 import sharp, { type Sharp } from 'sharp';
 import { clamp, mix } from '../geometry/scalar';
-import { type Box, type Field, type Mask, newField, type Picture, type Size } from './raster';
+import { type Box, type Field, type Mask, newField, type Picture, type Size, rasterOf, PixelBox } from './raster';
 
 export const toSharp = ({ width, height, data }: Picture): Sharp =>
   sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false });
 
 export async function fromSharp(image: Sharp): Promise<Picture> {
   const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data: new Uint8Array(data.buffer, data.byteOffset, data.length) };
+  return rasterOf(info, new Uint8Array(data.buffer, data.byteOffset, data.length));
 }
 
-export const wholeOf = ({ width, height }: Size): Box => ({ x: 0, y: 0, width, height });
+export const wholeOf = ({ width, height }: Size): Box => new PixelBox(0, 0, width, height);
 
 export const scaleSize = ({ width, height }: Size, factor: number): Size => ({
   width: Math.max(1, Math.round(width * factor)),
@@ -32,12 +32,12 @@ export const growBox = ({ x, y, width, height }: Box, sideways: number, upAndDow
 export function clipBox(box: Box, { width, height }: Size): Box {
   const x = clamp(Math.floor(box.x), 0, width - 1);
   const y = clamp(Math.floor(box.y), 0, height - 1);
-  return {
+  return new PixelBox(
     x,
     y,
-    width: clamp(Math.ceil(box.x + box.width), x + 1, width) - x,
-    height: clamp(Math.ceil(box.y + box.height), y + 1, height) - y,
-  };
+    clamp(Math.ceil(box.x + box.width), x + 1, width) - x,
+    clamp(Math.ceil(box.y + box.height), y + 1, height) - y,
+  );
 }
 
 /** The box is in whole pixels and inside the raster. */
@@ -48,7 +48,7 @@ export function crop(raster: Picture | Mask, { x, y, width, height }: Box): Pict
     const start = ((y + row) * raster.width + x) * depth;
     data.set(raster.data.subarray(start, start + width * depth), row * width * depth);
   }
-  return { width, height, data };
+  return rasterOf({ width, height }, data);
 }
 
 /** Undoes `crop`. */

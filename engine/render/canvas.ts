@@ -89,8 +89,10 @@ export const writable = ({ data }: Picture): Uint8ClampedArray =>
 /** Colour to lay on the canvas through a matte. */
 export interface Wash {
   matte: Patch;
-  /** Covers the matte's box, at any resolution. */
+  /** At any resolution. */
   colours: Picture;
+  /** The box that they cover, if not the matte's. */
+  over?: Box;
   grain: number;
   /** Leaves the surface as it is when not given. */
   surface?: Surface;
@@ -110,10 +112,11 @@ function paintStroke(dye: Dye, { pixels, surfaces, y, start, from, to, values }:
   const lower = ((row + 255) >> 8) * width;
   const end = Math.min(Math.max(((originX + to * stepX) >> 8) + 2, 1), width);
   for (let at = Math.min(Math.max((originX + from * stepX) >> 8, 0), width - 1); at < end; at++)
-    line[at] = blend(colours[upper + at], colours[lower + at], row & 255);
+    line[at] = row & 255 ? blend(colours[upper + at], colours[lower + at], row & 255) : colours[upper + at];
   for (let x = from, index = start + from; x < to; x++, index++) {
     const place = Math.min(Math.max((originX + x * stepX) | 0, 0), lastPlace);
-    let colour = blend(line[place >> 8], line[(place >> 8) + 1], place & 255) | OPAQUE;
+    let colour =
+      (place & 255 ? blend(line[place >> 8], line[(place >> 8) + 1], place & 255) : line[place >> 8]) | OPAQUE;
     if (grain > 0) {
       const speck = grain * grainAt(x, y);
       colour = pixelOf((colour & 255) + speck, ((colour >> 8) & 255) + speck, ((colour >> 16) & 255) + speck);
@@ -123,8 +126,7 @@ function paintStroke(dye: Dye, { pixels, surfaces, y, start, from, to, values }:
   }
 }
 
-export function paint(canvas: Canvas, { matte, colours, grain, surface }: Wash): void {
-  const { box } = matte;
+export function paint(canvas: Canvas, { matte, colours, over: box = matte.box, grain, surface }: Wash): void {
   const { width, height } = colours;
   const [stepX, stepY] = [(256 * width) / box.width / canvas.zoom, (256 * height) / box.height / canvas.zoom];
   const [originX, originY] = [(0.5 - box.x * canvas.zoom) * stepX - 128, (0.5 - box.y * canvas.zoom) * stepY - 128];

@@ -22,52 +22,66 @@ const span: Span = { y: 0, from: 0, to: 0, u: 0, v: 0, shade: 0, uStep: 0, vStep
 /** The first of `count` pixels whose centre lies at or past a place. */
 const firstPixelFrom = (place: number, count: number): number => Math.ceil(clamp(place - 0.5, 0, count)) | 0;
 
-/** Visits each pixel whose centre lies in the triangle. Neighbouring triangles share no pixel and miss none. */
-function fillTriangle(vertices: Float32Array, a: number, b: number, c: number, size: Size, visit: Visit): void {
-  let top = vertices[a + 1] <= vertices[b + 1] ? a : b;
-  let bottom = top === a ? b : a;
-  let mid = c;
-  if (vertices[c + 1] < vertices[top + 1]) {
-    mid = top;
-    top = c;
-  } else if (vertices[c + 1] > vertices[bottom + 1]) {
-    mid = bottom;
-    bottom = c;
+/** For each side of a cell: its upper vertex, then how that changes with each row, but its last y in the place of y's. */
+const SIDE_SIZE = 2 * VERTEX_SIZE;
+const sides = new Float64Array(4 * SIDE_SIZE);
+
+function setSide(side: number, vertices: Float32Array, a: number, b: number): void {
+  const top = vertices[a + 1] <= vertices[b + 1] ? a : b;
+  const bottom = a + b - top;
+  const perRow = 1 / (vertices[bottom + 1] - vertices[top + 1]);
+  for (let part = 0, at = side * SIDE_SIZE; part < VERTEX_SIZE; part++, at++) {
+    sides[at] = vertices[top + part];
+    sides[at + VERTEX_SIZE] = (vertices[bottom + part] - vertices[top + part]) * perRow;
   }
-  const x0 = vertices[top];
-  const y0 = vertices[top + 1];
-  const x1 = vertices[mid] - x0;
-  const y1 = vertices[mid + 1] - y0;
-  const x2 = vertices[bottom] - x0;
-  const y2 = vertices[bottom + 1] - y0;
-  const area = x1 * y2 - x2 * y1;
-  if (Math.abs(area) < 1e-6) return;
+  sides[side * SIDE_SIZE + VERTEX_SIZE + 1] = vertices[bottom + 1];
+}
 
-  // Texture place and shade change evenly over a triangle, so each pixel only adds a step to them.
-  const u1 = vertices[mid + 2] - vertices[top + 2];
-  const v1 = vertices[mid + 3] - vertices[top + 3];
-  const shade1 = vertices[mid + 4] - vertices[top + 4];
-  const u2 = vertices[bottom + 2] - vertices[top + 2];
-  const v2 = vertices[bottom + 3] - vertices[top + 3];
-  const shade2 = vertices[bottom + 4] - vertices[top + 4];
-  span.uStep = (u1 * y2 - u2 * y1) / area;
-  span.vStep = (v1 * y2 - v2 * y1) / area;
-  span.shadeStep = (shade1 * y2 - shade2 * y1) / area;
+const along = (at: number, rows: number): number => sides[at] + sides[at + VERTEX_SIZE] * rows;
 
-  const lastRow = firstPixelFrom(vertices[bottom + 1], size.height);
-  for (let y = firstPixelFrom(y0, size.height); y < lastRow; y++) {
-    const dy = y + 0.5 - y0;
-    const down = dy / y2;
-    const long = x0 + x2 * down;
-    const short = dy < y1 ? x0 + (x1 * dy) / y1 : vertices[mid] + ((x2 - x1) * (dy - y1)) / (y2 - y1);
+/** Visits each pixel whose centre lies within the sides. Neighbouring cells share no pixel and miss none. */
+function fillCell({ width, height }: Size, visit: Visit): void {
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (let side = 0; side < sides.length; side += SIDE_SIZE) {
+    if (sides[side + 1] < top) top = sides[side + 1];
+    if (sides[side + VERTEX_SIZE + 1] > bottom) bottom = sides[side + VERTEX_SIZE + 1];
+  }
+  for (let y = firstPixelFrom(top, height), end = firstPixelFrom(bottom, height); y < end; y++) {
+    let left = 0;
+    let right = 0;
+    let leftX = Infinity;
+    let rightX = -Infinity;
+    for (let side = 0; side < sides.length; side += SIDE_SIZE) {
+      if (y + 0.5 < sides[side + 1] || y + 0.5 >= sides[side + VERTEX_SIZE + 1]) continue;
+      const x = along(side, y + 0.5 - sides[side + 1]);
+      if (x < leftX) {
+        leftX = x;
+        left = side;
+      }
+      if (x > rightX) {
+        rightX = x;
+        right = side;
+      }
+    }
+    span.from = firstPixelFrom(leftX, width);
+    span.to = firstPixelFrom(rightX, width);
+    if (span.from >= span.to) continue;
+    const leftRows = y + 0.5 - sides[left + 1];
+    const rightRows = y + 0.5 - sides[right + 1];
+    const perPixel = 1 / (rightX - leftX);
+    const inset = span.from + 0.5 - leftX;
+    const u = along(left + 2, leftRows);
+    const v = along(left + 3, leftRows);
+    const shade = along(left + 4, leftRows);
     span.y = y;
-    span.from = firstPixelFrom(long < short ? long : short, size.width);
-    span.to = firstPixelFrom(long < short ? short : long, size.width);
-    const along = span.from + 0.5 - long;
-    span.u = vertices[top + 2] + u2 * down + span.uStep * along;
-    span.v = vertices[top + 3] + v2 * down + span.vStep * along;
-    span.shade = vertices[top + 4] + shade2 * down + span.shadeStep * along;
-    if (span.from < span.to) visit(span);
+    span.uStep = (along(right + 2, rightRows) - u) * perPixel;
+    span.vStep = (along(right + 3, rightRows) - v) * perPixel;
+    span.shadeStep = (along(right + 4, rightRows) - shade) * perPixel;
+    span.u = u + span.uStep * inset;
+    span.v = v + span.vStep * inset;
+    span.shade = shade + span.shadeStep * inset;
+    visit(span);
   }
 }
 
@@ -76,8 +90,11 @@ export function rasterise({ columns, vertices }: Mesh, size: Size, visit: Visit)
   const down = columns * VERTEX_SIZE;
   for (let row = 0; row + down < vertices.length; row += down) {
     for (let at = row; at < row + down - VERTEX_SIZE; at += VERTEX_SIZE) {
-      fillTriangle(vertices, at, at + VERTEX_SIZE, at + down, size, visit);
-      fillTriangle(vertices, at + VERTEX_SIZE, at + down + VERTEX_SIZE, at + down, size, visit);
+      setSide(0, vertices, at, at + VERTEX_SIZE);
+      setSide(1, vertices, at + VERTEX_SIZE, at + down + VERTEX_SIZE);
+      setSide(2, vertices, at + down, at + down + VERTEX_SIZE);
+      setSide(3, vertices, at, at + down);
+      fillCell(size, visit);
     }
   }
 }

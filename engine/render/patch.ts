@@ -1,6 +1,6 @@
 import type { Point } from '../geometry/point';
 import { blur } from '../picture/blur';
-import { newField, type Box, type Field, type Size } from '../picture/raster';
+import { newField, type Box, type Field, type Size, PixelBox } from '../picture/raster';
 import { clipBox, growBox } from '../picture/resize';
 import { interpolate } from '../picture/sample';
 
@@ -110,10 +110,11 @@ export function cellAt({ box, cell, field }: Patch, x: number, y: number): numbe
   return isWithin(box, x, y) ? field.data[(((y - box.y) / cell) | 0) * field.width + (((x - box.x) / cell) | 0)] : 0;
 }
 
+/** Of boxes in whole pixels. */
 export function overlapOf(a: Box, b: Box): Box | undefined {
   const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
   const [width, height] = [Math.min(a.x + a.width, b.x + b.width) - x, Math.min(a.y + a.height, b.y + b.height) - y];
-  return width > 0 && height > 0 ? { x, y, width, height } : undefined;
+  return width > 0 && height > 0 ? new PixelBox(x, y, width, height) : undefined;
 }
 
 export const cornersOf = ({ x, y, width, height }: Box): Point[] => [

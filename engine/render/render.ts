@@ -2,6 +2,7 @@ import type { Body } from '../body/body';
 import type { Fitted } from '../fit/fit';
 import { layersOf, type Outfit } from '../fit/outfit';
 import { bothSides, distance } from '../geometry/point';
+import { decodePicture } from '../picture/decode';
 import { newMask, type Picture } from '../picture/raster';
 import { runsOf } from '../picture/runs';
 import type { Sitter } from '../sitter';
@@ -35,12 +36,16 @@ export interface Rendered {
 async function setStage(sitting: Sitting, fitted: Outfit, placements: Placement[]): Promise<Stage> {
   const make = async (garment?: Fitted): Promise<SewnGarment | undefined> =>
     garment && sew(sitting, garment, sitting.sharpness);
-  const [lower, upper, outer] = await Promise.all([fitted.lower, fitted.upper, fitted.outer].map(make));
+  const [scene, lower, upper, outer] = await Promise.all([
+    decodePicture(sitting.sceneJpeg),
+    ...[fitted.lower, fitted.upper, fitted.outer].map(make),
+  ]);
   const garments = layersOf(fitted);
   const outfit = { lower, upper, outer, takesOff: fitted.takesOff };
   return {
     ...sitting,
     photo: withoutSpill(sitting.photo, sitting.spill),
+    scene,
     runs: { regions: runsOf(sitting.body.regions), owners: runsOf(sitting.skin.owners) },
     outfit,
     emerges: bothSides((side) => emergesAt(sitting.figure, outfit, side)),

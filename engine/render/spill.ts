@@ -6,7 +6,7 @@ import { mix, smoothstep } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { boundsOf, select, toMask, where } from '../picture/convert';
 import { nearest, type Nearest } from '../picture/distance';
-import type { Picture } from '../picture/raster';
+import { type Picture, rasterOf } from '../picture/raster';
 import { clipBox, growBox, wholeOf } from '../picture/resize';
 import { LEVEL_STEPS, Owner, type SkinMap } from './bare/skinMap';
 import { brightness, colourAt, eachChannel, medianColour, pixelsWhere, type Colour } from './light';
@@ -136,7 +136,7 @@ export function unmixClothes(photo: Picture, body: Body, skin: SkinMap, stature:
       colours.push(isHair ? mix(untinted[c], usualHair[c], Math.min(1, 1.5 * tint)) : untinted[c]);
     colours.push(255);
   }
-  const unmixed = { ...body, regions: { ...body.regions, data: regions }, hair: { ...body.hair, data: hair } };
+  const unmixed = { ...body, regions: rasterOf(body.regions, regions), hair: rasterOf(body.hair, hair) };
   weedHair(unmixed, toClothes, stature);
   const chin = body.face.y + 0.8 * body.face.height;
   for (const index of pixels) if (regions[index] !== Region.skin) skin.owners.data[index] = Owner.none;

@@ -11,6 +11,8 @@ import type { Sewn, SewnGarment } from './cloth/sew';
 export interface Stage extends Sitter {
   /** The frame, at the size of the body's rasters. */
   photo: Picture;
+  /** The same with the person painted out. */
+  scene: Picture;
   /** Of the body's regions, and of the owners of its skin. */
   runs: Record<'regions' | 'owners', Run[]>;
   outfit: Outfit<SewnGarment>;

@@ -1,6 +1,6 @@
 import { smoothstep } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
-import type { Mask, Picture } from '../picture/raster';
+import { type Mask, type Picture, rasterOf } from '../picture/raster';
 import { clipBox, growBox } from '../picture/resize';
 import { sample } from '../picture/sample';
 import { seededNoise } from './noise';
@@ -45,5 +45,5 @@ export function withStrands(
       combed[index] = 255 * smoothstep(0.1, 1, share + 1.1 * streak * share * (1 - share));
     }
   }
-  return { ...hair, data: combed };
+  return rasterOf(hair, combed);
 }

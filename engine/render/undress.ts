@@ -9,7 +9,7 @@ import { bothSides, OUTWARD } from '../geometry/point';
 import { clamp, smoothstep } from '../geometry/scalar';
 import { boundsOf } from '../picture/convert';
 import { distanceTo } from '../picture/distance';
-import { newMask, type Mask, type Picture } from '../picture/raster';
+import { newMask, type Mask, type Picture, copyOf, rasterOf } from '../picture/raster';
 import { clipBox, crop, growBox, wholeOf } from '../picture/resize';
 import { runsWith } from '../picture/runs';
 import { LEVEL_STEPS, Owner } from './bare/skinMap';
@@ -114,7 +114,7 @@ function withCovered(off: Mask, stage: Stage): Mask {
   }
   const waistbandTo = outfit.upper ? pixelAtLevel(stage, outfit.upper.hem - 1.5 * SLANT) : 0;
   for (const { start, end } of runsWith(runs.regions, LOWER_WEAR)) if (start < waistbandTo) gone.fill(255, start, end);
-  return { ...off, data: gone };
+  return rasterOf(off, gone);
 }
 
 /** The share of a pixel and its neighbours that is skin or cloth and stays. */
@@ -153,7 +153,7 @@ function erasureOf({ body, figure, outfit, runs }: Stage, gone: Mask, { box, fie
 
 /** Paints out what the new clothes replace, leaving the scene behind it. */
 export function undress(canvas: Canvas, stage: Stage): Undressed {
-  const { body, figure, light } = stage;
+  const { scene, figure, light } = stage;
   const off = whatComesOff(stage);
   const gone = withCovered(off, stage);
   const shadowed = stage.replaced.includes(Region.trousers) ? HEM_SHADOW.leg : 0;
@@ -162,9 +162,9 @@ export function undress(canvas: Canvas, stage: Stage): Undressed {
   const distance = { box, cell: 1, field: distanceTo(crop(gone, box)) };
   cleanEdges(canvas, stage, distance);
   cleanHair(canvas, stage, distance);
-  const real = { ...canvas.picture, data: canvas.picture.data.slice() };
+  const real = copyOf(canvas.picture);
   const matte = erasureOf(stage, gone, distance);
-  paint(canvas, { matte, colours: crop(body.scene, box), grain: 0.5 * light.grain, surface: Surface.far });
+  paint(canvas, { matte, colours: scene, over: wholeOf(scene), grain: 0.5 * light.grain, surface: Surface.far });
   continueHair(canvas, stage, distance);
   return { off, distance, real };
 }

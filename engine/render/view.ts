@@ -12,9 +12,9 @@ async function enlarge(picture: Picture, size: Size): Promise<Picture> {
   return crop(await fromSharp(enlarged), wholeOf(size));
 }
 
-/** A copy of part of a picture at a size. */
+/** Part of a picture at a size. For all of it at its own size, that is the picture itself. */
 export async function viewOf(picture: Picture, box: Box, size: Size): Promise<Picture> {
   if (size.width < box.width) return resizeOpaque(picture, size, box);
-  const part = crop(picture, box);
+  const part = box.width === picture.width && box.height === picture.height ? picture : crop(picture, box);
   return size.width === box.width && size.height === box.height ? part : enlarge(part, size);
 }

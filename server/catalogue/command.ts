@@ -58,7 +58,7 @@ export async function importCommand(
   const feedOptions = checkedOptions(options);
   const feed = readFeed(await feedBytes(source).catch(explainUnread), feedOptions);
 
-  await withRuntime(engine, 'guest', async (context) => {
+  await withRuntime(engine, 'guest', () => async (context) => {
     const format = 'Pictures {bar} {value}/{total}, {eta_formatted} left';
     const bar = new SingleBar({ format, noTTYOutput: true, notTTYSchedule: 10_000, etaBuffer: 100 }, Presets.legacy);
     const { added, updated, unchanged, removed, skipped } = await importFeed(context, store, feed, (done, total) =>

@@ -25,7 +25,10 @@ export async function runProgram(source: EngineSource): Promise<void> {
       if (!worker) requireSharedDatabase('--no-worker');
       await (
         await runtime()
-      ).withRuntime(source, 'owner', async (context) => (await import('./serve')).serve(context, worker));
+      ).withRuntime(source, 'owner', async () => {
+        const { serve } = await import('./serve');
+        return (context) => serve(context, worker);
+      });
     });
 
   program
@@ -33,7 +36,7 @@ export async function runProgram(source: EngineSource): Promise<void> {
     .description('work on try-ons from the database at DATABASE_URL')
     .action(async () => {
       requireSharedDatabase('A separate worker');
-      await (await runtime()).withRuntime(source, 'owner', async (context) => (await import('./serve')).work(context));
+      await (await runtime()).withRuntime(source, 'owner', async () => (await import('./serve')).work);
     });
 
   program

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Engine } from '../../engine/engine';
-import { openContext, type Context } from '../context';
+import type { Context } from '../context';
 import type { Role } from '../database/database';
 import { EnginePool } from '../engine/pool';
 import type { WorkerEntry } from '../paths';
@@ -16,18 +16,21 @@ export interface EngineSource {
   load(modelsDir: string): Promise<Engine>;
 }
 
-/** Runs a command's work with everything open and the engine loaded, and closes it all afterwards. */
+type Work = (context: Context) => Promise<void>;
+
+/** Runs a command's work, whose code loads while the database opens and the engine loads. Closes it all afterwards. */
 export async function withRuntime(
   source: EngineSource,
   role: Role,
-  work: (context: Context) => Promise<void>,
+  loadWork: () => Promise<Work> | Work,
 ): Promise<void> {
   const settings = readSettings(process.env);
   await source.prepare(settings.MODELS_DIR);
   const engine = new EnginePool(source.entry, [settings.MODELS_DIR]);
-  const opening = openContext(settings, engine, role);
+  const opening = import('../context').then(({ openContext }) => openContext(settings, engine, role));
   try {
-    const [context] = await Promise.all([opening, engine.start(settings.ENGINE_PROCESSES)]);
+    const [context, work] = await Promise.all([opening, loadWork(), engine.start()]);
+    engine.growTo(settings.ENGINE_PROCESSES);
     await work(context);
   } finally {
     engine.close();

@@ -7,7 +7,10 @@ import { EnginePool } from './pool';
 
 const entry = workerEntry(new URL('../test/cli.ts', import.meta.url).href, 'stand-in-worker');
 const pool = new EnginePool(entry, ['models']);
-beforeAll(() => pool.start(2));
+beforeAll(async () => {
+  await pool.start();
+  pool.growTo(2);
+});
 afterAll(() => pool.close());
 
 async function requestFor(order) {
@@ -41,7 +44,7 @@ test('a process is replaced once it has swollen past what the pool may hold', as
   const own = async () => (await enginesOf(process.pid)).filter((pid) => !others.includes(pid));
   const single = new EnginePool(entry, ['models']);
   onTestFinished(() => single.close());
-  await single.start(1);
+  await single.start();
   const first = await own();
   await single.dress(await requestFor());
   expect(await own()).toEqual(first);
@@ -68,5 +71,5 @@ test('huge pictures take turns, so small ones pass them', async () => {
 });
 
 test('an engine that cannot load says why', async () => {
-  await expect(new EnginePool(entry, ['broken']).start(1)).rejects.toThrow('The engine could not load: No models');
+  await expect(new EnginePool(entry, ['broken']).start()).rejects.toThrow('The engine could not load: No models');
 });

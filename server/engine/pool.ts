@@ -20,7 +20,7 @@ const RESIDENT_BYTES_EACH = 505 * 1024 * 1024;
 export interface StoppableEngine extends Engine {
   /** Aborting stops the work, and rejects with the signal's reason. */
   dress(request: DressRequest, signal?: AbortSignal): Promise<DressResult>;
-  /** The milliseconds since a call last began or ended, or since start-up. */
+  /** The milliseconds for which it has had nothing to do. */
   idleFor(): number;
   readonly callsSoFar: number;
 }
@@ -43,11 +43,16 @@ export class EnginePool implements StoppableEngine {
   ) {}
 
   /** Resolves once the first process has loaded. */
-  async start(size: number): Promise<void> {
-    await Promise.race(Array.from({ length: size }, () => this.spawn())).catch((error: Error) => {
+  async start(): Promise<void> {
+    await this.spawn().catch((error: Error) => {
       this.close();
       throw new Error(`The engine could not load: ${(error.cause as Error).message}`);
     });
+  }
+
+  /** Processes that fail to load are replaced. */
+  growTo(size: number): void {
+    while (this.processes.size < size) this.spawn().catch(() => {});
   }
 
   close(): void {
@@ -55,9 +60,11 @@ export class EnginePool implements StoppableEngine {
     this.processes.forEach((process) => process.kill());
   }
 
-  idleFor = (): number => performance.now() - this.lastCallAt;
+  idleFor = (): number => (this.idle.length < this.processes.size ? 0 : performance.now() - this.lastCallAt);
 
   checkPhoto: Engine['checkPhoto'] = (upload) => this.read('checkPhoto', upload);
+  studyPhoto: Engine['studyPhoto'] = (photo) =>
+    withTimeout(READ_TIMEOUT_MS, (signal) => this.run({ method: 'studyPhoto', args: [photo] }, signal));
   readGarment: Engine['readGarment'] = (upload, category) => this.read('readGarment', upload, category);
   describe: Engine['describe'] = (upload) => this.read('describe', upload);
   dress: StoppableEngine['dress'] = (request, signal = new AbortController().signal) =>
@@ -78,7 +85,8 @@ export class EnginePool implements StoppableEngine {
     signal.throwIfAborted();
     if (this.closed) throw new Refusal('unavailable', 'The server is stopping.');
     this.callsSoFar++;
-    this.lastCallAt = performance.now();
+    // A process that has had practice has its loops compiled, and takes half as long.
+    this.idle.sort((a, b) => a.practiceAt(call) - b.practiceAt(call));
     const process = this.idle.pop() ?? (await this.nextFree(signal));
     try {
       return (await process.call(call, signal)) as Result;

@@ -11,6 +11,7 @@ export class EngineProcess {
   residentBytes = 0;
   alive = true;
   private readonly child: ChildProcess;
+  private readonly practice = new Map<Call['method'], number>();
   private pending?: { resolve(value: unknown): void; reject(error: Error): void };
 
   constructor({ filename, execArgv }: WorkerEntry, args: string[]) {
@@ -42,9 +43,13 @@ export class EngineProcess {
     };
     signal.addEventListener('abort', stop);
     const answer = this.nextAnswer();
+    this.practice.set(call.method, this.practiceAt(call) + 1);
     this.child.send(call);
     return answer.finally(() => signal.removeEventListener('abort', stop));
   }
+
+  /** How many such calls it has run. */
+  practiceAt = ({ method }: Call): number => this.practice.get(method) ?? 0;
 
   kill(): void {
     this.alive = false;

@@ -1,3 +1,4 @@
+import type { GarmentReading } from '../../engine/engine';
 import { drawFigure } from '../../engine/samples/figure';
 import { drawGarment, type SampleKind } from '../../engine/samples/garments';
 import type { StoppableEngine } from './pool';
@@ -11,14 +12,25 @@ const DELAY_MS = 3000;
  */
 export async function rehearse(engine: StoppableEngine): Promise<void> {
   let ownCalls = 0;
-  const takeTurn = (): boolean => engine.callsSoFar === ownCalls++;
+  const takeTurn = (): boolean => engine.callsSoFar === ownCalls && ++ownCalls > 0;
   const verdict = takeTurn() && (await engine.checkPhoto(await drawFigure({ view: 'half', width: 768 })));
-  if (!verdict || verdict.status === 'rejected') return;
-  const photo = { picture: verdict.picture.bytes, analysis: verdict.analysis };
-  for (const kind of KINDS) {
-    const garment = takeTurn() && (await engine.readGarment(await drawGarment(kind, { width: 720 })));
-    if (!garment || !takeTurn()) return;
-    await engine.dress({ photo, garments: [{ ...garment, picture: garment.picture.bytes }], quality: 'fast' });
+  if (!verdict || verdict.status === 'rejected' || !takeTurn()) return;
+  const picture = verdict.picture.bytes;
+  const readAll = async (): Promise<GarmentReading[]> => {
+    const readings = [];
+    for (const kind of KINDS)
+      if (takeTurn()) readings.push(await engine.readGarment(await drawGarment(kind, { width: 720 })));
+    return readings;
+  };
+  // Side by side, as for a quick shopper, so that a second process gets its practice.
+  const [analysis, garments] = await Promise.all([engine.studyPhoto({ ...verdict, picture }), readAll()]);
+  for (const garment of garments) {
+    if (!takeTurn()) return;
+    await engine.dress({
+      photo: { picture, analysis },
+      garments: [{ ...garment, picture: garment.picture.bytes }],
+      quality: 'fast',
+    });
   }
 }
 

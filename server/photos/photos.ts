@@ -7,6 +7,7 @@ import type { Db } from '../database/database';
 import { pictureUrl, removePicture, storePicture, thumbnailUrl } from '../pictures/pictures';
 import { tryOns } from '../tryons/schema';
 import { bodyPhotos, type PhotoRow } from './schema';
+import { startStudy } from './study';
 
 export function presentPhoto({ id, width, height, picture }: PhotoRow): BodyPhoto {
   const urls = { imageUrl: pictureUrl(picture), thumbnailUrl: thumbnailUrl(picture) };
@@ -38,6 +39,7 @@ export async function replacePhoto(context: Context, userId: string, upload: Uin
       return { photo, unused };
     }),
   );
+  startStudy(context, photo, { picture: verdict.picture.bytes, analysis: verdict.analysis });
   await Promise.all(unused.map(({ picture }) => removePicture(context, userId, picture)));
   return presentPhoto(photo);
 }

@@ -43,6 +43,13 @@ export async function storePicture<Result>(
   }
 }
 
+export const storeAnalysis = (
+  { storage }: Context,
+  userId: string,
+  name: string,
+  analysis: Uint8Array,
+): Promise<void> => storage.put(`${userFolder(userId)}/${analysisName(name)}`, analysis);
+
 export async function loadAnalysed({ storage }: Context, userId: string, name: string): Promise<Analysed> {
   const [picture, analysis] = await Promise.all(
     [name, analysisName(name)].map((file) => storage.get(`${userFolder(userId)}/${file}`)),

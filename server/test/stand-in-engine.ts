@@ -38,6 +38,8 @@ export const standInEngine = () => ({
     return reject ? { status: 'rejected', reason: reject, width, height } : { status: 'ready', ...reading };
   },
 
+  studyPhoto: async () => Buffer.from('study'),
+
   async readGarment(upload, category) {
     const orders = ordersIn(upload);
     const shown = [orders.category ?? 'tops', ...(orders.alternatives ?? [])];
@@ -59,6 +61,7 @@ export const standInEngine = () => ({
       picture: { bytes, type: 'image/jpeg', width: order === 'wrong size' ? width - 1 : width, height },
       thumbnail: await sharp(bytes).resize(96).jpeg().toBuffer(),
       changedArea: { x: 0.25, y: 0.25, width: 0.5, height: 0.5 },
+      photoAnalysis: Buffer.from('study').equals(photo.analysis) ? undefined : Buffer.from('study'),
     };
   },
 

@@ -9,6 +9,7 @@ import { asRefusal } from '../failures';
 import { findGarments } from '../garments/garments';
 import { isServerFault } from '../http/errors';
 import { bodyPhotos } from '../photos/schema';
+import { keepAnalysis, whileStudying } from '../photos/study';
 import { loadAnalysed, storePicture } from '../pictures/pictures';
 import { withTimeout } from '../timeout';
 import { endTryOns, waitForEnd } from './ending';
@@ -66,6 +67,7 @@ async function dress(context: Context, row: TryOnRow, signal: AbortSignal): Prom
     'body photo',
   );
   const outfit = await findGarments(context.db, userId, row.garmentIds);
+  await whileStudying(bodyPhoto, signal);
   const [photo, garments] = await Promise.all([
     loadAnalysed(context, userId, bodyPhoto.picture),
     Promise.all(
@@ -73,6 +75,7 @@ async function dress(context: Context, row: TryOnRow, signal: AbortSignal): Prom
     ),
   ]);
   const result = await context.engine.dress({ photo, garments, quality }, signal);
+  if (result.photoAnalysis) await keepAnalysis(context, bodyPhoto, result.photoAnalysis);
   const { width, height } = resultSize(bodyPhoto, quality);
   if (result.picture.width !== width || result.picture.height !== height) {
     throw new Refusal('result_rejected', "The result does not have the photo's size.");

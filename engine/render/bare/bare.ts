@@ -3,7 +3,7 @@ import { seatedness } from '../../fit/figure/figure';
 import { Level } from '../../fit/figure/proportions';
 import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES, type Pair, type Side } from '../../geometry/point';
-import type { Picture } from '../../picture/raster';
+import { type Picture, copyOf } from '../../picture/raster';
 import { paint, type Canvas } from '../canvas';
 import { staysBehind } from '../depth';
 import type { Patch } from '../patch';
@@ -33,7 +33,7 @@ export interface BareArms {
 export function paintBareBody(canvas: Canvas, stage: Stage, undressed: Undressed): BareArms {
   const { body, figure, light, outfit, replaced, sleeved, hemmed } = stage;
   const panels = layersOf(outfit).flatMap((garment) => garment.panels);
-  const picture = { ...undressed.real, data: undressed.real.data.slice() };
+  const picture = copyOf(undressed.real);
   const draw = (form: Form, owner: number, clothes = panels): Patch | undefined => {
     const skin = newSkin(stage, undressed, form, owner, clothes);
     if (!skin) return undefined;

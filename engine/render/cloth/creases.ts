@@ -2,6 +2,7 @@ import { locator } from '../../fit/figure/locate';
 import { layersOf } from '../../fit/outfit';
 import { bothSides, SIDES } from '../../geometry/point';
 import { smoothstep } from '../../geometry/scalar';
+import { rasterOf } from '../../picture/raster';
 import { paint, Surface, type Canvas } from '../canvas';
 import { eachChannel } from '../light';
 import { isWithin, mapPatch } from '../patch';
@@ -26,7 +27,7 @@ export function paintCreases(canvas: Canvas, { outfit, figure }: Stage, undresse
           ? 1
           : smoothstep(0.68, 0.76, near),
     );
-    const colours = { width: 1, height: 1, data: Uint8Array.of(...eachChannel((c) => 0.8 * colour[c]), 255) };
+    const colours = rasterOf({ width: 1, height: 1 }, Uint8Array.of(...eachChannel((c) => 0.8 * colour[c]), 255));
     paint(canvas, { matte, colours, grain: 0, surface: Surface.drawn });
   }
 }
