@@ -62,12 +62,10 @@ export async function buildServer() {
         format: 'esm',
         platform: 'node',
         target: 'node20',
-        // Node 20 gives each spread object a shape of its own, which keeps throwing away the engine's optimised loops.
-        supported: { 'object-rest-spread': false },
         external: UNBUNDLED,
         banner: { js: REQUIRE },
         metafile: true,
-        plugins: [useCopiedOnnxRuntime],
+        plugins: [useCopiedOnnxRuntime, spellOutSpreads],
       }).catch(() => process.exit(1));
       await stop();
       writeFileSync(join(root, 'dist/LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)));
@@ -93,6 +91,21 @@ const useCopiedOnnxRuntime = {
   name: 'onnxruntime',
   setup(build) {
     build.onResolve({ filter: /^onnxruntime-node$/ }, () => ({ path: './onnxruntime/dist/index.js', external: true }));
+  },
+};
+
+/**
+ * Node 20 gives each spread object a shape of its own, which keeps throwing away the engine's optimised loops.
+ * @type {import('esbuild').Plugin}
+ */
+const spellOutSpreads = {
+  name: 'spreads',
+  setup({ onLoad, esbuild }) {
+    onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+      if (!path.startsWith(join(root, 'engine'))) return undefined;
+      const options = { loader: 'ts', supported: { 'object-rest-spread': false } };
+      return { contents: (await esbuild.transform(readFileSync(path), options)).code };
+    });
   },
 };
 

@@ -18,20 +18,25 @@ export async function startSession(context: Context, identity: Identity): Promis
   return { token, user: await getUser(context.db, userId) };
 }
 
-/** The id of the user whose Bearer token the request carries. */
-export async function authenticate(db: Db, request: FastifyRequest): Promise<string> {
-  const carried = eq(sessions.tokenHash, tokenHashOf(request));
-  const [session] = await db
+/** Answers the way to find the id of the user whose Bearer token a request carries. */
+export function authenticator(db: Db): (request: FastifyRequest) => Promise<string> {
+  // Building this query for each call would cost more than running it.
+  const lookup = db
     .select({ userId: sessions.userId, stale: lt(sessions.usedAt, secondsAgo(DAY_SECONDS)) })
     .from(sessions)
-    .where(and(carried, gt(sessions.usedAt, secondsAgo(IDLE_LIMIT_SECONDS))));
-  if (!session) throw new Refusal('unauthorized', 'This session has ended. Sign in again.');
-  if (session.stale)
-    await db
-      .update(sessions)
-      .set({ usedAt: sql`now()` })
-      .where(carried);
-  return session.userId;
+    .where(and(eq(sessions.tokenHash, sql.placeholder('hash')), gt(sessions.usedAt, secondsAgo(IDLE_LIMIT_SECONDS))))
+    .prepare('session');
+  return async (request) => {
+    const hash = tokenHashOf(request);
+    const [session] = await lookup.execute({ hash });
+    if (!session) throw new Refusal('unauthorized', 'This session has ended. Sign in again.');
+    if (session.stale)
+      await db
+        .update(sessions)
+        .set({ usedAt: sql`now()` })
+        .where(eq(sessions.tokenHash, hash));
+    return session.userId;
+  };
 }
 
 export async function endSession(db: Db, request: FastifyRequest): Promise<void> {

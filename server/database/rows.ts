@@ -15,3 +15,6 @@ export function found<Row>(rows: (Row | undefined)[], what: string): Row {
 
 /** By the database's clock, which all processes share. */
 export const secondsAgo = (seconds: number): SQL => sql`now() - make_interval(secs => ${seconds})`;
+
+/** Unlike `inArray`, one statement with one parameter, however many the ids are. */
+export const isAmong = (column: PgColumn, ids: string[]): SQL => sql`${column} = any(${sql.param(ids)})`;

@@ -1,10 +1,10 @@
 import type { FavoriteKind, FavoriteTarget, Page, PageQuery } from '@tryon/contract';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
 import { selectPage } from '../database/paging';
-import { found } from '../database/rows';
+import { found, isAmong } from '../database/rows';
 import { favorites } from './schema';
 
 /** What a feature supplies so that its items can be favourites. */
@@ -22,7 +22,7 @@ export async function favoriteIds(db: Db, userId: string, kind: FavoriteKind, id
   const rows = await db
     .select({ id: favorites.targetId })
     .from(favorites)
-    .where(and(ofKind(userId, kind), inArray(favorites.targetId, ids)));
+    .where(and(ofKind(userId, kind), isAmong(favorites.targetId, ids)));
   return new Set(rows.map(({ id }) => id));
 }
 

@@ -1,10 +1,10 @@
 import type { Garment, ProductHit } from '@tryon/contract';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { originalKey, thumbnailPath } from '../catalogue/pictures';
 import { looks, stores } from '../catalogue/schema';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
-import { found } from '../database/rows';
+import { found, isAmong } from '../database/rows';
 import { favoriteIds } from '../favorites/favorites';
 import { createGarment } from '../garments/garments';
 import { hits, type SearchRow } from './schema';
@@ -18,7 +18,7 @@ export async function recordHits(db: Db, userId: string, matches: Match[]): Prom
   const listed = await db
     .select({ id: looks.id })
     .from(looks)
-    .where(and(eq(looks.listed, true), inArray(looks.id, lookIds)));
+    .where(and(eq(looks.listed, true), isAmong(looks.id, lookIds)));
   const values = matches
     .filter(({ lookId }) => listed.some(({ id }) => id === lookId))
     .map(({ lookId, score }) => ({ userId, lookId, score: roundScore(score) }));
@@ -54,7 +54,7 @@ export async function loadHits(
     .from(hits)
     .innerJoin(looks, eq(looks.id, hits.lookId))
     .innerJoin(stores, eq(stores.name, looks.store))
-    .where(and(eq(hits.userId, userId), inArray(hits.id, ids)));
+    .where(and(eq(hits.userId, userId), isAmong(hits.id, ids)));
   const marked = await favoriteIds(db, userId, 'product', ids);
   return rows.map((row) => {
     const thumbnailUrl = thumbnailPath(row.picture);

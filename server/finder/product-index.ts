@@ -3,6 +3,7 @@ import { likenessFloor } from '../../engine/describe/likeness';
 import type { Description } from '../../engine/engine';
 import { stores } from '../catalogue/schema';
 import type { Db } from '../database/database';
+import { probeOf } from './cosines';
 import { closestOn, loadShelf, type Match, type Shelf } from './shelf';
 
 const MAX_HITS = 24;
@@ -24,10 +25,11 @@ export class ProductIndex {
   constructor(private readonly db: Db) {}
 
   async closest({ embedding, attributes }: Description): Promise<Match[]> {
+    const probe = probeOf(embedding);
     const byStore: Match[][] = [];
     for (const { shelf, sample } of await this.refresh()) {
       const floor = likenessFloor(attributes.category, sample ? 'drawings' : 'photos');
-      byStore.push(await closestOn(shelf, embedding, floor, MAX_HITS));
+      byStore.push(await closestOn(shelf, probe, floor, MAX_HITS));
     }
     return mixStores(byStore);
   }

@@ -1,9 +1,10 @@
 import type { Search } from '@tryon/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import pMap from 'p-map';
 import { withUserLocked } from '../accounts/lock';
 import { offerSamples } from '../catalogue/samples';
 import type { Context } from '../context';
+import { isAmong } from '../database/rows';
 import { favoriteIds } from '../favorites/favorites';
 import { pictureUrl, storePicture } from '../pictures/pictures';
 import { loadHits, recordHits } from './hits';
@@ -55,7 +56,7 @@ export async function loadSearches(context: Context, userId: string, ids: string
   const rows = await context.db
     .select()
     .from(searches)
-    .where(and(eq(searches.userId, userId), inArray(searches.id, ids)));
+    .where(and(eq(searches.userId, userId), isAmong(searches.id, ids)));
   const marked = await favoriteIds(context.db, userId, 'search', ids);
   return pMap(rows, (row) => presentSearch(context, row, marked.has(row.id)), { concurrency: 1 });
 }

@@ -1,11 +1,11 @@
 import type { Category, Garment, GarmentChanges, Page, WardrobeQuery } from '@tryon/contract';
-import { and, arrayContains, eq, inArray } from 'drizzle-orm';
+import { and, arrayContains, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { withUserLocked } from '../accounts/lock';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
 import { selectPage } from '../database/paging';
-import { found, ownedRow } from '../database/rows';
+import { found, ownedRow, isAmong } from '../database/rows';
 import { loadAnalysed, pictureUrl, removePicture, storePicture, thumbnailUrl } from '../pictures/pictures';
 import { tryOns } from '../tryons/schema';
 import { garments, type GarmentRow } from './schema';
@@ -51,7 +51,7 @@ export async function findGarments(db: Db, userId: string, ids: string[]): Promi
   const rows = await db
     .select()
     .from(garments)
-    .where(and(eq(garments.userId, userId), inArray(garments.id, ids)));
+    .where(and(eq(garments.userId, userId), isAmong(garments.id, ids)));
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.map((id) => found([byId.get(id.toLowerCase())], 'garment'));
 }

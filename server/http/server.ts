@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 import { fastify, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { authenticate } from '../auth/sessions';
+import { authenticator } from '../auth/sessions';
 import type { Context } from '../context';
 import { FEATURES } from '../features';
 import { PUBLIC, type Api } from './api';
@@ -51,10 +51,11 @@ export async function createServer(context: Context): Promise<Api> {
     crossOriginOpenerPolicy: false,
   });
   await api.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  const authenticate = authenticator(context.db);
   api.decorateRequest('userId', '').addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     if (request.is404 || request.routeOptions.config.public) return;
-    request.userId = await authenticate(context.db, request);
+    request.userId = await authenticate(request);
   });
   await api.register(rateLimit, {
     max: REQUESTS_A_MINUTE,

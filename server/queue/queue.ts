@@ -25,7 +25,6 @@ export interface Queue {
 
 export async function openQueue({ queueOptions }: Database, log: Logger): Promise<Queue> {
   const boss = new PgBoss({
-    ...queueOptions,
     useListenNotify: true,
     // Schedules, flows and the register of instances are not used, and their upkeep would hold up calls.
     schedule: false,
@@ -34,6 +33,7 @@ export async function openQueue({ queueOptions }: Database, log: Logger): Promis
     monitorVacuum: false,
     superviseIntervalSeconds: 5,
     monitorIntervalSeconds: 5,
+    ...queueOptions,
   });
   boss.on('error', (err) => log.warn({ err }, 'The queue cannot reach the database'));
   await boss.start();

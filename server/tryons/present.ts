@@ -1,7 +1,6 @@
 import { resultSize, type TryOn } from '@tryon/contract';
-import { inArray } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { found } from '../database/rows';
+import { found, isAmong } from '../database/rows';
 import { favoriteIds } from '../favorites/favorites';
 import { findGarments, presentGarment } from '../garments/garments';
 import type { GarmentRow } from '../garments/schema';
@@ -31,14 +30,16 @@ export function presentTryOn(row: TryOnRow, photo: PhotoRow, outfit: GarmentRow[
   };
 }
 
-/** One user's try-ons, in three queries however many they are. */
+/** One user's try-ons, in three queries however many they are. They run at once, so not in a transaction. */
 export async function presentTryOns(db: Db, userId: string, rows: TryOnRow[]): Promise<TryOn[]> {
   const ids = rows.map((row) => row.id);
   const photoIds = rows.map((row) => row.bodyPhotoId);
   const garmentIds = rows.flatMap((row) => row.garmentIds);
-  const photos = await db.select().from(bodyPhotos).where(inArray(bodyPhotos.id, photoIds));
-  const garments = await findGarments(db, userId, garmentIds);
-  const marked = await favoriteIds(db, userId, 'tryon', ids);
+  const [photos, garments, marked] = await Promise.all([
+    db.select().from(bodyPhotos).where(isAmong(bodyPhotos.id, photoIds)),
+    findGarments(db, userId, garmentIds),
+    favoriteIds(db, userId, 'tryon', ids),
+  ]);
   return rows.map((row) => {
     const photo = found([photos.find(({ id }) => id === row.bodyPhotoId)], 'body photo');
     return presentTryOn(row, photo, garments.splice(0, row.garmentIds.length), marked.has(row.id));

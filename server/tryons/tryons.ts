@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal, type HistoryQuery, type Page, type TryOn, type TryOnRequest } from '@tryon/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { withUserLocked } from '../accounts/lock';
 import type { Context } from '../context';
 import { getCredits } from '../credits/ledger';
 import type { Db } from '../database/database';
 import { selectPage } from '../database/paging';
-import { found, ownedRow } from '../database/rows';
+import { found, ownedRow, isAmong } from '../database/rows';
 import { findGarments } from '../garments/garments';
 import { currentPhoto } from '../photos/photos';
 import { bodyPhotos, type PhotoRow } from '../photos/schema';
@@ -17,15 +17,15 @@ import { presentTryOn, presentTryOns } from './present';
 import { tryOns, type TryOnRow } from './schema';
 
 /** Reserves a credit and queues the job. A key that was used before answers that try-on again. */
-export function submitTryOn(
+export async function submitTryOn(
   context: Context,
   userId: string,
   request: TryOnRequest,
   idempotencyKey?: string,
 ): Promise<TryOn> {
-  return withUserLocked(context.db, userId, async (tx) => {
+  const submitted = await withUserLocked(context.db, userId, async (tx) => {
     const earlier = idempotencyKey && (await findRepeated(tx, userId, request, idempotencyKey));
-    if (earlier) return presentOne(tx, earlier);
+    if (earlier) return { earlier };
 
     const photo = await chosenPhoto(tx, userId, request.bodyPhotoId);
     const outfit = await findGarments(tx, userId, request.garmentIds);
@@ -40,6 +40,7 @@ export function submitTryOn(
     await context.queue.add(tx, created.id);
     return presentTryOn(created, photo, outfit, false);
   });
+  return 'earlier' in submitted ? presentOne(context.db, submitted.earlier) : submitted;
 }
 
 async function chosenPhoto(tx: Db, userId: string, id?: string): Promise<PhotoRow> {
@@ -96,7 +97,7 @@ export async function loadTryOns({ db }: Context, userId: string, ids: string[])
     await db
       .select()
       .from(tryOns)
-      .where(and(eq(tryOns.userId, userId), inArray(tryOns.id, ids))),
+      .where(and(eq(tryOns.userId, userId), isAmong(tryOns.id, ids))),
   );
 }
 

@@ -62,11 +62,11 @@ async function runTryOn(context: Context, id: string): Promise<void> {
 
 async function dress(context: Context, row: TryOnRow, signal: AbortSignal): Promise<DressResult> {
   const { userId, quality } = row;
-  const bodyPhoto = found(
-    await context.db.select().from(bodyPhotos).where(eq(bodyPhotos.id, row.bodyPhotoId)),
-    'body photo',
-  );
-  const outfit = await findGarments(context.db, userId, row.garmentIds);
+  const [photos, outfit] = await Promise.all([
+    context.db.select().from(bodyPhotos).where(eq(bodyPhotos.id, row.bodyPhotoId)),
+    findGarments(context.db, userId, row.garmentIds),
+  ]);
+  const bodyPhoto = found(photos, 'body photo');
   await whileStudying(bodyPhoto, signal);
   const [photo, garments] = await Promise.all([
     loadAnalysed(context, userId, bodyPhoto.picture),
