@@ -1,6 +1,6 @@
 import { clamp, mix, smoothstep } from '../geometry/scalar';
 import { distanceToBorder, STEPS_PER_PIXEL } from '../picture/distance';
-import { type Mask, type Picture, rasterOf } from '../picture/raster';
+import { type Mask, type Picture, copyOf } from '../picture/raster';
 import { spiral } from './palette';
 
 /** How far, in pixels, a matte may be soft on each side of a mask's outline. */
@@ -47,7 +47,7 @@ export function matteOf(picture: Picture, mask: Mask, { inward, outward }: Band)
   const toOutline = distanceToBorder(mask).data;
   const offsets = spiral(64, 2 * (inward + outward) + 4);
   const [inSteps, outSteps] = [inward * STEPS_PER_PIXEL, outward * STEPS_PER_PIXEL];
-  const matte = rasterOf({ width, height }, mask.data.slice());
+  const matte = copyOf(mask);
   for (let pixel = 0; pixel < toOutline.length; pixel++) {
     const within = mask.data[pixel] > 0;
     if (toOutline[pixel] > (within ? inSteps : outSteps)) continue;

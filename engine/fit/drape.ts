@@ -59,18 +59,17 @@ export function roomUnderTop({ figure, heldTo = -Infinity }: Wearing, { level, r
 /** Cloth spans the body's hollows instead of sinking into each. This is the longest that it spans, as a share of stature. */
 const SPAN = 0.13;
 
-function bridged(rows: Row[], reachOf: (row: Row) => number): number[] {
-  const reaches = rows.map(reachOf);
-  const most = Math.round(SPAN / 2 / (rows[1].level - rows[0].level));
-  return reaches.map((reach, at) => {
-    let widest = reach;
-    for (let away = 1; away <= Math.min(most, rows.length); away++) {
-      const [above, below] = [Math.max(0, at - away), Math.min(rows.length - 1, at + away)];
-      widest = Math.max(widest, mix(reaches[above], reaches[below], (at - above) / (below - above)));
-    }
-    return mix(reach, widest, 0.5);
-  });
+function bridgedAt(most: number, reach: number, at: number, reaches: number[]): number {
+  let widest = reach;
+  for (let away = 1; away <= Math.min(most, reaches.length); away++) {
+    const [above, below] = [Math.max(0, at - away), Math.min(reaches.length - 1, at + away)];
+    widest = Math.max(widest, mix(reaches[above], reaches[below], (at - above) / (below - above)));
+  }
+  return mix(reach, widest, 0.5);
 }
+
+const bridged = (rows: Row[], reachOf: (row: Row) => number): number[] =>
+  rows.map(reachOf).map(bridgedAt.bind(null, Math.round(SPAN / 2 / (rows[1].level - rows[0].level))));
 
 /** How a row of the cutout, with this centre and half width, lies round the body. */
 interface Line extends Record<'level' | 'centre' | 'half' | 'surplus' | 'sway', number> {
@@ -137,6 +136,13 @@ export function drapeOn(wearing: Wearing, { flanks, top, levelAt, scale, turn, f
 /** A hem further below a pocket than this is a coat's, whose own pocket the hand then seems to be in. */
 const MOST_HITCH = 0.1;
 
+function hitched(drape: Drape, { left, right }: Pair<number>, hem: number, stature: number, point: Point): Stitch {
+  const stitch = drape(point);
+  const lift = mix(Math.max(left, right), mix(left, right, smoothstep(-0.9, 0.9, stitch.across)), 0.5);
+  stitch.to.y -= lift * clamp((stitch.level - Level.bust) / (hem - Level.bust), 0, 1) ** 1.4 * stature;
+  return stitch;
+}
+
 /** A hand in a trouser pocket pushes the hem up on its side. Gives the drape, and the highest Level of the hem. */
 export function hitchUp(
   drape: Drape,
@@ -150,15 +156,7 @@ export function hitchUp(
     return lift > 0 && lift < MOST_HITCH ? lift : 0;
   });
   const most = Math.max(lifts.left, lifts.right);
-  if (!most) return [drape, hem];
-  const hitched: Drape = (point) => {
-    const stitch = drape(point);
-    const lift = mix(most, mix(lifts.left, lifts.right, smoothstep(-0.9, 0.9, stitch.across)), 0.5);
-    const share = clamp((stitch.level - Level.bust) / (hem - Level.bust), 0, 1) ** 1.4;
-    stitch.to.y -= lift * share * stature;
-    return stitch;
-  };
-  return [hitched, hem - most];
+  return most ? [hitched.bind(null, drape, lifts, hem, stature), hem - most] : [drape, hem];
 }
 
 const stitchAlong = (drape: Drape, { x, width }: Box, y: number, along: number): Stitch =>

@@ -12,7 +12,7 @@ import {
   type Point,
   type Side,
 } from '../geometry/point';
-import { clamp, mix } from '../geometry/scalar';
+import { clamp, mix, maxBy } from '../geometry/scalar';
 import { boundsOf, select } from '../picture/convert';
 
 /** An armhole is at most this deep, as a share of the width across the shoulders. */
@@ -25,10 +25,7 @@ const NECKBAND = 0.03;
 /** The outline's corners, the points that lie farthest out and, by the weight `upward`, highest. */
 function cornersOf(sketch: Sketch, upward: number): Pair<Point> {
   const rim = pointsOf(sketch, (part) => part !== NO_CLOTH, true);
-  return bothSides((side) => {
-    const reach = ({ x, y }: Point): number => OUTWARD[side] * x - upward * y;
-    return rim.reduce((best, point) => (reach(point) > reach(best) ? point : best));
-  });
+  return bothSides((side) => maxBy(rim, ({ x, y }) => OUTWARD[side] * x - upward * y));
 }
 
 /** Armholes read too shallow run down to where a halter's outline stops widening, or else to the usual depth. */
@@ -49,12 +46,13 @@ function offShoulder(bodice: Bodice, sketch: Sketch): Bodice {
     !neck ||
     (SIDES.every((side) => shoulder[side].y - neck[side].y < 0.04 * span(shoulder)) &&
       span(neck) > 0.75 * span(shoulder));
+  if (!level) return bodice;
   // A hood or a square neck is level at its corners too, but the front dips far between them.
   const [throat] = pointsOf(sketch, (part) => part === Part.front, true).filter(
     ({ x }) => Math.abs(x - middle(shoulder).x) < sketch.step,
   );
   const bare = !neck || (throat?.y ?? Infinity) - middle(neck).y < 0.22 * span(armpit);
-  return level && bare ? { ...bodice, neck: null, shoulder: cornersOf(sketch, 1.5) } : bodice;
+  return bare ? { ...bodice, neck: null, shoulder: cornersOf(sketch, 1.5) } : bodice;
 }
 
 /** Bows and frills on a thin strap end above the armpit, where no sleeve does. They stay with the front. */

@@ -12,7 +12,7 @@ import {
   type Point,
   type Side,
 } from '../geometry/point';
-import { clamp, mix, smoothstep } from '../geometry/scalar';
+import { clamp, mix, smoothstep, maxBy } from '../geometry/scalar';
 import { seamGauge } from './bodice';
 import { edgeBetween, enclosure, outlineOf } from './outline';
 import type { Panel } from './panel';
@@ -100,8 +100,10 @@ function patternOf(sketch: Sketch, bodice: Bodice, side: Side, sleeve: Sleeve, r
   const reach = (point: Point): number => distance(point, shoulder) + distance(point, armpit);
   const misread =
     reach(sleeve.cuff.outer) < 2.2 * seamLength && distance(sleeve.cuff.outer, sleeve.cuff.inner) < 0.5 * seamLength;
-  const farthest = outline.reduce((best, point) => (reach(point) > reach(best) ? point : best), sleeve.cuff.outer);
-  const cuff = { inner: sleeve.cuff.inner, outer: misread ? farthest : sleeve.cuff.outer };
+  const cuff = {
+    inner: sleeve.cuff.inner,
+    outer: misread ? maxBy([sleeve.cuff.outer, ...outline], reach) : sleeve.cuff.outer,
+  };
   const outerSeen = edgeBetween(outline, shoulder, cuff.outer, armpit);
   // A short sleeve often shows no underarm at all, so the cloth beside the seam stands in for it.
   const innerSeen =

@@ -17,15 +17,19 @@ import { edgeOf, isOverTrunk, rowAt, type Row } from './figure/trunk';
 export const UPPER_WEAR: Region[] = [Region.top, Region.outerwear];
 export const LOWER_WEAR: Region[] = [Region.trousers, Region.skirt, Region.belt];
 
+const LINES = steps(5, (share) => mix(0.15, 0.85, share));
+const LEVELS = steps(141, (share) => mix(Level.armpit, Level.ankle, share));
+
 /** For each of five lines down the front of the body, the levels at which it crosses one of the regions. */
 export function levelsOf(body: Body, { trunk }: Figure, wanted: Region[]): number[][] {
-  const rows = steps(141, (share) => rowAt(trunk, mix(Level.armpit, Level.ankle, share)));
-  return steps(5, (share) =>
-    rows.flatMap((row) => {
-      const point = between(edgeOf(row, 'left'), edgeOf(row, 'right'), mix(0.15, 0.85, share));
-      return wanted.includes(regionAt(body, point) as Region) ? row.level : [];
-    }),
-  ).filter(({ length }) => length > 1);
+  const lines = LINES.map((): number[] => []);
+  for (const level of LEVELS) {
+    const row = rowAt(trunk, level);
+    const [left, right] = [edgeOf(row, 'left'), edgeOf(row, 'right')];
+    for (let line = 0; line < LINES.length; line++)
+      if (wanted.includes(regionAt(body, between(left, right, LINES[line])) as Region)) lines[line].push(level);
+  }
+  return lines.filter(({ length }) => length > 1);
 }
 
 /** The lowest level that the regions reach, if they are worn. */
@@ -50,15 +54,19 @@ export function asSeparates(body: Body, figure: Figure): Body {
   const waist = rowAt(figure.trunk, 0.265);
   const up = across(waist.right);
   const { width } = body.regions;
+  const arms = Object.values(figure.arms).map(({ limb, far }) => ({
+    far,
+    stations: [...limb, stationAt(limb, ArmLevel.wrist + 0.015)],
+  }));
   const data = body.regions.data.map((region, index) => {
     if (region !== Region.dress) return region;
     if (hem < Level.hip || overTrousers) return Region.top;
     const point = { x: index % width, y: Math.floor(index / width) };
     const offset = subtract(point, waist.centre);
     if (dot(offset, up) > 0) return Region.top;
-    const onSleeve = Object.values(figure.arms).some(
-      ({ limb, far }) =>
-        [...limb, stationAt(limb, ArmLevel.wrist + 0.015)].some(
+    const onSleeve = arms.some(
+      ({ stations, far }) =>
+        stations.some(
           ({ x, y, clothedRadius }) =>
             (x - point.x) ** 2 + (y - point.y) ** 2 < Math.max(1.3 * clothedRadius, 0.03 * figure.stature) ** 2,
         ) && !(far && isOverTrunk(figure.trunk, point)),

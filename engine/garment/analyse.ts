@@ -22,8 +22,9 @@ import { noGarment, pickUp, type Subject } from './subject';
 import { withFrontUncovered } from './twin';
 import { takeOff } from './worn';
 
-export interface GarmentAnalysis {
-  garment: Garment;
+interface Finding {
+  subject: Subject;
+  category: Category;
   /** The categories of other garments in the picture. */
   alternatives: Category[];
   /** The picture, turned upright. */
@@ -45,7 +46,7 @@ function partsOf({ look, matte, worn, arms }: Subject, withBodice: boolean): Mas
   );
 }
 
-function measure(subject: Subject, category: Category): Garment {
+export function measureGarment({ subject, category }: Finding): Garment {
   const { kind, look, matte, wearer, worn } = subject;
   if (!isClothing(kind)) return { kind, category, cutout: straighten(subject.cutout, newMask(matte), 0).cutout };
   const unturned = partsOf(subject, CATEGORY_OF[kind] !== 'bottoms');
@@ -74,16 +75,25 @@ function measure(subject: Subject, category: Category): Garment {
 }
 
 /**
- * Finds the main garment of a picture, cuts it out and measures it. A category picks among the garments that a model
+ * Finds the main garment of a picture and cuts it out. A category picks among the garments that a model
  * wears; otherwise it overrules the one detected. A picture with no garment throws a Refusal.
  */
-export async function analyseGarment(models: Models, upload: Picture, category?: Category): Promise<GarmentAnalysis> {
+export async function findGarment(models: Models, upload: Picture, category?: Category): Promise<Finding> {
   const { chosen: glance, others } = await chooseAmong(models, await glanceAt(models, upload), category);
   if (!category && glance.odds.other > SURE_OF_NONE) noGarment();
   const subject = await (glance.worn > 0.5 ? takeOff : pickUp)(models, glance, category);
   if (!category && subject.kind === 'other') noGarment();
   if (sumOf(subject.matte.data) < LEAST_AREA) noGarment();
-  const garment = measure(subject, category ?? CATEGORY_OF[subject.kind]);
-  const alternatives = [...new Set([...subject.alternatives, ...others])].filter((other) => other !== garment.category);
-  return { garment, alternatives, picture: glance.picture };
+  const own = category ?? CATEGORY_OF[subject.kind];
+  const alternatives = [...new Set([...subject.alternatives, ...others])].filter((other) => other !== own);
+  return { subject, category: own, alternatives, picture: glance.picture };
+}
+
+export async function analyseGarment(
+  models: Models,
+  upload: Picture,
+  category?: Category,
+): Promise<Finding & { garment: Garment }> {
+  const finding = await findGarment(models, upload, category);
+  return { ...finding, garment: measureGarment(finding) };
 }

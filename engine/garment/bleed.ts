@@ -1,6 +1,6 @@
 import { fillPicture } from '../picture/fill';
 import { pixelsOf } from '../picture/pixel';
-import { type Field, newMask, newPicture, type Picture, rasterOf } from '../picture/raster';
+import { type Field, newMask, newPicture, type Picture, copyOf } from '../picture/raster';
 
 /** Far from the cloth, its colour is spread in blocks of this many pixels. */
 const BLOCK = 4;
@@ -34,7 +34,7 @@ function fillGround(cutout: Picture, matte: Field, solid: Uint8Array): void {
   const filled = pixelsOf(fillPicture(small, known));
   for (let y = 0, i = 0; y < height; y++) {
     const row = Math.floor(y / BLOCK) * size.width;
-    for (let x = 0; x < width; x++, i++) if (matte.data[i] < 0.5) pixels[i] = filled[row + Math.floor(x / BLOCK)];
+    for (let x = 0; x < width; x++, i++) if (matte.data[i] < 0.5) pixels[i] = filled[row + ((x / BLOCK) | 0)];
   }
 }
 
@@ -44,7 +44,7 @@ function fillGround(cutout: Picture, matte: Field, solid: Uint8Array): void {
  */
 export function cutOut(picture: Picture, matte: Field): Picture {
   const { width, height } = picture;
-  const cutout = rasterOf({ width, height }, new Uint8Array(picture.data));
+  const cutout = copyOf(picture);
   const depth = Math.max(1, Math.round(Math.max(width, height) / 700));
   const { solid, rim } = survey(matte, depth);
   fillGround(cutout, matte, solid);

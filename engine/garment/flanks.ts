@@ -1,5 +1,6 @@
 import { profile } from '../geometry/curve';
 import { bothSides, OTHER, OUTWARD, type Pair, type Side } from '../geometry/point';
+import { maxBy } from '../geometry/scalar';
 import { trend } from '../geometry/trend';
 import type { Part } from './garment';
 import { NO_CLOTH, type Sketch, SLEEVE_OF } from './sketch';
@@ -69,10 +70,10 @@ export function flanksOf(parts: Sketch, holds: Holds, top: number, even = false)
   // A tie or a tassel hangs below the hem without lengthening the garment.
   const hem = rows.findLast(({ left, right }) => right - left > 0.22 * widest) ?? rows[0];
   const flanks = bothSides((side) => {
-    const cornerness = (row: Row): number => OUTWARD[side] * row[side] + 0.8 * row.y;
-    const corner = rows
-      .filter(({ y }) => y <= hem.y)
-      .reduce((best, row) => (cornerness(row) > cornerness(best) ? row : best));
+    const corner = maxBy(
+      rows.filter(({ y }) => y <= hem.y),
+      (row) => OUTWARD[side] * row[side] + 0.8 * row.y,
+    );
     return rows.filter((row, at) => row === corner || (row.y < corner.y && at % 3 === 0));
   });
   const sideAt = (side: Side, reach: number): ((y: number) => number) =>

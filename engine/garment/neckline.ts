@@ -1,6 +1,6 @@
 import { steps } from '../geometry/curve';
 import { distance, middle, SIDES, span } from '../geometry/point';
-import { median } from '../geometry/scalar';
+import { median, maxBy } from '../geometry/scalar';
 import { components } from '../picture/components';
 import { select } from '../picture/convert';
 import type { Box, Mask, Picture } from '../picture/raster';
@@ -61,9 +61,10 @@ function votesFor(opening: Opening, top: number, { width, height }: Sketch, sums
   return votes;
 }
 
+const [inner, outer] = [new Float32Array(4), new Float32Array(4)];
+
 /** How sharply the colour changes across the opening's edge, on average along it. */
 function seamContrast(opening: Opening, top: number, step: number, cutout: Picture): number {
-  const [inner, outer] = [new Float32Array(4), new Float32Array(4)];
   let total = 0;
   for (const side of [0, 1]) {
     let [lastX, lastY] = [sidesAt(opening, 0)[side], 0];
@@ -71,7 +72,7 @@ function seamContrast(opening: Opening, top: number, step: number, cutout: Pictu
       // Closer together near the bottom, where a round neck runs level.
       const y = opening.depth * Math.sin((n / SEAM_SAMPLES) * (Math.PI / 2));
       const x = sidesAt(opening, y)[side];
-      const length = Math.hypot(x - lastX, y - lastY) + 1e-6;
+      const length = Math.sqrt((x - lastX) ** 2 + (y - lastY) ** 2) + 1e-6;
       const [acrossX, acrossY] = [(0.7 * (y - lastY)) / length, (0.7 * (lastX - x)) / length];
       samplePicture(cutout, (x + acrossX) * step, (top + y + acrossY) * step, outer);
       samplePicture(cutout, (x - acrossX) * step, (top + y - acrossY) * step, inner);
@@ -168,7 +169,7 @@ export function smoothNeckline(
   const score = (opening: Opening): number => votes(opening) + pull * seamContrast(opening, box.y, step, cutout);
   const weighted = (opening: Opening): number => score(opening) - (opening.taper > 0.75 ? POINTED_HANDICAP * pull : 0);
   const extent = { centre: box.x + box.width / 2, lean: 0, half: box.width / 2, depth: box.height };
-  const opening = (box.height > 0.35 * box.width ? Object.values(CUTS) : [CUTS.round])
+  const peaks = (box.height > 0.35 * box.width ? Object.values(CUTS) : [CUTS.round])
     .flatMap((cut) =>
       [0, 4].map((less) => ({
         ...extent,
@@ -177,8 +178,8 @@ export function smoothNeckline(
         depth: Math.max(2, box.height - less),
       })),
     )
-    .map((start) => climb(start, score))
-    .reduce((best, other) => (weighted(other) > weighted(best) ? other : best));
+    .map((start) => climb(start, score));
+  const opening = maxBy(peaks, weighted);
   if (votes(opening) <= LEAST_OVERLAP * pixels.length) return;
   const marked = (tried: Opening): number => markedShare(tried, box.y, step, cutout);
   redraw(parts, pastLabel(opening, marked, (TALLEST_LABEL * span(armpit)) / step), box.y, box, step);

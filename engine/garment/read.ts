@@ -4,7 +4,7 @@ import type { Models } from '../models/models';
 import { decodePicture, decodeUpload } from '../picture/decode';
 import { withThumbnail } from '../picture/encode';
 import { packing } from '../picture/pack';
-import { analyseGarment } from './analyse';
+import { analyseGarment, findGarment, measureGarment } from './analyse';
 import type { Garment } from './garment';
 
 /** An HD result shows the garment smaller than this. */
@@ -13,13 +13,11 @@ const LONG_SIDE = 2048;
 const garmentPacking = packing<Garment>('garment-6');
 
 export async function readGarment(models: Models, upload: Uint8Array, category?: Category): Promise<GarmentReading> {
-  const { garment, alternatives, picture } = await analyseGarment(
-    models,
-    await decodeUpload(upload, LONG_SIDE),
-    category,
-  );
-  const [stored, analysis] = await Promise.all([withThumbnail(picture), garmentPacking.pack(garment)]);
-  return { ...stored, category: garment.category, alternatives, analysis };
+  const finding = await findGarment(models, await decodeUpload(upload, LONG_SIDE), category);
+  const measure = async (): Promise<Uint8Array> => garmentPacking.pack(measureGarment(finding));
+  // Another core encodes meanwhile.
+  const [stored, analysis] = await Promise.all([withThumbnail(finding.picture), measure()]);
+  return { ...stored, category: finding.category, alternatives: finding.alternatives, analysis };
 }
 
 /** The garment that was stored, or a fresh analysis if that is of another version or category. */

@@ -4,7 +4,7 @@ import { blur } from '../picture/blur';
 import { type Component, components } from '../picture/components';
 import { select, toField, where } from '../picture/convert';
 import { nearest } from '../picture/distance';
-import { type Box, type Field, type Mask, newMask, type Picture, type Size } from '../picture/raster';
+import { type Box, type Field, type Mask, newMask, type Picture, type Size, copyOf } from '../picture/raster';
 import { resizeField, scaleSize, wholeOf } from '../picture/resize';
 import { sample } from '../picture/sample';
 import { Part } from './garment';
@@ -156,7 +156,7 @@ export const centreOf = (points: Point[]): Point =>
 
 /** The parts, running on beyond the outline. */
 function withoutGaps(sketch: Mask): Mask {
-  const filled = { ...sketch, data: sketch.data.slice() };
+  const filled = copyOf(sketch);
   giveToNeighbours(filled, NO_CLOTH);
   return filled;
 }

@@ -67,11 +67,13 @@ export function resample(curve: Curve, count: number): Curve {
 
 /** Irons out kinks; the ends stay put. */
 export function relax(curve: Curve, rounds: number): Curve {
-  let points = curve;
+  const points = [...curve];
   for (let round = 0; round < rounds; round++) {
-    points = points.map((point, index, all) =>
-      index === 0 || index === all.length - 1 ? point : between(point, between(all[index - 1], all[index + 1])),
-    );
+    for (let index = 1, before = points[0]; index < points.length - 1; index++) {
+      const point = points[index];
+      points[index] = between(point, between(before, points[index + 1]));
+      before = point;
+    }
   }
   return points;
 }

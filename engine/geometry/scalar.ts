@@ -15,6 +15,14 @@ export function sumOf(values: ArrayLike<number>): number {
   return sum;
 }
 
+/** The first of those that score highest. */
+export function maxBy<Item>(items: Item[], scoreOf: (item: Item) => number): Item {
+  const scores = items.map(scoreOf);
+  let best = 0;
+  for (let at = 1; at < scores.length; at++) if (scores[at] > scores[best]) best = at;
+  return items[best];
+}
+
 /** NaN for no values. */
 export function quantile(values: ArrayLike<number>, share: number): number {
   const sorted = new Float64Array(values).sort();

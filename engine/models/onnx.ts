@@ -1,13 +1,19 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { pixelsOf } from '../picture/pixel';
 import type { Picture } from '../picture/raster';
 
 const SHARES = Float32Array.from({ length: 256 }, (_, level) => level / 255);
 
-export function imageTensor({ width, height, data }: Picture): Tensor {
-  const area = width * height;
+export function imageTensor(picture: Picture): Tensor {
+  const pixels = pixelsOf(picture);
+  const area = pixels.length;
   const planes = new Float32Array(3 * area);
-  for (let c = 0; c < 3; c++) for (let i = 0; i < area; i++) planes[c * area + i] = SHARES[data[4 * i + c]];
-  return new Tensor(planes, [1, 3, height, width]);
+  for (let i = 0; i < area; i++) {
+    planes[i] = SHARES[pixels[i] & 255];
+    planes[area + i] = SHARES[(pixels[i] >> 8) & 255];
+    planes[2 * area + i] = SHARES[(pixels[i] >> 16) & 255];
+  }
+  return new Tensor(planes, [1, 3, picture.height, picture.width]);
 }
 
 export function loadGraph(file: string, threads: number): Promise<InferenceSession> {

@@ -15,12 +15,14 @@ interface Runs {
 }
 
 const LONGEST_RUN = 2 ** 24 - 1;
+const HEAD_START = 4096;
 
 function toRuns(bytes: Uint8Array): Runs | Uint8Array {
   const runs = new Uint32Array(bytes.length >> 3);
   let count = 0;
   for (let start = 0, end = 0; start < bytes.length; start = end) {
-    if (count === runs.length) return bytes;
+    // A picture's pixels give themselves away at once.
+    if (count === runs.length || count > HEAD_START + (start >> 2)) return bytes;
     while (end < bytes.length && bytes[end] === bytes[start] && end - start < LONGEST_RUN) end++;
     runs[count++] = (end - start) * 256 + bytes[start];
   }

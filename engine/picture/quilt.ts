@@ -1,6 +1,6 @@
 import { smoothstep } from '../geometry/scalar';
 import { distanceTo } from './distance';
-import { type Mask, type Picture, rasterOf } from './raster';
+import { type Mask, type Picture, copyOf } from './raster';
 
 const STEP = 8;
 /** Patches reach this far from their middles, so each overlaps its neighbours. */
@@ -65,7 +65,7 @@ function paste({ picture, painted }: Canvas, real: Mask, x: number, y: number, o
 export function quilt(smooth: Picture, real: Mask, toHole: Float32Array, depth: number): Picture {
   const { width, height } = smooth;
   const canvas: Canvas = {
-    picture: rasterOf({ width, height }, smooth.data.slice()),
+    picture: copyOf(smooth),
     painted: real.data.slice(),
     isSource: (x, y) =>
       x >= REACH && y >= REACH && x < width - REACH && y < height - REACH && toHole[y * width + x] > 2 * REACH,

@@ -80,15 +80,18 @@ export function resizeField(field: Field | Mask, size: Size, box = wholeOf(field
   const [stepX, stepY] = [box.width / size.width, box.height / size.height];
   const [firstX, firstY] = [box.x + stepX / 2 - 0.5, box.y + stepY / 2 - 0.5];
   const line = new Float32Array(width + 1);
+  const [columns, shares] = [new Int32Array(result.width), new Float64Array(result.width)];
+  for (let x = 0; x < result.width; x++) {
+    const place = clamp(firstX + x * stepX, 0, width - 1);
+    columns[x] = place;
+    shares[x] = place - columns[x];
+  }
   for (let y = 0, i = 0; y < result.height; y++) {
     const row = clamp(firstY + y * stepY, 0, height - 1);
     const upper = (row | 0) * width;
     const lower = (Math.ceil(row) | 0) * width;
     for (let x = 0; x < width; x++) line[x] = mix(data[upper + x], data[lower + x], row - (row | 0));
-    for (let x = 0; x < result.width; x++) {
-      const place = clamp(firstX + x * stepX, 0, width - 1);
-      result.data[i++] = mix(line[place | 0], line[(place | 0) + 1], place - (place | 0));
-    }
+    for (let x = 0; x < columns.length; x++) result.data[i++] = mix(line[columns[x]], line[columns[x] + 1], shares[x]);
   }
   return result;
 }

@@ -49,7 +49,7 @@ export function rowAt(trunk: Trunk, level: number): Row {
     level,
     centre: between(from.centre, to.centre, share),
     right: between(from.right, to.right, share),
-    reach: bothSides((side) => mix(from.reach[side], to.reach[side], share)),
+    reach: { left: mix(from.reach.left, to.reach.left, share), right: mix(from.reach.right, to.reach.right, share) },
   };
 }
 
@@ -202,12 +202,14 @@ export function spanLegs(trunk: Trunk, legs: Pair<Limb>, seated: number): Trunk 
   });
 }
 
+const below = ({ centre, right }: Row, { x, y }: Point): number => (y - centre.y) * right.x - (x - centre.x) * right.y;
+
 /** The level of the row that passes through a point. */
 export function levelOf(trunk: Trunk, point: Point): number {
-  const below = (row: Row): number => -dot(subtract(point, row.centre), across(row.right));
-  const index = trunk.findIndex((row) => below(row) < 0);
-  if (index <= 0) return index ? BOTTOM : TOP;
-  const [above, under] = [below(trunk[index - 1]), below(trunk[index])];
+  let index = 0;
+  while (index < trunk.length && !(below(trunk[index], point) < 0)) index++;
+  if (index === 0 || index === trunk.length) return index ? BOTTOM : TOP;
+  const [above, under] = [below(trunk[index - 1], point), below(trunk[index], point)];
   return trunk[index - 1].level + (STEP * above) / (above - under);
 }
 

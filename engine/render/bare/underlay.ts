@@ -1,5 +1,5 @@
 import { Region } from '../../body/body';
-import { seatedness } from '../../fit/figure/figure';
+import { seatedness, type Figure } from '../../fit/figure/figure';
 import { locator } from '../../fit/figure/locate';
 import { Level } from '../../fit/figure/proportions';
 import { edgeOf, rowAt } from '../../fit/figure/trunk';
@@ -101,27 +101,35 @@ function lightSpan(light: Light, { width, data }: Field, { y, from, to, shade: a
     data[y * width + x] = shadeOf(light, 0.9 * (across + (x - from) * shadeStep), 0, 0.25);
 }
 
+/** A mesh over the trunk, from an underlay's top down to a level. */
+function rowsDownTo(
+  { trunk, stature }: Figure,
+  { from, width, widest }: Underlay,
+  last: number,
+): (Pin & { across: number })[][] {
+  return steps(20, (down) => {
+    const whole = rowAt(trunk, mix(from, last, down));
+    const row = { ...whole, reach: bothSides((side) => Math.min(whole.reach[side], widest?.[side] ?? Infinity)) };
+    const [left, right] = [edgeOf(row, 'left'), edgeOf(row, 'right')];
+    return steps(9, (along) => {
+      const across = 2 * along - 1;
+      const place = between(left, right, 0.5 + (width * across) / 2);
+      place.y += 0.008 * stature * (1 - across * across);
+      return { from: place, to: place, across };
+    });
+  });
+}
+
 /** The light on an underlay's round shape over the trunk, and 0 beside it. */
 function shapeOf({ photo, figure, light }: Stage, undressed: Undressed, underlay: Underlay): Patch {
-  const { from, to, width, widest, legged, continues } = underlay;
-  const rowsDownTo = (last: number): (Pin & { across: number })[][] =>
-    steps(20, (down) => {
-      const whole = rowAt(figure.trunk, mix(from, last, down));
-      const row = { ...whole, reach: bothSides((side) => Math.min(whole.reach[side], widest?.[side] ?? Infinity)) };
-      return steps(9, (along) => {
-        const across = 2 * along - 1;
-        const place = between(edgeOf(row, 'left'), edgeOf(row, 'right'), 0.5 + (width * across) / 2);
-        place.y += 0.008 * figure.stature * (1 - across * across);
-        return { from: place, to: place, across };
-      });
-    });
-  const places = rowsDownTo(to).flatMap((row) => row.map((pin) => pin.to));
+  const { to, legged, continues } = underlay;
+  const places = rowsDownTo(figure, underlay, to).flatMap((row) => row.map((pin) => pin.to));
   const around = boxAround(places, 0.02 * figure.stature, photo);
   const trunk = blankPatch(overlapOf(around, undressed.distance.box) ?? around, CELL);
   const legsPart = continues.length
     ? Level.crotch + 0.045
     : mix(Level.crotch + 0.01, Level.hip + 0.015, seatedness(figure));
-  const rows = rowsDownTo(legged ? Math.min(to, legsPart) : to);
+  const rows = rowsDownTo(figure, underlay, legged ? Math.min(to, legsPart) : to);
   const mesh = meshOf(rows, { origin: trunk.box, zoom: 1 / CELL, scale: 0 }, ({ across }) => across);
   rasterise(mesh, trunk.field, lightSpan.bind(null, light, trunk.field));
   return trunk;

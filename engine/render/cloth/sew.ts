@@ -102,7 +102,7 @@ export function coverAt(panels: Sewn[], x: number, y: number): number {
 
 /** Whether a pixel lies deep under a garment, so that nothing need be drawn there first. */
 export function isBuried(garments: SewnGarment[], x: number, y: number): boolean {
-  for (const { spread } of garments) if (cellAt(spread, x, y) > 0.997) return true;
+  for (let at = 0; at < garments.length; at++) if (cellAt(garments[at].spread, x, y) > 0.997) return true;
   return false;
 }
 
