@@ -20,6 +20,11 @@ test('a blank picture shrinks to a few groups', () => {
   expect(new Set(patchGroups(groundWith([])))).toEqual(new Set([1, 2, 3, 4, 5, 6]));
 });
 
+test('plain cloth between two edges keeps each of its patches', () => {
+  const edges = Array.from({ length: ROWS }, (_, row) => [row * COLUMNS + 2, row * COLUMNS + 7]).flat();
+  expect(new Set(patchGroups(groundWith(edges))).size).toBe(6 * ROWS + 4);
+});
+
 test('a patch with the faintest mark stays alone, and no group is empty', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(COLUMNS * ROWS - 1), { minLength: 1, maxLength: 30 }), (marked) => {

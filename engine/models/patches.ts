@@ -25,15 +25,27 @@ function isBlank({ width, data }: Picture, column: number, row: number, [across,
   return true;
 }
 
-/** A number from 1 for each patch. Blank ones side by side share theirs, and the backbone then works on them as one. */
+/** The first column of a row that is not blank, and the last. Plain cloth lies between them, and must be seen in full. */
+function subjectOn(picture: Picture, row: number): [first: number, last: number] {
+  let [first, last] = [0, picture.width / PATCH - 1];
+  while (first <= last && isBlank(picture, first, row, [1, 1])) first++;
+  while (last > first && isBlank(picture, last, row, [1, 1])) last--;
+  return [first, last];
+}
+
+/** A number from 1 for each patch. Blocks of blank margin share one, and the backbone works on them as on one patch. */
 export function patchGroups(picture: Picture): number[] {
   const [columns, rows] = [picture.width / PATCH, picture.height / PATCH];
+  const subjects = Array.from({ length: rows }, (_, row) => subjectOn(picture, row));
   const groups = new Array<number>(columns * rows).fill(0);
   for (let patch = 0, count = 0; patch < groups.length; patch++) {
     if (groups[patch]) continue;
     const [column, row] = [patch % columns, Math.floor(patch / columns)];
     const isFree = ([across, down]: number[]): boolean =>
-      column + across <= columns && row + down <= rows && !groups.slice(patch, patch + across).some(Boolean);
+      column + across <= columns &&
+      row + down <= rows &&
+      !groups.slice(patch, patch + across).some(Boolean) &&
+      subjects.slice(row, row + down).every(([first, last]) => column + across <= first || column > last);
     const [across, down] = BLOCKS.find((block) => isFree(block) && isBlank(picture, column, row, block)) ?? [1, 1];
     count++;
     for (let y = 0; y < down; y++) groups.fill(count, patch + y * columns, patch + y * columns + across);
