@@ -5,11 +5,9 @@ import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { licencesOf } from './licences.js';
-import { install, root, run } from './project.js';
+import { install, readJson, root, run } from './project.js';
 
 const NOT_SOURCE = /^(\..*|node_modules|dist|test|ios|android)$|\.test\.tsx?$/;
-/** These load files of their own: native code, WebAssembly or a thread's script. */
-const UNBUNDLED = ['@electric-sql/pglite', '@litertjs/core', 'onnxruntime-common', 'pg-native', 'piscina', 'sharp'];
 /** The CommonJS packages in the bundle load Node's modules with this. */
 const REQUIRE =
   "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);";
@@ -62,7 +60,8 @@ export async function buildServer() {
         format: 'esm',
         platform: 'node',
         target: 'node20',
-        external: UNBUNDLED,
+        // These load files of their own: native code, WebAssembly, weights or a thread's script.
+        external: Object.keys(readJson('package.json').dependencies),
         banner: { js: REQUIRE },
         metafile: true,
         plugins: [useCopiedOnnxRuntime, spellOutSpreads],

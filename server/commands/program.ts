@@ -57,8 +57,12 @@ export async function runProgram(source: EngineSource): Promise<void> {
 
   program
     .command('download')
-    .description('download the model now, instead of at first use')
-    .action(async () => source.prepare((await import('../settings')).readSettings(process.env).MODELS_DIR));
+    .description('download and prepare the model now, instead of at first use')
+    .action(async () => {
+      const { MODELS_DIR } = (await import('../settings')).readSettings(process.env);
+      await source.prepare(MODELS_DIR);
+      await source.load(MODELS_DIR);
+    });
 
   await program.parseAsync().catch((error: Error) => {
     console.error(error instanceof Refusal ? `${error.code}: ${error.message}` : error.message);

@@ -3,8 +3,8 @@ import { Client } from './client';
 import { launch, STAND_IN_COMMAND, urlOf } from './launch';
 import { scratchInstallation } from './scratch';
 
-/** Real processes of the `tryon` command, with the stand-in engine, on an installation that lasts for this test. */
-export async function installation() {
+/** Real processes of the `tryon` command, by default with the stand-in engine, on an installation that lasts for this test. */
+export async function installation(program = STAND_IN_COMMAND) {
   const scratch = await scratchInstallation();
   const started = [];
   onTestFinished(async () => {
@@ -15,7 +15,7 @@ export async function installation() {
   /** `wrapper` is a command line that ends by running its arguments. */
   function start(args, variables = {}, wrapper = []) {
     const settings = { ENGINE_PROCESSES: '1', ...scratch.variables, ...variables };
-    started.push(launch([...wrapper, ...STAND_IN_COMMAND, ...args], settings));
+    started.push(launch([...wrapper, ...program, ...args], settings));
     return started.at(-1);
   }
 
@@ -27,6 +27,7 @@ export async function installation() {
       const url = await urlOf(command);
       return {
         ...command,
+        url,
         signIn: (email) => Client.signIn(url, command.output, email),
         as: ({ token, user }) => new Client(url, token, user),
       };
