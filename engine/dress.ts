@@ -68,6 +68,7 @@ export async function dress(
   checkFit(await render({ ...sitter, photo: copyOf(small), frame, sharpness }, outfit, placements));
   // Hats and glasses are meant to cover part of the face.
   if (placements.every(({ layer }) => layer !== 'overAll')) checkFace(body, before, frame);
+  const changed = scaleBox(changedBox(before, frame), frameBox.width / frame.width);
 
   if (frame.width === frameBox.width) {
     paste(picture, frame, frameBox);
@@ -76,7 +77,6 @@ export async function dress(
     enlargeChanges(before, frame, large);
     if (large !== picture) paste(picture, large, frameBox);
   }
-  const changed = scaleBox(changedBox(before, frame), frameBox.width / frame.width);
   return {
     picture,
     changedArea: {

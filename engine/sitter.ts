@@ -7,7 +7,7 @@ import { withSleeveEnds } from './fit/sleeveEnds';
 import { asSeparates, withLevelWaist, withoutScraps } from './fit/worn';
 import { encodePicture } from './picture/encode';
 import { packing } from './picture/pack';
-import { crop, wholeOf } from './picture/resize';
+import { copyOf } from './picture/raster';
 import { mapSkin, type SkinMap } from './render/bare/skinMap';
 import { borrowFolds, type BorrowedFolds } from './render/cloth/borrowedFolds';
 import { headMatte, locksOf, type Locks } from './render/head';
@@ -47,7 +47,7 @@ export async function studySitter({ picture: frame, scene, ...parsed }: SeenBody
     skin,
     spill,
     head: headMatte(body.hair, skin),
-    locks: locksOf(withoutSpill(crop(frame, wholeOf(frame)), spill), body, figure.stature),
+    locks: locksOf(withoutSpill(copyOf(frame), spill), body, figure.stature),
     folds: {
       upper: borrowFolds(frame, body, Region.top, figure.stature),
       lower: borrowFolds(frame, body, Region.trousers, figure.stature),

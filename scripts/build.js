@@ -45,31 +45,28 @@ async function unlessUnchanged(output, sources, build) {
 export async function buildServer() {
   install();
   await unlessUnchanged('dist/onnxruntime', ['node_modules/onnxruntime-node/package.json'], copyOnnxRuntime);
-  await unlessUnchanged(
-    'dist/cli.js',
-    ['server', 'engine', 'contract', 'scripts', 'package.json', 'package-lock.json'],
-    async () => {
-      const { build, stop } = await import('esbuild');
-      const { metafile } = await build({
-        absWorkingDir: root,
-        entryPoints: ['server/cli.ts', ...sourceFiles('server').filter((file) => file.endsWith('-worker.ts'))],
-        entryNames: '[name]',
-        outdir: 'dist',
-        bundle: true,
-        splitting: true,
-        format: 'esm',
-        platform: 'node',
-        target: 'node20',
-        // These load files of their own: native code, WebAssembly, weights or a thread's script.
-        external: Object.keys(readJson('package.json').dependencies),
-        banner: { js: REQUIRE },
-        metafile: true,
-        plugins: [useCopiedOnnxRuntime, spellOutSpreads],
-      }).catch(() => process.exit(1));
-      await stop();
-      writeFileSync(join(root, 'dist/LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)));
-    },
-  );
+  const sources = ['server', 'engine', 'contract', 'scripts', 'package.json', 'package-lock.json'];
+  await unlessUnchanged('dist/cli.js', sources, async () => {
+    const { build, stop } = await import('esbuild');
+    const { metafile } = await build({
+      absWorkingDir: root,
+      entryPoints: ['server/cli.ts', ...sourceFiles('server').filter((file) => file.endsWith('-worker.ts'))],
+      entryNames: '[name]',
+      outdir: 'dist',
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      // These load files of their own: native code, WebAssembly, weights or a thread's script.
+      external: Object.keys(readJson('package.json').dependencies),
+      banner: { js: REQUIRE },
+      metafile: true,
+      plugins: [useCopiedOnnxRuntime, spellOutSpreads],
+    }).catch(() => process.exit(1));
+    await stop();
+    writeFileSync(join(root, 'dist/LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)));
+  });
 }
 
 /**
@@ -102,8 +99,8 @@ const spellOutSpreads = {
   setup({ onLoad, esbuild }) {
     onLoad({ filter: /\.ts$/ }, async ({ path }) => {
       if (!path.startsWith(join(root, 'engine'))) return undefined;
-      const options = { loader: 'ts', supported: { 'object-rest-spread': false } };
-      return { contents: (await esbuild.transform(readFileSync(path), options)).code };
+      const supported = { 'object-rest-spread': false };
+      return { contents: (await esbuild.transform(readFileSync(path), { loader: 'ts', supported })).code };
     });
   },
 };

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { analyseBody } from '../body/analyse';
 import { Region } from '../body/body';
@@ -187,6 +188,16 @@ test.each([
   const x = Math.round((changedArea.x + changedArea.width / 2) * picture.width);
   const y = Math.round((changedArea.y + changedArea.height / 2) * picture.height);
   expect(Math.abs(picture.data[4 * (y * picture.width + x) + 1] - level)).toBeLessThan(25);
+});
+
+test("the changed area is the garment's, also when the frame is the whole photo", async () => {
+  const { x: left, y: top, width, height } = sitter.body.frame;
+  const tight = await sharp(drawn).extract({ left, top, width, height }).toBuffer();
+  const body = { ...sitter.body, frame: { x: 0, y: 0, width, height } };
+  const { picture, changedArea } = await dress(tight, { ...sitter, body }, [shirt], 'fast');
+  expect(picture).toMatchObject({ width, height });
+  expect(changedArea.y).toBeGreaterThan(body.face.y / body.regions.height);
+  expect(changedArea.height).toBeLessThan(0.8);
 });
 
 test('a garment that does not cover the body is rejected', async () => {

@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 import type { EncodedPicture, WithThumbnail } from '../engine';
 import { pixelsOf } from './pixel';
 import { type Picture } from './raster';

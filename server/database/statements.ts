@@ -31,12 +31,13 @@ export class Statements {
     });
 
   private async prepare(text: string): Promise<Statement> {
-    if (this.kept.size === MOST_STATEMENTS) {
-      await this.exchange(...[...this.kept.values()].map(({ name }) => serialize.close({ type: 'S', name })));
-      this.kept.clear();
-    }
+    if (this.kept.size === MOST_STATEMENTS) this.kept.clear();
     const name = `kept${this.kept.size}`;
-    const description = await this.exchange(serialize.parse({ name, text }), serialize.describe({ type: 'S', name }));
+    const description = await this.exchange(
+      serialize.close({ type: 'S', name }),
+      serialize.parse({ name, text }),
+      serialize.describe({ type: 'S', name }),
+    );
     const statement = { name, description, types: parse.parseDescribeStatementResults(description) };
     this.kept.set(text, statement);
     return statement;

@@ -12,7 +12,11 @@ const DELAY_MS = 3000;
  */
 export async function rehearse(engine: StoppableEngine): Promise<void> {
   let ownCalls = 0;
-  const takeTurn = (): boolean => engine.callsSoFar === ownCalls && ++ownCalls > 0;
+  const takeTurn = (): boolean => {
+    const alone = engine.callsSoFar === ownCalls;
+    if (alone) ownCalls++;
+    return alone;
+  };
   const verdict = takeTurn() && (await engine.checkPhoto(await drawFigure({ view: 'half', width: 768 })));
   if (!verdict || verdict.status === 'rejected' || !takeTurn()) return;
   const picture = verdict.picture.bytes;
