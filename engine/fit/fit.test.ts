@@ -17,7 +17,7 @@ import { viewOf } from '../render/view';
 import { drawFigure } from '../samples/figure';
 import { drawGarment } from '../samples/garments';
 import { studySitter } from '../sitter';
-import { findWrist } from './figure/hands';
+import { findHand, findWrist } from './figure/hands';
 import { stationAt } from './figure/limb';
 import { locator } from './figure/locate';
 import { Level } from './figure/proportions';
@@ -198,6 +198,18 @@ test("the changed area is the garment's, also when the frame is the whole photo"
   expect(picture).toMatchObject({ width, height });
   expect(changedArea.y).toBeGreaterThan(body.face.y / body.regions.height);
   expect(changedArea.height).toBeLessThan(0.8);
+});
+
+test('a hand below a long cuff shows to its fingers, unlike one in a pocket', () => {
+  const { body, figure } = sitter;
+  const { limb, fingertips } = figure.arms.left;
+  const middle = Math.round(0.7 * limb.at(-1).y + 0.3 * fingertips.y) * body.regions.width;
+  const handBetween = (above, below) => {
+    const data = new Uint8Array(body.regions.data.length).fill(above).fill(below, middle);
+    return findHand({ ...body, regions: { ...body.regions, data } }, 'left', limb, figure.stature);
+  };
+  expect(handBetween(Region.top, Region.skin)).toMatchObject({ seen: 0.5, seenTo: 1 });
+  expect(handBetween(Region.skin, Region.trousers).seenTo).toBeLessThan(0.7);
 });
 
 test('a garment that does not cover the body is rejected', async () => {

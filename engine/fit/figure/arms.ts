@@ -89,13 +89,13 @@ export function findArms(
   const down = direction(middle(pose.shoulder), middle(pose.hip));
   const arms = bothSides((side) => {
     const limb = shapeLimb(sections[side], build, OUTWARD[side], far[side] ? GIVE.farArm : GIVE.arm);
-    const { fingertips, seen } = findHand(body, side, limb, stature);
+    const { fingertips, seen, seenTo } = findHand(body, side, limb, stature);
     const wristDrop = dot(subtract(pose.wrist[side], middle(pose.shoulder)), down);
     const low = clamp(wristDrop / distance(middle(pose.shoulder), middle(pose.hip)), 0, 1) > 0.62;
     const wristOut = OUTWARD[side] * dot(subtract(pose.wrist[side], middle(pose.shoulder)), across(down));
     // A hidden hand that has crossed the chest is tucked into folded arms, which stay in front.
     const behind = seen < 0.25 && (low || (wristOut > 0.04 * stature && pose.wrist[side].y > pose.elbow[side].y));
-    const lastSeen = between(limb[limb.length - 1], fingertips, mix(-0.15, 0.8, seen));
+    const lastSeen = between(limb[limb.length - 1], fingertips, mix(-0.15, 0.8, seenTo));
     // Curled fingers make a hand in plain view seem short.
     const clear = pose.wrist[side].visibility > 0.95;
     const pocketed = regionAt(body, between(lastSeen, fingertips, 0.3)) !== Region.background;
@@ -112,7 +112,7 @@ export function findArms(
       ),
       behind,
       far: far[side],
-      pocket: low && !behind && seen < (clear ? 0.45 : 0.7) && pocketed ? lastSeen : undefined,
+      pocket: low && !behind && seenTo < (clear ? 0.45 : 0.7) && pocketed ? lastSeen : undefined,
     };
   });
   return { arms, build };

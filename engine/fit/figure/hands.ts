@@ -22,8 +22,15 @@ const HAND_LENGTH = 0.095;
 const GUESSED = 0.5;
 const POCKETED: Ground[] = [Region.skin, Region.trousers, Region.skirt];
 
+interface Hand {
+  fingertips: Point;
+  /** Shares of its length: how much of it shows, and how far down that goes. A cuff makes the first the smaller. */
+  seen: number;
+  seenTo: number;
+}
+
 /** The pose's own finger points are rough, so the hand takes the nearby heading that holds the most skin. */
-export function findHand(body: Body, side: Side, limb: Limb, stature: number): { fingertips: Point; seen: number } {
+export function findHand(body: Body, side: Side, limb: Limb, stature: number): Hand {
   const wrist = limb[limb.length - 1];
   const knuckles = between(body.pose.index[side], body.pose.pinky[side]);
   const heading = direction(body.pose.wrist[side], knuckles);
@@ -34,7 +41,9 @@ export function findHand(body: Body, side: Side, limb: Limb, stature: number): {
       HAND_LENGTH * stature,
     );
     const grounds = steps(12, (share) => regionAt(body, between(wrist, fingertips, mix(-0.15, 0.8, share))));
-    return { fingertips, seen: grounds.filter((ground) => ground === Region.skin || ground === OUTSIDE).length / 12 };
+    const shows = grounds.map((ground) => ground === Region.skin || ground === OUTSIDE);
+    const seen = shows.filter(Boolean).length / shows.length;
+    return { fingertips, seen, seenTo: seen + Math.max(shows.indexOf(true), 0) / shows.length };
   });
   return tries.reduce((best, next) => (next.seen > best.seen ? next : best));
 }
