@@ -35,3 +35,7 @@ export const direction = (from: Point, to: Point): Point => scale(subtract(to, f
 
 /** A quarter turn that takes "down" to "right". */
 export const across = (a: Point): Point => ({ x: a.y, y: -a.x });
+
+/** How far a point lies below a line through `origin` that runs along `right`. */
+export const below = (origin: Point, right: Point, x: number, y: number): number =>
+  (y - origin.y) * right.x - (x - origin.x) * right.y;

@@ -1,9 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rename, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Picture } from '../picture/raster';
+import { writeWhole } from './download';
 import { imageTensor, loadGraph } from './onnx';
 import { patchGroups } from './patches';
 import { graphFile } from './weights';
@@ -25,8 +26,7 @@ async function preparedFile(weightsDir: string): Promise<string> {
   const graph = await readFile(graphFile('backbone'));
   const file = join(weightsDir, `backbone-${createHash('sha256').update(graph).digest('hex').slice(0, 16)}.onnx`);
   if (existsSync(file)) return file;
-  const partial = `${file}.${randomUUID()}.part`;
-  try {
+  await writeWhole(file, async (partial) => {
     const session = await InferenceSession.create(graph, {
       // Higher levels suit only this processor.
       graphOptimizationLevel: 'basic',
@@ -34,12 +34,9 @@ async function preparedFile(weightsDir: string): Promise<string> {
       extra: { session: { model_external_initializers_file_folder_path: weightsDir } },
     });
     await session.release();
-    await rename(partial, file);
-  } catch (cause) {
-    throw new Error(`Could not prepare the model in ${weightsDir}: ${(cause as Error).message}`, { cause });
-  } finally {
-    await rm(partial, { force: true });
-  }
+  }).catch((cause: Error) => {
+    throw new Error(`Could not prepare the model in ${weightsDir}: ${cause.message}`, { cause });
+  });
   return file;
 }
 

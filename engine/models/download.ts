@@ -34,21 +34,25 @@ async function save(file: RemoteFile, path: string, onProgress?: OnProgress): Pr
   if (hash.digest('hex') !== file.sha256) throw new Error('the file has the wrong checksum');
 }
 
+/** The file gets its name only once `write` has succeeded. */
+export async function writeWhole(path: string, write: (partial: string) => Promise<void>): Promise<void> {
+  const partial = `${path}.${randomUUID()}.part`;
+  await write(partial)
+    .then(() => rename(partial, path))
+    .finally(() => rm(partial, { force: true }));
+}
+
 /** A file gets its name only once it is whole and right, so one that is there with its size is trusted. */
 export async function downloadOnce(file: RemoteFile, path: string, onProgress?: OnProgress): Promise<void> {
   if ((await stat(path).catch(() => undefined))?.size === file.bytes) return;
   await mkdir(dirname(path), { recursive: true });
-  const partial = `${path}.${randomUUID()}.part`;
   try {
-    await save(file, partial, onProgress);
-    await rename(partial, path);
+    await writeWhole(path, (partial) => save(file, partial, onProgress));
   } catch (error) {
     const { message } = ((error as Error).cause ?? error) as Error;
     throw new Error(
       `Could not download the model weights (${message}). Check the connection, or save ${file.url} as ${path}.`,
       { cause: error },
     );
-  } finally {
-    await rm(partial, { force: true });
   }
 }

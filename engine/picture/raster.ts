@@ -54,7 +54,6 @@ export class PixelBox implements Box {
   }
 }
 
-/** Every raster is made here. */
 export const rasterOf = <Data>(size: Size, data: Data): Size & { data: Data } => new Raster(size, data);
 
 export const newPicture = (size: Size): Picture => rasterOf(size, new Uint8Array(size.width * size.height * 4));

@@ -42,7 +42,7 @@ export function probeOf(query: Float32Array): Probe {
   return { places, values, rests };
 }
 
-/** Adds to the rows' sums what four of the query's values give. One at a time takes three times as long. */
+/** Adds to the rows' sums what four of the query's values give, so that each sum is read and written once for all four. */
 function addFour(columns: Int8Array, { places, values }: Probe, i: number, rows: Int32Array, sums: Float64Array): void {
   const count = sums.length;
   const [first, second, third, fourth] = [

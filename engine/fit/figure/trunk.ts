@@ -13,6 +13,7 @@ import {
   scale,
   SIDES,
   subtract,
+  below,
 } from '../../geometry/point';
 import type { Pair, Point, Side } from '../../geometry/point';
 import { clamp, median, mix, smoothstep } from '../../geometry/scalar';
@@ -202,14 +203,14 @@ export function spanLegs(trunk: Trunk, legs: Pair<Limb>, seated: number): Trunk 
   });
 }
 
-const below = ({ centre, right }: Row, { x, y }: Point): number => (y - centre.y) * right.x - (x - centre.x) * right.y;
+const belowRow = ({ centre, right }: Row, { x, y }: Point): number => below(centre, right, x, y);
 
 /** The level of the row that passes through a point. */
 export function levelOf(trunk: Trunk, point: Point): number {
   let index = 0;
-  while (index < trunk.length && !(below(trunk[index], point) < 0)) index++;
+  while (index < trunk.length && !(belowRow(trunk[index], point) < 0)) index++;
   if (index === 0 || index === trunk.length) return index ? BOTTOM : TOP;
-  const [above, under] = [below(trunk[index - 1], point), below(trunk[index], point)];
+  const [above, under] = [belowRow(trunk[index - 1], point), belowRow(trunk[index], point)];
   return trunk[index - 1].level + (STEP * above) / (above - under);
 }
 

@@ -7,7 +7,7 @@ import { regionAt } from '../../fit/figure/survey';
 import { isOverTrunk, rowAt } from '../../fit/figure/trunk';
 import { UPPER_WEAR } from '../../fit/worn';
 import { steps } from '../../geometry/curve';
-import { between, bothSides, direction, SIDES, type Point, type Side } from '../../geometry/point';
+import { between, bothSides, direction, SIDES, type Point, type Side, below } from '../../geometry/point';
 import { clamp, mix, quantile } from '../../geometry/scalar';
 import { claimAcrossEdges } from '../../picture/claim';
 import { components } from '../../picture/components';
@@ -32,10 +32,6 @@ export const LEVEL_STEPS = 300;
 /** This much skin on a thigh, in squares of stature, is more than a badly placed hand. */
 const THIGH = 0.0005;
 const HAND_RADIUS = { atWrist: 0.017, atKnuckles: 0.026 };
-
-/** How far a point lies below a line through `origin` that runs along `right`. */
-const below = (origin: Point, right: Point, x: number, y: number): number =>
-  (y - origin.y) * right.x - (x - origin.x) * right.y;
 
 /** Whether a point is on the head: above the cheeks, or within the jaw's curve. */
 function headTest({ face, pose }: Body): (x: number, y: number) => boolean {
